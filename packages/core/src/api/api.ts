@@ -1,0 +1,75 @@
+import type { DeviceCode, Grant, Health, PollResult, Viewer } from "../contract/auth";
+import type { FactsRequest, IssueFacts } from "../contract/facts";
+import type { Comment, Issue, IssueEvent, IssueRef, Label, Person } from "../contract/issue";
+import type { Attachments, IssueLookup, Page, RepositoryPage } from "../contract/replies";
+import type { Readme } from "../contract/repository";
+import type { EmojiEntry, StatusSnapshot } from "../contract/service";
+import type { IssuePatch, NewComment, NewIssue } from "../contract/writes";
+
+export interface ListOptions {
+  page?: string;
+  /** The ETag of an earlier reply to the same request. */
+  etag?: string;
+}
+
+export interface FeedOptions extends ListOptions {
+  since?: string;
+}
+
+export interface Conditional<Data> {
+  /** Null when the given ETag still holds. */
+  data: Data | null;
+  etag: string | null;
+  /** GitHub's clock as it answered, in epoch milliseconds. */
+  serverTime: number;
+}
+
+/** The backend, route by route, under `/api`. Every call rejects with an `ApiError`. */
+export interface Api {
+  /** GET /health */
+  health(): Promise<Health>;
+  /** POST /auth/device */
+  startDeviceFlow(): Promise<DeviceCode>;
+  /** POST /auth/poll */
+  pollDeviceFlow(deviceCode: string): Promise<PollResult>;
+  /** POST /auth/refresh */
+  refreshGrant(refreshToken: string): Promise<Grant>;
+  /** POST /auth/revoke */
+  revokeToken(): Promise<void>;
+  /** GET /me */
+  viewer(): Promise<Viewer>;
+  /** GET /me/teams, each as `ORG/TEAM`. */
+  teams(options?: ListOptions): Promise<Conditional<Page<string>>>;
+  /** GET /repos */
+  repositories(options?: ListOptions): Promise<Conditional<RepositoryPage>>;
+  /** GET /repos/:id/issues, most recently updated first. */
+  issues(repoId: number, options?: FeedOptions): Promise<Conditional<Page<Issue>>>;
+  /** GET /repos/:id/comments, least recently updated first. */
+  commentFeed(repoId: number, options?: FeedOptions): Promise<Conditional<Page<Comment>>>;
+  /** GET /repos/:id/collaborators: the assignable users, whom anyone with read access may list. */
+  collaborators(repoId: number, options?: ListOptions): Promise<Conditional<Page<Person>>>;
+  /** GET /repos/:id/labels */
+  labels(repoId: number, options?: ListOptions): Promise<Conditional<Page<Label>>>;
+  /** GET /repos/:id/readme; `not_found` when there is none. */
+  readme(repoId: number): Promise<Readme>;
+  /** GET /issues/:id */
+  issue(ref: IssueRef): Promise<IssueLookup>;
+  /** GET /issues/:id/comments, oldest first. */
+  comments(ref: IssueRef, options?: FeedOptions): Promise<Conditional<Page<Comment>>>;
+  /** GET /issues/:id/events, oldest first. */
+  events(ref: IssueRef, options?: ListOptions): Promise<Conditional<Page<IssueEvent>>>;
+  /** GET /issues/:id/attachments?comment=, for the body or for one comment. */
+  attachments(ref: IssueRef, commentId?: number): Promise<Attachments>;
+  /** POST /facts. Items that GitHub no longer knows are left out. */
+  facts(request: FactsRequest): Promise<IssueFacts[]>;
+  /** POST /issues */
+  createIssue(issue: NewIssue): Promise<Issue>;
+  /** POST /issues/:id/comments */
+  createComment(ref: IssueRef, comment: NewComment): Promise<Comment>;
+  /** PATCH /issues/:id */
+  updateIssue(ref: IssueRef, patch: IssuePatch): Promise<Issue>;
+  /** GET /emoji */
+  emoji(options?: Pick<ListOptions, "etag">): Promise<Conditional<EmojiEntry[]>>;
+  /** GET /status, which needs no token. */
+  status(): Promise<StatusSnapshot>;
+}

@@ -1,0 +1,125 @@
+import type { ObservableReadable } from "@legendapp/state";
+
+import type { IssueFacts } from "../contract/facts";
+import type { Comment, Issue, IssueRef } from "../contract/issue";
+import type { Repository } from "../contract/repository";
+import type { Filter, NameField, Sort } from "../query/filter";
+import type { SmallStore } from "../storage/storage";
+
+/** What a list shows of an issue. */
+export interface IssueRow extends Pick<
+  Issue,
+  | "repoId"
+  | "number"
+  | "title"
+  | "state"
+  | "stateReason"
+  | "isPullRequest"
+  | "draft"
+  | "authorLogin"
+  | "labels"
+  | "assignees"
+  | "commentCount"
+> {
+  repoName: string;
+  merged: boolean;
+  unread: boolean;
+  /** Epoch milliseconds. */
+  updatedAt: number;
+}
+
+export interface Thread {
+  issue: Issue;
+  /** Oldest first. */
+  comments: Comment[];
+}
+
+/** What sync needs to know of every issue without reading its text. */
+export interface IssueDigest extends IssueRef {
+  open: boolean;
+  /** Epoch milliseconds. */
+  updatedAt: number;
+  commentCount: number;
+  cachedCommentCount: number;
+  /** When the item's facts were stored; null if never, or if the item changed since. */
+  factsAt: number | null;
+}
+
+/** The matches of one search, in the order they had when it ran. Later writes never reorder them. */
+export interface SearchResults {
+  /** Matches known so far. More are only ever added at the end. */
+  readonly length: number;
+  readonly complete: boolean;
+  refAt(position: number): IssueRef;
+  /** -1 when the issue is not among the matches known so far. */
+  positionOf(ref: IssueRef): number;
+  /** Resolves once `length` is exact, working in slices that never block a frame. */
+  finish(): Promise<void>;
+}
+
+export interface NameCount {
+  name: string;
+  count: number;
+}
+
+export interface ReadMarks {
+  /** Activity by others after this time, in epoch milliseconds, is unread. */
+  readUpTo(ref: IssueRef): number;
+  /** Counts all of a repository's activity up to `time` as read. Only its first call has effect. */
+  setBaseline(repoId: number, time: number): void;
+  markRead(refs: IssueRef[]): void;
+  markUnread(refs: IssueRef[]): void;
+}
+
+/** One account's issues. A write is stored when its promise resolves; nothing here uses the network. */
+export interface IssueCache {
+  /** Changes after every write and every change of a read mark. */
+  readonly revision$: ObservableReadable<number>;
+  /** Resolves when rows and index are loaded. The synchronous reads of issues need it. */
+  readonly ready: Promise<void>;
+  readonly readMarks: ReadMarks;
+  /** Re-fetchable values that go with the cache: emoji, labels, READMEs, the first screen. */
+  readonly extras: SmallStore;
+
+  /** Readable before `ready`. */
+  repositories(): Repository[];
+  repository(repoId: number): Repository | undefined;
+  /** Ignores case. */
+  repositoryNamed(fullName: string): Repository | undefined;
+  putRepositories(repositories: Repository[]): Promise<void>;
+  /** Takes its issues and its checkpoint with it. */
+  removeRepository(repoId: number): Promise<void>;
+  /** Excluded repositories keep their issues, but searches leave them out. */
+  setExcluded(repoIds: number[]): void;
+  issueCounts(repoId: number): { open: number; total: number };
+
+  /** Sync's place in a repository. The cache forgets it whenever it loses data of that repository. */
+  checkpoint(repoId: number): string | undefined;
+  putCheckpoint(repoId: number, checkpoint: string): Promise<void>;
+
+  /** A copy older than the cached one is ignored. */
+  putIssues(issues: Issue[]): Promise<void>;
+  removeIssues(refs: IssueRef[]): Promise<void>;
+  /** Merges by id. A comment may arrive before its issue. */
+  putComments(repoId: number, comments: Comment[]): Promise<void>;
+  replaceComments(ref: IssueRef, comments: Comment[]): Promise<void>;
+  /** Null facts record that GitHub had none to give. */
+  putFacts(entries: { ref: IssueRef; facts: IssueFacts | null }[], time: number): Promise<void>;
+
+  row(ref: IssueRef): IssueRow | undefined;
+  digests(repoId: number): IssueDigest[];
+  thread(ref: IssueRef): Promise<Thread | undefined>;
+  /** How many searchable items have never had their facts stored. */
+  missingFactsCount(): number;
+
+  /** Resolves once the first 30 matches are known. An aborted search rejects. */
+  search(filter: Filter, sort: Sort, signal?: AbortSignal): Promise<SearchResults>;
+  count(filter: Filter, signal?: AbortSignal): Promise<number>;
+  /** The names in use, as GitHub spells them, most used first. */
+  names(field: NameField, repoId?: number): NameCount[];
+  /** The names of the organisation's issue fields in use. */
+  fieldNames(): string[];
+
+  /** Stops background work. Writes that come later are dropped. */
+  close(): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+import { issueLinkSchema } from "./issue";
+
+export const FACTS_BATCH_LIMIT = 50;
+
+/** What only GitHub's GraphQL API tells about an item. Issues leave the pull request fields empty. */
+export const issueFactsSchema = z.object({
+  nodeId: z.string(),
+  /** Pull requests that close this issue, or issues that this pull request closes. */
+  linked: z.array(issueLinkSchema),
+  /** Each as `OWNER/NUMBER`; null when the token may not read projects. */
+  projects: z.array(z.string()).nullable(),
+  blockedBy: z.array(issueLinkSchema),
+  blocking: z.array(issueLinkSchema),
+  headBranch: z.string().nullable(),
+  baseBranch: z.string().nullable(),
+  review: z.enum(["none", "required", "approved", "changes_requested"]).nullable(),
+  reviewedBy: z.array(z.string()),
+  requestedUsers: z.array(z.string()),
+  /** Each as `ORG/TEAM`. */
+  requestedTeams: z.array(z.string()),
+  checkStatus: z.enum(["pending", "success", "failure"]).nullable(),
+  queued: z.boolean(),
+  commitIds: z.array(z.string()),
+});
+export type IssueFacts = z.infer<typeof issueFactsSchema>;
+
+export const factsRequestSchema = z.object({
+  nodeIds: z.array(z.string().min(1).max(200)).min(1).max(FACTS_BATCH_LIMIT),
+  /** Asking without the `read:project` scope would fail the whole query. */
+  withProjects: z.boolean(),
+});
+export type FactsRequest = z.infer<typeof factsRequestSchema>;

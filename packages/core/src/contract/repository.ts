@@ -1,0 +1,27 @@
+import { z } from "zod";
+
+export const repositorySchema = z.object({
+  id: z.number(),
+  fullName: z.string(),
+  description: z.string().nullable(),
+  private: z.boolean(),
+  visibility: z.enum(["public", "private", "internal"]),
+  archived: z.boolean(),
+  hasIssues: z.boolean(),
+  language: z.string().nullable(),
+  defaultBranch: z.string(),
+  canPush: z.boolean(),
+  pushedAt: z.string().nullable(),
+  htmlUrl: z.string(),
+});
+export type Repository = z.infer<typeof repositorySchema>;
+
+export const readmeSchema = z.object({
+  /** Where the file lies in the repository; its extension says whether it is Markdown. */
+  path: z.string(),
+  text: z.string(),
+  /** The file's page and its raw address, against which relative links and images resolve. */
+  htmlUrl: z.string(),
+  rawUrl: z.string(),
+});
+export type Readme = z.infer<typeof readmeSchema>;

@@ -1,0 +1,40 @@
+/** Small values that are read and written at once: what the user made, and the first screen. */
+export interface SmallStore {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  delete(key: string): void;
+  keys(): string[];
+}
+
+export type BulkValue = string | ArrayBuffer;
+
+/** Large values. A write may stop between two entries, so their order matters. */
+export interface BulkStore {
+  read(keys: string[]): Promise<(BulkValue | undefined)[]>;
+  /** An undefined value deletes its key. */
+  write(entries: [key: string, value: BulkValue | undefined][]): Promise<void>;
+  keys(): Promise<string[]>;
+}
+
+/** Each name is an instance of its own, so damage to one leaves the others whole. */
+export interface DeviceStorage {
+  small(name: string): SmallStore;
+  bulk(name: string): BulkStore;
+  /** Deletes every instance whose name starts with `prefix`. */
+  destroy(prefix: string): Promise<void>;
+}
+
+/** The keychain, which holds the grant and nothing else. */
+export interface SecretStore {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A write that the device refused for lack of space. */
+export class StorageFullError extends Error {
+  constructor(cause?: unknown) {
+    super("This device is out of storage. Free some space, then try again.", { cause });
+    this.name = "StorageFullError";
+  }
+}
