@@ -1,0 +1,49 @@
+import type { FactField, Filter } from "./filter";
+
+export type TextTerm = Extract<Filter, { kind: "text" }>;
+
+interface Leaf {
+  filter: Filter;
+  negated: boolean;
+}
+
+function leaves(filter: Filter, negated = false): Leaf[] {
+  if ("items" in filter) return filter.items.flatMap((item) => leaves(item, negated));
+  return filter.kind === "not" ? leaves(filter.item, !negated) : [{ filter, negated }];
+}
+
+/** The words and phrases that a match may hold, as opposed to those that it must lack. */
+export function wantedTerms(filter: Filter): TextTerm[] {
+  return leaves(filter).flatMap((leaf) =>
+    leaf.filter.kind === "text" && !leaf.negated ? [leaf.filter] : [],
+  );
+}
+
+const FACT_SUBJECTS: Record<FactField | "queued", string> = {
+  linked: "Links",
+  project: "Projects",
+  blockedBy: "Dependencies",
+  blocking: "Dependencies",
+  head: "Branches",
+  base: "Branches",
+  review: "Reviews",
+  reviewedBy: "Reviews",
+  requestedUser: "Review requests",
+  requestedTeam: "Review requests",
+  checkStatus: "Checks",
+  commit: "Commits",
+  queued: "Merge queues",
+};
+
+/** The facts that a filter reads, each with what to call it. */
+export function factsUsed(filter: Filter): { fact: string; subject: string }[] {
+  const used = new Set(
+    leaves(filter).map(({ filter: leaf }): string | null => {
+      if (leaf.kind === "name" || leaf.kind === "has") return leaf.field;
+      return leaf.kind === "flag" && leaf.flag === "queued" ? leaf.flag : null;
+    }),
+  );
+  return Object.entries(FACT_SUBJECTS)
+    .filter(([fact]) => used.has(fact))
+    .map(([fact, subject]) => ({ fact, subject }));
+}

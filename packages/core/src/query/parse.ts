@@ -1,0 +1,143 @@
+import { allOf, anyOf, not, NOTHING } from "./build";
+import type { QueryContext } from "./context";
+import { ALL_SCOPES, EVERYTHING, type Filter, type Sort, type TextScope } from "./filter";
+import { attempt, QueryProblem } from "./problem";
+import { filterQualifier, IN_QUALIFIER, isQualifierKey, SORT_QUALIFIER } from "./qualifiers";
+import { groupTokens, MAX_QUERY_LENGTH, type Group, type Term } from "./syntax";
+import { tokenize, type QualifierToken } from "./tokens";
+import type { Reading } from "./values";
+import { wordFilter, wordNotice } from "./words";
+
+export interface ParsedQuery {
+  /** Matches nothing while there is an `error`. */
+  filter: Filter;
+  /** Null unless the query has a `sort:`. */
+  sort: Sort | null;
+  /** Names the first thing that cannot be answered. */
+  error: string | null;
+  /** Says how the query was read, where that might surprise. */
+  notice: string | null;
+}
+
+/** Never throws. With a `caret`, the value that it is at may be half typed. */
+export function parseQuery(query: string, context: QueryContext, caret?: number): ParsedQuery {
+  const parsed = attempt(() => new Parser(query, context, caret).parse());
+  if (!(parsed instanceof QueryProblem)) return parsed;
+  return { filter: NOTHING, sort: null, error: parsed.message, notice: null };
+}
+
+const isPresent = <Item>(item: Item | null): item is Item => item !== null;
+
+/** Its methods return null for a part that asks for nothing, which is then left out. */
+class Parser {
+  private sort: Sort | null = null;
+  private notice: string | null = null;
+
+  constructor(
+    private readonly query: string,
+    private readonly context: QueryContext,
+    private readonly caret: number | undefined,
+  ) {}
+
+  parse(): ParsedQuery {
+    const { length } = this.query;
+    if (length > MAX_QUERY_LENGTH) {
+      throw new QueryProblem(
+        `A search can be at most ${MAX_QUERY_LENGTH} characters long, and this one has ${length}.`,
+      );
+    }
+    const filter = this.group(groupTokens(tokenize(this.query, isQualifierKey)), ALL_SCOPES);
+    return { filter: filter ?? EVERYTHING, sort: this.sort, error: null, notice: this.notice };
+  }
+
+  private notify(notice: string | undefined): void {
+    this.notice ??= notice ?? null;
+  }
+
+  /** An `in:` holds for its own run, and for the runs of its group that have none. */
+  private group({ runs }: Group, outerScopes: TextScope[]): Filter | null {
+    const groupScopes = this.scopes(runs.flat()) ?? outerScopes;
+    const filters = runs
+      .map((run) => this.run(run, this.scopes(run) ?? groupScopes))
+      .filter(isPresent);
+    return filters.length > 0 ? anyOf(filters) : null;
+  }
+
+  private scopes(terms: Term[]): TextScope[] | null {
+    const wanted = terms.flatMap(({ body, negated }) => {
+      if (body.kind !== "qualifier" || body.key !== IN_QUALIFIER.key) return [];
+      const listed = this.values(body, IN_QUALIFIER.values.read);
+      if (!negated || listed.length === 0) return listed;
+      return ALL_SCOPES.filter((scope) => !listed.includes(scope));
+    });
+    return wanted.length > 0 ? ALL_SCOPES.filter((scope) => wanted.includes(scope)) : null;
+  }
+
+  private run(terms: Term[], scopes: TextScope[]): Filter | null {
+    const required: Filter[][] = [];
+    const families = new Map<string, Filter[]>();
+    for (const term of terms) {
+      const filter = this.term(term, scopes);
+      if (!filter) continue;
+      const { body, negated, afterAnd } = term;
+      const family = body.kind === "qualifier" && !negated && filterQualifier(body.key)?.family;
+      const alternatives = (family && !afterAnd && families.get(family)) || [];
+      if (alternatives.length === 0) required.push(alternatives);
+      alternatives.push(filter);
+      if (family) families.set(family, alternatives);
+    }
+    return required.length > 0 ? allOf(required.map(anyOf)) : null;
+  }
+
+  private term({ body, negated }: Term, scopes: TextScope[]): Filter | null {
+    if (body.kind === "qualifier") return this.qualifier(body, negated);
+    let filter: Filter | null = null;
+    if (body.kind === "group") filter = this.group(body, scopes);
+    else if (body.text.trim() !== "") {
+      this.notify(wordNotice(body));
+      filter = wordFilter(body, scopes);
+    }
+    return filter && negated ? not(filter) : filter;
+  }
+
+  private qualifier(token: QualifierToken, negated: boolean): Filter | null {
+    if (token.key === SORT_QUALIFIER.key) {
+      const sorts = this.values(token, SORT_QUALIFIER.values.read);
+      if (negated || sorts.length > 1) {
+        throw this.refusal(token, "Give one sort, ending in -asc to reverse it.");
+      }
+      this.sort = sorts[0] ?? this.sort;
+    }
+    const qualifier = filterQualifier(token.key);
+    if (!qualifier) return null;
+    const filters = this.values(token, qualifier.values.read);
+    if (filters.length === 0) return null;
+    if (!negated) return anyOf(filters);
+    const domain = qualifier.domain ? anyOf(this.values(token, qualifier.domain)) : EVERYTHING;
+    return allOf([domain, not(anyOf(filters))]);
+  }
+
+  private values<Meaning>(token: QualifierToken, read: (reading: Reading) => Meaning): Meaning[] {
+    const given = token.values.filter(({ text }) => text.trim() !== "");
+    if (given.length === 0 && this.caret !== token.end) {
+      this.notify(`“${this.written(token)}” is left out: its value must follow with no space.`);
+    }
+    return given.flatMap(({ text, quoted, end }) => {
+      const typing = this.caret === end;
+      const notify = (notice: string) => this.notify(notice);
+      const meaning = attempt(() => read({ text, quoted, typing, context: this.context, notify }));
+      if (!(meaning instanceof QueryProblem)) return [meaning];
+      if (!typing || !meaning.unfinished) throw this.refusal(token, meaning.message);
+      this.notify(`“${this.written(token)}” is left out until it is complete.`);
+      return [];
+    });
+  }
+
+  private written({ start, end }: QualifierToken): string {
+    return this.query.slice(start, end);
+  }
+
+  private refusal(token: QualifierToken, reason: string): QueryProblem {
+    return new QueryProblem(`Cannot search for “${this.written(token)}”. ${reason}`);
+  }
+}

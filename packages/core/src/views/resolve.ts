@@ -1,0 +1,62 @@
+import { allOf, named, NOTHING } from "../query/build";
+import { queryContext, type QuerySession } from "../query/context";
+import type { Filter, Sort } from "../query/filter";
+import { factsUsed, wantedTerms, type TextTerm } from "../query/inspect";
+import { parseQuery } from "../query/parse";
+import { QueryProblem } from "../query/problem";
+import { toFilter } from "./condition-filter";
+import { BUILT_IN_VIEWS, CHIPS, type Criteria } from "./list-view";
+
+export interface ResolvedView {
+  /** Matches nothing while there is an `error`. */
+  filter: Filter;
+  sort: Sort;
+  /** What to mark in the results. */
+  terms: TextTerm[];
+  error: string | null;
+  /** Why the results may not be what was expected. */
+  notice: string | null;
+}
+
+const PROJECT_SCOPES = ["read:project", "project"];
+
+function factsNotice(filter: Filter, { account, cache }: QuerySession): string | null {
+  const used = factsUsed(filter);
+  const readsProjects = account.scopes.some((scope) => PROJECT_SCOPES.includes(scope));
+  if (!readsProjects && used.some(({ fact }) => fact === "project")) {
+    return "Projects are unknown, because read:project was not granted. Sign in again to grant it.";
+  }
+  const missing = used[0] ? cache.missingFactsCount() : 0;
+  if (missing === 0) return null;
+  const items = missing === 1 ? "1 item" : `${missing} items`;
+  return `${used[0]?.subject} are not synced yet for ${items}, so these results may change.`;
+}
+
+/**
+ * Needs `session.cache.ready`. Pass the search field's `caret` while it has the focus, so that a
+ * half-typed value keeps useful results.
+ */
+export function resolveView(view: Criteria, session: QuerySession, caret?: number): ResolvedView {
+  const context = queryContext(session);
+  const typed = parseQuery(view.text, context, caret);
+  const sort = typed.sort ?? view.sort;
+  const refused = (error: string) => ({ filter: NOTHING, sort, terms: [], error, notice: null });
+  if (typed.error !== null) return refused(typed.error);
+
+  const conditions = toFilter(view.root, context);
+  if (conditions instanceof QueryProblem) return refused(conditions.message);
+
+  const filterOf = ({ query }: { query: string }) => parseQuery(query, context).filter;
+  const parts = [conditions, ...view.chips.map((chip) => filterOf(CHIPS[chip])), typed.filter];
+  if (typeof view.scope === "number") {
+    const repository = session.cache.repository(view.scope);
+    if (!repository) return refused("This view's repository is not in the cache.");
+    parts.unshift(named("repo", repository.fullName));
+  } else {
+    parts.unshift(filterOf(BUILT_IN_VIEWS[view.scope]));
+  }
+
+  const filter = allOf(parts);
+  const notice = factsNotice(filter, session) ?? typed.notice;
+  return { filter, sort, terms: wantedTerms(filter), error: null, notice };
+}

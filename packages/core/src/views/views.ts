@@ -1,0 +1,82 @@
+import type { ObservableReadable } from "@legendapp/state";
+
+import { withoutSort } from "../query/edit";
+import type { Sort } from "../query/filter";
+import type { Session } from "../session/client";
+import type { SmallStore } from "../storage/storage";
+import { persisted } from "../user/persisted";
+import { NO_CONDITIONS, type ConditionGroup } from "./conditions";
+import { describeGroup } from "./describe";
+import { criteriaOf, listViewSchema, viewOfScope } from "./list-view";
+import type { ChipId, ListView, Scope } from "./list-view";
+import { openRecentSearches, type RecentSearches } from "./recent-searches";
+import { openSavedFilters, type SavedFilter, type SavedFilters } from "./saved-filters";
+
+/** What the issue list shows, kept across restarts, and every way to change it. */
+export interface Views {
+  readonly current$: ObservableReadable<ListView>;
+  current(): ListView;
+  readonly saved: SavedFilters;
+  readonly recent: RecentSearches;
+  setText(text: string): void;
+  toggleChip(chip: ChipId): void;
+  /** Also takes any `sort:` out of the search text, which would override it. */
+  setSort(sort: Sort): void;
+  setConditions(root: ConditionGroup): void;
+  showScope(scope: Scope): void;
+  showSaved(filter: SavedFilter): void;
+  /** Shows a query over everything cached. */
+  showQuery(text: string): void;
+  /** Drops what `filterLabel` names: a saved filter with all that it set, or else the conditions. */
+  dropFilter(): void;
+  /** Back to everything cached, in the same order. */
+  clear(): void;
+}
+
+/** The text of the active filter's chip, or null when there is no such filter. */
+export function filterLabel(view: ListView, saved: SavedFilter[]): string | null {
+  return saved.find(({ id }) => id === view.savedId)?.name ?? (describeGroup(view.root) || null);
+}
+
+export function openViews(userStore: SmallStore): Views {
+  const view = persisted(userStore, "list-view", listViewSchema, viewOfScope("all"));
+  const saved = openSavedFilters(userStore);
+  const change = (changes: Partial<ListView>) => view.set({ ...view.get(), ...changes });
+  const showScope = (scope: Scope, text = "") =>
+    view.set({ ...viewOfScope(scope), text, sort: view.get().sort });
+
+  return {
+    current$: view.value$,
+    current: view.get,
+    saved,
+    recent: openRecentSearches(userStore),
+    setText: (text) => change({ text }),
+    toggleChip(chip) {
+      const { chips } = view.get();
+      change({
+        chips: chips.includes(chip) ? chips.filter((it) => it !== chip) : [...chips, chip],
+      });
+    },
+    setSort: (sort) => change({ sort, text: withoutSort(view.get().text) }),
+    setConditions(root) {
+      if (JSON.stringify(root) !== JSON.stringify(view.get().root)) change({ root, savedId: null });
+    },
+    showScope: (scope) => showScope(scope),
+    showSaved: (filter) => view.set({ ...criteriaOf(filter), savedId: filter.id }),
+    showQuery: (text) => showScope("all", text),
+    dropFilter() {
+      if (saved.all().some(({ id }) => id === view.get().savedId)) showScope("all");
+      else change({ root: NO_CONDITIONS, savedId: null });
+    },
+    clear: () => showScope("all"),
+  };
+}
+
+const opened = new WeakMap<SmallStore, Views>();
+
+/** The one `Views` of a session's account. */
+export function viewsOf({ userStore }: Pick<Session, "userStore">): Views {
+  const views = opened.get(userStore) ?? openViews(userStore);
+  opened.set(userStore, views);
+  return views;
+}
