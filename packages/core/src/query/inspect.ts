@@ -1,6 +1,4 @@
-import type { FactField, Filter } from "./filter";
-
-export type TextTerm = Extract<Filter, { kind: "text" }>;
+import type { FactField, Filter, TextScope } from "./filter";
 
 interface Leaf {
   filter: Filter;
@@ -12,10 +10,12 @@ function leaves(filter: Filter, negated = false): Leaf[] {
   return filter.kind === "not" ? leaves(filter.item, !negated) : [{ filter, negated }];
 }
 
-/** The words and phrases that a match may hold, as opposed to those that it must lack. */
-export function wantedTerms(filter: Filter): TextTerm[] {
-  return leaves(filter).flatMap((leaf) =>
-    leaf.filter.kind === "text" && !leaf.negated ? [leaf.filter] : [],
+/** The words and phrases that a match may hold in any of `scopes`, and not those that it must lack. */
+export function wantedTerms(filter: Filter, scopes: TextScope[]): string[] {
+  return leaves(filter).flatMap(({ filter: leaf, negated }) =>
+    leaf.kind === "text" && !negated && leaf.scopes.some((it) => scopes.includes(it))
+      ? [leaf.text]
+      : [],
   );
 }
 

@@ -1,7 +1,7 @@
 import { allOf, named, NOTHING } from "../query/build";
 import { queryContext, type QuerySession } from "../query/context";
 import type { Filter, Sort } from "../query/filter";
-import { factsUsed, wantedTerms, type TextTerm } from "../query/inspect";
+import { factsUsed, wantedTerms } from "../query/inspect";
 import { parseQuery } from "../query/parse";
 import { QueryProblem } from "../query/problem";
 import { toFilter } from "./condition-filter";
@@ -11,8 +11,9 @@ export interface ResolvedView {
   /** Matches nothing while there is an `error`. */
   filter: Filter;
   sort: Sort;
-  /** What to mark in the results. */
-  terms: TextTerm[];
+  /** What to mark in a title, and what to look for in the body and comments for an excerpt. */
+  titleTerms: string[];
+  excerptTerms: string[];
   error: string | null;
   /** Why the results may not be what was expected. */
   notice: string | null;
@@ -40,7 +41,14 @@ export function resolveView(view: Criteria, session: QuerySession, caret?: numbe
   const context = queryContext(session);
   const typed = parseQuery(view.text, context, caret);
   const sort = typed.sort ?? view.sort;
-  const refused = (error: string) => ({ filter: NOTHING, sort, terms: [], error, notice: null });
+  const refused = (error: string) => ({
+    filter: NOTHING,
+    sort,
+    titleTerms: [],
+    excerptTerms: [],
+    error,
+    notice: null,
+  });
   if (typed.error !== null) return refused(typed.error);
 
   const conditions = toFilter(view.root, context);
@@ -57,6 +65,12 @@ export function resolveView(view: Criteria, session: QuerySession, caret?: numbe
   }
 
   const filter = allOf(parts);
-  const notice = factsNotice(filter, session) ?? typed.notice;
-  return { filter, sort, terms: wantedTerms(filter), error: null, notice };
+  return {
+    filter,
+    sort,
+    titleTerms: wantedTerms(filter, ["title"]),
+    excerptTerms: wantedTerms(filter, ["body", "comments"]),
+    error: null,
+    notice: factsNotice(filter, session) ?? typed.notice,
+  };
 }
