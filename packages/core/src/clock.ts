@@ -3,6 +3,8 @@ export interface Clock {
   now(): number;
   /** Runs `task` after `ms`, and returns what cancels it. */
   after(ms: number, task: () => void): () => void;
+  /** Lets input and drawing run between two slices of long work. */
+  yield(): Promise<void>;
 }
 
 export const systemClock: Clock = {
@@ -11,6 +13,8 @@ export const systemClock: Clock = {
     const timer = setTimeout(task, ms);
     return () => clearTimeout(timer);
   },
+  // React Native's setImmediate is a microtask, and would let nothing through.
+  yield: () => new Promise((resolve) => setTimeout(resolve, 0)),
 };
 
 export function sleep(clock: Clock, ms: number): Promise<void> {

@@ -1,0 +1,113 @@
+import { z } from "zod";
+
+import {
+  deviceCodeSchema,
+  grantSchema,
+  healthSchema,
+  pollResultSchema,
+  viewerSchema,
+} from "../contract/auth";
+import { issueFactsSchema } from "../contract/facts";
+import {
+  commentSchema,
+  issueEventSchema,
+  issueKey,
+  issueSchema,
+  labelSchema,
+  personSchema,
+} from "../contract/issue";
+import {
+  attachmentsSchema,
+  issueLookupSchema,
+  pageSchema,
+  repositoryPageSchema,
+} from "../contract/replies";
+import { readmeSchema } from "../contract/repository";
+import { emojiEntrySchema, statusSnapshotSchema } from "../contract/service";
+import type { Api, Conditional, FeedOptions } from "./api";
+import { ApiError } from "./error";
+import { errorOf, type Call, type Reply, type Transport } from "./transport";
+
+const teamPage = pageSchema(z.string());
+const issuePage = pageSchema(issueSchema);
+const commentPage = pageSchema(commentSchema);
+const personPage = pageSchema(personSchema);
+const labelPage = pageSchema(labelSchema);
+const eventPage = pageSchema(issueEventSchema);
+const factsList = z.array(issueFactsSchema);
+const emojiList = z.array(emojiEntrySchema);
+
+/** The token, the queue and the timeout are all the transport's business. */
+export function createHttpApi(transport: Transport): Api {
+  async function send(call: Call): Promise<Reply> {
+    const reply = await transport(call);
+    const error = errorOf(reply);
+    if (error) throw error;
+    return reply;
+  }
+
+  const ask = async <Data>(schema: z.ZodType<Data>, call: Call) => check(schema, await send(call));
+
+  async function list<Data>(
+    schema: z.ZodType<Data>,
+    path: string,
+    { since, page, etag }: FeedOptions = {},
+  ): Promise<Conditional<Data>> {
+    const reply = await send({ ...get(path), query: { since, page }, etag });
+    if (reply.serverTime === null) throw unexpectedReply();
+    return reply.status === 304
+      ? { data: null, etag: etag ?? null, serverTime: reply.serverTime }
+      : { data: check(schema, reply), etag: reply.etag, serverTime: reply.serverTime };
+  }
+
+  return {
+    health: () => ask(healthSchema, unmetered(get("/health"))),
+    startDeviceFlow: () => ask(deviceCodeSchema, unmetered(post("/auth/device"))),
+    pollDeviceFlow: (deviceCode) =>
+      ask(pollResultSchema, unmetered(post("/auth/poll", { deviceCode }))),
+    refreshGrant: (refreshToken) =>
+      ask(grantSchema, unmetered(post("/auth/refresh", { refreshToken }))),
+    revokeToken: async () => void (await send(unmetered(post("/auth/revoke")))),
+    viewer: () => ask(viewerSchema, get("/me")),
+    teams: (options) => list(teamPage, "/me/teams", options),
+    repositories: (options) => list(repositoryPageSchema, "/repos", options),
+    issues: (repoId, options) => list(issuePage, `/repos/${repoId}/issues`, options),
+    commentFeed: (repoId, options) => list(commentPage, `/repos/${repoId}/comments`, options),
+    collaborators: (repoId, options) => list(personPage, `/repos/${repoId}/collaborators`, options),
+    labels: (repoId, options) => list(labelPage, `/repos/${repoId}/labels`, options),
+    readme: (repoId) => ask(readmeSchema, get(`/repos/${repoId}/readme`)),
+    issue: (ref) => ask(issueLookupSchema, get(`/issues/${issueKey(ref)}`)),
+    comments: (ref, options) => list(commentPage, `/issues/${issueKey(ref)}/comments`, options),
+    events: (ref, options) => list(eventPage, `/issues/${issueKey(ref)}/events`, options),
+    attachments: (ref, comment) =>
+      ask(attachmentsSchema, {
+        ...get(`/issues/${issueKey(ref)}/attachments`),
+        query: { comment },
+      }),
+    facts: (request) => ask(factsList, { ...post("/facts", request), resource: "graphql" }),
+    createIssue: (issue) => ask(issueSchema, post("/issues", issue)),
+    createComment: (ref, comment) =>
+      ask(commentSchema, post(`/issues/${issueKey(ref)}/comments`, comment)),
+    updateIssue: (ref, patch) =>
+      ask(issueSchema, { ...post(`/issues/${issueKey(ref)}`, patch), method: "PATCH" }),
+    emoji: (options) => list(emojiList, "/emoji", options),
+    status: () => ask(statusSnapshotSchema, unmetered(get("/status"))),
+  };
+}
+
+const get = (path: string): Call => ({ method: "GET", path, resource: "core" });
+const post = (path: string, body?: unknown): Call => ({ ...get(path), method: "POST", body });
+const unmetered = (call: Call): Call => ({ ...call, resource: null });
+
+function check<Data>(schema: z.ZodType<Data>, reply: Reply): Data {
+  const checked = schema.safeParse(reply.json);
+  if (!checked.success) throw unexpectedReply();
+  return checked.data;
+}
+
+function unexpectedReply(): ApiError {
+  return new ApiError({
+    code: "upstream",
+    message: "The server sent an answer that the app cannot read.",
+  });
+}
