@@ -1,0 +1,80 @@
+import { MINUTE } from "../clock";
+import type { Comment, Issue } from "../contract/issue";
+import type { Session } from "../session/client";
+import type { DraftContent, DraftTarget } from "./draft";
+
+/** What a draft becomes on GitHub. */
+export type Post = Issue | Comment;
+
+export const isIssue = (post: Post): post is Issue => "title" in post;
+
+/** Tells the posts of one target apart. */
+export const postId = (post: Post): number => (isIssue(post) ? post.number : post.id);
+
+/** How far GitHub's machines may disagree on the time. */
+export const CLOCK_SLACK = MINUTE;
+
+export function createPost(
+  { api }: Session,
+  { repoId, issueNumber }: DraftTarget,
+  { title, body, labels, assignees }: DraftContent,
+): Promise<Post> {
+  return issueNumber === null
+    ? api.createIssue({ repoId, title: title.trim(), body, labels, assignees })
+    : api.createComment({ repoId, number: issueNumber }, { body });
+}
+
+/** The target's posts that changed since a time by GitHub's clock, a page at a time. */
+export async function fetchPosts(
+  { api }: Session,
+  { repoId, issueNumber }: DraftTarget,
+  since: number | undefined,
+  page?: string,
+): Promise<{ posts: Post[]; next: string | undefined; serverTime: number }> {
+  const options = { page, since: since === undefined ? undefined : toWholeSeconds(since) };
+  const { data, serverTime } =
+    issueNumber === null
+      ? await api.issues(repoId, options)
+      : await api.comments({ repoId, number: issueNumber }, options);
+  return { posts: data?.items ?? [], next: data?.next ?? undefined, serverTime };
+}
+
+const toWholeSeconds = (time: number) => `${new Date(time).toISOString().slice(0, 19)}Z`;
+
+export async function cachedPosts(
+  { cache }: Session,
+  { repoId, issueNumber }: DraftTarget,
+): Promise<{ id: number; updatedAt: number }[]> {
+  await cache.ready;
+  if (issueNumber === null) {
+    return cache.digests(repoId).map(({ number, updatedAt }) => ({ id: number, updatedAt }));
+  }
+  const thread = await cache.thread({ repoId, number: issueNumber });
+  return (thread?.comments ?? []).map(({ id, updatedAt }) => ({
+    id,
+    updatedAt: Date.parse(updatedAt),
+  }));
+}
+
+export async function cachePost({ cache }: Session, repoId: number, post: Post): Promise<void> {
+  if (isIssue(post)) return cache.putIssues([post]);
+  await cache.putComments(repoId, [post]);
+  const thread = await cache.thread({ repoId, number: post.issueNumber });
+  if (thread && thread.issue.commentCount < thread.comments.length) {
+    await cache.putIssues([{ ...thread.issue, commentCount: thread.comments.length }]);
+  }
+}
+
+/** GitHub drops labels and assignees that it does not accept, and reports no error. */
+export function describeDropped(wanted: DraftContent, post: Post): string | null {
+  if (!isIssue(post)) return null;
+  const missing = (names: string[], kept: string[]) =>
+    names.filter((name) => !kept.some((other) => other.toLowerCase() === name.toLowerCase()));
+  const labels = post.labels.map(({ name }) => name);
+  const logins = post.assignees.map(({ login }) => login);
+  const dropped = [
+    ...missing(wanted.labels, labels).map((name) => `the label “${name}”`),
+    ...missing(wanted.assignees, logins).map((login) => `the assignee @${login}`),
+  ];
+  return dropped.length === 0 ? null : `GitHub left out ${dropped.join(", ")}.`;
+}
