@@ -128,7 +128,7 @@ class Parser {
       const meaning = attempt(() => read({ text, quoted, typing, context: this.context, notify }));
       if (!(meaning instanceof QueryProblem)) return [meaning];
       if (!typing || !meaning.unfinished) throw this.refusal(token, meaning.message);
-      this.notify(`“${this.written(token)}” is left out until it is complete.`);
+      this.notify(`“${this.written(token)}” is left out for now. ${meaning.message}`);
       return [];
     });
   }

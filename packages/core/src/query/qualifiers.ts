@@ -96,7 +96,7 @@ const projectValues: Values = {
   ...projects,
   read(reading) {
     if (reading.text.split("/").length < 3) return projects.read(reading);
-    throw new QueryProblem("That names a classic project, which GitHub's API no longer serves.");
+    throw new QueryProblem("That names a classic project, and those are not synced.");
   },
 };
 

@@ -11,6 +11,7 @@ const COMPARISON = /^(>=|<=|>|<|=|≥|≤)(.*)$/;
 export function readRange(written: string, readPoint: ReadPoint, step = 1): Bounds {
   // NFKC turns full-width digits into plain ones, and an ellipsis into three dots.
   const text = written.normalize("NFKC").replace(/[–−]/g, "-").trim();
+  if (/[^.]\.$/.test(text)) throw new QueryProblem("A range has two dots, as in 1..5.", true);
   const [, operator, operand = ""] = COMPARISON.exec(text) ?? [];
   if (operator) {
     const { min, max } = readPoint(operand);
@@ -25,7 +26,8 @@ export function readRange(written: string, readPoint: ReadPoint, step = 1): Boun
   if (to === undefined || more.length > 0) return readPoint(text);
   const min = isOpen(from) ? -Infinity : readPoint(from).min;
   const max = isOpen(to) ? Infinity : readPoint(to).max;
-  if (min > max) throw new QueryProblem("The range ends before it starts.", true);
+  if (min > max)
+    throw new QueryProblem("The range ends before it starts.", to.length < from.length);
   return { min, max };
 }
 
@@ -34,10 +36,7 @@ const exactly = (value: number): Bounds => ({ min: value, max: value });
 export function readCount(text: string): Bounds {
   // "000" is what a comma list leaves of "1,000".
   if (/^(0|[1-9]\d{0,14})$/.test(text)) return exactly(Number(text));
-  throw new QueryProblem(
-    "Use a whole number or a range, such as 5, >10 or 1..20.",
-    /^(\d*|\*)\.?$/.test(text) && !text.startsWith("0"),
-  );
+  throw new QueryProblem("Use a whole number or a range, such as 5, >10 or 1..20.", text === "");
 }
 
 export function readDecimal(text: string): Bounds {
@@ -50,7 +49,7 @@ const TIME = /^(.+)[t ](\d\d?):(\d\d)(?::(\d\d)(?:\.\d+)?)?(z|[+-]\d\d(?::?\d\d)
 const RELATIVE_DATE = /^@?(today|yesterday)(?:([+-]\d{1,4})([dwmy]?))?$/;
 const YEAR_LAST = /^\d\d?[-/.]\d\d?([-/.]\d{2,4})?$/;
 const DATE_BEGUN =
-  /^(\d{0,3}|\*\.|\d{4}([-/.]\d\d?)?[-/.]0?|\d{4}([-/.]\d\d?){2}(\.|t[\d:+-]*)|@?today[+.-])$/;
+  /^(\d{0,3}|\d{4}([-/.]\d\d?)?[-/.]0?|\d{4}([-/.]\d\d?){2}t[\d:+-]*|@?today[+-])$/;
 
 /** Midnight at the start of a calendar day, whose month counts from 0 and may overflow. */
 type Midnight = (year: number, month: number, day: number) => number;

@@ -65,6 +65,9 @@ export function choice<Meaning>(
 const inAny = (fields: NameField[], name: string, match?: "prefix") =>
   anyOf(fields.map((field) => named(field, name, match)));
 
+const prefixNotice = (noun: string, text: string) =>
+  `Matching every ${noun} that starts with “${text}”.`;
+
 function readName(noun: string, fields: NameField[], reading: Reading): Filter {
   const { text, quoted, typing, context, notify } = reading;
   if (text === "*" && !quoted) return anyOf(fields.map(has));
@@ -74,7 +77,7 @@ function readName(noun: string, fields: NameField[], reading: Reading): Filter {
 
   if (someName((name) => name === typed)) return inAny(fields, text);
   if (typing && someName((name) => name.startsWith(typed))) {
-    notify(`Showing every ${noun} that starts with “${text}”.`);
+    notify(prefixNotice(noun, text));
     return inAny(fields, text, "prefix");
   }
   notify(`Nothing cached has the ${noun} “${text}”.`);
@@ -117,8 +120,13 @@ export function ownedNames(noun: string, field: NameField, separator: "/" | "#")
         .replace(/^https?:\/\/[^/]+\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+).*$/, "$1#$2")
         .replace(/^[@#]/, "");
       const ending = separator + text.toLowerCase();
-      const matches = reading.context.names(field).filter((it) => it.lowerCase.endsWith(ending));
-      if (matches.length > 0) return anyOf(matches.map(({ name }) => named(field, name)));
+      const begun = reading.context.names(field).filter((it) => it.lowerCase.includes(ending));
+      const whole = begun.filter((it) => it.lowerCase.endsWith(ending));
+      if (whole.length > 0) return anyOf(whole.map(({ name }) => named(field, name)));
+      if (reading.typing && begun.length > 0) {
+        reading.notify(prefixNotice(noun, text));
+        return named(field, ending, "contains");
+      }
       return readName(noun, [field], { ...reading, text });
     },
   };
