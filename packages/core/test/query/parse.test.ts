@@ -67,8 +67,21 @@ describe("the website's meanings", () => {
 describe("text that looks like syntax", () => {
   expectMeanings(
     [
-      ...["std::vector", "main()", "--flag", "->", "-1", "https://example.com/a_(b)?q=is:open"],
-      ...["label::new", "C#", "a.cpp:12", "ORDER", "NOTE", '5"', "错误：崩溃", "__proto__:1", ":)"],
+      "std::vector",
+      "main()",
+      "--flag",
+      "->",
+      "-1",
+      "https://example.com/a_(b)?q=is:open",
+      "label::new",
+      "C#",
+      "a.cpp:12",
+      "ORDER",
+      "NOTE",
+      '5"',
+      "错误：崩溃",
+      "__proto__:1",
+      ":)",
     ].map((text) => [text, `<${text}>`]),
   );
   expectMeanings([
