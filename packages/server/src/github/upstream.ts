@@ -1,0 +1,96 @@
+import { ApiError } from "@issue-client/core/api/error";
+import { REPLY_HEADERS } from "@issue-client/core/contract/replies";
+
+import { untilAborted } from "../abort";
+import type { GitHubSettings } from "./settings";
+
+/** The app gives up after 15 s, and should hear why before then. */
+export const UPSTREAM_TIMEOUT_MS = 12_000;
+
+const { limit, remaining, reset, resource, serverTime } = REPLY_HEADERS;
+
+export interface UpstreamRequest {
+  method?: "GET" | "POST" | "PATCH" | "DELETE";
+  headers?: Record<string, string>;
+  /** Sent as JSON. */
+  body?: unknown;
+}
+
+export interface UpstreamReply {
+  status: number;
+  headers: Headers;
+  text: string;
+  /** GitHub's clock, in epoch seconds. */
+  time: number;
+}
+
+/** The calls to GitHub made for one request of the app, under one deadline. */
+export class Upstream {
+  /** The quota and clock of GitHub's latest reply, to pass on. */
+  readonly replyHeaders = new Map<string, string>();
+  readonly settings: GitHubSettings;
+  private readonly controller = new AbortController();
+  private readonly deadline = setTimeout(() => this.cancel(), UPSTREAM_TIMEOUT_MS);
+
+  constructor(settings: GitHubSettings) {
+    this.settings = settings;
+  }
+
+  /** Resolves with any status; follows no redirect. */
+  async send(url: string, request: UpstreamRequest = {}): Promise<UpstreamReply> {
+    const { signal } = this.controller;
+    try {
+      signal.throwIfAborted();
+      return await untilAborted(this.exchange(url, request, signal), signal);
+    } catch {
+      throw signal.aborted
+        ? new ApiError({ code: "timeout", message: "GitHub took too long to answer." })
+        : new ApiError({ code: "unreachable", message: "GitHub could not be reached." });
+    }
+  }
+
+  cancel(): void {
+    this.controller.abort();
+  }
+
+  finish(): void {
+    clearTimeout(this.deadline);
+  }
+
+  private async exchange(url: string, request: UpstreamRequest, signal: AbortSignal) {
+    const hasBody = request.body !== undefined;
+    const { fetch, now } = this.settings;
+    const response = await fetch(url, {
+      method: request.method ?? "GET",
+      headers: {
+        accept: "application/json",
+        "user-agent": "github-issue-client",
+        ...(hasBody && { "content-type": "application/json" }),
+        ...request.headers,
+      },
+      body: hasBody ? JSON.stringify(request.body) : null,
+      redirect: "manual",
+      signal,
+    });
+    const { status, headers } = response;
+    const time = Math.floor((Date.parse(headers.get("date") ?? "") || now()) / 1000);
+    this.replyHeaders.set(serverTime, String(time));
+    for (const name of [limit, remaining, reset, resource]) {
+      const value = headers.get(name);
+      if (value !== null) this.replyHeaders.set(name, value);
+    }
+    return { status, headers, time, text: await response.text() };
+  }
+}
+
+export function unexpectedReply(): ApiError {
+  return new ApiError({ code: "upstream", message: "GitHub gave an unexpected answer." });
+}
+
+export function readJson<Body>(reply: UpstreamReply): Body {
+  try {
+    return JSON.parse(reply.text) as Body;
+  } catch {
+    throw unexpectedReply();
+  }
+}
