@@ -1,0 +1,20 @@
+import { join } from "node:path";
+
+import { mobile, must, root } from "./lib/run.mjs";
+import { whenChanged } from "./lib/stamp.mjs";
+
+const SOURCES = [
+  "pnpm-lock.yaml",
+  "packages/core/src",
+  ...["src", "assets", "public", "index.ts", "app.config.ts", "babel.config.js"].map(
+    (path) => `apps/mobile/${path}`,
+  ),
+];
+
+await whenChanged(SOURCES, "apps/mobile/dist/.build-stamp", () => {
+  console.log("Building the web app. The first build takes a minute or two…");
+  return must(join(root, "node_modules", ".bin", "expo"), ["export", "--platform", "web"], {
+    cwd: mobile,
+    env: { EXPO_UNSTABLE_HEADLESS: "1" },
+  });
+});

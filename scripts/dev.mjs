@@ -1,0 +1,21 @@
+// Runs the backend and Metro side by side, both reloading on change.
+import { join } from "node:path";
+
+import { mobile, root, run } from "./lib/run.mjs";
+
+const [target, ...backendArgs] = process.argv.slice(2);
+const onPhone = target === "phone";
+const cli = join(root, "packages", "server", "src", "cli.ts");
+// A phone reaches the backend over the local network, at Metro's host.
+const host = onPhone ? ["--host", "0.0.0.0"] : [];
+
+process.exitCode = await Promise.race([
+  run("tsx", ["watch", "--clear-screen=false", cli, ...host, ...backendArgs], {
+    cwd: process.cwd(),
+  }),
+  run("expo", ["start", ...(onPhone ? ["--dev-client"] : ["--web", "--localhost"])], {
+    cwd: mobile,
+  }),
+]);
+// Reaches the one that still runs.
+process.emit("SIGTERM", "SIGTERM");
