@@ -1,0 +1,50 @@
+import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
+import { GeistMono_500Medium } from "@expo-google-fonts/geist-mono/500Medium";
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useSyncExternalStore } from "react";
+import { Platform } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { SignInScreen } from "@/components/sign-in/sign-in-screen";
+import { ToastHost } from "@/components/ui/toast";
+import { colors } from "@/constants/theme";
+import { deviceClient } from "@/lib/device-client";
+
+import { SignedInApp } from "./signed-in-app";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot() {
+  const client = deviceClient();
+  const subscribe = (notify: () => void) => client.sessionRevision$.onChange(notify);
+  const session = useSyncExternalStore(subscribe, () => client.session());
+  const revision = useSyncExternalStore(subscribe, () => client.sessionRevision$.peek());
+
+  const [fontsLoaded, fontError] = useFonts({ GeistMono_400Regular, GeistMono_500Medium });
+  // A browser swaps a font in when it arrives; a phone's text keeps the one it was drawn with.
+  const ready = fontsLoaded || fontError !== null || Platform.OS === "web";
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  if (!ready) return null;
+
+  return (
+    <GestureHandlerRootView style={ROOT}>
+      <KeyboardProvider>
+        <StatusBar style="light" />
+        {/* Sign-in is no route, so a link that was opened first still leads where it points. */}
+        {session ? (
+          <SignedInApp key={revision} session={session} />
+        ) : (
+          <SignInScreen client={client} />
+        )}
+        <ToastHost />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const ROOT = { flex: 1, backgroundColor: colors.page };

@@ -1,0 +1,49 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import type { Session } from "@issue-client/core/session/client";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { DarkTheme, Stack, ThemeProvider } from "expo-router";
+import { useEffect, useState } from "react";
+
+import { InitialSyncScreen } from "@/components/sign-in/initial-sync-screen";
+import { colors } from "@/constants/theme";
+import { useDeviceSignals } from "@/hooks/use-device-signals";
+import { useSyncState } from "@/hooks/use-sync-state";
+import { SessionContext } from "@/state/session";
+
+export function SignedInApp({ session }: { session: Session }) {
+  // One for each session, so that no answer outlives its account.
+  const [queries] = useState(
+    () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
+  );
+  useEffect(() => () => queries.clear(), [queries]);
+  useDeviceSignals(session.sync);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={queries}>
+        <BottomSheetModalProvider>
+          <Routes />
+        </BottomSheetModalProvider>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+function Routes() {
+  const browsable = useSyncState((state) => state.browsable);
+  const [skipped, setSkipped] = useState(false);
+  if (!browsable && !skipped) return <InitialSyncScreen onSkip={() => setSkipped(true)} />;
+  return (
+    <ThemeProvider value={NAVIGATION_THEME}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
+
+// A failed call is how the app learns that it is offline, so none is held back or repeated.
+const QUERY_DEFAULTS = { networkMode: "always", retry: false, refetchOnReconnect: true } as const;
+
+const NAVIGATION_THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.page, card: colors.raised },
+};

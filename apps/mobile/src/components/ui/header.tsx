@@ -1,0 +1,69 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { goBack } from "@/lib/navigation";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+interface HeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** A Back button unless given. */
+  left?: ReactNode;
+  right?: ReactNode;
+  /** How many buttons the fuller side holds, so that the title stays centred. */
+  slots?: 1 | 2;
+}
+
+export function Header({ title, subtitle, left, right, slots = 1 }: HeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side(slots)}>
+        {left ?? <IconButton label="Back" glyph={ArrowLeft} onPress={goBack} />}
+      </View>
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.line}
+        >
+          {title}
+        </Text>
+        {typeof subtitle === "string" ? (
+          <Text
+            variant="mono"
+            tone="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.line}
+          >
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      <View style={[styles.side(slots), styles.right]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: theme.space.xs,
+    // A round button is 3 pt smaller than its target on each side.
+    paddingHorizontal: theme.space.gutter - 3,
+    paddingVertical: theme.space.sm,
+  },
+  side: (slots: number) => ({ flexDirection: "row", minWidth: slots * theme.size.target }),
+  right: { justifyContent: "flex-end" },
+  titles: { flex: 1, alignItems: "center" },
+  line: { maxWidth: "100%" },
+}));

@@ -1,0 +1,1 @@
+export { systemClock as deviceClock } from "@issue-client/core/clock";

@@ -1,0 +1,44 @@
+import { DAY, HOUR, MINUTE } from "@issue-client/core/clock";
+
+const UNITS = [
+  { ms: 365 * DAY, short: "y", long: "year" },
+  { ms: 30 * DAY, short: "mo", long: "month" },
+  { ms: DAY, short: "d", long: "day" },
+  { ms: HOUR, short: "h", long: "hour" },
+  { ms: MINUTE, short: "m", long: "minute" },
+];
+
+const unitOf = (elapsed: number) => UNITS.find((unit) => elapsed >= unit.ms);
+
+/** "3d", where room is short. */
+export function shortAge(time: number, now: number): string {
+  const unit = unitOf(now - time);
+  return unit ? `${Math.floor((now - time) / unit.ms)}${unit.short}` : "now";
+}
+
+/** "3 days ago". */
+export function timeAgo(time: number, now: number): string {
+  const unit = unitOf(now - time);
+  return unit ? `${plural(Math.floor((now - time) / unit.ms), unit.long)} ago` : "just now";
+}
+
+/** "HH:mm" in the device's time zone. */
+export function clockTime(time: number): string {
+  return new Date(time).toTimeString().slice(0, 5);
+}
+
+/** "1 issue", "1,204 issues". */
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
+}
+
+// Made once: creating a formatter is slow on Hermes.
+const countFormat = new Intl.NumberFormat("en-US");
+
+export function formatCount(count: number): string {
+  return count < 1000 ? String(count) : countFormat.format(count);
+}
+
+export function errorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

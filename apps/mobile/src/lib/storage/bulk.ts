@@ -1,0 +1,33 @@
+import type { BulkStore } from "@issue-client/core/storage/storage";
+
+import { destroyInstances, instance, put } from "./instances";
+
+// MMKV does not record a value's type, so the key does.
+const TEXT = "t";
+const BYTES = "b";
+
+export function bulkStore(name: string): BulkStore {
+  return {
+    async read(keys) {
+      const mmkv = instance(name);
+      return keys.map((key) => mmkv.getString(TEXT + key) ?? mmkv.getBuffer(BYTES + key));
+    },
+    async write(entries) {
+      const mmkv = instance(name);
+      for (const [key, value] of entries) {
+        const isText = typeof value === "string";
+        if (value !== undefined) put(mmkv, (isText ? TEXT : BYTES) + key, value);
+        if (!isText) mmkv.remove(TEXT + key);
+        if (isText || value === undefined) mmkv.remove(BYTES + key);
+      }
+    },
+    keys: async () =>
+      instance(name)
+        .getAllKeys()
+        .map((key) => key.slice(1)),
+  };
+}
+
+export async function destroyBulkStores(prefix: string): Promise<void> {
+  destroyInstances(prefix);
+}

@@ -1,0 +1,21 @@
+import { Image } from "expo-image";
+import { router } from "expo-router";
+
+import { deviceClient } from "@/lib/device-client";
+
+/** Leaves nothing of the account on the device. */
+export function signOut(): Promise<void> {
+  return replaceSession(() => deviceClient().signOut());
+}
+
+/** Drops all that can be fetched again, and syncs afresh. */
+export function clearCache(): Promise<void> {
+  return replaceSession(() => deviceClient().clearCache());
+}
+
+async function replaceSession(replace: () => Promise<void>): Promise<void> {
+  // The next session starts at the list, not on the screen that ended this one.
+  router.dismissTo("/");
+  await replace();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
