@@ -1,0 +1,98 @@
+import { type Clock, systemClock } from "../clock";
+import { type Block, createNode, type Flavor } from "./ast";
+import { toBlock } from "./blocks";
+import { cutIntoParts, cutPoint } from "./cut";
+import { INLINE_LIMIT, SOURCE_LIMIT } from "./limits";
+import { piecesOf } from "./pieces";
+import { readMarkdown } from "./tokens";
+import { TreeBuilder } from "./tree";
+
+export interface MarkdownDocument {
+  /** The blocks parsed so far. It is replaced by a longer array as parsing goes on. */
+  readonly blocks: Block[];
+  readonly complete: boolean;
+  /** Parses the rest in slices that leave frames free. */
+  finish(clock?: Clock): Promise<void>;
+}
+
+/** In characters of source. */
+const SLICE = 6_000;
+const REMEMBERED_LENGTH = 2_000_000;
+/** What an entry costs beyond its text, so that very short texts are forgotten too. */
+const ENTRY_LENGTH = 500;
+
+function* readSource(text: string, flavor: Flavor, tree: TreeBuilder): Generator<number, void> {
+  const markdownEnd = flavor === "plain" ? 0 : cutPoint(text, 0, SOURCE_LIMIT);
+  yield* readMarkdown(text.slice(0, markdownEnd), flavor, tree);
+  const parts = cutIntoParts(text.slice(markdownEnd).replace(/\r\n?/g, "\n"), INLINE_LIMIT);
+  for (const part of parts) {
+    const spans = [{ text: part.replace(/\n$/, ""), offset: 0, formats: ["verbatim" as const] }];
+    tree.finished.push(createNode({ type: "paragraph", spans }));
+    yield part.length;
+  }
+}
+
+/** A parse that can be paused. */
+export class Parse implements MarkdownDocument {
+  blocks: Block[] = [];
+  complete = false;
+  private readonly tree: TreeBuilder;
+  private readonly steps: Generator<number, void>;
+
+  constructor(text: string, flavor: Flavor) {
+    this.tree = new TreeBuilder(flavor);
+    this.steps = readSource(text, flavor, this.tree);
+  }
+
+  /** Takes in about `length` more characters. */
+  advance(length: number): Block[] {
+    for (let left = length; left > 0 && !this.complete;) {
+      const step = this.steps.next();
+      if (step.done) this.complete = true;
+      else left -= step.value;
+    }
+    const pieces = this.tree.finished.splice(0).flatMap(piecesOf);
+    if (pieces.length > 0) {
+      const { blocks } = this;
+      this.blocks = blocks.concat(pieces.map((piece, at) => toBlock(piece, blocks.length + at)));
+    }
+    return this.blocks;
+  }
+
+  async finish(clock = systemClock): Promise<void> {
+    while (!this.complete) {
+      await clock.yield();
+      this.advance(SLICE);
+    }
+  }
+}
+
+/** Least recently used first. */
+const remembered = new Map<string, { flavor: Flavor; parse: Parse }>();
+let rememberedLength = 0;
+
+function parseOf(text: string, flavor: Flavor): Parse {
+  let entry = remembered.get(text);
+  if (!remembered.delete(text)) rememberedLength += text.length + ENTRY_LENGTH;
+  if (entry?.flavor !== flavor) {
+    entry = { flavor, parse: new Parse(text, flavor) };
+    entry.parse.advance(SLICE);
+  }
+  remembered.set(text, entry);
+  for (const oldest of remembered.keys()) {
+    if (rememberedLength <= REMEMBERED_LENGTH || oldest === text) break;
+    remembered.delete(oldest);
+    rememberedLength -= oldest.length + ENTRY_LENGTH;
+  }
+  return entry.parse;
+}
+
+/** For a text of any length: its first screens are parsed at once, the rest by `finish`. */
+export function openDocument(text: string, flavor: Flavor = "comment"): MarkdownDocument {
+  return parseOf(text, flavor);
+}
+
+/** All of a text's blocks at once. */
+export function parseMarkdown(text: string, flavor: Flavor = "comment"): Block[] {
+  return parseOf(text, flavor).advance(Infinity);
+}

@@ -1,0 +1,37 @@
+import type { Readme, Repository } from "../contract/repository";
+
+export type ReadmeLocation = Omit<Readme, "text">;
+
+/** Where a text was written, which gives its relative addresses their meaning. */
+export interface Place {
+  repository: Pick<Repository, "fullName" | "htmlUrl">;
+  issueNumber?: number;
+  readme?: ReadmeLocation;
+}
+
+function parseUrl(address: string, base?: string): URL | undefined {
+  try {
+    return new URL(address, base);
+  } catch {
+    return undefined;
+  }
+}
+
+/** In a README, `/docs/a.md` starts at the repository's root and not at the website's. */
+export function resolveAddress(
+  address: string,
+  { repository, issueNumber, readme }: Place,
+  use: "htmlUrl" | "rawUrl",
+): URL | undefined {
+  if (!readme) return parseUrl(address, `${repository.htmlUrl}/issues/${issueNumber ?? "new"}`);
+  const toRoot = "../".repeat(readme.path.split("/").length - 1) || "./";
+  return parseUrl(address.replace(/^\/(?!\/)/, toRoot), readme[use]);
+}
+
+/** The path within GitHub's website, or the stand-in's, if that is where the address leads. */
+export function websitePath(url: URL, { repository }: Place): string | undefined {
+  if (/^(?:www\.)?github\.com$/.test(url.host)) return url.pathname;
+  const root = repository.htmlUrl.slice(0, -repository.fullName.length);
+  const address = url.origin + url.pathname;
+  return address.startsWith(root) ? address.slice(root.length - 1) : undefined;
+}
