@@ -27,7 +27,7 @@ const NO_ATTRIBUTES: Attributes = new Map();
 const SUMMARY_LIMIT = 500;
 /** ASCII and general punctuation, symbols and emoji, which GitHub leaves out of an anchor. */
 const NOT_IN_ANCHOR =
-  /[!-,./:-@[-^`{-~\u00a0-\u00bf\u2000-\u2bff\u3000-\u3004\ud83c-\ud83e\udc00-\udfff\uff01-\uff0f\uff1a-\uff20]/g;
+  /[!-,./:-@[-^`{-~\u00a0-\u00bf\u2000-\u2bff\u3000-\u3004\ud83c-\ud83e\uff01-\uff0f\udc00-\udfff\uff1a-\uff20]/g;
 
 const textOf = (spans: Span[]) => spans.map(({ text }) => text).join("");
 const holdsContent = ({ node }: Frame) => !!node && node.type !== "table" && node.type !== "row";

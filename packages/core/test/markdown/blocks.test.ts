@@ -79,7 +79,7 @@ test("a long document starts at once and finishes in slices", async () => {
 test("any mix of markup keeps its words, and spans know their place in the block's text", () => {
   const markup = fc.constantFrom(
     ..."\n \n\n > * ** ~ ` # | -|- [ ] [^1] [^1]: &amp; <br> <hr> <x> :a: @a #1".split(" "),
-    ...["- ", "1. ", "\n```\n", "    ", "- [ ] ", "> [!TIP]\n", '<img src="x">'],
+    ...`- ,1. ,\n~~~\n,    ,- [ ] ,> [!TIP]\n,<img src="x">`.split(","),
     ..."details summary table tr td ul li p pre b a h2 div blockquote"
       .split(" ")
       .flatMap((tag) => [`<${tag}>`, `</${tag}>`]),
