@@ -1,6 +1,8 @@
 import { observable } from "@legendapp/state";
 import { AccessibilityInfo } from "react-native";
 
+import { errorMessage } from "@/lib/format";
+
 export interface Toast {
   message: string;
   kind: "info" | "error";
@@ -16,4 +18,13 @@ export function showToast(message: string, kind: Toast["kind"] = "info"): void {
   toast$.set({ message, kind });
   AccessibilityInfo.announceForAccessibility(message);
   timer = setTimeout(() => toast$.set(null), VISIBLE_MS[kind]);
+}
+
+/** Runs a write that the device may refuse, and shows why if it does. */
+export function orToast(write: () => void): void {
+  try {
+    write();
+  } catch (error) {
+    showToast(errorMessage(error), "error");
+  }
 }

@@ -25,6 +25,10 @@ const REACTION_SORTS: [keyword: string, kind: ReactionKind, emoji: string][] = [
   ["eyes", "eyes", "👀"],
 ];
 
+export const REACTION_SORT_FIELDS = REACTION_SORTS.map(([keyword, kind, emoji]) =>
+  byAmount(`reactions-${keyword}`, `reactions:${kind}`, emoji),
+);
+
 export const SORT_FIELDS: SortField[] = [
   {
     keyword: "updated",
@@ -37,9 +41,7 @@ export const SORT_FIELDS: SortField[] = [
   { keyword: "relevance", field: "relevance", labels: { desc: "Best match", asc: "Worst match" } },
   byAmount("interactions", "interactions", "interactions"),
   byAmount("reactions", "reactions", "reactions"),
-  ...REACTION_SORTS.map(([keyword, kind, emoji]) =>
-    byAmount(`reactions-${keyword}`, `reactions:${kind}`, emoji),
-  ),
+  ...REACTION_SORT_FIELDS,
 ];
 
 export function sortLabel({ field, dir }: Sort): string {

@@ -23,7 +23,7 @@ export interface Suggestion {
 
 const MAX_SUGGESTIONS = 20;
 
-/** The best `limit` entries that hold `typed`: those that start with it, then the others. */
+/** The best `limit` entries that hold `typed`: its equal, those that start with it, the others. */
 export function bestMatches<Entry extends { lowerCase: string }>(
   entries: Entry[],
   typed: string,
@@ -35,7 +35,8 @@ export function bestMatches<Entry extends { lowerCase: string }>(
   for (const entry of entries) {
     const at = entry.lowerCase.indexOf(wanted);
     if (at > 0) holding.push(entry);
-    else if (at === 0 && starting.push(entry) === limit) break;
+    else if (entry.lowerCase === wanted) starting.unshift(entry);
+    else if (at === 0 && starting.length < limit) starting.push(entry);
   }
   return starting.concat(holding).slice(0, limit);
 }

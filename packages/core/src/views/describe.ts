@@ -1,5 +1,7 @@
+import type { IssueCache } from "../cache/cache";
 import { FIELD_RULES, isGroup } from "./conditions";
 import type { Condition, ConditionField, ConditionGroup, Operator } from "./conditions";
+import { BUILT_IN_VIEWS, CHIPS, type Criteria, type Scope } from "./list-view";
 
 const OPERATOR_LABELS: Record<Operator, string> = {
   is: "is",
@@ -40,4 +42,24 @@ export function describeGroup({ op, items }: ConditionGroup): string {
     })
     .filter((part) => part !== "")
     .join(` ${op} `);
+}
+
+function scopeName(scope: Scope, cache: IssueCache): string {
+  if (typeof scope === "number") return cache.repository(scope)?.fullName ?? "Unknown repository";
+  return scope === "all" ? "" : BUILT_IN_VIEWS[scope].name;
+}
+
+/** Such as "acme/tool · Open · label is bug · “crash”". Empty when nothing is filtered. */
+export function describeCriteria(
+  { scope, chips, root, text }: Criteria,
+  cache: IssueCache,
+): string {
+  return [
+    scopeName(scope, cache),
+    ...chips.map((chip) => CHIPS[chip].label),
+    describeGroup(root),
+    text.trim() && `“${text.trim()}”`,
+  ]
+    .filter((part) => part !== "")
+    .join(" · ");
 }

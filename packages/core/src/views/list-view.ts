@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import { DEFAULT_SORT } from "../query/filter";
+import { withoutSort } from "../query/edit";
+import { DEFAULT_SORT, type Sort } from "../query/filter";
 import { SORT_FIELDS } from "../query/sorts";
 import { conditionGroupSchema, NO_CONDITIONS } from "./conditions";
 
@@ -61,4 +62,9 @@ export function viewOfScope(scope: Scope): ListView {
 
 export function criteriaOf({ scope, root, text, chips, sort }: Criteria): Criteria {
   return { scope, root, text, chips, sort };
+}
+
+/** Also takes any `sort:` out of the search text, which would override it. */
+export function withSort(view: ListView, sort: Sort): ListView {
+  return { ...view, sort, text: withoutSort(view.text) };
 }

@@ -1,13 +1,12 @@
 import type { ObservableReadable } from "@legendapp/state";
 
-import { withoutSort } from "../query/edit";
 import type { Sort } from "../query/filter";
 import type { Session } from "../session/client";
 import type { SmallStore } from "../storage/storage";
 import { persisted } from "../user/persisted";
-import { NO_CONDITIONS, type ConditionGroup } from "./conditions";
+import { NO_CONDITIONS } from "./conditions";
 import { describeGroup } from "./describe";
-import { criteriaOf, listViewSchema, viewOfScope } from "./list-view";
+import { criteriaOf, listViewSchema, viewOfScope, withSort } from "./list-view";
 import type { ChipId, ListView, Scope } from "./list-view";
 import { openRecentSearches, type RecentSearches } from "./recent-searches";
 import { openSavedFilters, type SavedFilter, type SavedFilters } from "./saved-filters";
@@ -20,9 +19,9 @@ export interface Views {
   readonly recent: RecentSearches;
   setText(text: string): void;
   toggleChip(chip: ChipId): void;
-  /** Also takes any `sort:` out of the search text, which would override it. */
   setSort(sort: Sort): void;
-  setConditions(root: ConditionGroup): void;
+  /** Shows an edited copy of the current view. With other conditions, it is no longer the saved filter. */
+  apply(edited: ListView): void;
   showScope(scope: Scope): void;
   showSaved(filter: SavedFilter): void;
   /** Shows a query over everything cached. */
@@ -57,9 +56,10 @@ export function openViews(userStore: SmallStore): Views {
         chips: chips.includes(chip) ? chips.filter((it) => it !== chip) : [...chips, chip],
       });
     },
-    setSort: (sort) => change({ sort, text: withoutSort(view.get().text) }),
-    setConditions(root) {
-      if (JSON.stringify(root) !== JSON.stringify(view.get().root)) change({ root, savedId: null });
+    setSort: (sort) => view.set(withSort(view.get(), sort)),
+    apply(edited) {
+      const sameConditions = JSON.stringify(edited.root) === JSON.stringify(view.get().root);
+      view.set(sameConditions ? edited : { ...edited, savedId: null });
     },
     showScope: (scope) => showScope(scope),
     showSaved: (filter) => view.set({ ...criteriaOf(filter), savedId: filter.id }),

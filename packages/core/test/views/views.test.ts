@@ -19,7 +19,7 @@ const label = (views) => filterLabel(views.current(), views.saved.all());
 
 function narrow(views) {
   views.showScope(7);
-  views.setConditions(BUGS);
+  views.apply({ ...views.current(), root: BUGS });
   views.setText("crash");
   views.toggleChip("mine");
   views.setSort(OLDEST);
@@ -52,7 +52,7 @@ test("the chip describes the conditions once they differ from the saved ones, or
   narrow(views);
   const saved = views.saved.save("Triage", views.current());
   views.showSaved(saved);
-  views.setConditions({ ...BUGS, op: "or" });
+  views.apply({ ...views.current(), root: { ...BUGS, op: "or" } });
   expect(label(views)).toBe("label is bug");
 
   views.showSaved(saved);

@@ -1,0 +1,1 @@
+export { SavedFiltersScreen as default } from "@/components/saved-filters/saved-filters-screen";

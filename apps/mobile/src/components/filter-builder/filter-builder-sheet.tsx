@@ -1,0 +1,181 @@
+import { sortLabel } from "@issue-client/core/query/sorts";
+import { problemOf } from "@issue-client/core/views/condition-filter";
+import {
+  conditionsOf,
+  isGroup,
+  MAX_CONDITIONS,
+  NO_CONDITIONS,
+} from "@issue-client/core/views/conditions";
+import { describeCriteria } from "@issue-client/core/views/describe";
+import { itemAt, withItem, type ItemPath } from "@issue-client/core/views/edit-conditions";
+import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import { useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { SaveFilterSheet } from "@/components/saved-filters/save-filter-sheet";
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { Sheet, SheetScroll } from "@/components/ui/sheet";
+import { SheetForm } from "@/components/ui/sheet-form";
+import { Text } from "@/components/ui/text";
+import { useMatchCount } from "@/hooks/use-match-count";
+import { useViews } from "@/hooks/use-views";
+import { plural } from "@/lib/format";
+import { useSession } from "@/state/session";
+import { orToast } from "@/state/toast";
+
+import { ConditionSheet } from "./condition-sheet";
+import { GroupEditor } from "./group-editor";
+import { SortSheet } from "./sort-sheet";
+import { useFilterDraft } from "./use-filter-draft";
+
+interface FilterBuilderSheetProps {
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function FilterBuilderSheet({ visible, onClose }: FilterBuilderSheetProps) {
+  const { edited, ...editing } = useFilterDraft();
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title="Filter"
+      subtitle={edited ? "Not applied yet" : undefined}
+      size="tall"
+    >
+      <FilterBuilder {...editing} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+type FilterBuilderProps = Omit<ReturnType<typeof useFilterDraft>, "edited"> & {
+  onClose: () => void;
+};
+
+function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps) {
+  const { cache } = useSession();
+  const views = useViews();
+  const matches = useMatchCount(draft);
+  const [above, setAbove] = useState<"condition" | "sort" | "save" | null>(null);
+  const [path, setPath] = useState<ItemPath>([0]);
+  const closeAbove = () => setAbove(null);
+
+  const { root } = draft;
+  const item = itemAt(root, path);
+  const used = conditionsOf(root).length;
+  const full = used >= MAX_CONDITIONS;
+  const problem = problemOf(root);
+  const error = problem ?? matches?.error;
+  const sort = matches?.sort ?? draft.sort;
+  const besides = describeCriteria({ ...draft, root: NO_CONDITIONS }, cache);
+
+  return (
+    <>
+      <SheetScroll>
+        <SheetForm>
+          {besides !== "" && (
+            <Text variant="small" tone="secondary" numberOfLines={3}>
+              Within: {besides}
+            </Text>
+          )}
+          <GroupEditor
+            group={root}
+            path={[]}
+            full={full}
+            onChange={(at, changed) => setRoot(withItem(root, at, changed))}
+            onEdit={(at) => {
+              setPath(at);
+              setAbove("condition");
+            }}
+          />
+          {(full || used === 0) && (
+            <Text variant="small" tone="secondary">
+              {full
+                ? `A filter holds up to ${MAX_CONDITIONS} conditions. Remove one to add another.`
+                : "Conditions narrow the list by state, label, people, dates and more. A group mixes AND with OR, as in: open, and either a bug or assigned to me."}
+            </Text>
+          )}
+        </SheetForm>
+      </SheetScroll>
+
+      <View style={styles.footer}>
+        <View style={styles.line}>
+          <Chip
+            label={sortLabel(sort)}
+            aria-label={`Sort: ${sortLabel(sort)}`}
+            glyph={ArrowDownUp}
+            style={styles.shrink}
+            onPress={() => setAbove("sort")}
+          />
+          <Text
+            testID="filter-count"
+            role="status"
+            aria-live="polite"
+            variant="monoStrong"
+            tone={error ? "red" : "soft"}
+            style={styles.shrink}
+          >
+            {error ?? (matches ? plural(matches.count, "match", "matches") : "Counting…")}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Button label="Clear" disabled={used === 0} onPress={() => setRoot(NO_CONDITIONS)} />
+          <Button
+            label="Save"
+            glyph={Bookmark}
+            disabled={!!error}
+            onPress={() => setAbove("save")}
+          />
+          <Button
+            kind="primary"
+            label="Apply"
+            disabled={problem !== null}
+            style={styles.grow}
+            onPress={() =>
+              orToast(() => {
+                views.apply(draft);
+                onClose();
+              })
+            }
+          />
+        </View>
+      </View>
+
+      <ConditionSheet
+        visible={above === "condition"}
+        condition={item && !isGroup(item) ? item : undefined}
+        onChange={(condition) => setRoot(withItem(root, path, condition))}
+        onClose={closeAbove}
+      />
+      <SortSheet visible={above === "sort"} sort={sort} onChange={setSort} onClose={closeAbove} />
+      <SaveFilterSheet
+        visible={above === "save"}
+        view={draft}
+        onSaved={onClose}
+        onClose={closeAbove}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  footer: {
+    gap: theme.space.xs,
+    paddingHorizontal: theme.space.gutter,
+    paddingTop: theme.space.xs,
+    borderTopWidth: 1,
+    borderColor: theme.colors.hairline,
+  },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: theme.space.sm,
+  },
+  shrink: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
+}));

@@ -1,0 +1,31 @@
+import type { Sort } from "@issue-client/core/query/filter";
+import type { ConditionGroup } from "@issue-client/core/views/conditions";
+import { withSort, type ListView } from "@issue-client/core/views/list-view";
+import { useState } from "react";
+
+import { useListView } from "@/hooks/use-views";
+
+interface Edits {
+  /** The view that they were made on. */
+  base: ListView;
+  root: ConditionGroup;
+  sort: Sort | null;
+}
+
+/**
+ * The list's view with the builder's edits on top. They outlive a sheet that is swiped away by
+ * accident, and end when the list shows anything else.
+ */
+export function useFilterDraft() {
+  const view = useListView();
+  const [kept, setKept] = useState<Edits | null>(null);
+  const edited = kept?.base === view;
+  const edits: Edits = edited ? kept : { base: view, root: view.root, sort: null };
+  const filtered = { ...view, root: edits.root };
+  return {
+    draft: edits.sort ? withSort(filtered, edits.sort) : filtered,
+    edited,
+    setRoot: (root: ConditionGroup) => setKept({ ...edits, root }),
+    setSort: (sort: Sort) => setKept({ ...edits, sort }),
+  };
+}
