@@ -1,0 +1,81 @@
+import type { Changes, IssueEdit } from "./changes";
+import type { CommentRecord, IssueRecord } from "./records";
+import type {
+  CommentSpec,
+  EventSpec,
+  Facts,
+  IssueSpec,
+  Reactions,
+  RepoSpec,
+  RepoTraits,
+  Role,
+} from "./spec";
+import type { RepoRef, World } from "./world";
+
+function found<Value>(value: Value | undefined, what: string): Value {
+  if (value === undefined) throw new Error(`The stand-in has no ${what}`);
+  return value;
+}
+
+/** Reads and changes the world behind the app's back. Records are live: do not change them. */
+export function worldControls(world: World, changes: Changes) {
+  const repo = (ref: RepoRef) => found(world.findRepo(ref), `repository ${ref}`);
+  const issue = (ref: RepoRef, number: number) => {
+    changes.settle();
+    return found(repo(ref).issues.get(number), `issue ${ref}#${number}`);
+  };
+  const comment = (ref: RepoRef, id: number) => found(repo(ref).comments.get(id), `comment ${id}`);
+
+  return {
+    viewer: world.viewer,
+    repo,
+    issue,
+    repos: () => [...world.reposByName()],
+    issues(ref: RepoRef): IssueRecord[] {
+      changes.settle();
+      return [...repo(ref).issues.values()];
+    },
+    comments: (ref: RepoRef): CommentRecord[] => [...repo(ref).comments.values()],
+
+    addRepo: (spec: RepoSpec) => world.addRepo(spec),
+    renameRepo: (ref: RepoRef, name: string) => world.nameRepo(repo(ref), name),
+    removeRepo: (ref: RepoRef) => world.removeRepo(repo(ref)),
+    editRepo(ref: RepoRef, traits: Partial<RepoTraits>) {
+      Object.assign(repo(ref).traits, traits);
+    },
+    setRole(ref: RepoRef, role: Role, login = world.viewer) {
+      repo(ref).roles.set(login, role);
+    },
+    setTeams(teams: string[], login = world.viewer) {
+      world.teams.set(login, teams);
+    },
+    renameLabel: (ref: RepoRef, from: string, to: string) =>
+      changes.renameLabel(repo(ref), from, to),
+
+    createIssue: (ref: RepoRef, spec: IssueSpec = {}) => world.addIssue(repo(ref), spec),
+    editIssue: (ref: RepoRef, number: number, edit: IssueEdit, actor?: string) =>
+      changes.editIssue(issue(ref, number), edit, actor),
+    deleteIssue: (ref: RepoRef, number: number) => changes.deleteIssue(issue(ref, number)),
+    transferIssue(ref: RepoRef, number: number, target: RepoRef): IssueRecord {
+      const moved = issue(ref, number);
+      changes.transferIssue(moved, repo(target));
+      return moved;
+    },
+    setReactions(ref: RepoRef, number: number, reactions: Reactions) {
+      issue(ref, number).reactions = reactions;
+    },
+    setFacts(ref: RepoRef, number: number, facts: Facts) {
+      const target = issue(ref, number);
+      target.facts = { ...target.facts, ...facts };
+    },
+    addEvent(ref: RepoRef, number: number, event: EventSpec) {
+      issue(ref, number).events.push(world.build.event(event, world.now()));
+    },
+
+    addComment: (ref: RepoRef, number: number, spec: string | CommentSpec) =>
+      changes.addComment(issue(ref, number), spec),
+    editComment: (ref: RepoRef, id: number, body: string) =>
+      changes.editComment(repo(ref), comment(ref, id), body),
+    deleteComment: (ref: RepoRef, id: number) => changes.deleteComment(repo(ref), comment(ref, id)),
+  };
+}
