@@ -21,7 +21,7 @@ import { viewerRoutes } from "./routes/viewer";
 /** Fits the longest body that GitHub takes, even with every character escaped. */
 export const REQUEST_BYTE_LIMIT = 1024 * 1024;
 
-const limitBody = bodyLimit({
+export const limitBody = bodyLimit({
   maxSize: REQUEST_BYTE_LIMIT,
   onError() {
     throw new ApiError({

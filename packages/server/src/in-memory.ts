@@ -16,7 +16,7 @@ const BASE_URL = "http://127.0.0.1:8787";
 /** The real routes over a fresh stand-in, with no socket. It runs wherever `Request` exists. */
 export function createInMemoryBackend(options: StandInOptions = {}): InMemoryBackend {
   const standIn = createStandIn(options);
-  const settings = demoGitHub(standIn, BASE_URL, options.now);
+  const settings = demoGitHub(standIn, BASE_URL, options.clock);
   const api = createApi(() => settings);
   return {
     baseUrl: BASE_URL,

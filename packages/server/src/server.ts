@@ -7,7 +7,7 @@ import type { StandIn } from "@issue-client/stand-in/stand-in";
 import { Hono, type Context } from "hono";
 import { compress } from "hono/compress";
 
-import { createApi } from "./api";
+import { createApi, limitBody } from "./api";
 import { demoGitHub } from "./demo";
 import { realGitHub, type OAuthApp } from "./github/settings";
 import { UPSTREAM_TIMEOUT_MS } from "./github/upstream";
@@ -50,7 +50,8 @@ function createApp(options: ServerOptions): Hono {
       createApi((c) => demoGitHub(standIn, clientOrigin(c, proxies))),
     );
     const pass = (c: Context) => standIn.fetch(c.req.raw);
-    app.on(["GET", "POST"], "/demo/web/login/device", pass);
+    app.on(["GET", "POST"], "/demo/web/login/device", limitBody, pass);
+    app.get("/demo/web/settings/*", pass);
     app.get("/demo/assets/*", pass);
   } else {
     const settings = realGitHub(options.github);

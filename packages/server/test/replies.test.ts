@@ -169,7 +169,7 @@ describe("the status feed", () => {
       incidents: [{ latestUpdate: "Fixed" }],
     });
     expect(requests.map(({ headers }) => headers.authorization)).toEqual([undefined]);
-    settings.now = () => NOW + 30_000;
+    settings.clock.now = () => NOW + 30_000;
     expect((await api.status()).indicator).toBe("minor");
   });
 

@@ -1,3 +1,4 @@
+import type { Clock } from "@issue-client/core/clock";
 import type { Mode } from "@issue-client/core/contract/auth";
 
 /** Which GitHub the backend talks to. No address ends in a slash. */
@@ -14,8 +15,16 @@ export interface GitHubSettings {
   /** How long one answer of the status feed serves everybody. */
   statusCacheMs: number;
   fetch(url: string, init: RequestInit): Promise<Response>;
-  now(): number;
+  clock: Pick<Clock, "now" | "after">;
 }
+
+export const systemClock: GitHubSettings["clock"] = {
+  now: () => Date.now(),
+  after(ms, task) {
+    const timer = setTimeout(task, ms);
+    return () => clearTimeout(timer);
+  },
+};
 
 export interface OAuthApp extends Pick<GitHubSettings, "clientId" | "clientSecret"> {
   fetch?: GitHubSettings["fetch"];
@@ -32,6 +41,6 @@ export function realGitHub(app: OAuthApp): GitHubSettings {
     attachmentsUrl: "https://private-user-images.githubusercontent.com",
     statusCacheMs: 30_000,
     fetch: app.fetch ?? fetch,
-    now: Date.now,
+    clock: systemClock,
   };
 }

@@ -39,7 +39,7 @@ async function fetchStatus(upstream: Upstream): Promise<StatusSnapshot> {
       updatedAt: incident.updated_at,
       latestUpdate: incident.incident_updates[0]?.body ?? null,
     })),
-    fetchedAt: new Date(upstream.settings.now()).toISOString(),
+    fetchedAt: new Date(upstream.settings.clock.now()).toISOString(),
   };
 }
 
@@ -47,8 +47,9 @@ async function fetchStatus(upstream: Upstream): Promise<StatusSnapshot> {
 export function createStatusFeed(): (upstream: Upstream) => Promise<StatusSnapshot> {
   let latest: StatusSnapshot | undefined;
   return async (upstream) => {
-    const { now, statusCacheMs } = upstream.settings;
-    if (latest && Math.abs(now() - Date.parse(latest.fetchedAt)) < statusCacheMs) return latest;
+    const { clock, statusCacheMs } = upstream.settings;
+    if (latest && Math.abs(clock.now() - Date.parse(latest.fetchedAt)) < statusCacheMs)
+      return latest;
     latest = await fetchStatus(upstream);
     return latest;
   };

@@ -29,11 +29,13 @@ export class Upstream {
   /** The quota and clock of GitHub's latest reply, to pass on. */
   readonly replyHeaders = new Map<string, string>();
   readonly settings: GitHubSettings;
+  /** Drops the deadline. */
+  readonly finish: () => void;
   private readonly controller = new AbortController();
-  private readonly deadline = setTimeout(() => this.cancel(), UPSTREAM_TIMEOUT_MS);
 
   constructor(settings: GitHubSettings) {
     this.settings = settings;
+    this.finish = settings.clock.after(UPSTREAM_TIMEOUT_MS, () => this.cancel());
   }
 
   /** Resolves with any status; follows no redirect. */
@@ -53,13 +55,9 @@ export class Upstream {
     this.controller.abort();
   }
 
-  finish(): void {
-    clearTimeout(this.deadline);
-  }
-
   private async exchange(url: string, request: UpstreamRequest, signal: AbortSignal) {
     const hasBody = request.body !== undefined;
-    const { fetch, now } = this.settings;
+    const { fetch, clock } = this.settings;
     const response = await fetch(url, {
       method: request.method ?? "GET",
       headers: {
@@ -73,7 +71,7 @@ export class Upstream {
       signal,
     });
     const { status, headers } = response;
-    const time = Math.floor((Date.parse(headers.get("date") ?? "") || now()) / 1000);
+    const time = Math.floor((Date.parse(headers.get("date") ?? "") || clock.now()) / 1000);
     this.replyHeaders.set(serverTime, String(time));
     for (const name of [limit, remaining, reset, resource]) {
       const value = headers.get(name);

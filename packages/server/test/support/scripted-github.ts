@@ -2,7 +2,7 @@ import { createHttpApi } from "@issue-client/core/api/http-api";
 import { createHttpTransport } from "@issue-client/core/api/transport";
 
 import { createApi } from "../../src/api";
-import { realGitHub } from "../../src/github/settings";
+import { realGitHub, systemClock } from "../../src/github/settings";
 
 export const NOW = Date.parse("2027-01-05T12:00:00Z");
 export const TOKEN = "gho_secretToken";
@@ -38,7 +38,7 @@ export function scriptedGitHub(...answers) {
   const { fetch, requests } = scriptedFetch(...answers);
   const settings = {
     ...realGitHub({ clientId: "id", clientSecret: "shh", fetch }),
-    now: () => NOW,
+    clock: { ...systemClock, now: () => NOW },
   };
   const app = createApi(() => settings);
   const call = (path, init = {}) =>
