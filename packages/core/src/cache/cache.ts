@@ -4,7 +4,7 @@ import type { IssueFacts } from "../contract/facts";
 import type { Comment, Issue, IssueRef } from "../contract/issue";
 import type { Repository } from "../contract/repository";
 import type { Filter, NameField, Sort } from "../query/filter";
-import type { SmallStore } from "../storage/storage";
+import type { BulkStore, SmallStore } from "../storage/storage";
 
 /** What a list shows of an issue. */
 export interface IssueRow extends Pick<
@@ -78,18 +78,21 @@ export interface IssueCache {
   /** Resolves when rows and index are loaded. The synchronous reads of issues need it. */
   readonly ready: Promise<void>;
   readonly readMarks: ReadMarks;
-  /** Re-fetchable values that go with the cache: emoji, labels, READMEs, the first screen. */
+  /** Small re-fetchable values that go with the cache: emoji, labels, the first screen. */
   readonly extras: SmallStore;
+  /** Large re-fetchable values that are read on demand: READMEs, events. */
+  readonly documents: BulkStore;
 
   /** Readable before `ready`. */
   repositories(): Repository[];
   repository(repoId: number): Repository | undefined;
   /** Ignores case. */
   repositoryNamed(fullName: string): Repository | undefined;
+  /** Adds or updates. Writes to a repository that was not put here are dropped. */
   putRepositories(repositories: Repository[]): Promise<void>;
   /** Takes its issues and its checkpoint with it. */
   removeRepository(repoId: number): Promise<void>;
-  /** Excluded repositories keep their issues, but searches leave them out. */
+  /** Excluded repositories keep their issues, but searches leave them out. Not stored. */
   setExcluded(repoIds: number[]): void;
   issueCounts(repoId: number): { open: number; total: number };
 
@@ -107,12 +110,13 @@ export interface IssueCache {
   putFacts(entries: { ref: IssueRef; facts: IssueFacts | null }[], time: number): Promise<void>;
 
   row(ref: IssueRef): IssueRow | undefined;
-  digests(repoId: number): IssueDigest[];
+  digest(ref: IssueRef): IssueDigest | undefined;
+  digests(repoId: number): Promise<IssueDigest[]>;
   thread(ref: IssueRef): Promise<Thread | undefined>;
   /** How many searchable items have never had their facts stored. */
   missingFactsCount(): number;
 
-  /** Resolves once the first 30 matches are known. An aborted search rejects. */
+  /** Resolves once the first 30 matches are known. An aborted search rejects, as does its `finish`. */
   search(filter: Filter, sort: Sort, signal?: AbortSignal): Promise<SearchResults>;
   count(filter: Filter, signal?: AbortSignal): Promise<number>;
   /** The names in use, as GitHub spells them, most used first. */

@@ -47,7 +47,10 @@ export async function cachedPosts(
 ): Promise<{ id: number; updatedAt: number }[]> {
   await cache.ready;
   if (issueNumber === null) {
-    return cache.digests(repoId).map(({ number, updatedAt }) => ({ id: number, updatedAt }));
+    return (await cache.digests(repoId)).map(({ number, updatedAt }) => ({
+      id: number,
+      updatedAt,
+    }));
   }
   const thread = await cache.thread({ repoId, number: issueNumber });
   return (thread?.comments ?? []).map(({ id, updatedAt }) => ({

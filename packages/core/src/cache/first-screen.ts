@@ -1,0 +1,36 @@
+import type { IssueCache, IssueRow } from "./cache";
+import { parseStored } from "./stored-json";
+
+export interface FirstScreen {
+  rows: IssueRow[];
+  count: number;
+}
+
+const KEY = "firstScreen";
+const MAX_ROWS = 30;
+
+type Source = Pick<IssueCache, "extras">;
+
+/** Keeps the top of one view for the next launch. It is only a head start, so a full disk is no error. */
+export function saveFirstScreen(cache: Source, viewKey: string, screen: FirstScreen): void {
+  const json = JSON.stringify({
+    viewKey,
+    count: screen.count,
+    rows: screen.rows.slice(0, MAX_ROWS),
+  });
+  try {
+    if (cache.extras.get(KEY) !== json) cache.extras.set(KEY, json);
+  } catch {
+    forgetFirstScreen(cache);
+  }
+}
+
+/** Readable before `ready`, at a cost that does not grow with the cache. */
+export function readFirstScreen(cache: Source, viewKey: string): FirstScreen | undefined {
+  const stored = parseStored<FirstScreen & { viewKey: string }>(cache.extras.get(KEY));
+  return stored?.viewKey === viewKey ? { rows: stored.rows, count: stored.count } : undefined;
+}
+
+export function forgetFirstScreen(cache: Source): void {
+  cache.extras.delete(KEY);
+}

@@ -1,0 +1,108 @@
+import { issueKey, type IssueRef } from "../contract/issue";
+import type { Pace } from "../search/pacer";
+import { decodeSegment, encodeSegment, SEGMENT_PARTS } from "../search/segment-codec";
+import type { SegmentSet } from "../search/segment-set";
+import type { BulkStore } from "../storage/storage";
+import { parseStored } from "./stored-json";
+
+/** An index of any other format is rebuilt, so raise this when segments or folding change. */
+const FORMAT = 1;
+const MANIFEST = "manifest";
+const JOURNAL = "journal";
+/** Segments are spread over instances, since one that grows is rewritten whole. */
+const INSTANCE_COUNT = 16;
+
+interface Manifest {
+  format: number;
+  members: { id: number; live: number[] }[];
+}
+
+export type IndexStore = ReturnType<typeof openIndexStore>;
+
+/**
+ * The stored copy of the segments. Writing the manifest is what commits a change. The journal names
+ * the issues whose records may be ahead of the manifest.
+ */
+export function openIndexStore(bulk: (name: string) => BulkStore, segments: SegmentSet) {
+  const index = bulk("index");
+  const storeOf = (id: number) => bulk(`segments-${id % INSTANCE_COUNT}`);
+  const keysOf = (id: number) => SEGMENT_PARTS.map((part) => `${id}.${part}`);
+  const storedIds = new Set<number>();
+  const journal = new Map<string, IssueRef>();
+
+  function remember(refs: IssueRef[]) {
+    for (const { repoId, number } of refs) {
+      journal.set(issueKey({ repoId, number }), { repoId, number });
+    }
+  }
+
+  return {
+    /** Returns the journal's issues, or undefined when there is no whole index to load. */
+    async load(pace: Pace): Promise<IssueRef[] | undefined> {
+      const [storedManifest, storedJournal = "[]"] = await index.read([MANIFEST, JOURNAL]);
+      const manifest = parseStored<Manifest>(storedManifest);
+      const refs = parseStored<IssueRef[]>(storedJournal);
+      if (manifest?.format !== FORMAT || !refs) return undefined;
+
+      const members = [];
+      for (const { id, live } of manifest.members) {
+        await pace.breathe();
+        const segment = decodeSegment(await storeOf(id).read(keysOf(id)));
+        if (!segment) return undefined;
+        members.push({ id, segment, live: new Int32Array(live) });
+      }
+      for (const { id, segment, live } of members) {
+        await pace.breathe();
+        segments.restore(id, segment, live);
+        storedIds.add(id);
+      }
+      remember(refs);
+      return refs;
+    },
+
+    /** Before a rebuild, whose segments take the ids that the old manifest names. */
+    abandon: () => index.write([[MANIFEST, undefined]]),
+
+    announce(refs: IssueRef[]): Promise<void> {
+      remember(refs);
+      return index.write([[JOURNAL, JSON.stringify(Array.from(journal.values()))]]);
+    },
+
+    /** The segments must agree with the records when this is called. */
+    async save(pace: Pace) {
+      const members = segments.members.map(({ id, segment, live }) => ({ id, segment, live }));
+      for (const { id, segment } of members) {
+        if (storedIds.has(id)) continue;
+        await pace.breathe();
+        const parts = encodeSegment(segment);
+        await storeOf(id).write(keysOf(id).map((key, at) => [key, parts[at]]));
+        storedIds.add(id);
+      }
+      const manifest: Manifest = {
+        format: FORMAT,
+        members: members.map(({ id, live }) => ({ id, live: Array.from(live) })),
+      };
+      await index.write([
+        [MANIFEST, JSON.stringify(manifest)],
+        [JOURNAL, undefined],
+      ]);
+      journal.clear();
+
+      for (const id of Array.from(storedIds)) {
+        if (members.some((member) => member.id === id)) continue;
+        await storeOf(id).write(keysOf(id).map((key) => [key, undefined]));
+        storedIds.delete(id);
+      }
+    },
+
+    /** Deletes the segments that a killed run left behind. */
+    async sweep(pace: Pace) {
+      for (let instance = 0; instance < INSTANCE_COUNT; instance++) {
+        await pace.breathe();
+        const keys = await storeOf(instance).keys();
+        const strays = keys.filter((key) => !storedIds.has(parseInt(key, 10)));
+        if (strays.length > 0) await storeOf(instance).write(strays.map((key) => [key, undefined]));
+      }
+    },
+  };
+}

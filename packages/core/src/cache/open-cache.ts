@@ -1,0 +1,177 @@
+import { observable } from "@legendapp/state";
+
+import type { Clock } from "../clock";
+import { issueKey, type IssueRef } from "../contract/issue";
+import { foldText } from "../search/fold";
+import { createPacer } from "../search/pacer";
+import { count, search, type Searchable, type TextRequest } from "../search/search";
+import { SegmentSet } from "../search/segment-set";
+import type { DeviceStorage, SmallStore } from "../storage/storage";
+import type { IssueCache } from "./cache";
+import { readCurrent, remove, update, type Change } from "./commit";
+import { forgetFirstScreen } from "./first-screen";
+import { groupBy } from "./group-by";
+import { openIndexStore } from "./index-store";
+import { openReadMarks } from "./read-marks";
+import { textParts, withComments, withFacts, withIssue, type IssueRecord } from "./record";
+import type { Stores } from "./recovery";
+import { openRepositoryList } from "./repository-list";
+import { digestAt, digestsOf, holdsIssue, rowAt } from "./rows";
+import { openShards } from "./shards";
+import { parseStored } from "./stored-json";
+import { openTallies } from "./tallies";
+import { bulkWhileOpen, whileOpen } from "./while-open";
+import { ignoreRefusal, openWriteQueue } from "./write-queue";
+
+export interface CacheOptions {
+  storage: DeviceStorage;
+  /** The start of the name of every instance that the cache uses. */
+  prefix: string;
+  /** Where read marks are kept. */
+  userStore: SmallStore;
+  viewerLogin: string;
+  clock: Clock;
+}
+
+/** Returns at once; rows and index load in the background, until `ready`. */
+export function openCache(options: CacheOptions): IssueCache {
+  const { storage, prefix, userStore, viewerLogin, clock } = options;
+  const bulk = (name: string) => storage.bulk(prefix + name);
+  const catalog = storage.small(`${prefix}catalog`);
+  const repositories = openRepositoryList(catalog);
+  const shards = openShards(bulk, catalog);
+  const segments = new SegmentSet();
+  const index = openIndexStore(bulk, segments);
+  const stores: Stores = { repositories, shards, segments, index, viewerLogin };
+
+  const revision$ = observable(0);
+  const publish = () => revision$.set(segments.version + repositories.version() + marks.version());
+  const pacer = createPacer(clock);
+  const queue = openWriteQueue(stores, catalog, pacer, publish);
+  const activityOf = (ref: IssueRef) => {
+    const place = placeOf(ref);
+    return place?.member.segment.columns.activity[place.doc];
+  };
+  const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, publish);
+  const source: Searchable = { repositories, marks, segments, pacer, readTexts };
+  const extras = whileOpen(storage.small(`${prefix}extras`), queue.isClosed);
+
+  function placeOf(ref: IssueRef) {
+    const place = segments.find(ref);
+    return place && holdsIssue(place) && repositories.get(ref.repoId) ? place : undefined;
+  }
+
+  /** Changes of the same issue are applied in their order. */
+  function change(changes: Change[]): Promise<void> {
+    return queue.enqueue((pace) => {
+      const listed = changes.filter(({ ref }) => repositories.get(ref.repoId));
+      const joined = Array.from(groupBy(listed, ({ ref }) => issueKey(ref)).values(), (group) => ({
+        ref: group[0]!.ref,
+        apply: (record: IssueRecord) => group.reduce((next, { apply }) => apply(next), record),
+      }));
+      return update(stores, joined, pace);
+    });
+  }
+
+  async function readRecord(ref: IssueRef): Promise<IssueRecord | undefined> {
+    if (queue.isClosed() || !segments.find(ref)) return undefined;
+    const record = parseStored<IssueRecord>((await shards.readRecords([ref]))[0]);
+    if (record) return record;
+    // Damaged, or being removed: only the queue can tell which.
+    const check = queue.enqueue(async (pace) => void (await readCurrent(stores, [ref], pace)));
+    await check.catch(ignoreRefusal);
+    return undefined;
+  }
+
+  async function readTexts(requests: TextRequest[]) {
+    const texts = queue.isClosed() ? [] : await shards.readTexts(requests);
+    for (let at = 0; at < requests.length; at++) {
+      if (texts[at] !== undefined) continue;
+      const record = await readRecord(requests[at]!);
+      texts[at] = record && `${textParts(record).map(foldText).join("\n")}\n`;
+    }
+    return texts;
+  }
+
+  return {
+    revision$,
+    ready: queue.ready,
+    readMarks: marks.readMarks,
+    extras,
+    documents: bulkWhileOpen(() => bulk("documents"), queue.isClosed),
+
+    repositories: repositories.all,
+    repository: repositories.get,
+    repositoryNamed: repositories.named,
+    putRepositories: (list) =>
+      queue.enqueue(async (pace) => {
+        for (const repository of list) {
+          await pace.breathe();
+          repositories.put(repository);
+        }
+      }),
+    removeRepository: (repoId) =>
+      queue.enqueue((pace) => {
+        forgetFirstScreen({ extras });
+        repositories.remove(repoId);
+        publish();
+        return queue.removeIssuesOf(repoId, pace);
+      }),
+    setExcluded(repoIds) {
+      repositories.exclude(repoIds);
+      publish();
+    },
+    issueCounts: (repoId) => segments.counts(repoId),
+
+    checkpoint: repositories.checkpoint,
+    putCheckpoint: (repoId, checkpoint) =>
+      queue.enqueue(() => repositories.putCheckpoint(repoId, checkpoint)),
+
+    putIssues: (issues) =>
+      change(issues.map((issue) => ({ ref: issue, apply: (record) => withIssue(record, issue) }))),
+    removeIssues: (refs) => queue.enqueue((pace) => remove(stores, refs, pace)),
+    putComments: (repoId, comments) =>
+      change(
+        Array.from(
+          groupBy(comments, (comment) => comment.issueNumber),
+          ([number, added]) => ({
+            ref: { repoId, number },
+            apply: (record) => withComments(record, added),
+          }),
+        ),
+      ),
+    replaceComments: (ref, comments) =>
+      change([{ ref, apply: (record) => withComments({ ...record, comments: [] }, comments) }]),
+    putFacts: (entries, time) =>
+      change(
+        entries.map(({ ref, facts }) => ({
+          ref,
+          apply: (record) => withFacts(record, facts, time),
+        })),
+      ),
+
+    row(ref) {
+      const place = placeOf(ref);
+      return place && rowAt(place, source);
+    },
+    digest(ref) {
+      const place = placeOf(ref);
+      return place && digestAt(place);
+    },
+    async digests(repoId) {
+      await queue.ready;
+      return pacer.begin().run(digestsOf(segments, repoId));
+    },
+    async thread(ref) {
+      await queue.ready;
+      const record = placeOf(ref) && (await readRecord(ref));
+      return record?.issue ? { issue: record.issue, comments: record.comments } : undefined;
+    },
+
+    search: (filter, sort, signal) => queue.ready.then(() => search(source, filter, sort, signal)),
+    count: (filter, signal) => queue.ready.then(() => count(source, filter, signal)),
+    ...openTallies(stores, source),
+
+    close: queue.close,
+  };
+}

@@ -1,0 +1,117 @@
+import { issueKey, type IssueRef } from "../contract/issue";
+import { buildSegment, entriesOf } from "../search/build-segment";
+import type { Pace, Work } from "../search/pacer";
+import type { SegmentSet } from "../search/segment-set";
+import { groupBy } from "./group-by";
+import type { IndexStore } from "./index-store";
+import type { IssueRecord } from "./record";
+import type { RepositoryList } from "./repository-list";
+import { shardOf, type Shards } from "./shards";
+import { parseStored } from "./stored-json";
+
+/** The parts of a cache that must be kept in agreement. */
+export interface Stores {
+  repositories: RepositoryList;
+  shards: Shards;
+  segments: SegmentSet;
+  index: IndexStore;
+  viewerLogin: string;
+}
+
+/** How many issues are read, indexed and committed together. */
+const BATCH_SIZE = 100;
+
+export function inBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batch) =>
+    items.slice(batch * BATCH_SIZE, (batch + 1) * BATCH_SIZE),
+  );
+}
+
+/** Fills the segments from what is stored. Returns whether the stored index needs saving. */
+export async function load(stores: Stores, pace: Pace): Promise<boolean> {
+  const { index, shards } = stores;
+  const journal = await index.load(pace);
+  if (!journal) return rebuild(stores, pace);
+
+  for (const shard of new Set(journal.map(shardOf))) {
+    // Else a record that went with its shard would pass for one that was being removed.
+    if (!(await shards.isSealed(shard))) await dropMissing(stores, shard, pace);
+  }
+  await reindex(stores, journal, pace);
+  return journal.length > 0;
+}
+
+async function rebuild(stores: Stores, pace: Pace): Promise<boolean> {
+  const { index, shards, segments, repositories } = stores;
+  await index.abandon();
+  for (const shard of shards.inUse()) {
+    if (!(await shards.isSealed(shard))) {
+      // Only the index could have told whose issues the shard held.
+      for (const { id } of repositories.all()) repositories.forgetCheckpoint(id);
+    }
+    await reindex(stores, await shards.refsIn(shard), pace);
+  }
+  return segments.members.length > 0;
+}
+
+/** Makes the segments agree with the stored records of these issues. */
+export async function reindex(stores: Stores, refs: IssueRef[], pace: Pace): Promise<void> {
+  const { shards, segments, repositories, viewerLogin } = stores;
+  for (const batch of inBatches(refs)) {
+    const stored = await shards.readRecords(batch);
+    const records: IssueRecord[] = [];
+    for (const [at, ref] of batch.entries()) {
+      await pace.breathe();
+      const record = parseStored<IssueRecord>(stored[at]);
+      if (record) records.push(record);
+      else if (stored[at] !== undefined) repositories.forgetCheckpoint(ref.repoId);
+    }
+    const segment = await pace.run(buildSegment(await pace.run(entriesOf(records)), viewerLogin));
+    segments.replace(batch, segment);
+    if (refs.length > BATCH_SIZE) await pace.run(segments.mergeOnce());
+  }
+}
+
+/** Drops the damaged issues, and all others that their shards have lost, so that sync refetches them. */
+export async function dropDamaged(stores: Stores, damaged: IssueRef[], pace: Pace): Promise<void> {
+  forget(stores, damaged);
+  for (const [shard, refs] of groupBy(damaged, shardOf)) {
+    await stores.shards.write(
+      shard,
+      refs.map((ref) => ({ ref })),
+    );
+    await repairShard(stores, shard, pace);
+  }
+}
+
+/** The seal comes last, so that a repair that is cut short is begun again. */
+export async function repairShard(stores: Stores, shard: number, pace: Pace): Promise<void> {
+  await dropMissing(stores, shard, pace);
+  await stores.index.save(pace);
+  await stores.shards.seal(shard);
+}
+
+async function dropMissing(stores: Stores, shard: number, pace: Pace) {
+  const present = new Set((await stores.shards.refsIn(shard)).map(issueKey));
+  const expected = await pace.run(refsOfShard(stores.segments, shard));
+  forget(
+    stores,
+    expected.filter((ref) => !present.has(issueKey(ref))),
+  );
+}
+
+function* refsOfShard(segments: SegmentSet, shard: number): Work<IssueRef[]> {
+  const refs: IssueRef[] = [];
+  for (const repoId of segments.repoIds()) {
+    for (const number of segments.numbersIn(repoId)) {
+      if (shardOf({ repoId, number }) === shard) refs.push({ repoId, number });
+      yield;
+    }
+  }
+  return refs;
+}
+
+function forget({ repositories, segments }: Stores, lost: IssueRef[]) {
+  for (const id of new Set(lost.map(({ repoId }) => repoId))) repositories.forgetCheckpoint(id);
+  segments.replace(lost);
+}

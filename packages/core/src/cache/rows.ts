@@ -1,0 +1,58 @@
+import type { Issue } from "../contract/issue";
+import type { Surroundings } from "../search/conditions";
+import type { Work } from "../search/pacer";
+import { hasFlag, stringAt } from "../search/segment";
+import type { Place, SegmentSet } from "../search/segment-set";
+import type { IssueDigest, IssueRow } from "./cache";
+
+export function rowAt({ member, doc }: Place, { repositories, marks }: Surroundings): IssueRow {
+  const { segment } = member;
+  const { columns } = segment;
+  const repoId = columns.repoId[doc]!;
+  const number = columns.number[doc]!;
+  const summary: [string, Issue["stateReason"]] = JSON.parse(stringAt(segment, "summary", doc));
+  return {
+    repoId,
+    number,
+    repoName: repositories.get(repoId)!.fullName,
+    title: stringAt(segment, "title", doc),
+    state: hasFlag(segment, doc, "open") ? "open" : "closed",
+    stateReason: summary[1],
+    isPullRequest: hasFlag(segment, doc, "pullRequest"),
+    draft: hasFlag(segment, doc, "draft"),
+    merged: hasFlag(segment, doc, "merged"),
+    authorLogin: summary[0],
+    labels: JSON.parse(stringAt(segment, "labels", doc)),
+    assignees: JSON.parse(stringAt(segment, "assignees", doc)),
+    commentCount: columns.comments[doc]!,
+    unread: marks.isUnread(repoId, number, columns.activity[doc]!),
+    updatedAt: columns.updated[doc]!,
+  };
+}
+
+export function digestAt({ member: { segment }, doc }: Place): IssueDigest {
+  const { columns } = segment;
+  return {
+    repoId: columns.repoId[doc]!,
+    number: columns.number[doc]!,
+    open: hasFlag(segment, doc, "open"),
+    updatedAt: columns.updated[doc]!,
+    commentCount: columns.comments[doc]!,
+    cachedCommentCount: columns.cachedComments[doc]!,
+    factsAt: Number.isNaN(columns.factsAt[doc]) ? null : columns.factsAt[doc]!,
+  };
+}
+
+export function* digestsOf(segments: SegmentSet, repoId: number): Work<IssueDigest[]> {
+  const digests: IssueDigest[] = [];
+  for (const number of segments.numbersIn(repoId)) {
+    const place = segments.find({ repoId, number });
+    if (place && holdsIssue(place)) digests.push(digestAt(place));
+    yield;
+  }
+  return digests;
+}
+
+export function holdsIssue({ member, doc }: Place): boolean {
+  return hasFlag(member.segment, doc, "hasIssue");
+}

@@ -1,0 +1,19 @@
+import type { BulkStore, SmallStore } from "../storage/storage";
+
+/** A closed cache must not touch its instances, which may have been destroyed since. */
+export function whileOpen(store: SmallStore, isClosed: () => boolean): SmallStore {
+  return {
+    get: (key) => (isClosed() ? undefined : store.get(key)),
+    keys: () => (isClosed() ? [] : store.keys()),
+    set: (key, value) => (isClosed() ? undefined : store.set(key, value)),
+    delete: (key) => (isClosed() ? undefined : store.delete(key)),
+  };
+}
+
+export function bulkWhileOpen(open: () => BulkStore, isClosed: () => boolean): BulkStore {
+  return {
+    read: async (keys) => (isClosed() ? keys.map(() => undefined) : open().read(keys)),
+    keys: async () => (isClosed() ? [] : open().keys()),
+    write: async (entries) => (isClosed() ? undefined : open().write(entries)),
+  };
+}

@@ -1,0 +1,127 @@
+import type { IssueRecord } from "../cache/record";
+import { REACTION_KINDS, type Issue, type IssueLink } from "../contract/issue";
+import type { Repository } from "../contract/repository";
+import type { CountField, DateField, Flag, NameField } from "../query/filter";
+import { foldTerm } from "./fold";
+import { findMentions } from "./mentions";
+
+/** What each field of a filter means: the index and the plain scan both read it here. */
+
+export type FullRecord = IssueRecord & { issue: Issue };
+
+export const REPOSITORY_NAMES = {
+  repo: ({ fullName }) => [fullName],
+  owner: ({ fullName }) => fullName.split("/", 1),
+  visibility: ({ visibility }) => [visibility],
+  language: ({ language }) => optional(language),
+} satisfies Partial<Record<NameField, (repository: Repository) => string[]>>;
+
+export type RepositoryField = keyof typeof REPOSITORY_NAMES;
+/** `field` holds an organisation's issue fields, each as `fieldEntry` writes it. */
+export type IssueField = Exclude<NameField, RepositoryField> | "field";
+
+export function isRepositoryField(field: NameField): field is RepositoryField {
+  return field in REPOSITORY_NAMES;
+}
+
+export const ISSUE_NAMES: Record<IssueField, (record: FullRecord) => string[]> = {
+  author: ({ issue }) => [issue.authorLogin],
+  association: ({ issue }) => [issue.authorAssociation],
+  assignee: ({ issue }) => issue.assignees.map(({ login }) => login),
+  commenter: ({ comments }) => comments.map(({ authorLogin }) => authorLogin),
+  lastCommenter: ({ comments }) => optional(comments[comments.length - 1]?.authorLogin),
+  mention: ({ issue, comments }) => [issue, ...comments].flatMap(({ body }) => findMentions(body)),
+  label: ({ issue }) => issue.labels.map(({ name }) => name),
+  milestone: ({ issue }) => optional(issue.milestone),
+  type: ({ issue }) => optional(issue.type),
+  reason: ({ issue }) => optional(issue.stateReason),
+  parent: ({ issue }) => linkNames(optional(issue.parent)),
+  field: ({ issue }) => issue.fields.map(({ name, value }) => fieldEntry(name, String(value))),
+  linked: ({ facts }) => linkNames(facts?.linked),
+  project: ({ facts }) => facts?.projects ?? [],
+  blockedBy: ({ facts }) => linkNames(facts?.blockedBy),
+  blocking: ({ facts }) => linkNames(facts?.blocking),
+  head: ({ facts }) => optional(facts?.headBranch),
+  base: ({ facts }) => optional(facts?.baseBranch),
+  review: ({ facts }) => optional(facts?.review),
+  reviewedBy: ({ facts }) => facts?.reviewedBy ?? [],
+  requestedUser: ({ facts }) => facts?.requestedUsers ?? [],
+  requestedTeam: ({ facts }) => facts?.requestedTeams ?? [],
+  checkStatus: ({ facts }) => optional(facts?.checkStatus),
+  commit: ({ facts }) => facts?.commitIds ?? [],
+};
+
+export type IssueFlag = Exclude<Flag, "archived" | "unread">;
+
+export const ISSUE_FLAGS: Record<IssueFlag, (record: FullRecord) => boolean> = {
+  open: ({ issue }) => issue.state === "open",
+  pullRequest: ({ issue }) => issue.isPullRequest,
+  draft: ({ issue }) => issue.draft,
+  merged: ({ issue }) => issue.mergedAt !== null,
+  locked: ({ issue }) => issue.locked,
+  blocked: ({ issue }) => issue.dependencies.blockedBy > 0,
+  blocking: ({ issue }) => issue.dependencies.blocking > 0,
+  hasSubIssues: ({ issue }) => issue.subIssues.total > 0,
+  queued: ({ facts }) => facts?.queued === true,
+};
+
+/** A missing date is NaN, which lies in no range. */
+export function numbersOf(issue: Issue): Record<DateField | CountField, number> {
+  const numbers = {
+    created: Date.parse(issue.createdAt),
+    updated: Date.parse(issue.updatedAt),
+    closed: issue.closedAt === null ? NaN : Date.parse(issue.closedAt),
+    merged: issue.mergedAt === null ? NaN : Date.parse(issue.mergedAt),
+    number: issue.number,
+    comments: issue.commentCount,
+    reactions: 0,
+  } as Record<DateField | CountField, number>;
+  for (const kind of REACTION_KINDS) {
+    numbers.reactions += numbers[`reactions:${kind}`] = issue.reactions[kind] ?? 0;
+  }
+  numbers.interactions = numbers.reactions + numbers.comments;
+  return numbers;
+}
+
+/**
+ * When somebody else last opened or commented on the issue, or 0. Other changes do not count,
+ * since GitHub's lists do not say who made them.
+ */
+export function activityByOthers({ issue, comments }: FullRecord, viewerLogin: string): number {
+  const viewer = viewerLogin.toLowerCase();
+  const posts = [issue, ...comments].reverse();
+  const last = posts.find(({ authorLogin }) => authorLogin.toLowerCase() !== viewer);
+  return last ? Date.parse(last.createdAt) : 0;
+}
+
+export function nameMatcher(
+  name: string,
+  match: "exact" | "prefix" | "contains",
+): (candidate: string) => boolean {
+  const wanted = foldTerm(name);
+  return (candidate) => {
+    const folded = foldTerm(candidate);
+    if (match === "exact") return folded === wanted;
+    return match === "prefix" ? folded.startsWith(wanted) : folded.includes(wanted);
+  };
+}
+
+export const FIELD_SEPARATOR = "\u001f";
+
+export function fieldEntry(name: string, value: string): string {
+  return name.trim() + FIELD_SEPARATOR + value.trim();
+}
+
+/** An issue field's value as a range compares it; NaN unless it is a number or a date. */
+export function fieldNumber(value: string): number {
+  if (/^\d{4}-\d\d-\d\d/.test(value)) return Date.parse(value.slice(0, 10));
+  return value === "" ? NaN : Number(value);
+}
+
+function optional<Value>(value: Value | null | undefined): Value[] {
+  return value === null || value === undefined ? [] : [value];
+}
+
+function linkNames(links: IssueLink[] = []): string[] {
+  return links.map(({ repoName, number }) => `${repoName}#${number}`);
+}

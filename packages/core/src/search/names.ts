@@ -1,0 +1,35 @@
+import type { NameCount } from "../cache/cache";
+import type { Bits } from "./bits";
+import type { IssueField } from "./fields";
+import { NAME_SECTIONS, type Segment } from "./segment";
+import { termsOf } from "./term-table";
+
+/** Counts by folded name, each under the first spelling that was met. */
+export type NameTally = Map<string, NameCount>;
+
+export function addName(tally: NameTally, folded: string, name: string, count: number): void {
+  const entry = tally.get(folded);
+  if (entry) entry.count += count;
+  else tally.set(folded, { name, count });
+}
+
+/** Adds the names that the given documents have. */
+export function tallyNames(tally: NameTally, segment: Segment, field: IssueField, docs: Bits) {
+  const section = NAME_SECTIONS.indexOf(field);
+  const { postings, postingStarts, sectionStarts } = segment.names;
+  let term = sectionStarts[section]!;
+  for (const text of termsOf(segment.names, section)) {
+    let count = 0;
+    for (let at = postingStarts[term]!, end = postingStarts[++term]!; at < end; at++) {
+      const posting = postings[at]!;
+      count += (docs[posting >> 8]! >>> (posting >> 3)) & 1;
+    }
+    if (count === 0) continue;
+    const [folded = "", spelling] = text.split("\t");
+    addName(tally, folded, spelling || folded, count);
+  }
+}
+
+export function mostUsedFirst(tally: NameTally): NameCount[] {
+  return Array.from(tally.values()).sort((a, b) => b.count - a.count || (a.name < b.name ? -1 : 1));
+}

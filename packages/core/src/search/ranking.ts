@@ -1,0 +1,109 @@
+import type { Filter, Sort } from "../query/filter";
+import { countBits, listBits } from "./bits";
+import { segmentMemo } from "./memo";
+import type { Work } from "./pacer";
+import { scoredWords, scoresOf } from "./relevance";
+import { compareByUpdate, type Segment } from "./segment";
+import type { Selection } from "./selection";
+import { sortInSteps } from "./sort";
+
+export interface Candidate {
+  selection: Selection;
+  doc: number;
+}
+
+/** A walk through one segment's candidates, standing at `doc`. */
+interface Cursor extends Candidate {
+  values: ArrayLike<number>;
+  /** Ascending, and may hold documents that are no candidates. */
+  order: ArrayLike<number>;
+  position: number;
+}
+
+/** Gives the candidates of all segments in the order of a sort, one at a time. */
+export class Ranking {
+  /** The cursor at the next candidate is the last. */
+  private readonly cursors: Cursor[] = [];
+
+  private constructor(private readonly step: 1 | -1) {}
+
+  static *of(selections: Selection[], filter: Filter, sort: Sort): Work<Ranking> {
+    const ranking = new Ranking(sort.dir === "asc" ? 1 : -1);
+    for (const selection of selections) {
+      const { segment, maybe } = selection;
+      const few = 8 + (segment.size >> 7);
+      const count = countBits(maybe, few);
+      if (count === 0) continue;
+
+      const { field } = sort;
+      const values =
+        field === "relevance"
+          ? yield* scoresOf(segment, scoredWords(filter))
+          : segment.columns[field];
+      let order: ArrayLike<number> = segment.byUpdate;
+      if (count <= few) {
+        order = listBits(maybe).sort(
+          (a, b) =>
+            values[a]! - values[b]! || compareByUpdate(segment.columns, a, segment.columns, b),
+        );
+      } else if (field === "relevance") {
+        order = yield* orderBy(segment, values);
+      } else if (field !== "updated") {
+        order = yield* rememberOrder(segment, field, () => orderBy(segment, values));
+      }
+      const position = sort.dir === "asc" ? -1 : order.length;
+      ranking.advance({ selection, doc: -1, values, order, position });
+    }
+    return ranking;
+  }
+
+  get done(): boolean {
+    return this.cursors.length === 0;
+  }
+
+  take(count: number): Candidate[] {
+    const candidates: Candidate[] = [];
+    while (candidates.length < count) {
+      const cursor = this.cursors.pop();
+      if (!cursor) break;
+      candidates.push({ selection: cursor.selection, doc: cursor.doc });
+      this.advance(cursor);
+    }
+    return candidates;
+  }
+
+  private advance(cursor: Cursor) {
+    const { cursors, step } = this;
+    const { order, values } = cursor;
+    const { maybe, segment } = cursor.selection;
+    const end = step > 0 ? order.length : -1;
+    let position = cursor.position;
+    let doc;
+    do {
+      position += step;
+      if (position === end) return;
+      doc = order[position]!;
+    } while ((maybe[doc >> 5]! & (1 << doc)) === 0);
+    cursor.position = position;
+    cursor.doc = doc;
+
+    const value = values[doc]!;
+    let at = cursors.length;
+    for (; at > 0; at--) {
+      const other = cursors[at - 1]!;
+      const difference =
+        value - other.values[other.doc]! ||
+        compareByUpdate(segment.columns, doc, other.selection.segment.columns, other.doc);
+      if (difference * step < 0) break;
+      cursors[at] = other;
+    }
+    cursors[at] = cursor;
+  }
+}
+
+const rememberOrder = segmentMemo<Uint16Array>(6);
+
+function* orderBy(segment: Segment, values: ArrayLike<number>): Work<Uint16Array> {
+  const docs = yield* sortInSteps(Array.from(segment.byUpdate), (a, b) => values[a]! - values[b]!);
+  return new Uint16Array(docs);
+}

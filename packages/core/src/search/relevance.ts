@@ -1,0 +1,40 @@
+import type { Filter } from "../query/filter";
+import { listBits } from "./bits";
+import { foldTerm } from "./fold";
+import type { Work } from "./pacer";
+import type { Segment } from "./segment";
+import { matchText, narrow, termOf } from "./text-match";
+import { wordsOf } from "./words";
+
+/** An issue's score is the sum of these, for each word of the query that is found there. */
+export const WEIGHTS = [
+  ["title", 3],
+  ["body", 1],
+] as const;
+
+/** Keeps the work bounded for a pasted paragraph. */
+const MAX_WORDS = 8;
+
+/** The words that the filter asks for, as opposed to those that it excludes. */
+export function scoredWords(filter: Filter): string[] {
+  return Array.from(new Set(wanted(filter, true))).slice(0, MAX_WORDS);
+}
+
+function wanted(filter: Filter, positive: boolean): string[] {
+  if (filter.kind === "text") return positive ? wordsOf(foldTerm(filter.text)) : [];
+  if (filter.kind === "not") return wanted(filter.item, !positive);
+  return "items" in filter ? filter.items.flatMap((item) => wanted(item, positive)) : [];
+}
+
+export function* scoresOf(segment: Segment, words: string[]): Work<Uint32Array> {
+  const scores = new Uint32Array(segment.size);
+  for (const word of words) {
+    for (const [scope, weight] of WEIGHTS) {
+      const match = yield* matchText(segment, termOf(word, [scope]));
+      yield* narrow(segment, match);
+      for (const doc of listBits(match.sure)) scores[doc]! += weight;
+      yield;
+    }
+  }
+  return scores;
+}

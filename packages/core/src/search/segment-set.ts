@@ -1,0 +1,183 @@
+import type { IssueRef } from "../contract/issue";
+import {
+  allBits,
+  clearBit,
+  countBits,
+  hasBit,
+  listBits,
+  noBits,
+  setBit,
+  without,
+  type Bits,
+} from "./bits";
+import { mergeSegments } from "./build-segment";
+import type { Work } from "./pacer";
+import { hasFlag, type Segment } from "./segment";
+import { MAX_DOCS } from "./term-table";
+
+/** A segment, and which of its documents are still the current copy of their issue. */
+export interface Member {
+  readonly id: number;
+  readonly segment: Segment;
+  /** Replaced, never changed, so that a running search keeps the state that it began with. */
+  live: Bits;
+  liveCount: number;
+}
+
+export interface Place {
+  member: Member;
+  doc: number;
+}
+
+interface RepositoryDocs {
+  /** By issue number: the member's id times `MAX_DOCS`, plus the document. */
+  places: Map<number, number>;
+  open: number;
+  total: number;
+}
+
+/** A segment this large is merged again only to shed dead documents. */
+const FULL_SIZE = 1500;
+/** Smaller segments weigh this much, so that single writes do not pile up. */
+const LEAST_WEIGHT = 32;
+/** A merge must multiply its largest source by this, which bounds how often an issue is copied. */
+const GROWTH = 3;
+const LEAST_LIVE_SHARE = 0.7;
+
+/** The current rows and index of every cached issue. */
+export class SegmentSet {
+  /** Replaced, never changed. */
+  members: Member[] = [];
+  /** Changes with the issues, and not with merges. */
+  version = 0;
+  private readonly byId = new Map<number, Member>();
+  private readonly repositories = new Map<number, RepositoryDocs>();
+  private readonly purged = new Set<number>();
+  private lastId = 0;
+
+  find({ repoId, number }: IssueRef): Place | undefined {
+    const place = this.repositories.get(repoId)?.places.get(number);
+    if (place === undefined) return undefined;
+    return { member: this.byId.get(Math.floor(place / MAX_DOCS))!, doc: place % MAX_DOCS };
+  }
+
+  repoIds(): number[] {
+    return Array.from(this.repositories.keys());
+  }
+
+  numbersIn(repoId: number): number[] {
+    return Array.from(this.repositories.get(repoId)?.places.keys() ?? []);
+  }
+
+  counts(repoId: number): { open: number; total: number } {
+    const { open = 0, total = 0 } = this.repositories.get(repoId) ?? {};
+    return { open, total };
+  }
+
+  /** Takes back a stored member. */
+  restore(id: number, segment: Segment, live: Bits): void {
+    this.admit(segment, live, id);
+    this.version++;
+  }
+
+  /** Removes the issues, then adds the segment, which holds new copies of any of them. */
+  replace(refs: IssueRef[], segment?: Segment): void {
+    const touched = new Set<Member>();
+    for (const ref of refs) {
+      const place = this.find(ref);
+      if (!place) continue;
+      const { member, doc } = place;
+      if (!touched.has(member)) member.live = member.live.slice();
+      touched.add(member);
+      clearBit(member.live, doc);
+      member.liveCount--;
+      const repository = this.repositories.get(ref.repoId)!;
+      repository.places.delete(ref.number);
+      tally(repository, member.segment, doc, -1);
+    }
+    this.dismiss(this.members.filter((member) => member.liveCount === 0));
+    if (segment?.size) this.admit(segment, allBits(segment.size));
+    if (segment?.size || touched.size > 0) this.version++;
+  }
+
+  /** Has the next merges erase what dead documents still hold of a repository. */
+  purge(repoId: number): void {
+    this.purged.add(repoId);
+  }
+
+  /** Makes one merge, if one is due. Issues may be added and removed while it is paused. */
+  *mergeOnce(): Work<boolean> {
+    const group = dueForMerge(this.members, this.purged);
+    if (group.length === 0) {
+      this.purged.clear();
+      return false;
+    }
+    const sources = group.map(({ segment, live }) => ({ segment, live }));
+    const segment = yield* mergeSegments(sources);
+    yield;
+
+    const live = noBits(segment.size);
+    let doc = 0;
+    group.forEach((member, at) => {
+      for (const former of listBits(sources[at]!.live)) {
+        if (hasBit(member.live, former)) setBit(live, doc);
+        doc++;
+      }
+    });
+    this.dismiss(group);
+    this.admit(segment, live);
+    return true;
+  }
+
+  private admit(segment: Segment, live: Bits, id = this.lastId + 1) {
+    const member = { id, segment, live, liveCount: countBits(live) };
+    this.lastId = Math.max(this.lastId, id);
+    const { repoId, number } = segment.columns;
+    let repository: RepositoryDocs | undefined;
+    let currentId: number | undefined;
+    for (const doc of listBits(member.live)) {
+      if (!repository || repoId[doc] !== currentId) {
+        currentId = repoId[doc]!;
+        repository = this.repositories.get(currentId) ?? { places: new Map(), open: 0, total: 0 };
+        this.repositories.set(currentId, repository);
+      }
+      const known = repository.places.size;
+      repository.places.set(number[doc]!, id * MAX_DOCS + doc);
+      if (repository.places.size > known) tally(repository, segment, doc, 1);
+    }
+    this.byId.set(id, member);
+    this.members = [...this.members, member];
+  }
+
+  private dismiss(group: Member[]) {
+    for (const { id } of group) this.byId.delete(id);
+    this.members = this.members.filter(({ id }) => this.byId.has(id));
+  }
+}
+
+function tally(repository: RepositoryDocs, segment: Segment, doc: number, change: number) {
+  if (hasFlag(segment, doc, "hasIssue")) repository.total += change;
+  if (hasFlag(segment, doc, "open")) repository.open += change;
+}
+
+function dueForMerge(members: Member[], purged: Set<number>): Member[] {
+  const small = members
+    .filter(({ liveCount }) => liveCount < FULL_SIZE)
+    .sort((a, b) => a.liveCount - b.liveCount);
+  let group: Member[] = [];
+  let weight = 0;
+  for (const [at, { liveCount }] of small.entries()) {
+    weight += Math.max(liveCount, LEAST_WEIGHT);
+    if (at > 0 && weight >= GROWTH * Math.max(liveCount, LEAST_WEIGHT)) {
+      group = small.slice(0, at + 1);
+    }
+    if (weight >= GROWTH * FULL_SIZE) break;
+  }
+  if (group.length > 0) return group;
+  const worn = members.find(({ segment: { size, columns }, live, liveCount }) => {
+    if (liveCount < size * LEAST_LIVE_SHARE) return true;
+    const dead = purged.size > 0 ? listBits(without(allBits(size), live)) : [];
+    return dead.some((doc) => purged.has(columns.repoId[doc]!));
+  });
+  return worn ? [worn] : [];
+}

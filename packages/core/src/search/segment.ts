@@ -1,0 +1,82 @@
+import { REACTION_KINDS } from "../contract/issue";
+import { ISSUE_FLAGS, ISSUE_NAMES, type IssueField, type IssueFlag } from "./fields";
+import type { TermTable } from "./term-table";
+
+/** Columns whose values may pass 32 bits or be NaN. */
+export const WIDE_COLUMNS = [
+  "repoId",
+  "created",
+  "updated",
+  "closed",
+  "merged",
+  "activity",
+  "factsAt",
+] as const;
+
+/** Columns that point into a segment's strings. All but the title's are JSON. */
+export const STRING_COLUMNS = ["title", "summary", "labels", "assignees"] as const;
+
+export const NARROW_COLUMNS = [
+  "number",
+  "comments",
+  "reactions",
+  "interactions",
+  ...REACTION_KINDS.map((kind) => `reactions:${kind}` as const),
+  "cachedComments",
+  "textVersion",
+  "flags",
+  ...STRING_COLUMNS,
+] as const;
+
+export type ColumnName = (typeof WIDE_COLUMNS)[number] | (typeof NARROW_COLUMNS)[number];
+export type StringColumn = (typeof STRING_COLUMNS)[number];
+export type Columns = Record<ColumnName, Float64Array | Uint32Array>;
+
+/** A document without `hasIssue` holds only comments that wait for their issue. */
+export type StoredFlag = IssueFlag | "hasIssue" | "hadFacts";
+
+export const FLAG_BITS = Object.fromEntries(
+  ["hasIssue", "hadFacts", ...Object.keys(ISSUE_FLAGS)].map((flag, at) => [flag, 1 << at]),
+) as Record<StoredFlag, number>;
+
+/** The sections of a segment's names, in order. */
+export const NAME_SECTIONS = Object.keys(ISSUE_NAMES) as IssueField[];
+
+/** The rows and the index of up to a few thousand issues, its documents. It never changes. */
+export interface Segment {
+  size: number;
+  columns: Columns;
+  /** Each distinct string once, end to end. */
+  strings: string;
+  stringStarts: Uint32Array;
+  /** The documents from least to most recently updated. */
+  byUpdate: Uint16Array;
+  words: TermTable;
+  /** Each term is a folded name, a tab, and GitHub's spelling where that differs. */
+  names: TermTable;
+}
+
+export function emptyColumns(size: number): Columns {
+  return Object.fromEntries([
+    ...WIDE_COLUMNS.map((name) => [name, new Float64Array(size)]),
+    ...NARROW_COLUMNS.map((name) => [name, new Uint32Array(size)]),
+  ]) as Columns;
+}
+
+export function stringAt(segment: Segment, column: StringColumn, doc: number): string {
+  const id = segment.columns[column][doc]!;
+  return segment.strings.slice(segment.stringStarts[id], segment.stringStarts[id + 1]);
+}
+
+export function hasFlag(segment: Segment, doc: number, flag: StoredFlag): boolean {
+  return (segment.columns.flags[doc]! & FLAG_BITS[flag]) !== 0;
+}
+
+/** The order of `byUpdate`, which breaks the ties of every sort. */
+export function compareByUpdate(a: Columns, docA: number, b: Columns, docB: number): number {
+  return (
+    a.updated[docA]! - b.updated[docB]! ||
+    a.repoId[docA]! - b.repoId[docB]! ||
+    a.number[docA]! - b.number[docB]!
+  );
+}
