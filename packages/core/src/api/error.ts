@@ -18,3 +18,24 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** The call may or may not have reached GitHub. */
+export function isUnanswered(error: unknown): boolean {
+  return hasErrorCode(error, "unreachable", "timeout");
+}
+
+/** GitHub said no, and would say so again. */
+export function isRefusal(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    "forbidden",
+    "sso_required",
+    "organization_restricted",
+    "not_found",
+    "gone",
+  );
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

@@ -41,7 +41,7 @@ export interface Sync {
   lastSyncedAt(repoId: number): number | null;
 }
 
-/** What composing needs offline. */
+/** What composing needs offline. A list is empty until it has loaded, which `revision$` tells. */
 export interface Directory {
   readonly revision$: ObservableReadable<number>;
   emoji(): EmojiEntry[];

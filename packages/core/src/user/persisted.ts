@@ -36,7 +36,13 @@ export function readJson<Value>(
   key: string,
   schema: z.ZodType<Value>,
 ): Value | undefined {
-  const text = store.get(key);
+  return parseJson(store.get(key), schema);
+}
+
+export function parseJson<Value>(
+  text: string | undefined,
+  schema: z.ZodType<Value>,
+): Value | undefined {
   if (text === undefined) return undefined;
   try {
     return schema.parse(JSON.parse(text));
