@@ -3,6 +3,7 @@ import { createServer } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
 
 import { getRequestListener } from "@hono/node-server";
+import { ASSETS_PATH, WEB_PATH } from "@issue-client/stand-in/paths";
 import type { StandIn } from "@issue-client/stand-in/stand-in";
 import { Hono, type Context } from "hono";
 import { compress } from "hono/compress";
@@ -50,9 +51,9 @@ function createApp(options: ServerOptions): Hono {
       createApi((c) => demoGitHub(standIn, clientOrigin(c, proxies))),
     );
     const pass = (c: Context) => standIn.fetch(c.req.raw);
-    app.on(["GET", "POST"], "/demo/web/login/device", limitBody, pass);
-    app.get("/demo/web/settings/*", pass);
-    app.get("/demo/assets/*", pass);
+    app.on(["GET", "POST"], `${WEB_PATH}/login/device`, limitBody, pass);
+    app.get(`${WEB_PATH}/settings/*`, pass);
+    app.get(`${ASSETS_PATH}/*`, pass);
   } else {
     const settings = realGitHub(options.github);
     app.route(

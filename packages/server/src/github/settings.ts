@@ -1,4 +1,4 @@
-import type { Clock } from "@issue-client/core/clock";
+import { systemClock, type Clock } from "@issue-client/core/clock";
 import type { Mode } from "@issue-client/core/contract/auth";
 
 /** Which GitHub the backend talks to. No address ends in a slash. */
@@ -17,14 +17,6 @@ export interface GitHubSettings {
   fetch(url: string, init: RequestInit): Promise<Response>;
   clock: Pick<Clock, "now" | "after">;
 }
-
-export const systemClock: GitHubSettings["clock"] = {
-  now: () => Date.now(),
-  after(ms, task) {
-    const timer = setTimeout(task, ms);
-    return () => clearTimeout(timer);
-  },
-};
 
 export interface OAuthApp extends Pick<GitHubSettings, "clientId" | "clientSecret"> {
   fetch?: GitHubSettings["fetch"];

@@ -1,8 +1,9 @@
+import { systemClock } from "@issue-client/core/clock";
 import { createHttpApi } from "@issue-client/core/api/http-api";
 import { createHttpTransport } from "@issue-client/core/api/transport";
 
 import { createApi } from "../../src/api";
-import { realGitHub, systemClock } from "../../src/github/settings";
+import { realGitHub } from "../../src/github/settings";
 
 export const NOW = Date.parse("2027-01-05T12:00:00Z");
 export const TOKEN = "gho_secretToken";
@@ -29,7 +30,7 @@ export function scriptedFetch(...answers) {
 
 /** The app's own client, over any `fetch`. */
 export function apiAt({ baseUrl, fetch }, token = undefined) {
-  const transport = createHttpTransport({ baseUrl, fetch, clock: { after: () => () => {} } });
+  const transport = createHttpTransport({ baseUrl, fetch, clock: systemClock });
   return createHttpApi((call) => transport({ ...call, token }));
 }
 
