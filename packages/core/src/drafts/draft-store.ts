@@ -2,7 +2,7 @@ import { observable } from "@legendapp/state";
 
 import type { SmallStore } from "../storage/storage";
 import { readJson } from "../user/persisted";
-import { draftSchema, hasText, type Draft, type DraftTarget } from "./draft";
+import { draftSchema, type Draft, type DraftTarget } from "./draft";
 
 const PREFIX = "draft:";
 
@@ -31,7 +31,8 @@ export function readDrafts(store: SmallStore): Draft[] {
 
 /** A draft with nothing in it is deleted, unless it remembers a send that may have been applied. */
 export function writeDraft(store: SmallStore, draft: Draft): void {
-  const isEmpty = !hasText(draft) && draft.labels.length + draft.assignees.length === 0;
+  const { title, body, labels, assignees } = draft;
+  const isEmpty = [title, body, labels, assignees].every(({ length }) => length === 0);
   if (isEmpty && !draft.attempt) return deleteDraft(store, draft);
   store.set(draftKey(draft), JSON.stringify(draft));
   announceDraftChange();

@@ -1,4 +1,3 @@
-import type { ObservableReadable } from "@legendapp/state";
 import { v4 as uuid } from "uuid";
 
 import { perSession } from "../actions/per-session";
@@ -23,9 +22,11 @@ import { sendDraft, type SendOutcome } from "./send";
 
 export const INTERRUPTED = "Sending was interrupted – saved as draft";
 
-/** One draft for each target. A change is stored when its call returns, and throws on a full disk. */
+/**
+ * One draft for each target. A change is stored when its call returns, and throws on a full disk.
+ * Observers track `list` and `get`.
+ */
 export interface Drafts {
-  readonly revision$: ObservableReadable<number>;
   /** Those that hold text, last edited first. */
   list(): Draft[];
   get(target: DraftTarget): Draft | undefined;
@@ -64,13 +65,15 @@ export const draftsOf = perSession((session): Drafts => {
   });
 
   return {
-    revision$: draftRevision$,
-    list: () =>
-      readDrafts(userStore)
+    list() {
+      draftRevision$.get();
+      return readDrafts(userStore)
         .filter(hasText)
         .map(present)
-        .sort((one, other) => other.editedAt - one.editedAt),
+        .sort((one, other) => other.editedAt - one.editedAt);
+    },
     get(target) {
+      draftRevision$.get();
       const draft = readDraft(userStore, target);
       return draft && present(draft);
     },

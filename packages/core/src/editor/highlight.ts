@@ -68,3 +68,9 @@ export function highlight(text: string, previous: Block[] = []): Block[] {
   }
   return blocks;
 }
+
+/** `highlight` for one editor, remembering its last text. */
+export function createHighlighter(): (text: string) => Block[] {
+  let blocks: Block[] = [];
+  return (text) => (blocks = highlight(text, blocks));
+}
