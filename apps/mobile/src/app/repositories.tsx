@@ -1,0 +1,1 @@
+export { RepositoriesScreen as default } from "@/components/repositories/repositories-screen";

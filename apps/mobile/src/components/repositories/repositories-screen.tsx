@@ -1,0 +1,85 @@
+import type { Repository } from "@issue-client/core/contract/repository";
+import { LegendList } from "@legendapp/list/react-native";
+import FolderGit from "lucide-react-native/icons/folder-git-2";
+import Search from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { TextField } from "@/components/ui/text-field";
+import { useCacheValue } from "@/hooks/use-cache-value";
+import { plural } from "@/lib/format";
+import { openExternal } from "@/lib/navigation";
+import { useSession } from "@/state/session";
+
+import { RepositoryRow } from "./repository-row";
+
+const nameOf = ({ fullName }: Repository) => fullName.toLowerCase();
+
+export function RepositoriesScreen() {
+  const { account } = useSession();
+  const repositories = useCacheValue((cache) => cache.repositories());
+  const [query, setQuery] = useState("");
+  const sorted = [...repositories].sort((one, other) => (nameOf(one) < nameOf(other) ? -1 : 1));
+  const shown = sorted.filter((repository) =>
+    nameOf(repository).includes(query.trim().toLowerCase()),
+  );
+
+  return (
+    <Screen>
+      <Header
+        title="Repositories"
+        subtitle={plural(repositories.length, "repository", "repositories")}
+      />
+      <View style={styles.search}>
+        <TextField
+          hideLabel
+          label="Find a repository"
+          placeholder="Find a repository"
+          glyph={Search}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      {shown.length === 0 ? (
+        <EmptyState
+          glyph={FolderGit}
+          title={repositories.length === 0 ? "No repositories" : "No repositories match"}
+          message="An organisation may have to grant this app access first."
+        />
+      ) : (
+        <LegendList
+          data={shown}
+          keyExtractor={({ id }) => String(id)}
+          renderItem={({ item }) => <RepositoryRow repository={item} />}
+          estimatedItemSize={80}
+          recycleItems
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={FILL}
+        />
+      )}
+      <View style={styles.foot}>
+        <Button
+          kind="quiet"
+          role="link"
+          label="Missing a repository?"
+          onPress={() => openExternal(account.accessUrl)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const FILL = { flex: 1 };
+
+const styles = StyleSheet.create((theme, rt) => ({
+  search: { paddingHorizontal: theme.space.gutter, paddingBottom: theme.space.sm },
+  foot: { paddingBottom: rt.insets.bottom, borderTopWidth: 1, borderColor: theme.colors.hairline },
+}));

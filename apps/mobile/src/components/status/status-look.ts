@@ -1,0 +1,24 @@
+import type { StatusSnapshot } from "@issue-client/core/contract/service";
+
+import type { Tone } from "@/constants/theme";
+
+export const INDICATOR_LOOKS: Record<StatusSnapshot["indicator"], { text: string; tone: Tone }> = {
+  none: { text: "Normal", tone: "mint" },
+  minor: { text: "Minor", tone: "amber" },
+  major: { text: "Major", tone: "red" },
+  critical: { text: "Critical", tone: "red" },
+  maintenance: { text: "Maintenance", tone: "blue" },
+};
+
+const COMPONENT_TONES = new Map<string, Tone>([
+  ["operational", "mint"],
+  ["major_outage", "red"],
+  ["under_maintenance", "blue"],
+]);
+
+export const componentTone = (status: string): Tone => COMPONENT_TONES.get(status) ?? "amber";
+
+/** "Partial outage" for the feed's `partial_outage`. */
+export function statusText(status: string): string {
+  return status.charAt(0).toUpperCase() + status.slice(1).replaceAll("_", " ");
+}
