@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Hermes lacks. */
+/** `Map.groupBy`, which is newer than the engines that the core is written for. */
 export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

@@ -35,9 +35,9 @@ test("matches are given in the original's offsets", () => {
   expect(marked("window", ["wind", "dow", ""])).toEqual(["window"]);
 });
 
-test("every marked range holds its term", () => {
+test("every marked range holds its term", async () => {
   const text = fc.string({ unit: fc.constantFrom(..."aAsßé\u0301İ \r\n崩🎉’Σ") });
-  fc.assert(
+  await fc.assert(
     fc.property(text, text, text, (before, term, after) => {
       fc.pre(foldTerm(term) !== "");
       const found = marked(before + term + after, [term]);

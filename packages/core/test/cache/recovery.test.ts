@@ -1,0 +1,62 @@
+import { expect, test } from "vitest";
+
+import { EVERYTHING } from "../../src/query/filter";
+import { cacheOf, drained, issue, numbers, open, ref, text } from "./fixtures";
+
+async function twoRepositories() {
+  const made = await cacheOf([issue(1, { body: "out of memory" }), issue(2, { repoId: 2 })]);
+  await made.cache.putCheckpoint(1, "one");
+  await made.cache.putCheckpoint(2, "two");
+  const instanceOf = (key) => made.storage.values().find((value) => value.key === key).instance;
+  return { ...made, instanceOf };
+}
+
+const checkpoints = (cache) => [cache.checkpoint(1), cache.checkpoint(2)];
+
+test.each(["manifest", "1.numbers"])("losing %s costs no download", async (key) => {
+  const { storage, instanceOf } = await twoRepositories();
+  storage.discard(instanceOf(key));
+  const cache = open(storage.restart());
+  expect(await numbers(cache, text("of mem"))).toEqual([1]);
+  expect(checkpoints(cache)).toEqual(["one", "two"]);
+});
+
+test("a discarded shard is noticed at launch, and costs only its own repositories", async () => {
+  const { storage, instanceOf } = await twoRepositories();
+  storage.discard(instanceOf("1-1"));
+  const cache = open(storage.restart());
+  await drained();
+  expect(await numbers(cache, EVERYTHING)).toEqual([2]);
+  expect(checkpoints(cache)).toEqual([undefined, "two"]);
+});
+
+test("launches take turns at the shards of a large cache", async () => {
+  const issues = Array.from({ length: 40 }, (_, shard) => issue(1 + shard * 256));
+  let { storage } = await cacheOf(issues);
+  for (const instance of storage.instances()) if (/shard/.test(instance)) storage.discard(instance);
+  const left = [];
+  for (let launch = 0; launch < 3; launch++) {
+    const cache = open((storage = storage.restart()));
+    await drained();
+    left.push(cache.issueCounts(1).total);
+  }
+  expect(left).toEqual([24, 8, 0]);
+});
+
+test("a checkpoint that was read before a loss cannot cover it up", async () => {
+  const { storage, cache, instanceOf } = await twoRepositories();
+  storage.damage(instanceOf("1-1"), "1-1");
+  expect(await cache.thread(ref(1))).toBeUndefined();
+  await cache.putCheckpoint(1, "one, and a page more");
+  expect(cache.checkpoint(1)).toBeUndefined();
+  await cache.putCheckpoint(1, "from the start");
+  expect(cache.checkpoint(1)).toBe("from the start");
+});
+
+test("a segment that a kill left behind is deleted", async () => {
+  const { storage } = await twoRepositories();
+  await storage.bulk("cache.segments-9").write([["9.text", "stray"]]);
+  open(storage.restart());
+  await drained();
+  expect(storage.instances()).not.toContain("cache.segments-9");
+});
