@@ -17,10 +17,8 @@ import { Limits } from "./traffic/limits";
 import { Traffic } from "./traffic/traffic";
 import { Changes } from "./world/changes";
 import { worldControls } from "./world/controls";
-import type { RepoSpec } from "./world/spec";
+import { DEFAULT_VIEWER, type RepoSpec } from "./world/spec";
 import { World } from "./world/world";
-
-export const DEFAULT_VIEWER = "demo-maintainer";
 
 export interface StandInOptions extends Partial<Settings> {
   repos?: RepoSpec[];

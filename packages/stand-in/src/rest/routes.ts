@@ -2,6 +2,7 @@ import { Hono } from "hono";
 import { z } from "zod";
 
 import { emojiUrls } from "../assets/emoji";
+import { answerGraphql } from "../graphql/answer";
 import { ASSETS_PATH, originOf } from "../paths";
 import { type ApiEnv, conditional, gate, grantOf } from "./gate";
 import { canRead, isBarred } from "./lookup";
@@ -31,6 +32,7 @@ export const apiRoutes = new Hono<ApiEnv>()
     return c.body(null, 204);
   })
   .use(gate)
+  .post("/graphql", answerGraphql)
   .get("/emojis", (c) => conditional(c, emojiUrls(originOf(c) + ASSETS_PATH)))
   .get("/user", (c) => conditional(c, viewerJson(siteOf(c))))
   .get("/user/teams", (c) => {

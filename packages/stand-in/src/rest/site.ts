@@ -29,7 +29,11 @@ export function siteOf(c: ApiContext): Site {
   };
 }
 
-export const withAssets = (site: Site, text: string) => text.replaceAll(ASSETS, site.assets);
+/** Code in a real dump may hold `${assets}`, which stays as it is. */
+export const withAssets = (site: Site, text: string) =>
+  text.replaceAll(`${ASSETS}/`, (marker, at: number) =>
+    text[at - 1] === "$" ? marker : `${site.assets}/`,
+  );
 
 /** Names one account everywhere, with no table of users to keep. */
 export const userId = (login: string) => hash(login.toLowerCase());

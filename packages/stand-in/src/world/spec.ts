@@ -1,5 +1,7 @@
 import type { Time } from "../time";
 
+export const DEFAULT_VIEWER = "demo-maintainer";
+
 /** In a body or README, stands for the absolute address of the stand-in's images. */
 export const ASSETS = "{assets}";
 
@@ -140,4 +142,8 @@ export interface RepoSpec extends Partial<RepoTraits> {
   labels?: LabelSpec[];
   /** A number stands for that many plain issues. */
   issues?: number | IssueSpec[];
+}
+
+export function issueSpecs({ issues = [] }: RepoSpec): IssueSpec[] {
+  return typeof issues === "number" ? Array.from({ length: issues }, () => ({})) : issues;
 }

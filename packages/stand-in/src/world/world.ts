@@ -2,7 +2,7 @@ import { type Clock, DAY, MINUTE, toStamp } from "../time";
 import { RecordBuilder } from "./build";
 import type { IssueRecord } from "./records";
 import { Repo } from "./repo";
-import type { IssueAddress, IssueSpec, RepoSpec } from "./spec";
+import { type IssueAddress, type IssueSpec, issueSpecs, type RepoSpec } from "./spec";
 
 /** A repository's id, or its present or a former `OWNER/NAME`. */
 export type RepoRef = string | number;
@@ -52,7 +52,7 @@ export class World {
   }
 
   addRepo(spec: RepoSpec): Repo {
-    const { name, id, role = "push", roles, pushedAt, labels, issues = [], ...traits } = spec;
+    const { name, id, role = "push", roles, pushedAt, labels, issues: _, ...traits } = spec;
     const now = this.now();
     const repo = new Repo(id ?? this.lastRepoId + 1, name, toStamp(pushedAt ?? now - DAY), {
       description: null,
@@ -73,7 +73,7 @@ export class World {
     this.lastRepoId = Math.max(this.lastRepoId, repo.id);
     for (const entry of Object.entries({ [this.viewer]: role, ...roles })) repo.roles.set(...entry);
     for (const label of labels ?? []) repo.label(label);
-    const specs = typeof issues === "number" ? Array.from({ length: issues }, () => ({})) : issues;
+    const specs = issueSpecs(spec);
     specs.forEach((issue, index) => {
       this.addIssue(repo, issue, now - DAY - (specs.length - index) * 5 * MINUTE);
     });
@@ -98,7 +98,9 @@ export class World {
   }
 
   addIssue(repo: Repo, spec: IssueSpec, at = this.now()): IssueRecord {
-    const issue = this.build.issue(repo, spec, at, this.now());
+    // Dumps made apart may use the same ids, which GitHub never does.
+    const unique = this.issuesById.has(spec.id ?? 0) ? { ...spec, id: undefined } : spec;
+    const issue = this.build.issue(repo, unique, at, this.now());
     repo.attach(issue);
     this.issuesById.set(issue.id, issue);
     return issue;

@@ -1,0 +1,84 @@
+import { hash } from "../hash";
+import { type CommentSpec, issueSpecs, type IssueSpec, type RepoSpec } from "../world/spec";
+
+/** Real vocabularies grow with about this power of the amount of text (Heaps' law). */
+const GROWTH = 0.65;
+
+/** Splitting on it leaves the words at the odd places. */
+const WORD = /([A-Za-z\d]{4,})/;
+
+const commentsOf = (issue: IssueSpec): CommentSpec[] =>
+  (issue.comments ?? []).map((comment) =>
+    typeof comment === "string" ? { body: comment } : comment,
+  );
+
+function wordsUsedOnce(issues: IssueSpec[]): Set<string> {
+  const counts = new Map<string, number>();
+  for (const issue of issues) {
+    const text = [issue.title, issue.body, ...commentsOf(issue).map(({ body }) => body)].join(" ");
+    const words = text
+      .toLowerCase()
+      .split(WORD)
+      .filter((_, index) => index % 2 === 1);
+    for (const word of new Set(words)) counts.set(word, (counts.get(word) ?? 0) + 1);
+  }
+  return new Set([...counts].filter(([, count]) => count === 1).map(([word]) => word));
+}
+
+/** Gives a share of the rare words a new beginning, so that each copy brings words of its own. */
+function reworder(rare: Set<string>, copy: number): (text: string) => string {
+  const share = (copy + 1) ** (GROWTH - 1);
+  const beginning = copy
+    .toString(26)
+    .replace(/./g, (digit) => (Number.parseInt(digit, 26) + 10).toString(36));
+  const renewed = new Set([...rare].filter((word) => hash(word + beginning) / 2 ** 32 < share));
+  const words = new RegExp(WORD, "g");
+  return (text) =>
+    text.replace(words, (word) =>
+      renewed.has(word.toLowerCase()) ? `${word[0]}${beginning}${word.slice(1)}` : word,
+    );
+}
+
+function reworded(issue: IssueSpec, reword: (text: string) => string): IssueSpec {
+  return {
+    ...issue,
+    id: undefined,
+    title: issue.title && reword(issue.title),
+    body: issue.body && reword(issue.body),
+    comments: commentsOf(issue).map((comment) => ({
+      ...comment,
+      id: undefined,
+      body: reword(comment.body),
+    })),
+  };
+}
+
+/**
+ * Cuts or repeats repositories until they hold exactly `total` issues. Plain copies would keep the
+ * vocabulary fixed and so flatter a search index.
+ */
+export function scaleRepos(repos: RepoSpec[], total: number): RepoSpec[] {
+  const all = repos.flatMap(issueSpecs);
+  if (all.length === 0) throw new Error("There are no issues to scale");
+  const rare = wordsUsedOnce(all);
+  const scaled: RepoSpec[] = [];
+  for (let copy = 0, left = total; left > 0; copy++) {
+    const reword = reworder(rare, copy);
+    for (const repo of repos) {
+      const issues = issueSpecs(repo).slice(0, left);
+      left -= issues.length;
+      if (issues.length === 0) continue;
+      if (copy === 0) scaled.push({ ...repo, issues });
+      else {
+        const name = `${repo.name}-${copy + 1}`;
+        scaled.push({
+          ...repo,
+          id: undefined,
+          name,
+          issues: issues.map((issue) => reworded(issue, reword)),
+        });
+      }
+    }
+  }
+  return scaled;
+}
