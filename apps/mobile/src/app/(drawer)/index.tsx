@@ -1,0 +1,1 @@
+export { IssueListScreen as default } from "@/components/issue-list/issue-list-screen";

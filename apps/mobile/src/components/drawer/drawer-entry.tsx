@@ -1,0 +1,149 @@
+import type { Repository } from "@issue-client/core/contract/repository";
+import { viewOfScope, type BuiltInId, type Criteria } from "@issue-client/core/views/list-view";
+import { router } from "expo-router";
+import AtSign from "lucide-react-native/icons/at-sign";
+import BookMarked from "lucide-react-native/icons/book-marked";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import FilePen from "lucide-react-native/icons/file-pen";
+import Inbox from "lucide-react-native/icons/inbox";
+import Library from "lucide-react-native/icons/library";
+import Lock from "lucide-react-native/icons/lock";
+import Mail from "lucide-react-native/icons/mail";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import SquarePen from "lucide-react-native/icons/square-pen";
+import UserCheck from "lucide-react-native/icons/user-check";
+import { StyleSheet } from "react-native-unistyles";
+
+import { useDraftCount } from "@/components/drafts/use-drafts";
+import { Icon, type Glyph } from "@/components/ui/icon";
+import { Pill } from "@/components/ui/pill";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useMatchCount } from "@/hooks/use-match-count";
+import { useListView, useSavedFilters, useViews } from "@/hooks/use-views";
+import { formatCount, plural } from "@/lib/format";
+import { orToast } from "@/state/toast";
+
+import type { Entry } from "./entries";
+
+const VIEW_GLYPHS: Record<BuiltInId, Glyph> = {
+  all: Inbox,
+  assigned: UserCheck,
+  mentioned: AtSign,
+  created: SquarePen,
+  unread: Mail,
+};
+const PAGE_GLYPHS = {
+  "/drafts": FilePen,
+  "/saved-filters": SlidersHorizontal,
+  "/repositories": Library,
+};
+const repositoryGlyph = (repository: Repository) => (repository.private ? Lock : BookMarked);
+
+export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => void }) {
+  const views = useViews();
+  const view = useListView();
+  const savedId = useSavedFilters().find(({ id }) => id === view.savedId)?.id;
+  const choose = (show: () => void) => () => {
+    onClose();
+    orToast(show);
+  };
+
+  switch (entry.kind) {
+    case "heading":
+      return (
+        <Text role="heading" variant="small" tone="secondary" style={styles.heading}>
+          {entry.name}
+        </Text>
+      );
+    case "page":
+      return (
+        <Row
+          glyph={PAGE_GLYPHS[entry.href]}
+          title={entry.name}
+          trailing={
+            <>
+              {entry.href === "/drafts" && <DraftCount />}
+              <Icon glyph={ChevronRight} size={16} tone="secondary" />
+            </>
+          }
+          onPress={choose(() => router.push(entry.href))}
+          style={styles.row}
+        />
+      );
+    case "saved":
+      return (
+        <ViewRow
+          name={entry.name}
+          glyph={Bookmark}
+          criteria={entry.filter}
+          selected={savedId === entry.filter.id}
+          onPress={choose(() => views.showSaved(entry.filter))}
+        />
+      );
+    default: {
+      const scope = entry.kind === "view" ? entry.id : entry.repository.id;
+      return (
+        <ViewRow
+          name={entry.name}
+          glyph={entry.kind === "view" ? VIEW_GLYPHS[entry.id] : repositoryGlyph(entry.repository)}
+          criteria={viewOfScope(scope)}
+          selected={savedId === undefined && view.scope === scope}
+          onPress={choose(() => views.showScope(scope))}
+        />
+      );
+    }
+  }
+}
+
+function DraftCount() {
+  const count = useDraftCount();
+  return count > 0 && <Pill tone="amber" text={formatCount(count)} />;
+}
+
+interface ViewRowProps {
+  name: string;
+  glyph: Glyph;
+  criteria: Criteria;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function ViewRow({ name, criteria, ...row }: ViewRowProps) {
+  const all = useMatchCount(criteria);
+  const unread = useMatchCount({ ...criteria, chips: [...criteria.chips, "unread"] })?.count ?? 0;
+  const count = all && all.error === null ? all.count : null;
+  const spoken = [name, count !== null && plural(count, "item"), unread > 0 && `${unread} unread`];
+  // In the Unread view the two numbers are one.
+  const showsTotal = count !== null && (criteria.scope !== "unread" || unread === 0);
+  return (
+    <Row
+      {...row}
+      aria-label={spoken.filter(Boolean).join(", ")}
+      {...{ "aria-current": row.selected }}
+      accessibilityState={{ selected: row.selected }}
+      title={name}
+      style={styles.row}
+      trailing={
+        <>
+          {unread > 0 && <Pill dot tone="blue" text={formatCount(unread)} />}
+          {showsTotal && (
+            <Text variant="mono" tone={row.selected ? "soft" : "secondary"}>
+              {formatCount(count)}
+            </Text>
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  heading: {
+    paddingHorizontal: theme.space.gutter + theme.space.xs,
+    paddingTop: theme.space.md,
+    paddingBottom: theme.space.xs,
+  },
+  row: { minHeight: theme.size.target, marginHorizontal: theme.space.sm, paddingVertical: 4 },
+}));

@@ -1,0 +1,129 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { useSelector } from "@legendapp/state/react";
+import { router } from "expo-router";
+import { useDrawerStatus } from "expo-router/drawer";
+import Search from "lucide-react-native/icons/search";
+import SearchX from "lucide-react-native/icons/search-x";
+import Settings from "lucide-react-native/icons/settings";
+import { useEffect, useState } from "react";
+import { Keyboard, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Avatar } from "@/components/ui/avatar";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/row";
+import { TextField } from "@/components/ui/text-field";
+import { useCacheValue } from "@/hooks/use-cache-value";
+import { useSavedFilters } from "@/hooks/use-views";
+import { useSession } from "@/state/session";
+
+import { DrawerEntry } from "./drawer-entry";
+import { drawerEntries } from "./entries";
+
+/** The drawer's slide, with a little to spare. */
+const SLIDE_MS = 400;
+
+/** Empty while closed, so that it counts nothing and neither keyboard nor screen reader finds it. */
+export function DrawerPanel({ onClose }: { onClose: () => void }) {
+  const open = useDrawerStatus() === "open";
+  const [mounted, setMounted] = useState(open);
+  if (open && !mounted) setMounted(true);
+  useEffect(() => {
+    if (open) return;
+    const timer = setTimeout(() => setMounted(false), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [open]);
+
+  if (!mounted) return null;
+  const close = () => {
+    Keyboard.dismiss();
+    onClose();
+  };
+  return (
+    <View
+      testID="drawer"
+      role="navigation"
+      aria-label="Menu"
+      aria-hidden={!open}
+      onAccessibilityEscape={close}
+      style={styles.panel}
+    >
+      <Entries onClose={close} />
+      <AccountRow onClose={close} />
+    </View>
+  );
+}
+
+function Entries({ onClose }: { onClose: () => void }) {
+  const { settings } = useSession();
+  const [search, setSearch] = useState("");
+  const saved = useSavedFilters();
+  const repositories = useCacheValue((cache) => cache.repositories());
+  const excluded = new Set(useSelector(() => settings.value$.get().excludedRepoIds));
+  const included = repositories.filter(({ id }) => !excluded.has(id));
+
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          label="Find a view or repository"
+          hideLabel
+          placeholder="Find a view or repository"
+          glyph={Search}
+          value={search}
+          onChangeText={setSearch}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </View>
+      <LegendList
+        data={drawerEntries(saved, included, search)}
+        keyExtractor={(entry) => entry.key}
+        getItemType={(entry) => entry.kind}
+        renderItem={({ item }) => <DrawerEntry entry={item} onClose={onClose} />}
+        recycleItems={false}
+        estimatedItemSize={44}
+        drawDistance={100}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        indicatorStyle="white"
+        ListEmptyComponent={<EmptyState glyph={SearchX} title="Nothing has that name" />}
+        style={FILL}
+      />
+    </>
+  );
+}
+
+function AccountRow({ onClose }: { onClose: () => void }) {
+  const { account } = useSession();
+  return (
+    <View style={styles.footer}>
+      <Row
+        aria-label={`Settings, signed in as ${account.login}`}
+        leading={<Avatar login={account.login} url={account.avatarUrl} size={32} />}
+        title={account.login}
+        subtitle={account.mode === "demo" ? "Demo account · Settings" : "Settings"}
+        trailing={<Icon glyph={Settings} tone="soft" />}
+        onPress={() => {
+          onClose();
+          router.push("/settings");
+        }}
+      />
+    </View>
+  );
+}
+
+const FILL = { flex: 1 };
+
+const styles = StyleSheet.create((theme, rt) => ({
+  panel: { flex: 1, paddingTop: rt.insets.top, paddingLeft: rt.insets.left },
+  search: { padding: 12, paddingBottom: theme.space.sm },
+  footer: {
+    padding: theme.space.sm,
+    paddingBottom: rt.insets.bottom + theme.space.sm,
+    borderTopWidth: 1,
+    borderColor: theme.colors.hairline,
+  },
+}));

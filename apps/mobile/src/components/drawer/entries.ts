@@ -1,0 +1,62 @@
+import type { Repository } from "@issue-client/core/contract/repository";
+import { foldTerm, foldText } from "@issue-client/core/search/fold";
+import { BUILT_IN_IDS, BUILT_IN_VIEWS, type BuiltInId } from "@issue-client/core/views/list-view";
+import type { SavedFilter } from "@issue-client/core/views/saved-filters";
+
+export type Entry = { key: string; name: string } & (
+  | { kind: "heading" }
+  | { kind: "view"; id: BuiltInId }
+  | { kind: "saved"; filter: SavedFilter }
+  | { kind: "repository"; repository: Repository }
+  | { kind: "page"; href: "/drafts" | "/saved-filters" | "/repositories" }
+);
+
+const page = (name: string, href: Extract<Entry, { kind: "page" }>["href"]): Entry => ({
+  kind: "page",
+  key: href,
+  name,
+  href,
+});
+
+/** The drawer's lines, in groups. A search leaves out what lacks its text, and groups left empty. */
+export function drawerEntries(
+  saved: SavedFilter[],
+  repositories: Repository[],
+  search: string,
+): Entry[] {
+  const wanted = foldTerm(search);
+  const group = (heading: string | null, entries: Entry[]): Entry[] => {
+    const found = wanted ? entries.filter(({ name }) => foldText(name).includes(wanted)) : entries;
+    if (heading === null || found.length === 0) return found;
+    return [{ kind: "heading", key: heading, name: heading }, ...found];
+  };
+
+  const views = BUILT_IN_IDS.map((id): Entry => ({
+    kind: "view",
+    key: id,
+    name: BUILT_IN_VIEWS[id].name,
+    id,
+  }));
+  const filters = saved.map((filter): Entry => ({
+    kind: "saved",
+    key: filter.id,
+    name: filter.name,
+    filter,
+  }));
+  const repos = repositories
+    .map((repository) => ({ repository, order: repository.fullName.toLowerCase() }))
+    .sort((a, b) => (a.order < b.order ? -1 : 1))
+    .map(({ repository }): Entry => ({
+      kind: "repository",
+      key: String(repository.id),
+      name: repository.fullName,
+      repository,
+    }));
+
+  return [
+    ...group(null, [...views, page("Drafts", "/drafts")]),
+    ...group("Filters", [...filters, page("Saved filters", "/saved-filters")]),
+    // Ahead of the repositories, of which there may be hundreds.
+    ...group("Synced", [page("Repositories", "/repositories"), ...repos]),
+  ];
+}

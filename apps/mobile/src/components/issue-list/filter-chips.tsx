@@ -1,0 +1,44 @@
+import { CHIP_IDS, CHIPS } from "@issue-client/core/views/list-view";
+import { filterLabel } from "@issue-client/core/views/views";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import X from "lucide-react-native/icons/x";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Chip } from "@/components/ui/chip";
+import { useListView, useSavedFilters, useViews } from "@/hooks/use-views";
+import { orToast } from "@/state/toast";
+
+export function FilterChips() {
+  const views = useViews();
+  const view = useListView();
+  const active = filterLabel(view, useSavedFilters());
+  const { chips } = view;
+  return (
+    <>
+      {active !== null && (
+        <Chip
+          testID="active-filter"
+          role="button"
+          aria-checked={undefined}
+          aria-label={`Remove the filter ${active}`}
+          label={active}
+          selected
+          glyph={ListFilter}
+          trailingGlyph={X}
+          style={styles.active}
+          onPress={() => orToast(views.dropFilter)}
+        />
+      )}
+      {CHIP_IDS.map((id) => (
+        <Chip
+          key={id}
+          label={CHIPS[id].label}
+          selected={chips.includes(id)}
+          onPress={() => orToast(() => views.toggleChip(id))}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ active: { maxWidth: 220 } });

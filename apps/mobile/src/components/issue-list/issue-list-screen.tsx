@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useDrawerStatus } from "expo-router/drawer";
+import { useLayoutEffect } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Screen } from "@/components/ui/screen";
+import { useViews } from "@/hooks/use-views";
+import { orToast } from "@/state/toast";
+
+import { ComposeButton } from "./compose-button";
+import { IssueRows } from "./issue-rows";
+import { ListHeader } from "./list-header";
+import { ListNotices } from "./list-notices";
+import { ListSummary } from "./list-summary";
+import { SearchBar } from "./search-bar";
+
+export function IssueListScreen() {
+  const covered = useDrawerStatus() === "open";
+  useLinkedQuery();
+  return (
+    // The drawer hides what it covers from screen readers; `inert` does so for a browser's keyboard.
+    <View {...{ inert: covered }} style={styles.fill}>
+      <Screen>
+        <ListHeader />
+        <SearchBar />
+        <ListNotices />
+        <ListSummary />
+        <IssueRows />
+        <ComposeButton />
+      </Screen>
+    </View>
+  );
+}
+
+/** `/?q=` is an order, not a state: it is taken off the address, so the same link works twice. */
+function useLinkedQuery() {
+  const views = useViews();
+  const { q } = useLocalSearchParams<{ q?: string | string[] }>();
+  const query = Array.isArray(q) ? q.join(" ") : q;
+  useLayoutEffect(() => {
+    if (query === undefined) return;
+    orToast(() => views.showQuery(query));
+    router.setParams({ q: undefined });
+  }, [views, query]);
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

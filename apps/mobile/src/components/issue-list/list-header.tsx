@@ -1,0 +1,82 @@
+import { BUILT_IN_VIEWS } from "@issue-client/core/views/list-view";
+import { useNavigation } from "expo-router";
+import type { DrawerNavigationProp } from "expo-router/drawer";
+import Menu from "lucide-react-native/icons/menu";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { Keyboard } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Header } from "@/components/ui/header";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useCacheValue } from "@/hooks/use-cache-value";
+import { useNow } from "@/hooks/use-now";
+import { useSyncState } from "@/hooks/use-sync-state";
+import { useListView, useSavedFilters } from "@/hooks/use-views";
+import { useSession } from "@/state/session";
+
+import { syncLine } from "./sync-line";
+
+export function ListHeader() {
+  const navigation = useNavigation<DrawerNavigationProp<{ index: undefined }>>();
+  const openDrawer = () => {
+    Keyboard.dismiss();
+    navigation.openDrawer();
+  };
+  return (
+    <Header
+      title={useViewName()}
+      subtitle={<SyncSubtitle />}
+      left={<IconButton label="Open menu" glyph={Menu} onPress={openDrawer} />}
+      right={<SyncButton />}
+    />
+  );
+}
+
+function useViewName(): string {
+  const { scope, savedId } = useListView();
+  const saved = useSavedFilters().find(({ id }) => id === savedId);
+  const scopeName = useCacheValue((cache) =>
+    typeof scope === "number" ? cache.repository(scope)?.fullName : BUILT_IN_VIEWS[scope].name,
+  );
+  return saved?.name ?? scopeName ?? "Repository";
+}
+
+function SyncSubtitle() {
+  const { account, cache } = useSession();
+  const now = useNow();
+  const line = useSyncState((state) =>
+    syncLine(state, now, (repoId) => cache.repository(repoId)?.fullName),
+  );
+  const troubled = useSyncState(
+    (state) => !state.running && (state.error !== null || state.failures.length > 0),
+  );
+  return (
+    <Text
+      testID="sync-state"
+      variant="mono"
+      tone={troubled ? "amber" : "secondary"}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.5}
+      style={styles.subtitle}
+    >
+      {account.mode === "demo" ? `${line} · demo` : line}
+    </Text>
+  );
+}
+
+function SyncButton() {
+  const { sync } = useSession();
+  const running = useSyncState((state) => state.running);
+  return (
+    <IconButton
+      label="Sync now"
+      aria-busy={running}
+      glyph={RefreshCw}
+      tone={running ? "mint" : "text"}
+      onPress={() => void sync.run()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ subtitle: { maxWidth: "100%" } });

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import CirclePause from "lucide-react-native/icons/circle-pause";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { StatusBanner } from "@/components/status/status-banner";
+import { Notice } from "@/components/ui/notice";
+import { useSyncState } from "@/hooks/use-sync-state";
+import { OFFLINE_MESSAGE, pausedMessage } from "@/lib/sync-messages";
+import { useSession } from "@/state/session";
+
+/** What keeps the cache from being current. */
+export function ListNotices() {
+  const { cache, sync } = useSession();
+  const offline = useSyncState((state) => state.offline);
+  const pausedUntil = useSyncState((state) => state.pausedUntil);
+  const error = useSyncState((state) => state.error);
+  const failure = useSyncState(({ failures: [first, ...others] }) => {
+    if (!first) return null;
+    const name = cache.repository(first.repoId)?.fullName ?? "A repository";
+    return `${name}${others.length > 0 ? ` and ${others.length} more` : ""} did not sync`;
+  });
+
+  return (
+    <View style={styles.notices}>
+      <StatusBanner />
+      {offline && <Notice tone="soft" glyph={CloudOff} message={OFFLINE_MESSAGE} />}
+      {pausedUntil !== null && <Notice glyph={CirclePause} message={pausedMessage(pausedUntil)} />}
+      {error !== null && !offline && (
+        <Notice
+          tone="red"
+          glyph={TriangleAlert}
+          message={error}
+          action={{ label: "Retry", onPress: () => void sync.run() }}
+        />
+      )}
+      {failure !== null && !offline && (
+        <Notice
+          glyph={TriangleAlert}
+          message={failure}
+          action={{ label: "See why", onPress: () => router.push("/repositories") }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  notices: { gap: theme.space.xs, paddingHorizontal: theme.space.gutter },
+}));

@@ -1,0 +1,31 @@
+import type { IssueRow } from "@issue-client/core/cache/cache";
+import { issueKey } from "@issue-client/core/contract/issue";
+import { excerptReaderOf } from "@issue-client/core/list/excerpts";
+import type { Excerpt } from "@issue-client/core/search/excerpt";
+import { useEffect, useState } from "react";
+
+import { Text } from "@/components/ui/text";
+import { useSession } from "@/state/session";
+
+import { MarkedText } from "./marked-text";
+
+const BLANK_LINE = "\u00a0";
+
+/** One line around the match. It holds its place while it loads, so the rows below do not jump. */
+export function RowExcerpt({ row, terms }: { row: IssueRow; terms: string[] }) {
+  const read = excerptReaderOf(useSession());
+  const [loaded, setLoaded] = useState<{ key: string; excerpt: Excerpt | null }>();
+  useEffect(
+    () => read(row, terms, (excerpt) => setLoaded({ key: issueKey(row), excerpt })),
+    [read, row, terms],
+  );
+
+  // Rows are recycled, so what was loaded may be another issue's.
+  const excerpt = loaded?.key === issueKey(row) ? loaded.excerpt : undefined;
+  if (excerpt === null) return null;
+  return (
+    <Text testID="row-excerpt" variant="small" tone="secondary" numberOfLines={1}>
+      {excerpt ? <MarkedText text={excerpt.text} matches={excerpt.matches} /> : BLANK_LINE}
+    </Text>
+  );
+}

@@ -1,0 +1,40 @@
+import type { IssueRow } from "@issue-client/core/cache/cache";
+import { termsBeyondTitle } from "@issue-client/core/list/excerpts";
+import { Keyboard } from "react-native";
+
+import { useViews } from "@/hooks/use-views";
+import { errorMessage } from "@/lib/format";
+import { openIssue } from "@/lib/navigation";
+import { useFeed } from "@/state/list-feed";
+import { useSession } from "@/state/session";
+import { orToast, showToast } from "@/state/toast";
+
+export interface RowActions {
+  open(row: IssueRow): void;
+  toggleRead(row: IssueRow): void;
+}
+
+export const toggleReadLabel = ({ unread }: IssueRow) => `Mark as ${unread ? "read" : "unread"}`;
+
+export function useRowActions(): RowActions {
+  const { cache } = useSession();
+  const feed = useFeed();
+  const views = useViews();
+  return {
+    open(row) {
+      const { terms } = feed.page();
+      const inText = termsBeyondTitle(row.title, terms).length > 0;
+      Keyboard.dismiss();
+      feed.keep(row);
+      orToast(() => views.recent.add(views.current().text));
+      openIssue(row, { terms: inText ? terms.text : [] });
+    },
+    toggleRead({ repoId, number, unread }) {
+      const ref = { repoId, number };
+      feed.keep(ref);
+      cache.ready
+        .then(() => (unread ? cache.readMarks.markRead([ref]) : cache.readMarks.markUnread([ref])))
+        .catch((error) => showToast(errorMessage(error), "error"));
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { useState } from "react";
+
+import { useListView, useViews } from "@/hooks/use-views";
+import { useFeed } from "@/state/list-feed";
+import { orToast } from "@/state/toast";
+
+/** Where an edit ended. Platforms report the caret before, after or long after the text. */
+export function caretAfterEdit(before: string, after: string): number {
+  const shorter = Math.min(before.length, after.length);
+  let head = 0;
+  while (head < shorter && before[head] === after[head]) head++;
+  let tail = 0;
+  while (tail < shorter - head && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  return after.length - tail;
+}
+
+/** The search text, with the caret that suggestions and half-typed values depend on. */
+export function useSearchField() {
+  const views = useViews();
+  const feed = useFeed();
+  const { text } = useListView();
+  /** Undefined while the field lacks the focus. */
+  const [caret, setCaret] = useState<number>();
+  /** Imposed once, after a suggestion; a field whose selection is always controlled stutters. */
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+
+  function moveCaret(to: number | undefined) {
+    setCaret(to);
+    setSelection(undefined);
+    feed.setCaret(to);
+  }
+
+  function edit(next: string, at: number) {
+    orToast(() => views.setText(next));
+    moveCaret(caret === undefined ? undefined : at);
+  }
+
+  return {
+    text,
+    caret,
+    selection,
+    moveCaret,
+    type: (next: string) => edit(next, caretAfterEdit(text, next)),
+    replace(next: string, at: number) {
+      edit(next, at);
+      if (at < next.length) setSelection({ start: at, end: at });
+    },
+    remember: () => orToast(() => views.recent.add(text)),
+  };
+}

@@ -1,0 +1,31 @@
+import { allOf, flag, not } from "../query/build";
+import { DEFAULT_SORT } from "../query/filter";
+import type { Session } from "../session/client";
+import type { Criteria } from "../views/list-view";
+import { resolveView } from "../views/resolve";
+import { firstRefs } from "./order";
+
+const MARKS_AT_ONCE = 2000;
+
+/** Marks every match of a view, and resolves to how many of them changed. */
+export async function markAll(
+  session: Session,
+  view: Criteria,
+  mark: "read" | "unread",
+): Promise<number> {
+  const { cache, clock } = session;
+  await cache.ready;
+  const unmarked = mark === "read" ? flag("unread") : not(flag("unread"));
+  const filter = allOf([resolveView(view, session).filter, unmarked]);
+  const results = await cache.search(filter, DEFAULT_SORT);
+  await results.finish();
+
+  const refs = firstRefs(results, results.length);
+  for (let at = 0; at < refs.length; at += MARKS_AT_ONCE) {
+    await clock.yield();
+    const slice = refs.slice(at, at + MARKS_AT_ONCE);
+    if (mark === "read") cache.readMarks.markRead(slice);
+    else cache.readMarks.markUnread(slice);
+  }
+  return refs.length;
+}

@@ -1,0 +1,52 @@
+import type { IssueRow } from "../cache/cache";
+import type { IssueRef } from "../contract/issue";
+import type { Sort } from "../query/filter";
+import type { ResolvedView } from "../views/resolve";
+
+/** What a search marks in a title, and looks for in the body and comments. */
+export interface Terms {
+  title: string[];
+  text: string[];
+}
+
+/** What the list shows at one moment. */
+export interface Page {
+  /** Changes when the list should start again from its top. */
+  edition: number;
+  /** The leading matches; more follow on request. Null until the first search has answered. */
+  refs: IssueRef[] | null;
+  /** The last launch's rows, which stand in until the cache has loaded. */
+  launchRows: IssueRow[] | null;
+  /** Exact, or null while it is being worked out. */
+  count: number | null;
+  hasMore: boolean;
+  /** The cache has a newer order, which is held back because the list is being read. */
+  outdated: boolean;
+  sort: Sort;
+  terms: Terms;
+  error: string | null;
+  notice: string | null;
+}
+
+export function blankPage(sort: Sort): Page {
+  return {
+    edition: 0,
+    refs: null,
+    launchRows: null,
+    count: null,
+    hasMore: false,
+    outdated: false,
+    sort,
+    terms: { title: [], text: [] },
+    error: null,
+    notice: null,
+  };
+}
+
+/** The parts of a page that its view decides. Equal terms stay the same object, so no row redraws. */
+export function describeView(resolved: ResolvedView, page: Page) {
+  const { sort, error, notice, titleTerms, excerptTerms } = resolved;
+  const terms = { title: titleTerms, text: excerptTerms };
+  const same = JSON.stringify(terms) === JSON.stringify(page.terms);
+  return { sort, error, notice, terms: same ? page.terms : terms };
+}
