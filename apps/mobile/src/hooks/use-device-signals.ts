@@ -2,7 +2,7 @@ import type { Sync } from "@issue-client/core/sync/sync";
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState, type AppStateStatus } from "react-native";
+import { AppState } from "react-native";
 
 // By default NetInfo pings a host of Google's. Failed calls tell us the rest.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -10,7 +10,7 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Tells sync and the on-demand reads when the app is in the foreground and when it has a connection. */
 export function useDeviceSignals(sync: Sync): void {
   useEffect(() => {
-    const onAppState = (status: AppStateStatus) => {
+    const onAppState = (status?: string | null) => {
       const foreground = status !== "background";
       sync.setForeground(foreground);
       focusManager.setFocused(foreground);

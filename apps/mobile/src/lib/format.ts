@@ -42,3 +42,13 @@ export function formatCount(count: number): string {
 export function errorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+/** One of GitHub's codes as words: "OFF_TOPIC" gives "off topic". */
+export function humanize(code: string): string {
+  return code.toLowerCase().replaceAll("_", " ");
+}
+
+/** "5 Jan 2026, 14:03", as the device's language writes it. */
+export function fullDate(time: number): string {
+  return new Date(time).toLocaleString(undefined, { dateStyle: "medium", timeStyle: "short" });
+}

@@ -1,0 +1,60 @@
+import { systemClock } from "@issue-client/core/clock";
+import { createClient } from "@issue-client/core/session/create-client";
+import { createInMemoryBackend } from "@issue-client/server/in-memory";
+import { cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/build/testing-library/mock-config";
+
+import { deviceClient } from "@/lib/device-client";
+import { secrets } from "@/lib/secrets";
+import { deviceStorage } from "@/lib/storage/device-storage";
+
+process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+configure({ asyncUtilTimeout: 30_000 });
+
+let client;
+
+afterEach(async () => {
+  await cleanup();
+  await client?.signOut();
+  client = undefined;
+});
+
+/** The device's real storage adapters, and the real backend over a stand-in of this world. */
+export function connect(world) {
+  const { baseUrl, fetch, standIn } = createInMemoryBackend({ pollInterval: 0, ...world });
+  client = createClient({ baseUrl, fetch, storage: deviceStorage, secrets, clock: systemClock });
+  deviceClient.mockReturnValue(client);
+  return { client, github: standIn.controls };
+}
+
+/** Signs in and syncs, with nothing on the screen. */
+export async function signIn(world) {
+  const { github } = connect(world);
+  const stop = client.signIn$.onChange(({ value }) => value.step === "waiting" && github.approve());
+  await client.signIn();
+  stop();
+  const session = client.session();
+  await session.sync.run();
+  return { client, session, github };
+}
+
+/** Renders the whole app, with its real routes, at `url`. */
+export function renderApp(url = "/") {
+  return render(<ExpoRoot context={getMockContext("./src/app")} location={url} />);
+}
+
+export async function launch(world, url = "/") {
+  const signedIn = await signIn(world);
+  await renderApp(url);
+  return signedIn;
+}
+
+/** A virtualised list shows no row until it has a size, which no native view reports here. */
+export async function layOutLists() {
+  const layout = { x: 0, y: 0, width: 390, height: 4000 };
+  const lists = screen.container.queryAll(
+    (node) => node.type === "RCTScrollView" && node.props.onLayout,
+  );
+  for (const list of lists) await fireEvent(list, "layout", { nativeEvent: { layout } });
+}

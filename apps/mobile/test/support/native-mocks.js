@@ -1,0 +1,42 @@
+require("react-native-unistyles/mocks");
+require("react-native-gesture-handler/jestSetup");
+require("../../src/lib/unistyles");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@gorhom/bottom-sheet", () => {
+  const mock = require("@gorhom/bottom-sheet/mock");
+  // The library's mock never reports that a sheet has gone.
+  class BottomSheetModal extends mock.BottomSheetModal {
+    dismiss() {
+      this.props.onDismiss?.();
+    }
+  }
+  return { ...mock, BottomSheetModal };
+});
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  createURL: (path) => `github-issue-client://${path}`,
+  addEventListener: () => ({ remove() {} }),
+  openURL: jest.fn(async () => true),
+}));
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock("../../src/lib/device-client", () => ({ deviceClient: jest.fn() }));
+
+Object.assign(require("react-native").NativeModules.StatusBarManager, {
+  addListener() {},
+  removeListeners() {},
+});
