@@ -44,9 +44,7 @@ export function drawerEntries(
     filter,
   }));
   const repos = repositories
-    .map((repository) => ({ repository, order: repository.fullName.toLowerCase() }))
-    .sort((a, b) => (a.order < b.order ? -1 : 1))
-    .map(({ repository }): Entry => ({
+    .map((repository): Entry => ({
       kind: "repository",
       key: String(repository.id),
       name: repository.fullName,
