@@ -69,7 +69,7 @@ describe("highlighting", () => {
     expect(after.filter((block) => !before.includes(block))).toHaveLength(1);
   });
 
-  it("gives after any edits what a fresh reading gives, and loses no character", () => {
+  it("gives after any edits what a fresh reading gives, and loses no character", async () => {
     const pieces = [
       "\n",
       "\n",
@@ -107,6 +107,6 @@ describe("highlighting", () => {
         expect(new Set(blocks.map(({ key }) => key)).size).toBe(blocks.length);
       }
     });
-    fc.assert(property, { seed: 5, numRuns: 200 });
+    await fc.assert(property, { seed: 5, numRuns: 200 });
   });
 });
