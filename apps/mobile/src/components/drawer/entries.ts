@@ -43,13 +43,12 @@ export function drawerEntries(
     name: filter.name,
     filter,
   }));
-  const repos = repositories
-    .map((repository): Entry => ({
-      kind: "repository",
-      key: String(repository.id),
-      name: repository.fullName,
-      repository,
-    }));
+  const repos = repositories.map((repository): Entry => ({
+    kind: "repository",
+    key: String(repository.id),
+    name: repository.fullName,
+    repository,
+  }));
 
   return [
     ...group(null, [...views, page("Drafts", "/drafts")]),

@@ -1,0 +1,85 @@
+import { hasErrorCode } from "@issue-client/core/api/error";
+import type { Repository } from "@issue-client/core/contract/repository";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactNode } from "react";
+
+import { EmptyState, Loading } from "@/components/ui/empty-state";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { useSyncState } from "@/hooks/use-sync-state";
+import { openExternal } from "@/lib/navigation";
+
+import { departureOf } from "./departure";
+import type { Refresh } from "./use-thread";
+
+function Frame({
+  repoName,
+  number,
+  children,
+}: {
+  repoName: string;
+  number: string | number;
+  children: ReactNode;
+}) {
+  return (
+    <Screen>
+      <Header title={`#${number}`} subtitle={repoName} slots={2} />
+      {children}
+    </Screen>
+  );
+}
+
+export function UnknownRepository({ repoName, number }: { repoName: string; number: string }) {
+  const listing = useSyncState((state) => state.running && state.total === null);
+  const path = [...repoName.split("/"), "issues", number].map(encodeURIComponent).join("/");
+  return (
+    <Frame repoName={repoName} number={number}>
+      {listing ? (
+        <Loading label="Looking for the repository" />
+      ) : (
+        <EmptyState
+          glyph={SearchX}
+          title="Not on this device"
+          message="This link leads to no issue in your repositories."
+          action={{
+            label: "Open on GitHub",
+            onPress: () => openExternal(`https://github.com/${path}`),
+          }}
+        />
+      )}
+    </Frame>
+  );
+}
+
+interface AbsentIssueProps {
+  repository: Repository;
+  number: number;
+  refresh: Refresh;
+  /** The cache has not answered yet, which takes too short a time for a spinner. */
+  waiting: boolean;
+}
+
+export function AbsentIssue({ repository, number, refresh, waiting }: AbsentIssueProps) {
+  return (
+    <Frame repoName={repository.fullName} number={number}>
+      {!waiting && <Reason refresh={refresh} />}
+    </Frame>
+  );
+}
+
+function Reason({ refresh }: { refresh: Refresh }) {
+  const departure = departureOf(refresh);
+  if (departure)
+    return <EmptyState glyph={SearchX} title={departure.message} action={departure.action} />;
+  if (!refresh.error || refresh.isFetching) return <Loading label="Fetching the issue" />;
+  const offline = hasErrorCode(refresh.error, "unreachable", "timeout");
+  return (
+    <EmptyState
+      glyph={CloudOff}
+      title="Not downloaded yet"
+      message={offline ? "Connect to the internet to read this issue." : refresh.error.message}
+      action={{ label: "Retry", onPress: () => void refresh.refetch() }}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { GHOST_LOGIN } from "@issue-client/core/contract/issue";
+import { qualifierText } from "@issue-client/core/query/edit";
+import { isComment, wasEdited, type Post } from "@issue-client/core/thread/posts";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Avatar } from "@/components/ui/avatar";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useNow } from "@/hooks/use-now";
+import { timeAgo } from "@/lib/format";
+import { searchFor } from "@/lib/navigation";
+
+import { useThreadContext } from "./thread-context";
+
+const ROLES = new Map([
+  ["OWNER", "Owner"],
+  ["MEMBER", "Member"],
+  ["COLLABORATOR", "Collaborator"],
+]);
+
+export function Byline({ post }: { post: Post }) {
+  const { issue, openMenu } = useThreadContext();
+  const now = useNow();
+  const { authorLogin } = post;
+  const isAuthor =
+    isComment(post) && authorLogin === issue.authorLogin && authorLogin !== GHOST_LOGIN;
+  const role = ROLES.get(post.authorAssociation);
+  const when = timeAgo(Date.parse(post.createdAt), now) + (wasEdited(post) ? " · edited" : "");
+  return (
+    <View style={styles.line}>
+      <Touchable
+        role="link"
+        accessibilityHint="Shows this person's issues"
+        style={styles.person}
+        onPress={() => searchFor(qualifierText("author", authorLogin))}
+      >
+        <Avatar login={authorLogin} url={post.authorAvatarUrl} size={30} />
+        <View style={styles.texts}>
+          <View style={styles.names}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="monoStrong"
+              numberOfLines={1}
+              style={styles.login}
+            >
+              {authorLogin}
+            </Text>
+            {isAuthor && <Pill text="Author" tone="blue" />}
+            {role && <Pill text={role} />}
+          </View>
+          <Text variant="mono" tone="secondary">
+            {when}
+          </Text>
+        </View>
+      </Touchable>
+      {isComment(post) && (
+        <IconButton
+          kind="bare"
+          tone="secondary"
+          label={`Actions for the comment by ${authorLogin}`}
+          glyph={Ellipsis}
+          style={styles.more}
+          onPress={() => openMenu(post)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingTop: theme.space.sm,
+    paddingBottom: 6,
+  },
+  person: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  texts: { flexShrink: 1 },
+  names: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  login: { flexShrink: 1 },
+  more: { marginRight: -3 },
+}));

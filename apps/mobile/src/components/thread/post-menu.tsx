@@ -1,0 +1,90 @@
+import type { Repository } from "@issue-client/core/contract/repository";
+import { isComment, postUrl, type Post } from "@issue-client/core/thread/posts";
+import type { LegendListRef } from "@legendapp/list/react-native";
+import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
+import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import Copy from "lucide-react-native/icons/copy";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import Link from "lucide-react-native/icons/link";
+import Mail from "lucide-react-native/icons/mail";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import ShareIcon from "lucide-react-native/icons/share";
+import type { RefObject } from "react";
+import { Platform, Share } from "react-native";
+
+import type { Glyph } from "@/components/ui/icon";
+import { Row } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
+import { copyText } from "@/lib/clipboard";
+import { fullDate } from "@/lib/format";
+import { goBack, openExternal } from "@/lib/navigation";
+import { useSession } from "@/state/session";
+import { orToast } from "@/state/toast";
+
+import { jumpToEnd, jumpToTop } from "./jumps";
+
+interface PostMenuProps {
+  repository: Repository;
+  /** The issue itself gets the actions on the whole thread too. */
+  post: Post;
+  visible: boolean;
+  list: RefObject<LegendListRef | null>;
+  onRefresh: () => unknown;
+  onClose: () => void;
+}
+
+export function PostMenu({ post, visible, onClose, ...thread }: PostMenuProps) {
+  return (
+    <Sheet
+      visible={visible}
+      onClose={onClose}
+      title={`${isComment(post) ? "Comment" : `#${post.number}`} by ${post.authorLogin}`}
+      subtitle={fullDate(Date.parse(post.createdAt))}
+    >
+      <Actions {...thread} post={post} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function Actions({ repository, post, list, onRefresh, onClose }: Omit<PostMenuProps, "visible">) {
+  const { cache } = useSession();
+  const url = postUrl(repository.htmlUrl, post);
+  const actions: [string, Glyph, () => unknown][] = [
+    ["Copy as Markdown", Copy, () => copyText(post.body, "Markdown")],
+    ["Copy link", Link, () => copyText(url, "Link")],
+    ["Share", ShareIcon, () => share(url)],
+    ["Open on GitHub", ExternalLink, () => openExternal(url)],
+  ];
+  if (!isComment(post)) {
+    const leaveUnread = () => {
+      orToast(() => cache.readMarks.markUnread([post]));
+      goBack();
+    };
+    actions.push(
+      ["Mark as unread", Mail, leaveUnread],
+      ["Refresh", RefreshCw, onRefresh],
+      ["Jump to top", ArrowUpToLine, () => jumpToTop(list)],
+      ["Jump to end", ArrowDownToLine, () => jumpToEnd(list)],
+    );
+  }
+  return actions.map(([title, glyph, act]) => (
+    <Row
+      key={title}
+      title={title}
+      glyph={glyph}
+      onPress={() => {
+        onClose();
+        act();
+      }}
+    />
+  ));
+}
+
+function share(url: string) {
+  // Android shares only a message. A desktop browser has no share sheet, and rejects.
+  return Share.share(Platform.OS === "android" ? { message: url } : { url }).catch(
+    (error: Error) => {
+      if (error.name !== "AbortError") void copyText(url, "Link");
+    },
+  );
+}

@@ -1,0 +1,43 @@
+import type { Thread } from "@issue-client/core/cache/cache";
+import type { Block } from "@issue-client/core/markdown/ast";
+import { openDocument } from "@issue-client/core/markdown/document";
+import { postsOf } from "@issue-client/core/thread/posts";
+import { isLong } from "@issue-client/core/thread/rows";
+import { useEffect, useState } from "react";
+
+import { useSession } from "@/state/session";
+
+/** Each delivery lays the list out again, so they are spaced. */
+const DELIVERY_MS = 200;
+
+/** Parses a thread's long posts behind the first paint, and gives their blocks by their text. */
+export function useLongPosts(thread: Thread): ReadonlyMap<string, Block[]> {
+  const { clock } = useSession();
+  const [parsed, setParsed] = useState<ReadonlyMap<string, Block[]>>(new Map());
+
+  useEffect(() => {
+    let current = true;
+    async function parseAll() {
+      const long = postsOf(thread).filter(isLong);
+      const fresh: [string, Block[]][] = [];
+      let deliveredAt = -Infinity;
+      for (const post of long) {
+        await clock.yield();
+        const document = openDocument(post.body);
+        await document.finish(clock);
+        if (!current) return;
+        fresh.push([post.body, document.blocks]);
+        if (post !== long.at(-1) && clock.now() - deliveredAt < DELIVERY_MS) continue;
+        const batch = fresh.splice(0);
+        setParsed((known) => new Map([...known, ...batch]));
+        deliveredAt = clock.now();
+      }
+    }
+    void parseAll();
+    return () => {
+      current = false;
+    };
+  }, [thread, clock]);
+
+  return parsed;
+}

@@ -1,0 +1,92 @@
+import type { Thread } from "../cache/cache";
+import type { IssueEvent } from "../contract/issue";
+import type { Block } from "../markdown/ast";
+import { shownWhenFolded, toActivities, type Activity } from "./activity";
+import { postKey, type Post } from "./posts";
+
+/** In characters. A longer post is spread over several rows, so that none is slow to render. */
+const LONG_POST = 3_000;
+/** How much of a long post shares the row of its author's line. */
+const LEAD_WEIGHT = 1_500;
+
+export type ThreadRow = { key: string } & (
+  | { kind: "summary" }
+  /** `blocks` is there once a long post is parsed. `ends` says that the post has no further row. */
+  | { kind: "post"; post: Post; blocks?: Block[]; ends: boolean; startsUnread: boolean }
+  | { kind: "block"; post: Post; block: Block; ends: boolean }
+  | { kind: "activity"; activity: Activity }
+  | { kind: "fold"; count: number }
+);
+
+export interface ThreadLayout {
+  events: IssueEvent[];
+  /** The visible blocks of a long post, once it is parsed. */
+  blocksOf(post: Post): Block[] | undefined;
+  firstUnreadId: number | undefined;
+  /** Keys of the `fold` rows that were opened. */
+  unfolded: ReadonlySet<string>;
+}
+
+export function isLong(post: Post): boolean {
+  return post.body.length > LONG_POST;
+}
+
+/** The first blocks of a long post. Parsing further never changes which they are. */
+export function leadOf(blocks: Block[]): Block[] {
+  let weight = 0;
+  const full = blocks.findIndex((block) => (weight += block.weight) > LEAD_WEIGHT);
+  return full === -1 ? blocks : blocks.slice(0, Math.max(1, full));
+}
+
+export function blockRowKey(postKey: string, blockKey: string): string {
+  return `${postKey}/${blockKey}`;
+}
+
+/** A thread as the rows of one virtualised list. It parses nothing, so a long thread costs little. */
+export function threadRows({ issue, comments }: Thread, layout: ThreadLayout): ThreadRow[] {
+  const rows: ThreadRow[] = [{ kind: "summary", key: "summary" }];
+  const { events } = layout;
+  let nextEvent = 0;
+
+  function addPost(post: Post, startsUnread: boolean) {
+    const key = postKey(post);
+    const long = isLong(post);
+    const all = long ? layout.blocksOf(post) : undefined;
+    const blocks = all && leadOf(all);
+    const rest = all?.slice(blocks?.length) ?? [];
+    const ends = !long || (all !== undefined && rest.length === 0);
+    rows.push({ kind: "post", key, post, blocks, ends, startsUnread });
+    for (const block of rest) {
+      rows.push({
+        kind: "block",
+        key: blockRowKey(key, block.key),
+        post,
+        block,
+        ends: block === rest.at(-1),
+      });
+    }
+  }
+
+  /** GitHub's timestamps all have one format, so they compare as text. */
+  function addEventsBefore(time: string | null) {
+    const start = nextEvent;
+    while (nextEvent < events.length && (time === null || events[nextEvent]!.createdAt < time))
+      nextEvent++;
+    if (nextEvent === start) return;
+    const run = toActivities(events.slice(start, nextEvent));
+    const key = `events-${start}`;
+    const shown = new Set(layout.unfolded.has(key) ? run : shownWhenFolded(run));
+    if (shown.size < run.length) rows.push({ kind: "fold", key, count: run.length - shown.size });
+    run.forEach((activity, index) => {
+      if (shown.has(activity)) rows.push({ kind: "activity", key: `${key}/${index}`, activity });
+    });
+  }
+
+  addPost(issue, false);
+  for (const comment of comments) {
+    addEventsBefore(comment.createdAt);
+    addPost(comment, comment.id === layout.firstUnreadId);
+  }
+  addEventsBefore(null);
+  return rows;
+}
