@@ -1,3 +1,6 @@
-const asksForHelp = process.argv.some((arg) => arg === "--help" || arg === "-h");
-if (!asksForHelp) await import("./build-web.mjs");
+import { createProgram } from "../packages/server/src/cli/program.ts";
+
+// A bad flag, or --help, must not wait for the build.
+createProgram().parse();
+await import("./build-web.mjs");
 await import("../packages/server/src/cli.ts");
