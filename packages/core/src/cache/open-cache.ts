@@ -125,7 +125,7 @@ export function openCache(options: CacheOptions): IssueCache {
 
     checkpoint: repositories.checkpoint,
     putCheckpoint: (repoId, checkpoint) =>
-      queue.enqueue(() => repositories.putCheckpoint(repoId, checkpoint)),
+      queue.enqueue(repositories.prepareCheckpoint(repoId, checkpoint)),
 
     putIssues: (issues) =>
       change(issues.map((issue) => ({ ref: issue, apply: (record) => withIssue(record, issue) }))),

@@ -14,8 +14,8 @@ export function openRepositoryList(store: SmallStore) {
   let byName: Map<string, Repository> | undefined;
   let excluded = new Set<number>();
   let version = 0;
-  /** A checkpoint that builds on one that was forgotten meanwhile would hide the loss. */
-  const forgottenUnseen = new Set<number>();
+  /** How often each repository's checkpoint was forgotten. */
+  const losses = new Map<number, number>();
 
   function byId(): Map<number, Repository> {
     if (loaded) return loaded;
@@ -38,9 +38,13 @@ export function openRepositoryList(store: SmallStore) {
     version++;
   }
 
-  function forgetCheckpoint(repoId: number) {
-    forgottenUnseen.add(repoId);
+  function deleteCheckpoint(repoId: number) {
     if (store.get(CHECKPOINT + repoId) !== undefined) store.delete(CHECKPOINT + repoId);
+  }
+
+  function forgetCheckpoint(repoId: number) {
+    losses.set(repoId, (losses.get(repoId) ?? 0) + 1);
+    deleteCheckpoint(repoId);
   }
 
   return {
@@ -59,11 +63,8 @@ export function openRepositoryList(store: SmallStore) {
       const isNew = !byId().has(repository.id);
       const json = JSON.stringify(repository);
       if (!isNew && json === store.get(REPOSITORY + repository.id)) return;
-      if (isNew) {
-        // Left behind if the repository's own value was damaged, and its issues dropped.
-        forgetCheckpoint(repository.id);
-        forgottenUnseen.delete(repository.id);
-      }
+      // One is left behind if the repository's own value was damaged, and its issues dropped.
+      if (isNew) deleteCheckpoint(repository.id);
       store.set(REPOSITORY + repository.id, json);
       byId().set(repository.id, repository);
       changed();
@@ -80,13 +81,15 @@ export function openRepositoryList(store: SmallStore) {
       changed();
     },
 
-    checkpoint(repoId: number) {
-      forgottenUnseen.delete(repoId);
-      return byId().has(repoId) ? store.get(CHECKPOINT + repoId) : undefined;
-    },
-    putCheckpoint(repoId: number, checkpoint: string) {
-      if (!byId().has(repoId) || forgottenUnseen.has(repoId)) return;
-      store.set(CHECKPOINT + repoId, checkpoint);
+    checkpoint: (repoId: number) =>
+      byId().has(repoId) ? store.get(CHECKPOINT + repoId) : undefined,
+    /** Returns the write, which does nothing if the repository loses data before it is run. */
+    prepareCheckpoint(repoId: number, checkpoint: string) {
+      const lossesThen = losses.get(repoId);
+      return () => {
+        if (!byId().has(repoId) || losses.get(repoId) !== lossesThen) return;
+        store.set(CHECKPOINT + repoId, checkpoint);
+      };
     },
     forgetCheckpoint,
   };

@@ -10,7 +10,7 @@ export type NameTally = Map<string, NameCount>;
 export function addName(tally: NameTally, folded: string, name: string, count: number): void {
   const entry = tally.get(folded);
   if (entry) entry.count += count;
-  else tally.set(folded, { name, count });
+  else tally.set(folded, { name, folded, count });
 }
 
 /** Adds the names that the given documents have. */
