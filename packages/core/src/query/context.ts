@@ -32,8 +32,7 @@ export function queryContext({ account, cache, clock, directory }: QuerySession)
     names(field) {
       const names = cache.names(field);
       const known =
-        knownNames.get(names) ??
-        names.map(({ name, count }) => ({ name, count, lowerCase: name.toLowerCase() }));
+        knownNames.get(names) ?? names.map((it) => ({ ...it, lowerCase: it.name.toLowerCase() }));
       knownNames.set(names, known);
       return known;
     },

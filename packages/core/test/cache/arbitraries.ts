@@ -11,7 +11,9 @@ const FRAGMENTS = [
   ..."ошибка ОШИБ ΟΔΟΣ 程序 崩溃 崩 序 ， 한글 🎉 🎈 ❤️ :: : . () -- ’ ' “ @ada @Bob ` VERSION".split(
     " ",
   ),
-  ...[" ", " ", " ", " ", " ", "  ", "\r\n", "\t", "\u3000", "\u200b", "\u0000"],
+  ...Array.from("     \t\u3000\u200b\u0000"),
+  "  ",
+  "\r\n",
 ];
 const NAMES = ["ada", "Ada", "bob", VIEWER, "bug", "Bug Fix", "é\tx", "__proto__", "崩溃", "3"];
 

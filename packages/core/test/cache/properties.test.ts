@@ -75,18 +75,6 @@ class Device {
     this.records = afterWrite(this.records, write);
   }
 
-  /** After a write that was cut short, each issue is wholly as before it or as after it. */
-  acceptEither(write) {
-    const [before, after] = [this.records, afterWrite(this.records, write)];
-    const stored = new Map(this.storage.values().map(({ key, value }) => [key, value]));
-    this.records = new Map();
-    for (const key of new Set([...before.keys(), ...after.keys()])) {
-      const record = stored.has(key) ? JSON.parse(stored.get(key)) : undefined;
-      expect([essence(before.get(key)), essence(after.get(key))]).toContain(essence(record));
-      if (record) this.records.set(key, record);
-    }
-  }
-
   items() {
     return Array.from(this.records.values())
       .filter(({ issue }) => issue)
@@ -96,28 +84,40 @@ class Device {
         unread: activityByOthers(record, VIEWER) > BASELINE,
       }));
   }
+}
 
-  async expectScanResults(queries) {
-    const items = this.items();
-    for (const [filter, sort] of [...queries, [EVERYTHING, DEFAULT_SORT]]) {
-      const expected = scan(items, filter, sort).map(({ record: { repoId, number } }) => ({
-        repoId,
-        number,
-      }));
-      const results = await this.cache.search(filter, sort);
-      expect(results.length).toBeGreaterThanOrEqual(Math.min(30, expected.length));
-      const [count] = await Promise.all([this.cache.count(filter), results.finish()]);
-      expect(refsOf(results)).toEqual(expected);
-      expect(count).toBe(expected.length);
-    }
-    expect(any.REPO_IDS.map((id) => this.cache.issueCounts(id).total)).toEqual(
-      any.REPO_IDS.map((id) => items.filter(({ record }) => record.repoId === id).length),
-    );
-    const labels = items.flatMap(({ record }) => record.issue.labels.map((l) => foldTerm(l.name)));
-    expect(new Set(this.cache.names("label").map((l) => foldTerm(l.name)))).toEqual(
-      new Set(labels),
-    );
+/** After a write that was cut short, each issue is wholly as before it or as after it. */
+function expectBeforeOrAfter(device, write) {
+  const [before, after] = [device.records, afterWrite(device.records, write)];
+  const stored = new Map(device.storage.values().map(({ key, value }) => [key, value]));
+  device.records = new Map();
+  for (const key of new Set([...before.keys(), ...after.keys()])) {
+    const record = stored.has(key) ? JSON.parse(stored.get(key)) : undefined;
+    expect([essence(before.get(key)), essence(after.get(key))]).toContain(essence(record));
+    if (record) device.records.set(key, record);
   }
+}
+
+async function expectScanResults(device, queries) {
+  const items = device.items();
+  for (const [filter, sort] of [...queries, [EVERYTHING, DEFAULT_SORT]]) {
+    const expected = scan(items, filter, sort).map(({ record: { repoId, number } }) => ({
+      repoId,
+      number,
+    }));
+    const results = await device.cache.search(filter, sort);
+    expect(results.length).toBeGreaterThanOrEqual(Math.min(30, expected.length));
+    const [count] = await Promise.all([device.cache.count(filter), results.finish()]);
+    expect(refsOf(results)).toEqual(expected);
+    expect(count).toBe(expected.length);
+  }
+  expect(any.REPO_IDS.map((id) => device.cache.issueCounts(id).total)).toEqual(
+    any.REPO_IDS.map((id) => items.filter(({ record }) => record.repoId === id).length),
+  );
+  const labels = items.flatMap(({ record }) => record.issue.labels.map((l) => foldTerm(l.name)));
+  expect(new Set(device.cache.names("label").map((l) => foldTerm(l.name)))).toEqual(
+    new Set(labels),
+  );
 }
 
 test("the index answers as a scan does, through writes, merges and restarts", async () => {
@@ -128,7 +128,7 @@ test("the index answers as a scan does, through writes, merges and restarts", as
       for (const [write, dice, queries] of all) {
         await device.write(write);
         if (dice === 0) await device.restart();
-        await device.expectScanResults(queries);
+        await expectScanResults(device, queries);
       }
     }),
     { seed: 1, numRuns: RUNS },
@@ -148,7 +148,7 @@ test("the index answers as a scan does when words are too common to look up at o
   await drained();
   await device.restart();
   expect(await device.cache.count(EVERYTHING)).toBeGreaterThan(2000);
-  await device.expectScanResults(await sample(anyQuery, 3 * RUNS));
+  await expectScanResults(device, await sample(anyQuery, 3 * RUNS));
 });
 
 test("a kill between any two writes leaves each issue whole, and the index true", async () => {
@@ -161,7 +161,7 @@ test("a kill between any two writes leaves each issue whole, and the index true"
         device.storage.killAfter(killAt);
         await device.write(write).catch((error) => {
           if (!(error instanceof KilledError)) throw error;
-          device.acceptEither(write);
+          expectBeforeOrAfter(device, write);
         });
         await drained();
 
@@ -171,7 +171,7 @@ test("a kill between any two writes leaves each issue whole, and the index true"
         await drained();
 
         await device.restart();
-        await device.expectScanResults(queries);
+        await expectScanResults(device, queries);
         expect(device.cache.checkpoint(1)).toBe("kept");
       }
     }),
@@ -188,18 +188,18 @@ test("a full disk is reported, and leaves memory and storage in agreement", asyn
         device.storage.fillAfter(fullAt);
         await device.write(write).catch((error) => {
           if (!(error instanceof StorageFullError)) throw error;
-          device.acceptEither(write);
+          expectBeforeOrAfter(device, write);
         });
         if (relaunch) {
           device.storage = device.storage.restart();
           device.storage.fillAfter(0);
           await device.start();
         }
-        await device.expectScanResults(queries);
+        await expectScanResults(device, queries);
         device.storage.freeSpace();
       }
       await device.restart();
-      await device.expectScanResults([]);
+      await expectScanResults(device, []);
     }),
     { seed: 4, numRuns: RUNS },
   );
@@ -230,7 +230,7 @@ test("whatever damage takes is rebuilt, or its repository's checkpoint is forgot
         expect(outcome).toEqual(thread ? { issue, comments } : { checkpoint: undefined });
         if (!thread) device.records.delete(issueKey(record));
       }
-      await device.expectScanResults(queries);
+      await expectScanResults(device, queries);
     }),
     { seed: 5, numRuns: 3 * RUNS },
   );
