@@ -4,6 +4,7 @@ import { join } from "node:path";
 
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 
+import { precompress } from "../../../scripts/lib/precompress.mjs";
 import { REQUEST_BYTE_LIMIT } from "../src/api";
 import { SIGN_IN_LIMITS } from "../src/http/sign-in-limit";
 import { startServer } from "../src/server";
@@ -16,6 +17,7 @@ mkdirSync(join(webRoot, "_expo/static/js/web"), { recursive: true });
 writeFileSync(join(webRoot, "index.html"), "<title>App</title>");
 writeFileSync(join(webRoot, BUNDLE), "run();".repeat(1000));
 writeFileSync(join(folder, "outside.txt"), "outside");
+precompress(webRoot);
 afterAll(() => rmSync(folder, { recursive: true }));
 
 async function serve(answer = json({}), options = {}) {
@@ -47,10 +49,12 @@ describe("the web app", () => {
 
   test("has its hashed files compressed and kept for good, but not their absence", async () => {
     const get = await serve();
-    const bundle = await get(BUNDLE);
-    expect(bundle.headers.get("content-encoding")).toBe("gzip");
-    expect(bundle.headers.get("cache-control")).toContain("immutable");
-    expect(await bundle.text()).toHaveLength(6000);
+    for (const encoding of ["br", "gzip", "identity"]) {
+      const bundle = await get(BUNDLE, { headers: { "accept-encoding": encoding } });
+      expect(bundle.headers.get("content-encoding") ?? "identity").toBe(encoding);
+      expect(bundle.headers.get("cache-control")).toContain("immutable");
+      expect(await bundle.text()).toBe("run();".repeat(1000));
+    }
     const missing = await get("/_expo/static/js/web/entry-old.js");
     expect([missing.status, missing.headers.get("cache-control")]).toEqual([404, "no-cache"]);
   });

@@ -15,7 +15,7 @@ export function webApp(root: string): Hono {
         immutable ? "public, max-age=31536000, immutable" : "no-cache",
       );
     })
-    .get("*", serveStatic({ root }))
+    .get("*", serveStatic({ root, precompressed: true }))
     .get("*", async (c, next) => (HASHED.test(c.req.path) ? c.notFound() : next()))
     .get("*", serveStatic({ root, path: "index.html" }));
 }
