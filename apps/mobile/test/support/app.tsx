@@ -4,6 +4,7 @@ import { createInMemoryBackend } from "@issue-client/server/in-memory";
 import { cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
+import { View } from "react-native";
 
 import { deviceClient } from "@/lib/device-client";
 import { secrets } from "@/lib/secrets";
@@ -56,5 +57,8 @@ export async function layOutLists() {
   const lists = screen.container.queryAll(
     (node) => node.type === "RCTScrollView" && node.props.onLayout,
   );
+  // Its rows take no press until they have been measured.
+  View.prototype.measure.mockImplementation((report) => report(0, 0, layout.width, 60));
   for (const list of lists) await fireEvent(list, "layout", { nativeEvent: { layout } });
+  View.prototype.measure.mockReset();
 }
