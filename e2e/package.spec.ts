@@ -1,0 +1,50 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+
+import { expect, test } from "./support/test";
+
+const ROOT = fileURLToPath(new URL("..", import.meta.url));
+
+const npm = async (cwd, ...args) => (await promisify(execFile)("npm", args, { cwd })).stdout.trim();
+
+let folder;
+let command;
+
+test.beforeAll(() => {
+  folder = mkdtempSync(join(tmpdir(), "package-"));
+});
+
+test.afterAll(() => {
+  command?.kill();
+  rmSync(folder, { recursive: true });
+});
+
+test("the packed tarball installs elsewhere and serves the app", async ({ page, context }) => {
+  test.slow();
+  const tarball = await npm(ROOT, "pack", "--silent", "--pack-destination", folder);
+  await npm(folder, "install", "--global", "--offline", "--prefix", folder, tarball);
+  command = spawn(join(folder, "bin", "github-issue-client"), ["--port", "0", "--issues", "120"], {
+    cwd: folder,
+    env: { ...process.env, GITHUB_CLIENT_ID: "" },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const [url] = String(await once(command.stdout, "data")).match(/http:\S+/);
+
+  await page.goto(url);
+  await page.getByRole("button", { name: "Sign in" }).click();
+  const opened = context.waitForEvent("page");
+  await page.getByRole("button", { name: "Open verification page" }).click();
+  await (await opened).getByRole("button", { name: "Approve" }).click();
+  await page.bringToFront();
+  await expect(page.getByTestId("result-count")).toHaveText(/^120\b/, { timeout: 60_000 });
+  await page.getByTestId("issue-row").first().click();
+  await expect(page.getByTestId("thread")).toBeVisible();
+
+  command.kill("SIGINT");
+  expect(await once(command, "exit")).toEqual([0, null]);
+});
