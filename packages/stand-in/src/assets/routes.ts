@@ -31,5 +31,5 @@ export const assetRoutes = new Hono<{ Bindings: State }>()
   .get("/private-user-images/:user/:file", (c) => {
     const file = c.req.param("file");
     const signed = isSigned(file, c.req.query("jwt") ?? "", c.env.clock.now());
-    return image(c, signed ? screenshotImage(file, 1200, 720) : undefined, "no-store");
+    return image(c, signed ? screenshotImage(`chart ${file}`, 1200, 600) : undefined, "no-store");
   });

@@ -4,7 +4,8 @@ import { scaleRepos } from "../generate/scale";
 import { hash } from "../hash";
 import { createStandIn, type StandIn, type StandInOptions } from "../stand-in";
 import { issueSpecs, type RepoSpec } from "../world/spec";
-import { DEMO_TEAM, demoRepos } from "./repos";
+import { DEMO_TEAM } from "./cast";
+import { demoRepos } from "./repos";
 
 export interface DemoOptions extends Omit<StandInOptions, "repos"> {
   dataFiles?: string[];

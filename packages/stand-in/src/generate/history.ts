@@ -30,6 +30,8 @@ export interface Plot {
 export interface Story {
   title: string;
   body: string | null;
+  /** Someone of the cast, unless given. */
+  author?: string;
   labels: string[];
   type: string | null;
   comments: { by: "author" | "maintainer" | "other"; body: string }[];
@@ -65,7 +67,7 @@ function inventPlot(random: Random, earlier: IssueSpec[], progress: number): Plo
   const target = earlier[earlier.length - random.between(1, 8)];
   const fits =
     target &&
-    !target.isPullRequest &&
+    target.type &&
     !target.facts?.linked &&
     target.state === (staysOpen ? "open" : "closed");
   return {
@@ -74,6 +76,11 @@ function inventPlot(random: Random, earlier: IssueSpec[], progress: number): Plo
     outcome,
     closes: isPullRequest && fits ? target : undefined,
   };
+}
+
+function inventAuthor(random: Random, cast: Cast, isPullRequest: boolean): string | null {
+  if (random.chance(isPullRequest ? 0.55 : 0.12)) return random.pick(cast.maintainers);
+  return random.chance(0.01) ? null : random.favour(cast.crowd);
 }
 
 function inventPullFacts(
@@ -114,11 +121,7 @@ function inventItem(random: Random, options: HistoryOptions, earlier: IssueSpec[
   const plot = inventPlot(random, earlier, progress);
   const { comments: lines, ...story } = options.write(plot);
   const { number, isPullRequest, outcome } = plot;
-  const author = random.chance(isPullRequest ? 0.55 : 0.12)
-    ? random.pick(cast.maintainers)
-    : random.chance(0.01)
-      ? null
-      : random.favour(cast.crowd);
+  const author = story.author ?? inventAuthor(random, cast, isPullRequest);
   const maintainer = random.favour(cast.maintainers.filter((login) => login !== author));
 
   const createdAt = from + progress * (until - from);

@@ -91,7 +91,7 @@ export class Words {
 
   /** A word of the trade, rare more often than not. */
   name(): string {
-    const rank = Math.floor(1000 * ((1 - this.random.next()) ** -1.8 - 1)) % 2 ** 31;
+    const rank = Math.floor(1400 * ((1 - this.random.next()) ** -1.8 - 1)) % 2 ** 31;
     return this.known[rank] ?? rareWord(rank);
   }
 

@@ -67,8 +67,8 @@ export class World {
       barrier: null,
       ...traits,
     });
-    if (this.repos.has(repo.id)) throw new Error(`Two repositories have the id ${repo.id}`);
     this.nameRepo(repo, name);
+    if (this.repos.has(repo.id)) throw new Error(`Two repositories have the id ${repo.id}`);
     this.repos.set(repo.id, repo);
     this.lastRepoId = Math.max(this.lastRepoId, repo.id);
     for (const entry of Object.entries({ [this.viewer]: role, ...roles })) repo.roles.set(...entry);

@@ -1,0 +1,176 @@
+import { existsSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { afterAll, describe, expect, it } from "vitest";
+
+import { createDemo } from "../src/demo/create";
+import { demoRepos } from "../src/demo/repos";
+import { parseDump } from "../src/dump/parse";
+import { readDump } from "../src/dump/read";
+import { generateRepos } from "../src/generate/repos";
+import { scaleRepos } from "../src/generate/scale";
+import { setUp, START } from "./harness";
+
+const REAL_DUMP = join(import.meta.dirname, "../../../../shared/data/gui.json");
+
+const everyIssue = (controls) => controls.repos().flatMap((repo) => controls.issues(repo.id));
+const issuesOf = (repos) => everyIssue(setUp({ repos }).controls);
+const textOf = (issue) =>
+  [issue.title, issue.body, ...issue.comments.map((c) => c.body)].join("\n");
+const vocabulary = (issues) =>
+  new Set(issues.flatMap((issue) => textOf(issue).toLowerCase().match(/\w+/g) ?? [])).size;
+
+function isConsistent(issue) {
+  const times = [
+    issue.createdAt,
+    ...issue.comments.map((c) => c.createdAt),
+    issue.updatedAt,
+    START,
+  ];
+  return (
+    times.every((time, index) => index === 0 || times[index - 1] <= time) &&
+    issue.comments.every((comment) => comment.updatedAt <= START) &&
+    (issue.closedAt ?? 0) <= issue.updatedAt &&
+    (issue.state === "closed") === (issue.closedAt !== null)
+  );
+}
+
+describe("the demo", () => {
+  const { controls, status } = setUp({ repos: demoRepos(START) });
+  const issues = everyIssue(controls);
+
+  it("has a few thousand consistent items with varied titles", () => {
+    expect(issues.length).toBeGreaterThan(2500);
+    expect(issues.filter((issue) => !isConsistent(issue))).toEqual([]);
+    expect(new Set(issues.map((issue) => issue.title)).size / issues.length).toBeGreaterThan(0.95);
+  });
+
+  it("has each kind of repository, and says that it is made up", () => {
+    const repos = controls.repos();
+    expect(repos.filter((repo) => !repo.allows(controls.viewer, "push"))).toHaveLength(1);
+    expect(repos.filter((repo) => repo.traits.archived)).toHaveLength(1);
+    expect(repos.filter((repo) => repo.traits.private)).toHaveLength(1);
+    for (const repo of repos) expect(repo.traits.readme).toMatch(/made up[^]+END-MARKER\n$/);
+  });
+
+  it("refers only to issues and images that exist", async () => {
+    const dangling = issues.flatMap((issue) =>
+      [...textOf(issue).matchAll(/([\w-]+\/[\w-]+)?#(\d+)/g)].filter(
+        ([, name, number]) => !controls.repo(name ?? issue.repoId).issues.has(Number(number)),
+      ),
+    );
+    expect(dangling).toEqual([]);
+    const images = issues.flatMap((issue) => textOf(issue).match(/(?<=\{assets\})[^")]+/g) ?? []);
+    expect(images.length).toBeGreaterThan(50);
+    for (const path of images) expect(await status(`http://any.test/demo/assets${path}`)).toBe(200);
+  });
+});
+
+describe("generated issues", () => {
+  const issues = issuesOf(generateRepos({ issues: 5000, now: START }));
+
+  it("are as many as asked for, and the same for one seed", () => {
+    const make = (seed) => generateRepos({ issues: 30, seed, now: START });
+    expect(issues).toHaveLength(5000);
+    expect(issuesOf(generateRepos({ issues: 1, now: START }))).toHaveLength(1);
+    expect(issues.filter((issue) => !isConsistent(issue))).toEqual([]);
+    expect(make(2)).toEqual(make(2));
+    expect(make(2)).not.toEqual(make(3));
+  });
+
+  it("are as hard to search as real ones", () => {
+    const texts = issues.map(textOf);
+    const share = (pattern) => texts.filter((text) => pattern.test(text)).length / texts.length;
+    expect(texts.join("").length / texts.length).toBeGreaterThan(2048);
+    expect(Math.max(...texts.map((text) => text.length))).toBeGreaterThan(40_000);
+    expect(share(/[一-龥]{6}/)).toBeCloseTo(0.1, 1);
+    for (const pattern of [/```/, /https:/, /\r\n/]) expect(share(pattern)).toBeGreaterThan(0.3);
+    expect(vocabulary(issues)).toBeGreaterThan(68_000);
+    expect(vocabulary(issues)).toBeGreaterThan(1.5 * vocabulary(issues.slice(0, 2500)));
+  });
+
+  it("scale to an exact size with a growing vocabulary", () => {
+    const source = generateRepos({ issues: 200, now: START });
+    const scaled = issuesOf(scaleRepos(source, 900));
+    expect(scaled).toHaveLength(900);
+    expect(vocabulary(scaled)).toBeGreaterThan(1.8 * vocabulary(issuesOf(source)));
+    expect(issuesOf(scaleRepos(source, 7))).toHaveLength(7);
+    expect(() => scaleRepos([{ name: "a/b" }], 7)).toThrow("no issues to scale");
+  });
+});
+
+describe("dumps", () => {
+  const folder = mkdtempSync(join(tmpdir(), "dumps-"));
+  afterAll(() => rmSync(folder, { recursive: true }));
+  function file(name, text) {
+    writeFileSync(join(folder, name), text);
+    return join(folder, name);
+  }
+  const issue = {
+    id: 1,
+    number: 7,
+    title: "Crash",
+    comments: 3,
+    labels: ["bug"],
+    body: "`${assets}/a`",
+  };
+  const dump = {
+    repo: "a/b",
+    issues: [issue],
+    comments: [{ issue_url: "x/issues/7", body: "Hi" }],
+  };
+
+  it("are filled in, keeping their text and reported comment counts", async () => {
+    const { get } = setUp({ repos: [readDump(file("bom.json", `\uFEFF${JSON.stringify(dump)}`))] });
+    expect(await get("/repos/a/b/issues/7")).toMatchObject({
+      ...issue,
+      labels: [{ name: "bug", color: expect.stringMatching(/^[\da-f]{6}$/) }],
+      state: "open",
+      user: null,
+    });
+    expect(await get("/repos/a/b/issues/7/comments")).toMatchObject([{ body: "Hi" }]);
+  });
+
+  it.each([
+    [[], "top level: Invalid input: expected object"],
+    [{ ...dump, repo: "b" }, "repo: expected OWNER/NAME"],
+    [
+      { ...dump, issues: [{ ...issue, created_at: "May" }] },
+      "issues[0].created_at: expected a time",
+    ],
+    [{ ...dump, issues: [issue, issue] }, "two issues have the number 7"],
+    [{ ...dump, issues: [] }, "issue 7, which is not in the file"],
+  ])("name what is wrong with them (%#)", (given, message) => {
+    expect(() => parseDump(given)).toThrow(message);
+  });
+
+  it("name the file that cannot be read", () => {
+    expect(() => readDump(file("cut.json", "{"))).toThrow(
+      /Cannot load .*cut\.json: it is not JSON/,
+    );
+    expect(() => readDump(join(folder, "none.json"))).toThrow(/none\.json: .*no such file/);
+  });
+
+  it("share no ids with each other, and cannot be given twice", () => {
+    const dataFiles = ["a/b", "a/c"].map((repo) =>
+      file(repo.at(-1), JSON.stringify({ ...dump, repo })),
+    );
+    const { controls } = createDemo({ dataFiles });
+    expect(new Set(everyIssue(controls).map(({ id }) => id)).size).toBe(2);
+    expect(createDemo({ dataFiles, issueCount: 1 }).controls.repo("a/b").id).toBe(
+      controls.repo("a/b").id,
+    );
+    expect(() => createDemo({ dataFiles: [dataFiles[0], dataFiles[0]] })).toThrow(
+      "Two repositories are named a/b",
+    );
+  });
+
+  it.skipIf(!existsSync(REAL_DUMP))("serve a real one in full", async () => {
+    const { walk } = setUp({ repos: [readDump(REAL_DUMP)] });
+    expect(await walk("/repositories/1/issues?state=all&sort=updated&per_page=100")).toHaveLength(
+      878,
+    );
+    expect(await walk("/repositories/1/issues/comments?per_page=100")).toHaveLength(5197);
+  });
+});
