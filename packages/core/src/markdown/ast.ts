@@ -60,7 +60,8 @@ export interface Column {
 export interface Listing {
   text: string;
   language: string;
-  longestLine: string;
+  /** The length of its longest line. */
+  width: number;
 }
 
 /** Shared by all pieces of one `<details>`. */

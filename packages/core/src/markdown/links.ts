@@ -32,7 +32,7 @@ export function classifyLink(href: string, place: Place): LinkTarget | undefined
   const url = href.trim() === "" ? undefined : resolveAddress(href, place, "htmlUrl");
   if (!url || !OPENABLE_SCHEMES.includes(url.protocol)) return;
 
-  const path = ISSUE_PATH.exec(websitePath(url, place) ?? "");
+  const path = ISSUE_PATH.exec(websitePath(url) ?? "");
   const fragment = ISSUE_FRAGMENT.exec(url.hash);
   if (!path || !fragment) return { kind: "external", url: url.href };
   const issue = { repoName: path[1]!, number: Number(path[2]) };
@@ -43,7 +43,7 @@ export function classifyLink(href: string, place: Place): LinkTarget | undefined
 /** How the website abbreviates a bare address of an issue or a commit: `#7`, `acme/tool@1a2b3c4`. */
 export function shortLabel(href: string, place: Place): string | undefined {
   const url = resolveAddress(href, place, "htmlUrl");
-  const path = url && websitePath(url, place);
+  const path = url && websitePath(url);
   if (!path) return;
   const isHere = (name: string) => name.toLowerCase() === place.repository.fullName.toLowerCase();
 

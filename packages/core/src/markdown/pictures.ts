@@ -31,19 +31,34 @@ export function pictureSource(src: string, place: Place): PictureSource | undefi
   const url = src === "" ? undefined : resolveAddress(src, place, "rawUrl");
   if (url?.protocol !== "https:" && url?.protocol !== "http:") return;
 
-  const path = websitePath(url, place);
-  const { htmlUrl } = place.repository;
-  const isStandIn =
-    !htmlUrl.startsWith("https://github.com/") && htmlUrl.startsWith(`${url.origin}/`);
+  const path = websitePath(url);
   const isGitHub = CONTENT_HOST.test(url.host) || WEBSITE_IMAGE.test(path ?? "");
-  const trusted = isStandIn || isGitHub;
+  const trusted = isGitHub || url.origin === place.standInOrigin;
 
   let address = url.href;
-  if (isGitHub && !isStandIn) address = address.replace(/^http:/, "https:");
+  if (isGitHub) address = address.replace(/^http:/, "https:");
   // A file's page is no image, but people link it and the website shows the file.
   if (path && /^\/[^/]+\/[^/]+\/blob\//.test(path)) {
     address = address.replace(path, () => path.replace(/^(\/[^/]+\/[^/]+)\/blob\//, "$1/raw/"));
   }
   const attachmentId = trusted ? ATTACHMENT_ID.exec(url.pathname)?.[1] : undefined;
   return { url: address, host: url.host, trusted, attachmentId };
+}
+
+const BADGE_SIZE = { width: 90, height: 20 };
+const USUAL_SHAPE = 16 / 10;
+const TALLEST = 640;
+
+/** A picture's shape, and its width where it has room. An unknown width takes all the room. */
+export function pictureFrame(
+  picture: Picture,
+  loaded: { width: number; height: number } | undefined,
+): { aspectRatio: number; width: number | undefined } {
+  const { width, height } = picture;
+  const declared = width && height ? { width, height } : undefined;
+  const isIcon = isSmall(picture) && (width ?? height) !== undefined;
+  const size = loaded ?? declared ?? (isSmall(picture) && !isIcon ? BADGE_SIZE : undefined);
+  const aspectRatio = size ? size.width / size.height : isIcon ? 1 : USUAL_SHAPE;
+  const wanted = width ?? (height ? height * aspectRatio : size?.width);
+  return { aspectRatio, width: wanted && Math.min(wanted, TALLEST * aspectRatio) };
 }

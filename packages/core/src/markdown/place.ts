@@ -7,6 +7,8 @@ export interface Place {
   repository: Pick<Repository, "fullName" | "htmlUrl">;
   issueNumber?: number;
   readme?: ReadmeLocation;
+  /** In the demo, the origin that serves the images which GitHub would. */
+  standInOrigin?: string;
 }
 
 function parseUrl(address: string, base?: string): URL | undefined {
@@ -28,10 +30,7 @@ export function resolveAddress(
   return parseUrl(address.replace(/^\/(?!\/)/, toRoot), readme[use]);
 }
 
-/** The path within GitHub's website, or the stand-in's, if that is where the address leads. */
-export function websitePath(url: URL, { repository }: Place): string | undefined {
-  if (/^(?:www\.)?github\.com$/.test(url.host)) return url.pathname;
-  const root = repository.htmlUrl.slice(0, -repository.fullName.length);
-  const address = url.origin + url.pathname;
-  return address.startsWith(root) ? address.slice(root.length - 1) : undefined;
+/** The path within GitHub's website, if that is where the address leads. */
+export function websitePath(url: URL): string | undefined {
+  return /^(?:www\.)?github\.com$/.test(url.host) ? url.pathname : undefined;
 }

@@ -28,7 +28,7 @@ function measureText(text: string): Column {
 
 function measure(node: Node): Column {
   if (node.type === "gallery") return PICTURE;
-  if (node.type === "code") return { min: node.listing.longestLine.length + INDENT, max: WIDEST };
+  if (node.type === "code") return { min: node.listing.width + INDENT, max: WIDEST };
   const width = measureText("spans" in node ? node.spans.map(({ text }) => text).join("") : "");
   for (const child of node.children) widen(width, measure(child));
   if (node.type === "item" || node.type === "details") width.min += INDENT;
@@ -67,6 +67,7 @@ export function layOutTable(table: NodeOf<"table">): void {
       placed.push(cell);
     }
     row.children = placed;
+    row.leads = rowIndex === 0;
     return column;
   });
 

@@ -125,8 +125,8 @@ export class TreeBuilder implements HtmlSink {
 
   code(source: string, language: string): void {
     const text = source.replace(/\n$/, "");
-    const longestLine = text.split("\n").reduce((a, b) => (b.length > a.length ? b : a));
-    const listing = { text, language: language.toLowerCase(), longestLine };
+    const width = text.split("\n").reduce((most, line) => Math.max(most, line.length), 0);
+    const listing = { text, language: language.toLowerCase(), width };
     this.leaf({ type: "code", listing, text, start: 0, offset: 0 });
   }
 

@@ -76,7 +76,7 @@ test("a long document starts at once and finishes in slices", async () => {
   expect(parseMarkdown(text)).toBe(document.blocks);
 });
 
-test("any mix of markup keeps its words, and spans know their place in the block's text", () => {
+test("any mix of markup keeps its words, and spans know their place in the block's text", async () => {
   const markup = fc.constantFrom(
     ..."\n \n\n > * ** ~ ` # | -|- [ ] [^1] [^1]: &amp; <br> <hr> <x> :a: @a #1".split(" "),
     ...`- ,1. ,\n~~~\n,    ,- [ ] ,> [!TIP]\n,<img src="x">`.split(","),
@@ -85,7 +85,7 @@ test("any mix of markup keeps its words, and spans know their place in the block
       .flatMap((tag) => [`<${tag}>`, `</${tag}>`]),
     ...Array(12).fill("WORD"),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(markup, { maxLength: 60, size: "max" }), (parts) => {
       const text = parts.map((part, n) => (part === "WORD" ? ` w${n}w ` : part)).join("");
       // A link definition is not shown, nor are a table's surplus cells.

@@ -1,0 +1,1 @@
+export { ImageViewerScreen as default } from "@/components/image-viewer/image-viewer-screen";

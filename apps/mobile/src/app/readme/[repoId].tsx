@@ -1,0 +1,1 @@
+export { ReadmeScreen as default } from "@/components/readme/readme-screen";

@@ -1,0 +1,130 @@
+import type { NodeOf } from "@issue-client/core/markdown/ast";
+import { colorsOf } from "@issue-client/core/markdown/colors";
+import type { ColorRun } from "@issue-client/core/markdown/shiki";
+import Copy from "lucide-react-native/icons/copy";
+import { startTransition, use, useEffect, useState } from "react";
+import { Text, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Icon } from "@/components/ui/icon";
+import { Touchable } from "@/components/ui/touchable";
+import { copyText } from "@/lib/clipboard";
+import { useSession } from "@/state/session";
+
+import { markedText } from "./marked-text";
+import { PieceFrame } from "./piece-frame";
+import { MatchContext, type Matches } from "./scope";
+import { Sideways } from "./sideways";
+
+type Code = NodeOf<"code">;
+
+const FONT_SIZE = 13;
+const LINE_HEIGHT = 19;
+/** Geist Mono's advance is 0.6 em. */
+const LETTER_WIDTH = 0.6 * FONT_SIZE;
+/** Longer lines wrap, since nobody scrolls that far. */
+const WIDEST_LINE = 400;
+/** How many letters show before a match that is scrolled to. */
+const LEAD_IN = 16;
+
+/** The text shows at once, and gets its colours when they are ready. */
+function useColors(node: Code): ColorRun[] {
+  const { clock } = useSession();
+  const [colored, setColored] = useState<{ node: Code; runs: ColorRun[] }>();
+  useEffect(() => {
+    let isShown = true;
+    const range = { start: node.start, end: node.start + node.text.length };
+    void colorsOf(node.listing, range, clock).then((runs) => {
+      if (isShown && runs.length > 0) startTransition(() => setColored({ node, runs }));
+    });
+    return () => {
+      isShown = false;
+    };
+  }, [node, clock]);
+  return colored?.node === node ? colored.runs : [];
+}
+
+function columnOfCurrentMatch({ text, offset }: Code, { matches, current }: Matches) {
+  const at = (matches[current ?? -1]?.start ?? -1) - offset;
+  if (at < 0 || at >= text.length) return;
+  return (at - text.lastIndexOf("\n", at) - 1) % WIDEST_LINE;
+}
+
+export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewStyle> }) {
+  const { listing, text, start, offset, continued, continues } = node;
+  const matches = use(MatchContext);
+  const runs = useColors(node);
+  const { fontScale } = useWindowDimensions();
+  const letter = LETTER_WIDTH * fontScale;
+  const column = columnOfCurrentMatch(node, matches);
+
+  // Every piece is as wide as the whole, and keeps its last line even if that is empty.
+  const size = {
+    minWidth: Math.min(listing.width, WIDEST_LINE) * letter,
+    maxWidth: WIDEST_LINE * letter + 1,
+    minHeight: text.split("\n").length * LINE_HEIGHT * fontScale,
+  };
+  return (
+    <PieceFrame
+      testID="code"
+      continued={continued}
+      continues={continues}
+      style={[styles.frame, style]}
+    >
+      <Sideways
+        whole={listing}
+        isLast={!continues}
+        reveal={column === undefined ? undefined : Math.max(column - LEAD_IN, 0) * letter}
+      >
+        <View style={[styles.lines, !continued && styles.first, !continues && styles.last]}>
+          <Text selectable style={[styles.code, size]}>
+            {runs.length === 0
+              ? markedText(text, offset, matches)
+              : runs.map((run, index) => {
+                  const from = Math.max(run.start - start, 0);
+                  const part = text.slice(from, (runs[index + 1]?.start ?? Infinity) - start);
+                  return (
+                    <Text key={index} style={{ color: run.color }}>
+                      {markedText(part, offset + from, matches)}
+                    </Text>
+                  );
+                })}
+          </Text>
+        </View>
+      </Sideways>
+      {!continued && (
+        <Touchable
+          aria-label="Copy code"
+          onPress={() => void copyText(listing.text, "Code")}
+          style={styles.copy}
+        >
+          <View style={styles.copyFace}>
+            <Icon glyph={Copy} size={15} tone="secondary" />
+          </View>
+        </Touchable>
+      )}
+    </PieceFrame>
+  );
+}
+
+const styles = StyleSheet.create(({ colors, fonts, size }) => ({
+  frame: { backgroundColor: colors.code },
+  // The end of a line can be scrolled out from under the button.
+  lines: { paddingLeft: 12, paddingRight: size.target },
+  first: { paddingTop: 12 },
+  last: { paddingBottom: 13 },
+  code: {
+    fontFamily: fonts.mono,
+    fontSize: FONT_SIZE,
+    lineHeight: LINE_HEIGHT,
+    color: colors.text,
+  },
+  copy: { position: "absolute", top: 0, right: 0, alignItems: "center" },
+  copyFace: {
+    padding: 6,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.code,
+  },
+}));

@@ -1,0 +1,43 @@
+import type { Place, ReadmeLocation } from "@issue-client/core/markdown/place";
+import type { MatchRange } from "@issue-client/core/search/fold";
+import { createContext, use } from "react";
+
+import { useCacheValue } from "@/hooks/use-cache-value";
+import { useSession } from "@/state/session";
+
+/** Whose text this is, and how it is being read. Keep it the same object between renders. */
+export interface MarkdownScope {
+  repoId: number;
+  issueNumber?: number;
+  commentId?: number;
+  readme?: ReadmeLocation;
+  /** Search terms to mark. */
+  terms?: string[];
+  /** An in-page link was tapped. Its target is the block whose `anchors` hold the name. */
+  onAnchor?: (name: string) => void;
+}
+
+export const ScopeContext = createContext<MarkdownScope>({ repoId: 0 });
+
+/** The matches within the block being rendered, and which of them is the current one. */
+export interface Matches {
+  matches: MatchRange[];
+  current?: number;
+}
+
+export const MatchContext = createContext<Matches>({ matches: [] });
+
+export function textId({ repoId, issueNumber, commentId }: MarkdownScope): string {
+  return [repoId, issueNumber, commentId].join("/");
+}
+
+/** For a text whose repository has left the cache while it is shown. */
+const NO_REPOSITORY = { fullName: "-/-", htmlUrl: "https://github.com/-/-" };
+
+export function usePlace(): Place {
+  const { repoId, issueNumber, readme } = use(ScopeContext);
+  const repository = useCacheValue((cache) => cache.repository(repoId)) ?? NO_REPOSITORY;
+  const { mode, avatarUrl } = useSession().account;
+  const standInOrigin = mode === "demo" ? new URL(avatarUrl).origin : undefined;
+  return { repository, issueNumber, readme, standInOrigin };
+}

@@ -1,0 +1,97 @@
+import type { Picture } from "@issue-client/core/markdown/ast";
+import { pictureMemoryOf } from "@issue-client/core/markdown/picture-memory";
+import { pictureFrame, pictureSource } from "@issue-client/core/markdown/pictures";
+import { useQuery } from "@tanstack/react-query";
+import type { ImageProps } from "expo-image";
+import { use, useState, useSyncExternalStore } from "react";
+
+import { viewPicture } from "@/components/image-viewer/viewed-picture";
+import { useCacheValue } from "@/hooks/use-cache-value";
+import { useSyncState } from "@/hooks/use-sync-state";
+import { openExternal } from "@/lib/navigation";
+import { useSession } from "@/state/session";
+
+import { useFollow } from "./links";
+import { ScopeContext, textId, usePlace } from "./scope";
+
+/** GitHub's signed addresses last about five minutes. */
+const SIGNATURE_LIFE = 4 * 60_000;
+
+export type PictureState =
+  | { status: "signing" | "offline" }
+  | { status: "waiting"; host: string; onPress: () => void }
+  | { status: "failed"; onPress: () => void }
+  | { status: "shown"; image: ImageProps; isLink: boolean; onPress: () => void };
+
+/** A private repository's upload is signed when it is shown, and the signature stays in memory. */
+function useSignedUrl(attachmentId: string | undefined, offline: boolean) {
+  const { api } = useSession();
+  const { repoId, issueNumber, commentId } = use(ScopeContext);
+  const isPrivate = useCacheValue((cache) => cache.repository(repoId)?.private ?? false);
+  const isNeeded = isPrivate && attachmentId !== undefined && issueNumber !== undefined;
+  const { data, isLoading } = useQuery({
+    queryKey: ["attachments", repoId, issueNumber, commentId],
+    queryFn: () => api.attachments({ repoId, number: issueNumber! }, commentId),
+    enabled: isNeeded && !offline,
+    staleTime: SIGNATURE_LIFE,
+    gcTime: SIGNATURE_LIFE,
+    refetchOnWindowFocus: false,
+  });
+  const signedUrl = data?.find(({ id }) => id === attachmentId)?.signedUrl;
+  return { signedUrl, signing: isNeeded && isLoading };
+}
+
+/** Whether and from where a picture loads, what a tap on it does, and the room that it takes. */
+export function usePicture(picture: Picture) {
+  const memory = pictureMemoryOf(useSession());
+  const scope = use(ScopeContext);
+  const place = usePlace();
+  const source = pictureSource(picture.src, place);
+  const { url = "", host = "" } = source ?? {};
+  const offline = useSyncState((state) => state.offline);
+  const { signedUrl, signing } = useSignedUrl(source?.attachmentId, offline);
+  const size = useSyncExternalStore(memory.subscribe, () => memory.sizeOf(url));
+  const allowed = useSyncExternalStore(memory.subscribe, () =>
+    memory.isAllowed(textId(scope), host),
+  );
+  const follow = useFollow(picture.href === picture.src ? undefined : picture.href);
+
+  // A new signature or a change of connection is a reason to try again.
+  const attempt = `${signedUrl ?? url} ${offline}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+
+  const openOnGitHub = () => {
+    const comment = scope.commentId === undefined ? "" : `#issuecomment-${scope.commentId}`;
+    const issue = scope.issueNumber === undefined ? "" : `/issues/${scope.issueNumber}${comment}`;
+    openExternal(scope.readme?.htmlUrl ?? place.repository.htmlUrl + issue);
+  };
+
+  const stateOf = (): PictureState => {
+    if (!source) return { status: "failed", onPress: openOnGitHub };
+    if (!source.trusted && !allowed) {
+      return { status: "waiting", host, onPress: () => memory.allow(textId(scope), host) };
+    }
+    if (signing) return { status: "signing" };
+    if (attempt === failedAttempt) {
+      return offline ? { status: "offline" } : { status: "failed", onPress: openOnGitHub };
+    }
+    const file = {
+      source: { uri: signedUrl ?? url, cacheKey: url },
+      cachePolicy: signedUrl ? "memory" : "memory-disk",
+    } as const;
+    return {
+      status: "shown",
+      image: {
+        ...file,
+        recyclingKey: url,
+        contentFit: "contain",
+        onLoad: (event) => memory.rememberSize(url, event.source),
+        onError: () => setFailedAttempt(attempt),
+      },
+      isLink: follow !== undefined,
+      onPress: follow ?? (() => viewPicture({ ...file, alt: picture.alt })),
+    };
+  };
+
+  return { state: stateOf(), frame: pictureFrame(picture, size), isKnown: size !== undefined };
+}

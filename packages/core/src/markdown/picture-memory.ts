@@ -1,0 +1,49 @@
+import { observable } from "@legendapp/state";
+
+import { perSession } from "../actions/per-session";
+import { StorageFullError } from "../storage/storage";
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+const KEY = "picture-sizes";
+const REMEMBERED_SIZES = 300;
+
+/** The sizes of pictures seen before, so that text does not move as they load again. */
+export const pictureMemoryOf = perSession(({ cache }) => {
+  const sizes = new Map<string, Size>(JSON.parse(cache.extras.get(KEY) ?? "[]"));
+  const allowed = new Set<string>();
+  const revision$ = observable(0);
+  const changed = () => revision$.set((revision) => revision + 1);
+
+  return {
+    subscribe: (notify: () => void) => revision$.onChange(notify),
+    sizeOf: (url: string) => sizes.get(url),
+
+    rememberSize(url: string, { width, height }: Size): void {
+      const known = sizes.get(url);
+      // A phone reports the size that it decoded, which shrinks with the frame.
+      if (!(width > 0 && height > 0) || (known && isSameShape(known, { width, height }))) return;
+      sizes.set(url, { width, height });
+      if (sizes.size > REMEMBERED_SIZES) sizes.delete(sizes.keys().next().value!);
+      changed();
+      try {
+        cache.extras.set(KEY, JSON.stringify(Array.from(sizes)));
+      } catch (error) {
+        if (!(error instanceof StorageFullError)) throw error;
+      }
+    },
+
+    /** A tap allows a stranger's host for one text only, and until the app is closed. */
+    isAllowed: (textId: string, host: string) => allowed.has(`${textId} ${host}`),
+    allow(textId: string, host: string): void {
+      allowed.add(`${textId} ${host}`);
+      changed();
+    },
+  };
+});
+
+const isSameShape = (a: Size, b: Size) =>
+  Math.abs(a.width / a.height / (b.width / b.height) - 1) < 0.02;
