@@ -1,6 +1,7 @@
 import { type Context, Hono } from "hono";
 
 import { originOf, WEB_PATH } from "../paths";
+import { readJson } from "../rest/refusal";
 import type { State } from "../state";
 import { SECOND } from "../time";
 import { CODE_LIFETIME } from "./device-codes";
@@ -25,7 +26,7 @@ const DESCRIPTIONS = {
 async function readParameters(c: Context): Promise<(name: string) => string> {
   const text = await c.req.text();
   const given: Record<string, unknown> = c.req.header("content-type")?.includes("json")
-    ? JSON.parse(text)
+    ? Object(await readJson(c))
     : Object.fromEntries(new URLSearchParams(text));
   return (name) => String(given[name] ?? c.req.query(name) ?? "");
 }

@@ -1,3 +1,4 @@
+import type { Context } from "hono";
 import { HTTPException } from "hono/http-exception";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 import type { z } from "zod";
@@ -43,3 +44,6 @@ export function validated<Schema extends z.ZodType>(
   }));
   throw refusal(422, "Validation Failed", { fields: { errors } });
 }
+
+export const readJson = (c: Context) =>
+  c.req.json<unknown>().catch(() => Promise.reject(refusal(400, "Problems parsing JSON")));

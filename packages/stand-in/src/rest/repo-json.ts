@@ -68,7 +68,14 @@ export function repoJson(site: Site, repo: Repo) {
 export function labelJson(site: Site, repo: Repo, name: string) {
   const label = repo.label({ name });
   const url = `${repoUrl(site, repo)}/labels/${label.id}`;
-  return { ...label, node_id: nodeId("LA", label.id), url, default: false };
+  return {
+    ...label,
+    node_id: nodeId("LA", label.id),
+    url,
+    default: false,
+    archived_at: null,
+    archived_by: null,
+  };
 }
 
 /** Above this size GitHub's JSON form leaves the content out. */

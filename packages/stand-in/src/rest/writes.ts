@@ -5,7 +5,7 @@ import type { Repo } from "../world/repo";
 import { type ApiContext, type ApiEnv, grantOf } from "./gate";
 import { commentJson, issueJson } from "./issue-json";
 import { requestedIssue, requestedRepo, requireIssues } from "./lookup";
-import { notFound, refusal, validated } from "./refusal";
+import { notFound, readJson, refusal, validated } from "./refusal";
 import { siteOf } from "./site";
 
 const text = (limit: number) =>
@@ -30,9 +30,6 @@ const issuePatch = newIssue.partial().extend({
   state_reason: z.enum(["completed", "not_planned", "duplicate", "reopened"]).nullish(),
 });
 const newComment = z.object({ body: filled(65_536) });
-
-const readJson = (c: ApiContext) =>
-  c.req.json<unknown>().catch(() => Promise.reject(refusal(400, "Problems parsing JSON")));
 
 function writerIn(c: ApiContext, repo: Repo): string {
   const { login, scopes } = grantOf(c);
