@@ -12,6 +12,7 @@ export interface Block {
 
 /** A block ends with the line that reaches this many characters. */
 const BLOCK_SIZE = 600;
+const CATCH_UP_BLOCKS = 4;
 
 function readBlock(text: string, key: number, fenceBefore: Fence): Block {
   const spans: Span[] = [];
@@ -32,7 +33,10 @@ function readBlock(text: string, key: number, fenceBefore: Fence): Block {
 
 const lineEnd = (text: string, from: number) => text.indexOf("\n", from) + 1 || text.length;
 
-/** Highlights `text`, reading again only what differs from the text that gave `previous`. */
+/**
+ * Highlights `text`, reading again only what differs from the text that gave `previous`. A fence
+ * that the edit opened or closed also changes the blocks after it, which is left to `catchUp`.
+ */
 export function highlight(text: string, previous: Block[] = []): Block[] {
   const blocks: Block[] = [];
   let start = 0;
@@ -62,15 +66,18 @@ export function highlight(text: string, previous: Block[] = []): Block[] {
     blocks.push(readBlock(text.slice(start, stop), freedKeys.shift() ?? ++lastKey, openFence()));
     start = stop;
   }
-  for (const block of tail) {
-    const fence = openFence();
-    blocks.push(block.fenceBefore === fence ? block : readBlock(block.text, block.key, fence));
-  }
-  return blocks;
+  return [...blocks, ...tail];
 }
 
-/** `highlight` for one editor, remembering its last text. */
-export function createHighlighter(): (text: string) => Block[] {
-  let blocks: Block[] = [];
-  return (text) => (blocks = highlight(text, blocks));
+/** Reads again a few of the blocks that a fence has changed. Gives `blocks` itself when none is left. */
+export function catchUp(blocks: Block[]): Block[] {
+  let fence = "";
+  let read = 0;
+  const next = blocks.map((old) => {
+    const isDue = old.fenceBefore !== fence && read++ < CATCH_UP_BLOCKS;
+    const block = isDue ? readBlock(old.text, old.key, fence) : old;
+    fence = block.fenceAfter;
+    return block;
+  });
+  return read === 0 ? blocks : next;
 }

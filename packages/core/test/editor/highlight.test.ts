@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { highlight } from "../../src/editor/highlight";
+import { catchUp, highlight } from "../../src/editor/highlight";
 import { LINE_HIGHLIGHT_LIMIT } from "../../src/editor/line-spans";
 
 const spansOf = (blocks) => blocks.flatMap((block) => block.spans);
@@ -13,6 +13,11 @@ const kindsByCharacter = (blocks) =>
   spansOf(blocks)
     .map(({ kind, text }) => `${kind},`.repeat(text.length))
     .join("");
+
+function settled(blocks) {
+  const next = catchUp(blocks);
+  return next === blocks ? blocks : settled(next);
+}
 
 describe("highlighting", () => {
   it.each([
@@ -69,6 +74,13 @@ describe("highlighting", () => {
     expect(after.filter((block) => !before.includes(block))).toHaveLength(1);
   });
 
+  it("spreads the effect of an opened fence over small steps", () => {
+    const text = "- a **bold** line\n".repeat(3000);
+    const opened = highlight(`\`\`\`\n${text}`, highlight(text));
+    expect(catchUp(opened).filter((block) => !opened.includes(block))).toHaveLength(4);
+    expect(spansOf(settled(opened)).filter(({ kind }) => kind !== "code")).toEqual([]);
+  });
+
   it("gives after any edits what a fresh reading gives, and loses no character", async () => {
     const pieces = [
       "\n",
@@ -103,7 +115,7 @@ describe("highlighting", () => {
             .map((span) => span.text)
             .join(""),
         ).toBe(text);
-        expect(kindsByCharacter(blocks)).toBe(kindsByCharacter(highlight(text)));
+        expect(kindsByCharacter(settled(blocks))).toBe(kindsByCharacter(highlight(text)));
         expect(new Set(blocks.map(({ key }) => key)).size).toBe(blocks.length);
       }
     });
