@@ -1,0 +1,116 @@
+import type { Block } from "@issue-client/core/editor/highlight";
+import { memo, useLayoutEffect, useRef, type CSSProperties } from "react";
+
+import { colors } from "@/constants/theme";
+
+import {
+  EDITOR_LINE_HEIGHT,
+  EDITOR_MIN_HEIGHT,
+  EDITOR_TYPE,
+  SPAN_STYLES,
+  type BodyInputProps,
+} from "./editor-look";
+
+/** A textarea cannot style its text, so a transparent one lies over a highlighted copy. */
+export function BodyInput({
+  text,
+  blocks,
+  placed,
+  label,
+  placeholder,
+  editable,
+  autoFocus,
+  onChangeText,
+  onSelect,
+  onFocusChange,
+}: BodyInputProps) {
+  const input = useRef<HTMLTextAreaElement>(null);
+
+  // As a controlled field, React would copy the whole text into the DOM at each keystroke.
+  useLayoutEffect(() => {
+    if (input.current && input.current.value !== text) input.current.value = text;
+  }, [text]);
+
+  useLayoutEffect(() => {
+    if (!placed) return;
+    input.current?.setSelectionRange(placed.start, placed.end);
+    input.current?.focus();
+  }, [placed]);
+
+  const reportSelection = ({ selectionStart, selectionEnd }: HTMLTextAreaElement) =>
+    onSelect({ start: selectionStart, end: selectionEnd });
+
+  return (
+    <div style={FRAME}>
+      <div aria-hidden data-testid="compose-highlight" style={COPY}>
+        {text === "" && <div style={PLACEHOLDER}>{placeholder}</div>}
+        {blocks.map((block) => (
+          <BlockText key={block.key} block={block} />
+        ))}
+      </div>
+      <textarea
+        ref={input}
+        data-testid="compose-body"
+        aria-label={label}
+        aria-placeholder={placeholder}
+        readOnly={!editable}
+        autoFocus={autoFocus}
+        style={INPUT}
+        onInput={({ currentTarget }) => {
+          onChangeText(currentTarget.value);
+          reportSelection(currentTarget);
+        }}
+        onSelect={({ currentTarget }) => reportSelection(currentTarget)}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
+      />
+    </div>
+  );
+}
+
+const BlockText = memo(function BlockText({ block }: { block: Block }) {
+  return (
+    <div>
+      {block.spans.map(({ kind, text }, position) =>
+        kind === "plain" ? (
+          text
+        ) : (
+          <span key={position} style={SPAN_STYLES[kind]}>
+            {text}
+          </span>
+        ),
+      )}
+    </div>
+  );
+});
+
+const FRAME: CSSProperties = { position: "relative", flexGrow: 1, minHeight: EDITOR_MIN_HEIGHT };
+
+const TYPE: CSSProperties = {
+  ...EDITOR_TYPE,
+  lineHeight: `${EDITOR_LINE_HEIGHT}px`,
+  whiteSpace: "pre-wrap",
+  overflowWrap: "break-word",
+  fontVariantLigatures: "none",
+};
+
+/** The spare lines keep the textarea, which is as tall as the copy, from ever scrolling by itself. */
+const COPY: CSSProperties = { ...TYPE, paddingBottom: 2 * EDITOR_LINE_HEIGHT };
+
+/** The browser's own placeholder is too faint on this page. */
+const PLACEHOLDER: CSSProperties = { color: colors.secondary };
+
+const INPUT: CSSProperties = {
+  ...TYPE,
+  position: "absolute",
+  inset: 0,
+  width: "100%",
+  height: "100%",
+  padding: 0,
+  border: 0,
+  resize: "none",
+  overflow: "hidden",
+  color: "transparent",
+  background: "transparent",
+  caretColor: colors.text,
+};

@@ -1,0 +1,92 @@
+import Check from "lucide-react-native/icons/check";
+import Search from "lucide-react-native/icons/search";
+import { useState, type ReactNode } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/row";
+import { Sheet, SheetScroll, type SheetProps } from "@/components/ui/sheet";
+import { SheetForm } from "@/components/ui/sheet-form";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { formatCount } from "@/lib/format";
+
+interface Choices {
+  options: { name: string; leading?: ReactNode }[];
+  chosen: string[];
+  /** Several may be chosen, so the sheet stays open until Done. */
+  multiple?: boolean;
+  onPick: (name: string) => void;
+  onClose: () => void;
+}
+
+export function PickerSheet({
+  visible,
+  title,
+  ...choices
+}: Choices & Pick<SheetProps, "visible" | "title">) {
+  return (
+    <Sheet size="tall" visible={visible} title={title} onClose={choices.onClose}>
+      <Picker {...choices} />
+    </Sheet>
+  );
+}
+
+const SHOWN_LIMIT = 50;
+
+function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
+  const [query, setQuery] = useState("");
+  const matches = options.filter(({ name }) =>
+    name.toLowerCase().includes(query.trim().toLowerCase()),
+  );
+
+  function note() {
+    if (options.length === 0) return "There are none on this device.";
+    if (matches.length === 0) return "Nothing matches.";
+    const hidden = matches.length - SHOWN_LIMIT;
+    return hidden > 0 ? `Search to find the other ${formatCount(hidden)}.` : "";
+  }
+
+  return (
+    <>
+      <SheetForm>
+        <TextField
+          hideLabel
+          label="Search"
+          placeholder="Search"
+          glyph={Search}
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </SheetForm>
+      <SheetScroll>
+        {matches.slice(0, SHOWN_LIMIT).map(({ name, leading }) => (
+          <Row
+            key={name}
+            role={multiple ? "checkbox" : "radio"}
+            aria-checked={chosen.includes(name)}
+            title={name}
+            leading={leading}
+            trailing={chosen.includes(name) && <Icon glyph={Check} tone="mint" />}
+            onPress={() => {
+              onPick(name);
+              if (!multiple) onClose();
+            }}
+          />
+        ))}
+        <SheetForm>
+          <Text variant="small" tone="secondary">
+            {note()}
+          </Text>
+        </SheetForm>
+      </SheetScroll>
+      {multiple && (
+        <SheetForm>
+          <Button kind="primary" label="Done" onPress={onClose} />
+        </SheetForm>
+      )}
+    </>
+  );
+}

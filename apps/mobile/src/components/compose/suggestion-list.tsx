@@ -1,0 +1,65 @@
+import type { Suggestion } from "@issue-client/core/editor/suggestions";
+import { LegendList } from "@legendapp/list/react-native";
+import { Image } from "expo-image";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { theme } from "@/constants/theme";
+
+interface SuggestionListProps {
+  suggestions: Suggestion[];
+  onChoose: (suggestion: Suggestion) => void;
+}
+
+/** The half row shows that the list scrolls. */
+const VISIBLE_ROWS = 3.5;
+
+export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
+  return (
+    <View style={styles.frame(Math.min(suggestions.length, VISIBLE_ROWS))}>
+      <LegendList
+        data={suggestions}
+        extraData={onChoose}
+        keyExtractor={({ insert }) => insert}
+        estimatedItemSize={theme.size.target}
+        maintainVisibleContentPosition={false}
+        recycleItems
+        keyboardShouldPersistTaps="always"
+        style={FILL}
+        renderItem={({ item }) => (
+          <Touchable
+            testID="editor-suggestion"
+            feedback="highlight"
+            style={styles.row}
+            onPress={() => onChoose(item)}
+          >
+            {item.imageUrl && (
+              <Image source={item.imageUrl} recyclingKey={item.imageUrl} alt="" style={EMOJI} />
+            )}
+            <Text variant="monoStrong" numberOfLines={1}>
+              {item.label}
+            </Text>
+            <Text variant="small" tone="soft" numberOfLines={1} style={styles.detail}>
+              {item.detail}
+            </Text>
+          </Touchable>
+        )}
+      />
+    </View>
+  );
+}
+
+const FILL = { flex: 1 };
+const EMOJI = { width: 22, height: 22 };
+
+const styles = StyleSheet.create(({ colors, size, space }) => ({
+  frame: (rows: number) => ({
+    height: rows * size.target + 1,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  }),
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: 14 },
+  detail: { flex: 1 },
+}));

@@ -1,0 +1,38 @@
+import {
+  applyTool,
+  type EditorState,
+  type Selection,
+  type Tool,
+} from "@issue-client/core/editor/edits";
+import {
+  acceptSuggestion,
+  triggerAt,
+  type Suggestion,
+} from "@issue-client/core/editor/suggestions";
+import { useState } from "react";
+
+import { useHighlight } from "./use-highlight";
+import { useSuggestions } from "./use-suggestions";
+
+/** Joins the body field to the keyboard row. */
+export function useEditor(repoId: number, text: string, onChangeText: (text: string) => void) {
+  const blocks = useHighlight(text);
+  const [selection, onSelect] = useState<Selection>({ start: text.length, end: text.length });
+  const [placed, setPlaced] = useState<Selection>();
+  const [focused, onFocusChange] = useState(false);
+  const state = { text, selection };
+  const suggestions = useSuggestions(repoId, focused ? triggerAt(state) : null);
+
+  function replace(next: EditorState) {
+    onChangeText(next.text);
+    onSelect(next.selection);
+    setPlaced(next.selection);
+  }
+
+  return {
+    input: { text, blocks, placed, onChangeText, onSelect, onFocusChange },
+    suggestions,
+    onTool: (tool: Tool) => replace(applyTool(state, tool)),
+    onSuggestion: (suggestion: Suggestion) => replace(acceptSuggestion(state, suggestion)),
+  };
+}
