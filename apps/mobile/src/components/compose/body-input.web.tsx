@@ -1,5 +1,5 @@
 import type { Block } from "@issue-client/core/editor/highlight";
-import { memo, useLayoutEffect, useRef, type CSSProperties } from "react";
+import { memo, useDeferredValue, useLayoutEffect, useRef, type CSSProperties } from "react";
 
 import { colors } from "@/constants/theme";
 
@@ -25,6 +25,8 @@ export function BodyInput({
   onFocusChange,
 }: BodyInputProps) {
   const input = useRef<HTMLTextAreaElement>(null);
+  // The copy is laid out in a task of its own: in a very long line it costs as much as the field.
+  const copied = useDeferredValue(blocks);
 
   // As a controlled field, React would copy the whole text into the DOM at each keystroke.
   useLayoutEffect(() => {
@@ -44,7 +46,7 @@ export function BodyInput({
     <div style={FRAME}>
       <div aria-hidden data-testid="compose-highlight" style={COPY}>
         {text === "" && <div style={PLACEHOLDER}>{placeholder}</div>}
-        {blocks.map((block) => (
+        {copied.map((block) => (
           <BlockText key={block.key} block={block} />
         ))}
       </div>

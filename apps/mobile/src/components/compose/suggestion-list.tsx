@@ -25,6 +25,7 @@ export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
         keyExtractor={({ insert }) => insert}
         estimatedItemSize={theme.size.target}
         maintainVisibleContentPosition={false}
+        drawDistance={theme.size.target}
         recycleItems
         keyboardShouldPersistTaps="always"
         style={FILL}

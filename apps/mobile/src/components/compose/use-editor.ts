@@ -17,15 +17,20 @@ import { useSuggestions } from "./use-suggestions";
 /** Joins the body field to the keyboard row. */
 export function useEditor(repoId: number, text: string, onChangeText: (text: string) => void) {
   const blocks = useHighlight(text);
-  const [selection, onSelect] = useState<Selection>({ start: text.length, end: text.length });
+  const [selection, setSelection] = useState<Selection>({ start: text.length, end: text.length });
   const [placed, setPlaced] = useState<Selection>();
   const [focused, onFocusChange] = useState(false);
   const state = { text, selection };
   const suggestions = useSuggestions(repoId, focused ? triggerAt(state) : null);
 
+  // A browser reports the selection twice for each key.
+  function onSelect(next: Selection) {
+    if (next.start !== selection.start || next.end !== selection.end) setSelection(next);
+  }
+
   function replace(next: EditorState) {
     onChangeText(next.text);
-    onSelect(next.selection);
+    setSelection(next.selection);
     setPlaced(next.selection);
   }
 

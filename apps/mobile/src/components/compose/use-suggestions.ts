@@ -1,6 +1,6 @@
 import { suggest, type Suggestion, type Trigger } from "@issue-client/core/editor/suggestions";
 import { useSelector } from "@legendapp/state/react";
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 import { useSession } from "@/state/session";
 
@@ -20,7 +20,7 @@ export function useSuggestions(repoId: number, trigger: Trigger | null): Suggest
     let current = true;
     suggest(session, repoId, { sign, query })
       .catch(() => NONE)
-      .then((suggestions) => current && setFound({ sign, suggestions }));
+      .then((suggestions) => current && startTransition(() => setFound({ sign, suggestions })));
     return () => {
       current = false;
     };
