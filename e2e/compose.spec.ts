@@ -187,6 +187,17 @@ test("the body is fixed-width and highlighted, and the keyboard row edits the se
   }
 });
 
+test("suggestions do not hide the line that is being typed", async ({ page, launch }) => {
+  await launch(world);
+  await commentOn(page, "Crash on launch");
+  await body(page).fill("A line\n".repeat(60));
+  await page.keyboard.type("**last** @");
+  await expect(button(page, "@mona")).toBeVisible();
+  await expect(page.getByTestId("compose-highlight").getByText("**last**")).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test("pickers need push rights, and closed doors say why", async ({ page, launch }) => {
   const app = await launch(world);
   await button(page, "New issue").click();

@@ -16,6 +16,7 @@ export function BodyInput({
   text,
   blocks,
   placed,
+  dockHeight,
   label,
   placeholder,
   editable,
@@ -25,6 +26,8 @@ export function BodyInput({
   onFocusChange,
 }: BodyInputProps) {
   const input = useRef<HTMLTextAreaElement>(null);
+  const copy = useRef<HTMLDivElement>(null);
+  const caretLine = useRef<HTMLDivElement>(null);
   // The copy is laid out in a task of its own: in a very long line it costs as much as the field.
   const copied = useDeferredValue(blocks);
 
@@ -39,17 +42,24 @@ export function BodyInput({
     input.current?.focus();
   }, [placed]);
 
+  useLayoutEffect(() => {
+    if (!input.current?.matches(":focus") || !copy.current || !caretLine.current) return;
+    caretLine.current.style.top = `${topOf(copy.current, input.current.selectionEnd)}px`;
+    caretLine.current.scrollIntoView({ block: "nearest" });
+  }, [dockHeight]);
+
   const reportSelection = ({ selectionStart, selectionEnd }: HTMLTextAreaElement) =>
     onSelect({ start: selectionStart, end: selectionEnd });
 
   return (
     <div style={FRAME}>
-      <div aria-hidden data-testid="compose-highlight" style={COPY}>
+      <div ref={copy} aria-hidden data-testid="compose-highlight" style={COPY}>
         {text === "" && <div style={PLACEHOLDER}>{placeholder}</div>}
         {copied.map((block) => (
           <BlockText key={block.key} block={block} />
         ))}
       </div>
+      <div ref={caretLine} style={CARET_LINE} />
       <textarea
         ref={input}
         data-testid="compose-body"
@@ -68,6 +78,19 @@ export function BodyInput({
       />
     </div>
   );
+}
+
+/** How far down in `element` the character before `offset` lies. */
+function topOf(element: HTMLElement, offset: number): number {
+  const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+  const range = document.createRange();
+  for (let rest = offset; rest > 0 && texts.nextNode();) {
+    const { length } = texts.currentNode as Text;
+    range.setStart(texts.currentNode, Math.min(rest, length) - 1);
+    range.setEnd(texts.currentNode, Math.min(rest, length));
+    rest -= length;
+  }
+  return Math.max(0, range.getBoundingClientRect().top - element.getBoundingClientRect().top);
 }
 
 const BlockText = memo(function BlockText({ block }: { block: Block }) {
@@ -101,6 +124,8 @@ const COPY: CSSProperties = { ...TYPE, paddingBottom: 2 * EDITOR_LINE_HEIGHT };
 
 /** The browser's own placeholder is too faint on this page. */
 const PLACEHOLDER: CSSProperties = { color: colors.secondary };
+
+const CARET_LINE: CSSProperties = { position: "absolute", height: 2 * EDITOR_LINE_HEIGHT };
 
 const INPUT: CSSProperties = {
   ...TYPE,

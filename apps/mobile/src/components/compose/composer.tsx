@@ -135,6 +135,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
           ) : (
             <BodyInput
               {...editor.input}
+              dockHeight={dockHeight}
               label="Body"
               placeholder={isComment ? "Write a comment" : "Describe the issue"}
               editable={!sending}

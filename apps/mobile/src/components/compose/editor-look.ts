@@ -10,6 +10,8 @@ export interface BodyInputProps {
   blocks: Block[];
   /** Each new object focuses the field and selects that range. */
   placed: Selection | undefined;
+  /** The dock grows over the caret when suggestions open. A phone's scroll view sees to that itself. */
+  dockHeight: number;
   label: string;
   placeholder: string;
   editable: boolean;
