@@ -29,6 +29,7 @@ export type Entity =
   | { kind: "url"; href: string }
   | { kind: "reference"; repoName: string | null; number: number }
   | { kind: "mention"; login: string }
+  | { kind: "hash" }
   | { kind: "emoji"; shortcode: string }
   | { kind: "picture"; picture: Picture };
 

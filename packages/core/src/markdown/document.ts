@@ -45,7 +45,7 @@ export class Parse implements MarkdownDocument {
   }
 
   /** Takes in about `length` more characters. */
-  advance(length: number): Block[] {
+  advance(length = SLICE): Block[] {
     for (let left = length; left > 0 && !this.complete;) {
       const step = this.steps.next();
       if (step.done) this.complete = true;
@@ -62,7 +62,7 @@ export class Parse implements MarkdownDocument {
   async finish(clock = systemClock): Promise<void> {
     while (!this.complete) {
       await clock.yield();
-      this.advance(SLICE);
+      this.advance();
     }
   }
 }
@@ -76,7 +76,7 @@ function parseOf(text: string, flavor: Flavor): Parse {
   if (!remembered.delete(text)) rememberedLength += text.length + ENTRY_LENGTH;
   if (entry?.flavor !== flavor) {
     entry = { flavor, parse: new Parse(text, flavor) };
-    entry.parse.advance(SLICE);
+    entry.parse.advance();
   }
   remembered.set(text, entry);
   for (const oldest of remembered.keys()) {

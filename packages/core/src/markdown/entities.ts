@@ -6,7 +6,7 @@ export interface FoundEntity {
   entity: Entity;
 }
 
-const TRIGGER = /[:@#]|www\.|gh-/gi;
+const TRIGGER = /[:@#]|www\.|gh-|\b[\da-f]{40}\b/gi;
 const WORD = /\w/;
 /** White space, `<` and the full-width punctuation of East Asian prose end an address. */
 const URL_BODY = /[\w[\u00c0-\u2fff\u3040-\ufeff][^\s<\u3000-\u303f\uff01-\uff20]*/y;
@@ -112,12 +112,15 @@ function entityAt(text: string, at: number, floor: number): FoundEntity | undefi
     case "g":
     case "G":
       return followsWord(text, at) ? undefined : reference(text, at, at + 3, null);
-    default:
+    case "w":
+    case "W":
       return /[\w./@-]/.test(text.charAt(at - 1)) ? undefined : url(text, at, at + 4, "http://");
+    default:
+      return { start: at, end: at + 40, entity: { kind: "hash" } };
   }
 }
 
-/** The bare addresses, issue references, mentions and emoji shortcodes of some prose, in order. */
+/** The bare addresses, issue references, mentions, commit hashes and emoji shortcodes of some prose, in order. */
 export function findEntities(text: string): FoundEntity[] {
   const entities: FoundEntity[] = [];
   let floor = 0;

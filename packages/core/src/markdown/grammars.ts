@@ -2,7 +2,10 @@ import type { LanguageRegistration } from "shiki/types";
 
 type Loader = () => Promise<{ default: LanguageRegistration[] }>;
 
-/** The common languages by Shiki's name, with the other names that people give their fences. */
+/**
+ * The common languages by Shiki's name, with the other names that people give their fences. PHP
+ * and Ruby are left out: they import a dozen other grammars, 2 MB in all.
+ */
 const LANGUAGES: [name: string, aliases: string, load: Loader][] = [
   // The C++ grammar takes seven times as long to prepare, for little more colour.
   ["c", "h cpp c++ cc cxx hpp", () => import("shiki/langs/c.mjs")],
@@ -14,9 +17,7 @@ const LANGUAGES: [name: string, aliases: string, load: Loader][] = [
   ["java", "", () => import("shiki/langs/java.mjs")],
   ["json", "jsonc json5", () => import("shiki/langs/json.mjs")],
   ["kotlin", "kt", () => import("shiki/langs/kotlin.mjs")],
-  ["php", "", () => import("shiki/langs/php.mjs")],
   ["python", "py python3", () => import("shiki/langs/python.mjs")],
-  ["ruby", "rb", () => import("shiki/langs/ruby.mjs")],
   ["rust", "rs", () => import("shiki/langs/rust.mjs")],
   ["shellscript", "sh bash zsh shell", () => import("shiki/langs/shellscript.mjs")],
   ["sql", "", () => import("shiki/langs/sql.mjs")],

@@ -2,9 +2,9 @@ import { type Column, createNode, type Node, type NodeOf } from "./ast";
 import { COLUMN_LIMIT } from "./limits";
 
 /** In characters. Text up to the first never wraps; no column asks for more than the second. */
-const UNWRAPPED_WIDTH = 13;
+const UNWRAPPED_WIDTH = 10;
 const WIDEST = 26;
-const PICTURE: Column = { min: 10, max: 40 };
+const PICTURE: Column = { min: 9, max: 40 };
 const INDENT = 3;
 
 const widen = (column: Column, { min, max }: Column) => {

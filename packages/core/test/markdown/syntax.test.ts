@@ -70,7 +70,7 @@ describe("addresses, references, mentions and emoji in prose", () => {
     ["(#7) GH-7 acme/tool#7.", "(reference<#7>) reference<GH-7> reference<acme/tool#7>."],
     ["C#7 #7a #0 high-5 a/b/c#7", "C#7 #7a #0 high-5 a/b/c#7"],
     ["@ann, @a-b/@c.", "mention<@ann>, mention<@a-b>/mention<@c>."],
-    [`@types/node @${"a".repeat(40)}`, `@types/node @${"a".repeat(40)}`],
+    [`@types/node @${"z".repeat(40)}`, `@types/node @${"z".repeat(40)}`],
     ["ann@example.com.", "url<ann@example.com>."],
     ["git@example.com:a/b pkg@1.2.3", "git@example.com:a/b pkg@1.2.3"],
     ["www.example.com/a, README.md", "url<www.example.com/a>, README.md"],
@@ -81,6 +81,7 @@ describe("addresses, references, mentions and emoji in prose", () => {
     ["<https://example.com/a>", "url<https://example.com/a>"],
     ["[#7 @ann](/x)", "#7 @ann→/x"],
     [":+1::tada: 12:30:45 std::x::y", "emoji<:+1:>emoji<:tada:> 12:30:45 std::x::y"],
+    [`ACK ${"1a".repeat(20)}.`, `ACK hash<${"1a".repeat(20)}>.`],
     ["<code>#7 :key:</code>", "code<#7 :key:>"],
   ])("%j", (text, expected) => {
     expect(outline(text)).toBe(`p(${expected})`);

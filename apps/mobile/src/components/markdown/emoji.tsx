@@ -5,6 +5,8 @@ import { useWindowDimensions } from "react-native";
 
 import { useSession } from "@/state/session";
 
+import { inLine } from "./in-line";
+
 const SIZE = 18;
 
 /** The character that an emoji's file is named after, unless the name leaves out its joiners. */
@@ -32,7 +34,7 @@ export function Emoji({ shortcode }: { shortcode: string }) {
       alt={written}
       contentFit="contain"
       onError={() => setFailedUrl(url)}
-      style={{ width: size, height: size, transform: [{ translateY: size / 6 }] }}
+      style={inLine(size, size)}
     />
   );
 }

@@ -11,6 +11,7 @@ import { Icon, type Glyph } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
+import { inLine } from "./in-line";
 import { InlineLink } from "./links";
 import { usePicture, type PictureState } from "./use-picture";
 
@@ -65,8 +66,8 @@ function Placeholder({ state, name, small }: { state: Missing; name: string; sma
   const content = (
     <View style={small ? styles.chip : styles.card}>
       <Icon glyph={glyph} size={small ? 14 : 18} tone="secondary" />
-      <View style={styles.words}>
-        <Text variant="small" tone="soft" numberOfLines={small ? 1 : 2}>
+      <View style={small ? styles.name : styles.words}>
+        <Text variant="small" tone="soft" numberOfLines={1}>
           {name}
         </Text>
         {!small && (
@@ -98,11 +99,7 @@ export function InlinePicture({ picture }: { picture: Picture }) {
   const width = Math.min(frame.width ?? Infinity, 32 * frame.aspectRatio, 240);
   return (
     <InlineText role="link" onPress={onPress}>
-      <Image
-        {...state.image}
-        alt={name}
-        style={{ width, height: width / frame.aspectRatio, transform: [{ translateY: 4 }] }}
-      />
+      <Image {...state.image} alt={name} style={inLine(width, width / frame.aspectRatio)} />
     </InlineText>
   );
 }
@@ -125,7 +122,14 @@ const styles = StyleSheet.create(({ colors, radius, space }) => {
     wide: { width: "100%" },
     loaded: { borderRadius: radius.sm, overflow: "hidden" },
     loading: { borderRadius: radius.sm, overflow: "hidden", backgroundColor: colors.raised },
-    card: { ...outlined, gap: 10, padding: 10, borderRadius: radius.card },
+    // In a narrow table cell, the words go below the icon.
+    card: {
+      ...outlined,
+      flexWrap: "wrap",
+      columnGap: 10,
+      padding: space.sm,
+      borderRadius: radius.card,
+    },
     chip: {
       ...outlined,
       gap: 6,
@@ -133,6 +137,7 @@ const styles = StyleSheet.create(({ colors, radius, space }) => {
       paddingVertical: 3,
       borderRadius: radius.sm,
     },
-    words: { flexShrink: 1 },
+    name: { flexShrink: 1 },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   };
 });

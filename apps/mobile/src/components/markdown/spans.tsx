@@ -62,6 +62,8 @@ function contentOf({ text, offset, entity }: Span, matches: Matches): ReactNode 
       );
     case "mention":
       return <Mention login={entity.login}>{words}</Mention>;
+    case "hash":
+      return <Text style={styles.hash}>{words}</Text>;
     case "emoji":
       return isMarked ? words : <Emoji shortcode={entity.shortcode} />;
     case "picture":
@@ -113,6 +115,8 @@ const styles = StyleSheet.create(({ colors, fonts, radius }) => ({
     _web: { borderRadius: radius.sm, boxShadow: `0 1px 0 ${colors.outline}`, paddingBlock: 1 },
   },
   verbatim: { fontFamily: fonts.mono, fontSize: 13 },
+  // Small enough for its 40 digits to fit one line of a phone.
+  hash: { fontFamily: fonts.mono, fontSize: 12 },
   small: { fontSize: 13 },
   sub: { fontSize: 12 },
   sup: { fontSize: 12 },

@@ -7,7 +7,7 @@ import { PieceFrame } from "./piece-frame";
 import { Sideways } from "./sideways";
 
 /** A generous average for the cells' 14 pt text, which may be bold or mono. */
-const LETTER_WIDTH = 8.5;
+const LETTER_WIDTH = 8.2;
 const PADDING = 10;
 
 /** The least width of some columns, and their claim on any room that is left over. */

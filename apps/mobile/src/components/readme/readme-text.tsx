@@ -2,6 +2,7 @@ import type { Readme } from "@issue-client/core/contract/repository";
 import type { Block } from "@issue-client/core/markdown/ast";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useRef } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBlockVisibility } from "@/components/markdown/folds";
@@ -10,6 +11,8 @@ import type { MarkdownScope } from "@/components/markdown/scope";
 import { useBlocks } from "@/components/markdown/use-blocks";
 import { theme } from "@/constants/theme";
 
+const FILL = { flex: 1 };
+const ROW = { paddingHorizontal: theme.space.gutter };
 const MARKDOWN_FILE = /\.(?:md|markdown|mdown|mkdn?|mdx)$/i;
 
 export function ReadmeText({ repoId, readme }: { repoId: number; readme: Readme }) {
@@ -32,19 +35,24 @@ export function ReadmeText({ repoId, readme }: { repoId: number; readme: Readme 
   };
 
   return (
-    <LegendList
-      ref={list}
-      data={rows}
-      extraData={scope}
-      keyExtractor={(block: Block) => block.key}
-      renderItem={({ item }) => <MarkdownBlock block={item} scope={scope} />}
-      estimatedItemSize={120}
-      recycleItems={false}
-      contentContainerStyle={{
-        paddingHorizontal: theme.space.gutter,
-        paddingTop: theme.space.sm,
-        paddingBottom: bottom + theme.space.lg,
-      }}
-    />
+    <View testID="readme-text" style={FILL}>
+      <LegendList
+        ref={list}
+        data={rows}
+        extraData={scope}
+        keyExtractor={(block: Block) => block.key}
+        renderItem={({ item }) => (
+          <View style={ROW}>
+            <MarkdownBlock block={item} scope={scope} />
+          </View>
+        )}
+        estimatedItemSize={120}
+        recycleItems={false}
+        contentContainerStyle={{
+          paddingTop: theme.space.sm,
+          paddingBottom: bottom + theme.space.lg,
+        }}
+      />
+    </View>
   );
 }
