@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from "expo-router";
-import { useDrawerStatus } from "expo-router/drawer";
-import { useLayoutEffect } from "react";
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useDrawerStatus, type DrawerNavigationProp } from "expo-router/drawer";
+import { useEffect, useLayoutEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -36,13 +36,15 @@ export function IssueListScreen() {
 /** `/?q=` is an order, not a state: it is taken off the address, so the same link works twice. */
 function useLinkedQuery() {
   const views = useViews();
+  const navigation = useNavigation<DrawerNavigationProp<{ index: { q?: string } }>>();
   const { q } = useLocalSearchParams<{ q?: string | string[] }>();
   const query = Array.isArray(q) ? q.join(" ") : q;
   useLayoutEffect(() => {
-    if (query === undefined) return;
-    orToast(() => views.showQuery(query));
-    router.setParams({ q: undefined });
+    if (query !== undefined) orToast(() => views.showQuery(query));
   }, [views, query]);
+  useEffect(() => {
+    if (query !== undefined) navigation.setParams({ q: undefined });
+  }, [navigation, query]);
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,106 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { caretAfterEdit } from "@/components/issue-list/use-search-field";
+import { searchFor } from "@/lib/navigation";
+
+import { launch, layOutLists, renderApp, signIn } from "./support/app";
+
+const REPO = "acme/tool";
+const issues = [
+  { title: "Crash on launch", labels: ["bug", "ui", "p1", "ios"], assignees: ["demo-maintainer"] },
+  { title: "Tidy the settings", comments: ["The kumquat switch is hard to find."] },
+  { title: "Old idea", state: "closed", stateReason: "not_planned" },
+  { title: "Faster export", isPullRequest: true, draft: true },
+];
+const world = { repos: [{ name: REPO, issues }] };
+
+const button = (name) => screen.findByRole("button", { name });
+const counted = (text) =>
+  waitFor(() => expect(screen.getByTestId("result-count")).toHaveTextContent(text));
+
+async function openList(url) {
+  const app = await launch(world, url);
+  await screen.findByText(/^\d+ results?$/);
+  await layOutLists();
+  return app;
+}
+
+test("rows say all that they show, and a search marks its match in an excerpt", async () => {
+  await openList();
+  await button(/^Crash on launch\. Issue\. Open\. acme\/tool#1\. Labels: .*Assigned to demo-m/);
+  await button(/^Old idea\. Issue\. Closed as not planned/);
+  await button(/^Faster export\. Pull request\. Draft/);
+  expect(screen.getByText("+1")).toBeOnTheScreen();
+
+  await fireEvent.changeText(screen.getByTestId("search-input"), "KUMQUAT");
+  await counted("1 result");
+  expect(await screen.findByTestId("match")).toHaveTextContent("kumquat");
+});
+
+test("a screen reader marks a row unread with an action", async () => {
+  await openList();
+  const action = { nativeEvent: { actionName: "toggleRead" } };
+  await fireEvent(await button(/^Old idea/), "accessibilityAction", action);
+  expect((await button(/^Unread\. Old idea/)).props.accessibilityActions).toContainEqual({
+    name: "toggleRead",
+    label: "Mark as read",
+  });
+});
+
+test("pulling down syncs", async () => {
+  const { github, session } = await openList();
+  await act(() => session.sync.run());
+  github.createIssue(REPO, { title: "Brand new" });
+  const [list] = screen.container.queryAll((node) => node.props.refreshControl);
+  await act(async () => list.props.refreshControl.props.onRefresh());
+  await counted("5 results");
+});
+
+test("the same query can be asked for twice", async () => {
+  await openList("/?q=label:bug");
+  for (let turn = 0; turn < 2; turn++) {
+    await counted("1 result");
+    await fireEvent.press(await button("Clear search"));
+    await counted("4 results");
+    await act(async () => searchFor("label:bug"));
+  }
+  await counted("1 result");
+});
+
+test("the drawer counts its views, and shows the chosen one", async () => {
+  await openList();
+  await fireEvent.press(await button("Open menu"));
+  await screen.findByTestId("drawer");
+  await layOutLists();
+  await button("acme/tool, 4 items");
+  await fireEvent.press(await button("Assigned to me, 1 item"));
+  await counted("1 result");
+});
+
+test("a repository that fails is named, and the list is not called synced", async () => {
+  const { github } = await signIn({ repos: [...world.repos, { name: "acme/site", issues: 1 }] });
+  github.fail({ match: "/repositories/2/issues", status: 500 });
+  await renderApp();
+  await fireEvent.press(await button("Sync now"));
+  expect(await screen.findByText("acme/site did not sync")).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByTestId("sync-state")).toHaveTextContent(/^Failed: acme\/site/),
+  );
+});
+
+test("a spent quota shows until when sync is paused", async () => {
+  const { github } = await openList();
+  github.setQuota(0);
+  await fireEvent.press(await button("Sync now"));
+  expect(await screen.findByText(/^Sync paused until \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["is:", "is:o", 4],
+  ["is:o bug", "is:op bug", 5],
+  ["is:op bug", "is:o bug", 4],
+  ["al", "all", 3],
+  ["crash", "", 0],
+])("after %j becomes %j, the caret is at %i", (before, after, caret) => {
+  expect(caretAfterEdit(before, after)).toBe(caret);
+});
