@@ -23,7 +23,7 @@ export function repoJson(site: Site, repo: Repo) {
     full_name: repo.name,
     owner: userJson(site, repo.owner),
     private: traits.private,
-    visibility: traits.private ? "private" : "public",
+    visibility: traits.internal ? "internal" : traits.private ? "private" : "public",
     description: traits.description,
     language: traits.language,
     default_branch: traits.defaultBranch,

@@ -118,6 +118,8 @@ export interface IssueSpec {
 export interface RepoTraits {
   description: string | null;
   private: boolean;
+  /** Open to the whole enterprise, which is a kind of private. */
+  internal: boolean;
   archived: boolean;
   hasIssues: boolean;
   language: string | null;

@@ -57,6 +57,7 @@ export class World {
     const repo = new Repo(id ?? this.lastRepoId + 1, name, toStamp(pushedAt ?? now - DAY), {
       description: null,
       private: false,
+      internal: false,
       archived: false,
       hasIssues: true,
       language: null,
