@@ -1,7 +1,5 @@
-import { isQualifierKey, SORT_QUALIFIER } from "./qualifiers";
-import { groupTokens } from "./syntax";
-import { attempt, QueryProblem } from "./problem";
-import { quoteValue, tokenize } from "./tokens";
+import { filterQualifier, isQualifierKey, SORT_QUALIFIER } from "./qualifiers";
+import { quoteValue, tokenize, type Token } from "./tokens";
 
 /** The query for one name, such as `label:"help wanted"`. */
 export function qualifierText(
@@ -11,12 +9,24 @@ export function qualifierText(
   return `${key}:${quoteValue(name)}`;
 }
 
+const familyOf = (token: Token | undefined) =>
+  token?.kind === "qualifier" ? filterQualifier(token.key)?.family : undefined;
+
 /** Adds a term that every result must match. */
 export function narrowQuery(query: string, term: string): string {
   const current = query.trim();
-  const group = attempt(() => groupTokens(tokenize(current, isQualifierKey)));
-  if (!(group instanceof QueryProblem) && group.runs.length > 1) return `(${current}) ${term}`;
-  return ` ${current} `.includes(` ${term} `) ? current : `${current} ${term}`.trim();
+  const tokens = tokenize(`${current} ${term}`, isQualifierKey);
+  const added = tokens.pop();
+  // An open quote has swallowed the term.
+  if (added && added.start < current.length) return `${term} (${current}`;
+
+  const family = familyOf(added);
+  const isTerm = ({ start, end }: Token) => current.slice(start, end) === term;
+  const hasChoices = tokens.some(
+    (token) => token.kind === "or" || (family && familyOf(token) === family && !isTerm(token)),
+  );
+  if (hasChoices || tokens.at(-1)?.kind === "not") return `(${current}) ${term}`;
+  return tokens.some(isTerm) ? current : `${current} ${term}`.trim();
 }
 
 export function withoutSort(query: string): string {

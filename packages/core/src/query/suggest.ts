@@ -1,4 +1,6 @@
-import type { KnownName, QueryContext } from "./context";
+import type { NameCount } from "../cache/cache";
+import { foldTerm } from "../search/fold";
+import type { QueryContext } from "./context";
 import type { NameField } from "./filter";
 import {
   FIELD_PREFIX,
@@ -24,18 +26,18 @@ export interface Suggestion {
 const MAX_SUGGESTIONS = 20;
 
 /** The best `limit` entries that hold `typed`: its equal, those that start with it, the others. */
-export function bestMatches<Entry extends { lowerCase: string }>(
+export function bestMatches<Entry extends { folded: string }>(
   entries: Entry[],
   typed: string,
   limit: number,
 ): Entry[] {
-  const wanted = typed.trim().toLowerCase();
+  const wanted = foldTerm(typed);
   const starting: Entry[] = [];
   const holding: Entry[] = [];
   for (const entry of entries) {
-    const at = entry.lowerCase.indexOf(wanted);
+    const at = entry.folded.indexOf(wanted);
     if (at > 0) holding.push(entry);
-    else if (entry.lowerCase === wanted) starting.unshift(entry);
+    else if (entry.folded === wanted) starting.unshift(entry);
     else if (at === 0 && starting.length < limit) starting.push(entry);
   }
   return starting.concat(holding).slice(0, limit);
@@ -86,12 +88,12 @@ function suggestValues(
 
   const offers = (values.offers ?? []).map(({ value, hint }) => ({
     name: value,
-    lowerCase: value.toLowerCase(),
+    folded: value.toLowerCase(),
     written: value,
     hint,
   }));
   // Teams are mentioned like people, and only their names have a slash.
-  const suits = (field: NameField, { name }: KnownName) =>
+  const suits = (field: NameField, { name }: NameCount) =>
     field !== "mention" || name.includes("/") === (token.key === "team");
   const cached = (values.fields ?? []).flatMap((field) => {
     const known = context.names(field).filter((name) => suits(field, name));
@@ -103,12 +105,12 @@ function suggestValues(
   });
 
   const taken = new Set(
-    token.values.filter((it) => it !== current).map(({ text }) => text.toLowerCase()),
+    token.values.filter((it) => it !== current).map(({ text }) => foldTerm(text)),
   );
   const rest = query.slice(current.end);
   const endsTerm = !/^[,，)）]/.test(rest);
   return [...bestMatches(offers, current.text, offers.length), ...cached]
-    .filter(({ lowerCase }) => !taken.has(lowerCase) && taken.add(lowerCase))
+    .filter(({ folded }) => !taken.has(folded) && taken.add(folded))
     .slice(0, Math.max(MAX_SUGGESTIONS, offers.length))
     .map(({ name, written, hint }) => {
       const head = query.slice(0, current.start) + written + (endsTerm ? " " : "");

@@ -1,3 +1,4 @@
+import { foldTerm } from "../search/fold";
 import { anyOf, has, inRange, named, NOTHING } from "./build";
 import type { QueryContext } from "./context";
 import type { CountField, DateField, Filter, NameField } from "./filter";
@@ -71,9 +72,9 @@ const prefixNotice = (noun: string, text: string) =>
 function readName(noun: string, fields: NameField[], reading: Reading): Filter {
   const { text, quoted, typing, context, notify } = reading;
   if (text === "*" && !quoted) return anyOf(fields.map(has));
-  const typed = text.toLowerCase();
+  const typed = foldTerm(text);
   const someName = (test: (name: string) => boolean) =>
-    fields.some((field) => context.names(field).some(({ lowerCase }) => test(lowerCase)));
+    fields.some((field) => context.names(field).some(({ folded }) => test(folded)));
 
   if (someName((name) => name === typed)) return inAny(fields, text);
   if (typing && someName((name) => name.startsWith(typed))) {
@@ -119,9 +120,9 @@ export function ownedNames(noun: string, field: NameField, separator: "/" | "#")
       const text = reading.text
         .replace(/^https?:\/\/[^/]+\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+).*$/, "$1#$2")
         .replace(/^[@#]/, "");
-      const ending = separator + text.toLowerCase();
-      const begun = reading.context.names(field).filter((it) => it.lowerCase.includes(ending));
-      const whole = begun.filter((it) => it.lowerCase.endsWith(ending));
+      const ending = separator + foldTerm(text);
+      const begun = reading.context.names(field).filter((it) => it.folded.includes(ending));
+      const whole = begun.filter((it) => it.folded.endsWith(ending));
       if (whole.length > 0) return anyOf(whole.map(({ name }) => named(field, name)));
       if (reading.typing && begun.length > 0) {
         reading.notify(prefixNotice(noun, text));

@@ -1,5 +1,6 @@
-import type { KnownName } from "../query/context";
+import type { NameCount } from "../cache/cache";
 import { bestMatches } from "../query/suggest";
+import { foldTerm } from "../search/fold";
 import { FIELD_RULES, type Condition, type Preset } from "./conditions";
 
 const MAX_NAMES = 40;
@@ -12,22 +13,22 @@ export interface ValueOption extends Preset {
 /** What to offer for a condition's value, best first. `more` says that names were left off. */
 export function valueOptions(
   { field, operator }: Condition,
-  known: KnownName[],
+  known: NameCount[],
   search: string,
 ): { options: ValueOption[]; more: boolean } {
   const typed = search.trim();
-  const presets = FIELD_RULES[field].presets.map((it) => ({ ...it, lowerCase: it.label }));
+  const presets = FIELD_RULES[field].presets.map((it) => ({ ...it, folded: it.label }));
   const names = bestMatches(known, typed, MAX_NAMES + 1);
   const found = [
     ...bestMatches(presets, typed.replace(/^@/, ""), presets.length),
     ...names
       .slice(0, MAX_NAMES)
       .filter(({ name }) => !presets.some(({ value }) => value === name))
-      .map(({ name, count, lowerCase }) => ({ value: name, label: name, count, lowerCase })),
+      .map(({ name, count, folded }) => ({ value: name, label: name, count, folded })),
   ];
   const more = names.length > MAX_NAMES;
-  const lowerCase = typed.toLowerCase();
-  if (typed === "" || found.some((it) => it.lowerCase === lowerCase || it.value === lowerCase)) {
+  const folded = foldTerm(typed);
+  if (typed === "" || found.some((it) => it.folded === folded || it.value === folded)) {
     return { options: found, more };
   }
   const asTyped = { value: typed, label: `Use “${typed}”` };

@@ -242,8 +242,8 @@ describe("properties", () => {
     })
     .map((parts) => parts.join(""));
 
-  test("no text makes the parser or the suggestions throw", () => {
-    fc.assert(
+  test("no text makes the parser or the suggestions throw", async () => {
+    await fc.assert(
       fc.property(queries, fc.nat(), (query, seed) => {
         const caret = seed % (query.length + 1);
         expect(show(parseQuery(query, context, caret).filter)).not.toMatch(/\[NaN|NaN\]/);
@@ -255,8 +255,8 @@ describe("properties", () => {
     );
   });
 
-  test("any label survives being written into a query", () => {
-    fc.assert(
+  test("any label survives being written into a query", async () => {
+    await fc.assert(
       fc.property(queries, (name) => {
         fc.pre(name.trim() !== "");
         expect(show(parse(`(${qualifierText("label", name)}) a`).filter)).toBe(
@@ -272,6 +272,8 @@ describe("editing", () => {
   test("narrowing keeps alternatives together and repeats nothing", () => {
     expect(narrowQuery("a OR b", "label:bug")).toBe("(a OR b) label:bug");
     expect(narrowQuery("a label:bug ", "label:bug")).toBe("a label:bug");
+    expect(narrowQuery("org:acme", "repo:acme/tool")).toBe("(org:acme) repo:acme/tool");
+    expect(narrowQuery('a OR "b c', "label:bug")).toBe('label:bug (a OR "b c');
     expect(narrowQuery("", "label:bug")).toBe("label:bug");
   });
 

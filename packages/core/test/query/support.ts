@@ -18,7 +18,7 @@ export const context = {
   teams: () => ["acme/core"],
   fieldNames: () => ["Priority", "Target date", "Story Points"],
   names: (field) =>
-    (NAMES[field] ?? []).map((name) => ({ name, count: 1, lowerCase: name.toLowerCase() })),
+    (NAMES[field] ?? []).map((name) => ({ name, count: 1, folded: name.toLowerCase() })),
 };
 
 /** A filter in a line, so that a table of cases stays readable. */

@@ -1,15 +1,15 @@
-import { queryContext, type KnownName } from "@issue-client/core/query/context";
+import type { NameCount } from "@issue-client/core/cache/cache";
 import type { NameField } from "@issue-client/core/query/filter";
 import { useEffect, useState } from "react";
 
 import { useSession } from "@/state/session";
 
 /** Read once, so that a sync never moves a row under the thumb. */
-export function useKnownNames(field: NameField | undefined): KnownName[] | null {
+export function useKnownNames(field: NameField | undefined): NameCount[] | null {
   const session = useSession();
-  const [names, setNames] = useState<KnownName[] | null>(null);
+  const [names, setNames] = useState<NameCount[] | null>(null);
   useEffect(() => {
-    if (field) void session.cache.ready.then(() => setNames(queryContext(session).names(field)));
+    if (field) void session.cache.ready.then(() => setNames(session.cache.names(field)));
   }, [session, field]);
   return names;
 }
