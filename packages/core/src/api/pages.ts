@@ -2,8 +2,7 @@ import { z } from "zod";
 
 import type { Page } from "../contract/replies";
 import type { Conditional, ListOptions } from "./api";
-
-export const PAGE_SIZE = 100;
+import { PAGE_SIZE } from "./page-size";
 
 export type FetchPage<Data> = (options: ListOptions) => Promise<Conditional<Data>>;
 

@@ -20,15 +20,25 @@ export function openDeviceRecord(storage: DeviceStorage) {
   const unfinishedWipes = () =>
     store.keys().flatMap((key) => (key.startsWith(WIPE_KEY) ? key.slice(WIPE_KEY.length) : []));
 
+  const account = (): Account | undefined => readJson(store, "account", accountSchema);
+  const forgetAccount = () => store.delete("account");
+
+  /** Whoever's storage goes as a whole is no longer signed in. */
+  function forgetOwnerOf(prefix: string) {
+    const known = account();
+    if (known && accountPrefix(known) === prefix) forgetAccount();
+  }
+
   async function destroy(prefix: string) {
+    forgetOwnerOf(prefix);
     await storage.destroy(prefix);
     store.delete(WIPE_KEY + prefix);
   }
 
   return {
-    account: (): Account | undefined => readJson(store, "account", accountSchema),
-    setAccount: (account: Account) => store.set("account", JSON.stringify(account)),
-    forgetAccount: () => store.delete("account"),
+    account,
+    setAccount: (value: Account) => store.set("account", JSON.stringify(value)),
+    forgetAccount,
 
     unfinishedWipes,
     /** Records the wish at once, so that the next launch finishes a wipe that a kill cuts short. */

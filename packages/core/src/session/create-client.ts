@@ -4,7 +4,7 @@ import { messageOf } from "../api/error";
 import { createHttpApi } from "../api/http-api";
 import { createHttpTransport } from "../api/transport";
 import { SECOND, sleep } from "../clock";
-import { takeTurns } from "../concurrency";
+import { finishAll, takeTurns } from "../concurrency";
 import type { Grant, Viewer } from "../contract/auth";
 import { accountPrefix, cachePrefix, openDeviceRecord, openUserStore } from "./account-storage";
 import type { Account, Client, Platform, SignInState } from "./client";
@@ -52,6 +52,11 @@ export function createClient(platform: Platform): Client {
     publish({ account, credentials, userStore, open });
   }
 
+  function forgetSignIn(): Promise<void> {
+    device.forgetAccount();
+    return grants.clear();
+  }
+
   /** Back to sign-in, with the cache and all that the user made kept. */
   function expire(credentials: Credentials, reason: "absent" | "refused") {
     if (signedIn?.credentials !== credentials) return;
@@ -62,9 +67,7 @@ export function createClient(platform: Platform): Client {
     inTurn(async () => {
       await closing;
       // Another browser tab may hold the grant that this one lacks.
-      if (reason === "absent") return;
-      device.forgetAccount();
-      await grants.clear();
+      if (reason === "refused") await forgetSignIn();
     }).catch(() => {});
   }
 
@@ -107,10 +110,14 @@ export function createClient(platform: Platform): Client {
       await inTurn(async () => {
         await device.finishWipes();
         if (signal.aborted) return;
-        await grants.write(accountPrefix(account), approved);
-        device.setAccount(account);
-        enter(account, async () => approved);
-        entered = true;
+        try {
+          await grants.write(accountPrefix(account), approved);
+          device.setAccount(account);
+          enter(account, async () => approved);
+          entered = true;
+        } finally {
+          if (!entered) await forgetSignIn();
+        }
       });
       report({ step: "idle", expired: false });
     } catch (error) {
@@ -126,10 +133,11 @@ export function createClient(platform: Platform): Client {
     known && !device.unfinishedWipes().some((prefix) => cachePrefix(known).startsWith(prefix));
   if (cacheIsWhole) resume(known);
   inTurn(async () => {
-    // iOS keeps the keychain when an app is deleted.
-    if (!known) await grants.clear();
     await device.finishWipes();
-    if (known && !cacheIsWhole) resume(known);
+    const account = device.account();
+    // iOS keeps the keychain when an app is deleted.
+    if (!account) await grants.clear();
+    else if (!cacheIsWhole) resume(account);
   }).catch(() => {});
 
   return {
@@ -159,9 +167,7 @@ export function createClient(platform: Platform): Client {
       userStore.seal();
       setSignIn({ step: "idle", expired: false });
       publish(null);
-      const wiping = device.wipe(accountPrefix(account), closing);
-      device.forgetAccount();
-      const forgetting = Promise.all([wiping, grants.clear()]);
+      const forgetting = finishAll([device.wipe(accountPrefix(account), closing), grants.clear()]);
       await inTurn(() => forgetting);
     },
     clearCache: () =>

@@ -96,7 +96,13 @@ function keychainUnavailable(): never {
 /** Asks GitHub to forget a grant. Never rejects, since the device forgets it either way. */
 export async function revoke(transport: Transport, grant: Grant | null): Promise<void> {
   if (!grant) return;
-  await createHttpApi(withToken(transport, grant.token))
-    .revokeToken()
+  const revokeToken = ({ token }: Grant) =>
+    createHttpApi(withToken(transport, token)).revokeToken();
+  await revokeToken(grant).catch(() => {});
+  if (grant.refreshToken === null) return;
+  // An expired token cannot be revoked, and its refresh token would live on for months.
+  await createHttpApi(transport)
+    .refreshGrant(grant.refreshToken)
+    .then(revokeToken)
     .catch(() => {});
 }

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from "../api/pages";
+import { PAGE_SIZE } from "../api/page-size";
 import { MAX_IN_FLIGHT } from "../api/request-queue";
 import { HOUR, SECOND } from "../clock";
 import { finishAll } from "../concurrency";

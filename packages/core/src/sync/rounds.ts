@@ -25,9 +25,12 @@ export function createRounds(parts: SyncParts, status: SyncStatus) {
   const owed = new Set<number>();
   const failures = new Map<number, unknown>();
 
-  const reportFailures = () =>
+  /** Silence is no repository's fault when the connection as a whole was lost. */
+  const reportFailures = (connectionLost: boolean) =>
     status.update({
-      failures: [...failures].map(([repoId, error]) => ({ repoId, message: messageOf(error) })),
+      failures: [...failures]
+        .filter(([, error]) => !(connectionLost && isUnanswered(error)))
+        .map(([repoId, error]) => ({ repoId, message: messageOf(error) })),
     });
 
   /** Returns what kept the list from being complete, if the known repositories are worth visiting. */
@@ -123,6 +126,7 @@ export function createRounds(parts: SyncParts, status: SyncStatus) {
     /** Resolves to whether everything that can be read was stored. Never rejects. */
     async run(): Promise<boolean> {
       let complete = false;
+      let connectionLost = false;
       let error: string | null = null;
       try {
         await cache.ready;
@@ -131,12 +135,12 @@ export function createRounds(parts: SyncParts, status: SyncStatus) {
         await visitAll(choose());
         complete = error === null && [...failures.values()].every(isRefusal);
       } catch (cause) {
+        connectionLost = isUnanswered(cause);
         // Being offline or paused is told by a state of its own.
-        const toldElsewhere =
-          isUnanswered(cause) || hasErrorCode(cause, "rate_limited", "unauthorized");
+        const toldElsewhere = connectionLost || hasErrorCode(cause, "rate_limited", "unauthorized");
         error = toldElsewhere ? null : messageOf(cause);
       }
-      reportFailures();
+      reportFailures(connectionLost);
       const hasIssues = () =>
         cache.repositories().some(({ id }) => cache.issueCounts(id).total > 0);
       status.update({

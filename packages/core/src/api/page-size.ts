@@ -1,0 +1,2 @@
+/** GitHub's largest page, which the backend always asks for. */
+export const PAGE_SIZE = 100;
