@@ -1,0 +1,36 @@
+import { expect, test, vi } from "vitest";
+
+import { simulate } from "./simulate";
+
+// Small, so that a few issues make many pages.
+vi.mock("../../src/api/page-size", () => ({ PAGE_SIZE: 4 }));
+
+const FIRST = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const COUNT = Number(process.env.SIMULATION_SEEDS ?? 200);
+
+test.each(Array.from({ length: COUNT }, (_, index) => FIRST + index))(
+  "sync converges with seed %i",
+  async (seed) => {
+    await expect(simulate(seed)).resolves.toBeUndefined();
+  },
+);
+
+test("the simulation catches a cursor that moves before its walk is complete", async () => {
+  function plantFault({ cache }) {
+    const { putCheckpoint } = cache;
+    const pending = new Map();
+    const { checkpoint } = cache;
+    cache.checkpoint = (repoId) => pending.get(repoId) ?? checkpoint(repoId);
+    cache.putCheckpoint = (repoId, text) => {
+      const { walk, ...rest } = JSON.parse(text);
+      if (!walk) pending.delete(repoId);
+      else pending.set(repoId, text);
+      const early = walk && { cursor: walk.newest, listedAt: rest.listedAt ?? walk.startedAt };
+      return putCheckpoint(repoId, JSON.stringify({ ...rest, walk: null, ...early }));
+    };
+  }
+  const run = async () => {
+    for (let seed = 1; seed <= 200; seed++) await simulate(seed, plantFault);
+  };
+  await expect(run()).rejects.toThrow("a cursor skipped changes");
+});
