@@ -70,7 +70,9 @@ export function Sideways({ whole, reveal, isLast, children }: SidewaysProps) {
       bounces={false}
       scrollEventThrottle={16}
       onScroll={(event) => lead(groupOf(whole), ref.current, event.nativeEvent.contentOffset.x)}
-      onContentSizeChange={() => settle(ref.current, whole, reveal)}
+      onContentSizeChange={() => {
+        if (reveal ?? groupOf(whole).x) settle(ref.current, whole, reveal);
+      }}
       contentContainerStyle={CONTENT}
     >
       {children}
