@@ -1,4 +1,4 @@
-import { type Column, createNode, type Node, type NodeOf } from "./ast";
+import { type Column, createNode, type Node, type NodeOf, type Span } from "./ast";
 import { COLUMN_LIMIT } from "./limits";
 
 /** In characters. Text up to the first never wraps; no column asks for more than the second. */
@@ -15,6 +15,12 @@ const widen = (column: Column, { min, max }: Column) => {
 /** East Asian letters and emoji take two columns. */
 const widthOf = (text: string) => text.replace(/[\u2600-\ud7ff]/g, "xx").length;
 
+/** Text that takes the room that a span will: an emoji is far narrower than its shortcode. */
+function asWideAs({ text, entity }: Span): string {
+  if (entity?.kind === "emoji") return "xxx";
+  return entity?.kind === "picture" ? "x".repeat(PICTURE.min) : text;
+}
+
 function measureText(text: string): Column {
   const width = { min: 0, max: 0 };
   for (const line of text.split("\n")) {
@@ -29,7 +35,7 @@ function measureText(text: string): Column {
 function measure(node: Node): Column {
   if (node.type === "gallery") return PICTURE;
   if (node.type === "code") return { min: node.listing.width + INDENT, max: WIDEST };
-  const width = measureText("spans" in node ? node.spans.map(({ text }) => text).join("") : "");
+  const width = measureText("spans" in node ? node.spans.map(asWideAs).join("") : "");
   for (const child of node.children) widen(width, measure(child));
   if (node.type === "item" || node.type === "details") width.min += INDENT;
   return width;

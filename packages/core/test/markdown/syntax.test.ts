@@ -136,6 +136,11 @@ describe("HTML", () => {
     expect(JSON.stringify(node)).not.toContain("evil");
   });
 
+  test("an emoji's shortcode does not widen its column", () => {
+    const [{ node }] = parseMarkdown("|Done|\n|-|\n|:white_check_mark:|");
+    expect(node.columns).toEqual([{ min: 4, max: 4 }]);
+  });
+
   test("cells that span keep the columns aligned", () => {
     const text = "<table><tr><td rowspan=2>a<td colspan=2>b<tr><td>c<td>d</table>";
     const rows = nodesOf(parseMarkdown(text)).filter((node) => node.type === "row");
