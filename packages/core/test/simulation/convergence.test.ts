@@ -18,13 +18,8 @@ test.each(Array.from({ length: COUNT }, (_, index) => FIRST + index))(
 test("the simulation catches a cursor that moves before its walk is complete", async () => {
   function plantFault({ cache }) {
     const { putCheckpoint } = cache;
-    const pending = new Map();
-    const { checkpoint } = cache;
-    cache.checkpoint = (repoId) => pending.get(repoId) ?? checkpoint(repoId);
     cache.putCheckpoint = (repoId, text) => {
       const { walk, ...rest } = JSON.parse(text);
-      if (!walk) pending.delete(repoId);
-      else pending.set(repoId, text);
       const early = walk && { cursor: walk.newest, listedAt: rest.listedAt ?? walk.startedAt };
       return putCheckpoint(repoId, JSON.stringify({ ...rest, walk: null, ...early }));
     };

@@ -88,8 +88,10 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
 
   github.clearFaults();
   device.online = true;
-  for (const repoId of [1, 2, 3]) github.setRole(repoId, "push");
   app.restart();
+  // Calls that are under way still carry their faults.
+  await clock.advance(MINUTE);
+  for (const repoId of [1, 2, 3]) github.setRole(repoId, "push");
   async function syncAfter(ms: number) {
     app.client.session()?.sync.setForeground(false);
     await clock.advance(ms);
