@@ -19,7 +19,7 @@ export function SavedFilterMenu({ filter }: { filter: SavedFilter }) {
   const close = () => setStep(null);
   return (
     <>
-      <Sheet visible={step === "menu"} onClose={close} title={filter.name}>
+      <Sheet visible={step !== null} onClose={close} title={filter.name}>
         <Row title="Rename" glyph={Pencil} onPress={() => setStep("rename")} />
         {filter.position > 0 && (
           <Row

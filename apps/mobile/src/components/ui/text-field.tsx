@@ -31,7 +31,8 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const Input = use(InSheetContext) ? SheetInput : TextInput;
+  const inSheet = use(InSheetContext);
+  const Input = inSheet ? SheetInput : TextInput;
   const [focused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -48,6 +49,8 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           selectionColor={colors.blue}
           {...props}
+          // A browser scrolls to a focused field, which displaces a sheet that is still sliding in.
+          autoFocus={props.autoFocus && !(inSheet && Platform.OS === "web")}
           style={INPUT}
           onFocus={(event) => {
             setFocused(true);
