@@ -9,12 +9,14 @@ import {
   type IssueFlag,
 } from "./fields";
 import { foldTerm, foldText } from "./fold";
+import { narrowed } from "./number-array";
 import type { Work } from "./pacer";
 import {
   compareByUpdate,
   emptyColumns,
   FLAG_BITS,
   NAME_SECTIONS,
+  NARROW_COLUMNS,
   STRING_COLUMNS,
   stringAt,
   type ColumnName,
@@ -48,8 +50,8 @@ interface Draft {
   names: TableDraft;
 }
 
-/** Text is indexed in stretches of about this many characters, with a chance to pause after each. */
-const TEXT_STEP = 8000;
+/** Text is indexed in steps of about this many characters, with a chance to pause after each. */
+const TEXT_STEP = 4000;
 
 export function* entriesOf(records: IssueRecord[]): Work<Entry[]> {
   const entries: Entry[] = [];
@@ -66,18 +68,23 @@ export function* entriesOf(records: IssueRecord[]): Work<Entry[]> {
 
 export function* buildSegment(entries: Entry[], viewerLogin: string): Work<Segment> {
   const draft = startDraft(entries.length);
-  const postingsByWord = new Map<string, number[]>();
+
+  // Splitting at spaces is ten times as quick as finding words, and most stretches repeat.
+  const listsByStretch = new Map<string, number[][]>();
+
+  function listsOf(stretch: string): number[][] {
+    const lists = wordsOf(stretch).map((word) =>
+      postingsIn(draft.words, sectionOfWord(word), word),
+    );
+    listsByStretch.set(stretch, lists);
+    return lists;
+  }
 
   function addText(text: string, posting: number) {
-    const words = wordsOf(text);
-    for (let at = 0; at < words.length; at++) {
-      const word = words[at]!;
-      let list = postingsByWord.get(word);
-      if (!list) {
-        list = postingsIn(draft.words, sectionOfWord(word), word);
-        postingsByWord.set(word, list);
-      }
-      addPosting(list, posting);
+    const stretches = text.split(" ");
+    for (let at = 0; at < stretches.length; at++) {
+      const lists = listsByStretch.get(stretches[at]!) ?? listsOf(stretches[at]!);
+      for (let word = 0; word < lists.length; word++) addPosting(lists[word]!, posting);
     }
   }
 
@@ -140,6 +147,10 @@ function* finishDraft({ size, columns, stringIds, words, names }: Draft): Work<S
   const stringStarts = new Uint32Array(strings.length + 1);
   strings.forEach((text, id) => (stringStarts[id + 1] = stringStarts[id]! + text.length));
   yield;
+  for (const name of NARROW_COLUMNS) {
+    columns[name] = narrowed(columns[name]);
+    yield;
+  }
   const byUpdate = yield* sortInSteps(
     Array.from({ length: size }, (_, doc) => doc),
     (a, b) => compareByUpdate(columns, a, columns, b),

@@ -103,7 +103,22 @@ export class Ranking {
 
 const rememberOrder = segmentMemo<Uint16Array>(6);
 
-function* orderBy(segment: Segment, values: ArrayLike<number>): Work<Uint16Array> {
-  const docs = yield* sortInSteps(Array.from(segment.byUpdate), (a, b) => values[a]! - values[b]!);
-  return new Uint16Array(docs);
+/** Most sorts have few distinct values, so only those are sorted. */
+function* orderBy({ byUpdate }: Segment, values: ArrayLike<number>): Work<Uint16Array> {
+  const docsByValue = new Map<number, number[]>();
+  for (let at = 0; at < byUpdate.length; at++) {
+    const doc = byUpdate[at]!;
+    const docs = docsByValue.get(values[doc]!);
+    if (docs) docs.push(doc);
+    else docsByValue.set(values[doc]!, [doc]);
+  }
+  yield;
+  const order = new Uint16Array(byUpdate.length);
+  let filled = 0;
+  for (const value of yield* sortInSteps(Array.from(docsByValue.keys()), (a, b) => a - b)) {
+    const docs = docsByValue.get(value)!;
+    order.set(docs, filled);
+    filled += docs.length;
+  }
+  return order;
 }

@@ -20,7 +20,7 @@ export interface Searchable extends Surroundings {
 }
 
 const FIRST_ROWS = 30;
-const READ_BATCH = 128;
+const READ_BATCH = 96;
 const WALK_BATCH = 500;
 /** A search that is not done after this many candidates looks up even the commonest words. */
 const PATIENCE = 80;

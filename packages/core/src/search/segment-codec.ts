@@ -1,4 +1,5 @@
 import type { BulkValue } from "../storage/storage";
+import { ARRAY_TYPES, type NumberArray } from "./number-array";
 import { NARROW_COLUMNS, WIDE_COLUMNS, type Columns, type Segment } from "./segment";
 import type { TermTable } from "./term-table";
 import { NON_ASCII_SECTION } from "./words";
@@ -9,14 +10,16 @@ import { NON_ASCII_SECTION } from "./words";
  */
 export const SEGMENT_PARTS = ["numbers", "ascii", "text"] as const;
 
-type NumberArray = Float64Array | Uint32Array | Uint16Array;
+const COLUMNS = [...WIDE_COLUMNS, ...NARROW_COLUMNS];
+const NON_ASCII = /[\u0080-\uffff]/;
 
 export function encodeSegment(segment: Segment): BulkValue[] {
   const { columns, words, names } = segment;
   const strings = [...words.sections, ...names.sections, segment.strings];
+  const isWide = strings.map((text, at) => at >= NON_ASCII_SECTION && NON_ASCII.test(text));
   const numbers = packArrays([
-    new Uint32Array(strings.map((text) => text.length)),
-    ...[...WIDE_COLUMNS, ...NARROW_COLUMNS].map((name) => columns[name]),
+    new Uint32Array(strings.map((text, at) => text.length * 2 + Number(isWide[at]))),
+    ...COLUMNS.map((name) => columns[name]),
     segment.stringStarts,
     segment.byUpdate,
     ...[words, names].flatMap((table) => [
@@ -26,8 +29,8 @@ export function encodeSegment(segment: Segment): BulkValue[] {
       table.postings,
     ]),
   ]);
-  const ascii = strings.slice(0, NON_ASCII_SECTION).join("");
-  return [numbers, ascii, strings.slice(NON_ASCII_SECTION).join("")];
+  const joined = (wide: boolean) => strings.filter((_, at) => isWide[at] === wide).join("");
+  return [numbers, joined(false), joined(true)];
 }
 
 /** Undefined when a part is missing or cut short. */
@@ -37,60 +40,53 @@ export function decodeSegment(parts: (BulkValue | undefined)[]): Segment | undef
   if (numbers.byteLength < 8 || new Float64Array(numbers, 0, 1)[0] !== numbers.byteLength) return;
 
   const next = arrayReader(numbers);
-  const lengths = next(Uint32Array);
-  const asciiStrings = cut(ascii, lengths.subarray(0, NON_ASCII_SECTION));
-  const otherStrings = cut(text, lengths.subarray(NON_ASCII_SECTION));
-  if (!asciiStrings || !otherStrings) return;
-  const strings = asciiStrings.concat(otherStrings);
+  const strings = cutStrings(next(), ascii, text);
+  if (!strings) return;
 
-  function nextTable(): TermTable {
-    const sectionStarts = next(Uint32Array);
+  const nextTable = (): TermTable => {
+    const sectionStarts = next();
+    const sections = strings.splice(0, sectionStarts.length - 1);
     return {
-      sections: strings.splice(0, sectionStarts.length - 1),
+      sections,
       sectionStarts,
-      termOffsets: next(Uint32Array),
-      postingStarts: next(Uint32Array),
-      postings: next(Uint16Array),
+      termOffsets: next(),
+      postingStarts: next(),
+      postings: next(),
     };
-  }
-
-  const columns = Object.fromEntries([
-    ...WIDE_COLUMNS.map((name) => [name, next(Float64Array)]),
-    ...NARROW_COLUMNS.map((name) => [name, next(Uint32Array)]),
-  ]) as Columns;
+  };
+  const columns = Object.fromEntries(COLUMNS.map((name) => [name, next()])) as Columns;
   return {
     size: columns.number.length,
     columns,
-    stringStarts: next(Uint32Array),
-    byUpdate: next(Uint16Array),
+    stringStarts: next(),
+    byUpdate: next(),
     words: nextTable(),
     names: nextTable(),
     strings: strings[0]!,
   };
 }
 
-/** The buffer's size, then each array behind its length, all on multiples of eight bytes. */
+/** The buffer's size, then each array behind its type and length, all on multiples of eight bytes. */
 function packArrays(arrays: NumberArray[]): ArrayBuffer {
   const size = arrays.reduce((sum, array) => sum + 8 + padded(array.byteLength), 8);
-  const cells = new Float64Array(size / 8);
-  const bytes = new Uint8Array(cells.buffer);
-  cells[0] = size;
+  const buffer = new ArrayBuffer(size);
+  new Float64Array(buffer)[0] = size;
   let offset = 8;
   for (const array of arrays) {
-    cells[offset / 8] = array.length;
-    bytes.set(new Uint8Array(array.buffer, array.byteOffset, array.byteLength), offset + 8);
+    const type = ARRAY_TYPES.findIndex((Type) => array instanceof Type);
+    new Uint32Array(buffer, offset).set([type, array.length]);
+    const bytes = new Uint8Array(array.buffer, array.byteOffset, array.byteLength);
+    new Uint8Array(buffer).set(bytes, offset + 8);
     offset += 8 + padded(array.byteLength);
   }
-  return cells.buffer;
+  return buffer;
 }
 
-function arrayReader(buffer: ArrayBuffer) {
-  const cells = new Float64Array(buffer);
+function arrayReader(buffer: ArrayBuffer): () => NumberArray {
   let offset = 8;
-  return <Values extends NumberArray>(
-    Type: new (buffer: ArrayBuffer, offset: number, length: number) => Values,
-  ): Values => {
-    const array = new Type(buffer, offset + 8, cells[offset / 8]!);
+  return () => {
+    const [type, length] = new Uint32Array(buffer, offset, 2);
+    const array = new ARRAY_TYPES[type!]!(buffer, offset + 8, length);
     offset += 8 + padded(array.byteLength);
     return array;
   };
@@ -100,11 +96,15 @@ function padded(byteLength: number): number {
   return (byteLength + 7) & ~7;
 }
 
-function cut(text: string, lengths: Uint32Array): string[] | undefined {
-  const pieces: string[] = [];
-  let offset = 0;
-  for (let at = 0; at < lengths.length; at++) {
-    pieces.push(text.slice(offset, (offset += lengths[at]!)));
+/** Each entry is twice a string's length, plus one if it lies in `wide`. */
+function cutStrings(entries: NumberArray, ascii: string, wide: string): string[] | undefined {
+  const strings: string[] = [];
+  let asciiAt = 0;
+  let wideAt = 0;
+  for (let at = 0; at < entries.length; at++) {
+    const length = entries[at]! >> 1;
+    if (entries[at]! & 1) strings.push(wide.slice(wideAt, (wideAt += length)));
+    else strings.push(ascii.slice(asciiAt, (asciiAt += length)));
   }
-  return offset === text.length ? pieces : undefined;
+  return asciiAt === ascii.length && wideAt === wide.length ? strings : undefined;
 }

@@ -37,7 +37,7 @@ interface RepositoryDocs {
 }
 
 /** A segment this large is merged again only to shed dead documents. */
-const FULL_SIZE = 1500;
+const FULL_SIZE = 2000;
 /** Smaller segments weigh this much, so that single writes do not pile up. */
 const LEAST_WEIGHT = 32;
 /** A merge must multiply its largest source by this, which bounds how often an issue is copied. */
@@ -171,6 +171,7 @@ function dueForMerge(members: Member[], purged: Set<number>): Member[] {
     if (at > 0 && weight >= GROWTH * Math.max(liveCount, LEAST_WEIGHT)) {
       group = small.slice(0, at + 1);
     }
+    // Stopping here keeps the result below `MAX_DOCS`.
     if (weight >= GROWTH * FULL_SIZE) break;
   }
   if (group.length > 0) return group;

@@ -1,5 +1,6 @@
 import { REACTION_KINDS } from "../contract/issue";
 import { ISSUE_FLAGS, ISSUE_NAMES, type IssueField, type IssueFlag } from "./fields";
+import type { NumberArray } from "./number-array";
 import type { TermTable } from "./term-table";
 
 /** Columns whose values may pass 32 bits or be NaN. */
@@ -30,7 +31,7 @@ export const NARROW_COLUMNS = [
 
 export type ColumnName = (typeof WIDE_COLUMNS)[number] | (typeof NARROW_COLUMNS)[number];
 export type StringColumn = (typeof STRING_COLUMNS)[number];
-export type Columns = Record<ColumnName, Float64Array | Uint32Array>;
+export type Columns = Record<ColumnName, NumberArray>;
 
 /** A document without `hasIssue` holds only comments that wait for their issue. */
 export type StoredFlag = IssueFlag | "hasIssue" | "hadFacts";
@@ -48,9 +49,9 @@ export interface Segment {
   columns: Columns;
   /** Each distinct string once, end to end. */
   strings: string;
-  stringStarts: Uint32Array;
+  stringStarts: NumberArray;
   /** The documents from least to most recently updated. */
-  byUpdate: Uint16Array;
+  byUpdate: NumberArray;
   words: TermTable;
   /** Each term is a folded name, a tab, and GitHub's spelling where that differs. */
   names: TermTable;

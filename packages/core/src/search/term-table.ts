@@ -1,4 +1,5 @@
 import type { Bits } from "./bits";
+import { arrayFor, type NumberArray } from "./number-array";
 import type { Work } from "./pacer";
 
 /** A posting is a document's position, shifted left, and the scopes in which it has the term. */
@@ -12,12 +13,12 @@ export interface TermTable {
   /** Each holds its terms between line breaks, so that `indexOf` is the whole lookup. */
   sections: string[];
   /** The first term of each section, and the number of terms. */
-  sectionStarts: Uint32Array;
+  sectionStarts: NumberArray;
   /** Where in its section the line break before each term lies. */
-  termOffsets: Uint32Array;
+  termOffsets: NumberArray;
   /** The first posting of each term, and the number of postings. */
-  postingStarts: Uint32Array;
-  postings: Uint16Array;
+  postingStarts: NumberArray;
+  postings: NumberArray;
 }
 
 /** A table being built: the postings of each term, by section. */
@@ -41,23 +42,27 @@ export function* packTable(draft: TableDraft): Work<TermTable> {
   const termsBySection: string[][] = [];
   const lists: number[][] = [];
   let postingCount = 0;
+  let longestSection = 0;
   for (const section of draft) {
     const terms: string[] = [];
     termsBySection.push(terms);
     if (!section) continue;
+    let length = 0;
     section.forEach((list, term) => {
       terms.push(term);
       lists.push(list);
       postingCount += list.length;
+      length += term.length + 1;
     });
+    longestSection = Math.max(longestSection, length);
     yield;
   }
 
   const table: TermTable = {
     sections: [],
-    sectionStarts: new Uint32Array(draft.length + 1),
-    termOffsets: new Uint32Array(lists.length),
-    postingStarts: new Uint32Array(lists.length + 1),
+    sectionStarts: arrayFor(draft.length + 1, lists.length),
+    termOffsets: arrayFor(lists.length, longestSection),
+    postingStarts: arrayFor(lists.length + 1, postingCount),
     postings: new Uint16Array(postingCount),
   };
   let termCount = 0;
