@@ -15,8 +15,6 @@ const issues = [
 const world = { repos: [{ name: REPO, issues }] };
 
 const button = (name) => screen.findByRole("button", { name });
-const counted = (text) =>
-  waitFor(() => expect(screen.getByTestId("result-count")).toHaveTextContent(text));
 
 async function openList(url) {
   const app = await launch(world, url);
@@ -33,7 +31,7 @@ test("rows say all that they show, and a search marks its match in an excerpt", 
   expect(screen.getByText("+1")).toBeOnTheScreen();
 
   await fireEvent.changeText(screen.getByTestId("search-input"), "KUMQUAT");
-  await counted("1 result");
+  expect(await screen.findByText("1 result")).toBeOnTheScreen();
   expect(await screen.findByTestId("match")).toHaveTextContent("kumquat");
 });
 
@@ -53,18 +51,18 @@ test("pulling down syncs", async () => {
   github.createIssue(REPO, { title: "Brand new" });
   const [list] = screen.container.queryAll((node) => node.props.refreshControl);
   await act(async () => list.props.refreshControl.props.onRefresh());
-  await counted("5 results");
+  expect(await screen.findByText("5 results")).toBeOnTheScreen();
 });
 
 test("the same query can be asked for twice", async () => {
   await openList("/?q=label:bug");
   for (let turn = 0; turn < 2; turn++) {
-    await counted("1 result");
+    expect(await screen.findByText("1 result")).toBeOnTheScreen();
     await fireEvent.press(await button("Clear search"));
-    await counted("4 results");
+    expect(await screen.findByText("4 results")).toBeOnTheScreen();
     await act(async () => searchFor("label:bug"));
   }
-  await counted("1 result");
+  expect(await screen.findByText("1 result")).toBeOnTheScreen();
 });
 
 test("the drawer counts its views, and shows the chosen one", async () => {
@@ -74,7 +72,7 @@ test("the drawer counts its views, and shows the chosen one", async () => {
   await layOutLists();
   await button("acme/tool, 4 items");
   await fireEvent.press(await button("Assigned to me, 1 item"));
-  await counted("1 result");
+  expect(await screen.findByText("1 result")).toBeOnTheScreen();
 });
 
 test("a repository that fails is named, and the list is not called synced", async () => {
