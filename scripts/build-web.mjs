@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import { precompress } from "./lib/precompress.mjs";
 import { mobile, must, root } from "./lib/run.mjs";
 import { whenChanged } from "./lib/stamp.mjs";
 
@@ -11,10 +12,11 @@ const SOURCES = [
   ),
 ];
 
-await whenChanged(SOURCES, "apps/mobile/dist/.build-stamp", () => {
+await whenChanged(SOURCES, "apps/mobile/dist/.build-stamp", async () => {
   console.log("Building the web app. The first build takes a minute or two…");
-  return must(join(root, "node_modules", ".bin", "expo"), ["export", "--platform", "web"], {
+  await must(join(root, "node_modules", ".bin", "expo"), ["export", "--platform", "web"], {
     cwd: mobile,
     env: { EXPO_UNSTABLE_HEADLESS: "1" },
   });
+  await precompress(join(mobile, "dist"));
 });
