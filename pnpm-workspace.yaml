@@ -12,3 +12,5 @@ allowBuilds:
   "@parcel/watcher": false
 overrides:
   markdown-it: 15.3.0
+patchedDependencies:
+  react-native-unistyles: patches/react-native-unistyles.patch
