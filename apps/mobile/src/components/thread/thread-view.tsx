@@ -111,7 +111,7 @@ export function ThreadView({
   return (
     <Screen>
       <Header
-        title={`${issue.isPullRequest ? "Pull request" : "Issue"} #${issue.number}`}
+        title={`${issue.isPullRequest ? "PR" : "Issue"} #${issue.number}`}
         subtitle={repository.fullName}
         slots={2}
         right={
