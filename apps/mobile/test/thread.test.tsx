@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+
+import { launch, layOutLists } from "./support/app";
+
+async function open(issue, repo = {}) {
+  const issues = [
+    { title: "Crash on launch", body: "It crashes.", ...issue },
+    { title: "Part of it", parent: 1 },
+  ];
+  const app = await launch(
+    { repos: [{ name: "acme/tool", issues, ...repo }] },
+    "/issue/acme/tool/1",
+  );
+  await screen.findByTestId("thread");
+  await layOutLists();
+  await screen.findByTestId("issue-body");
+  return app;
+}
+
+test("a thread shows all that is known of the issue", async () => {
+  await open({
+    state: "closed",
+    stateReason: "not_planned",
+    author: "kim",
+    type: "Bug",
+    labels: ["ui"],
+    assignees: ["lee"],
+    milestone: "v2",
+    locked: true,
+    lockReason: "too heated",
+    reactions: { "+1": 12 },
+    events: [{ event: "renamed", actor: "lee", rename: { from: "Crash", to: "Crash on launch" } }],
+    comments: [
+      { body: "Me again", author: "kim", association: "MEMBER" },
+      { body: "Cheap watches", hiddenReason: "spam" },
+    ],
+  });
+  const thread = within(screen.getByTestId("thread"));
+  for (const text of [
+    "Crash on launch",
+    "Closed as not planned",
+    "Locked as too heated",
+    "0 of 1 sub-issue done",
+    "👍 12",
+    "Author",
+    "Member",
+    "Me again",
+    /Renamed from “Crash” by lee/,
+  ]) {
+    expect(await thread.findByText(text)).toBeOnTheScreen();
+  }
+  for (const name of ["Type: Bug", "Label: ui", "Milestone: v2", "Assigned to lee"]) {
+    expect(thread.getByRole("link", { name })).toBeOnTheScreen();
+  }
+
+  expect(thread.queryByText("Cheap watches")).toBeNull();
+  await fireEvent.press(thread.getByRole("button", { name: /Hidden as spam/ }));
+  expect(await thread.findByText("Cheap watches")).toBeOnTheScreen();
+});
+
+test("a deleted account is shown as ghost, and is not taken for the issue's author", async () => {
+  await open({ author: null, comments: [{ body: "Gone too", author: null }] });
+  expect(screen.getAllByRole("heading", { name: "ghost" })).toHaveLength(2);
+  expect(screen.queryByText("Author")).toBeNull();
+});
+
+test("pulling down fetches a new comment", async () => {
+  const { github } = await open({ comments: ["First", "Second"] });
+  await waitFor(() => expect(github.requests("/issues/1/comments")).not.toHaveLength(0));
+  github.addComment("acme/tool", 1, "Third");
+  const [list] = screen.getByTestId("thread").queryAll((node) => node.props.refreshControl);
+  list.props.refreshControl.props.onRefresh();
+  await waitFor(() => expect(screen.getAllByTestId("comment")).toHaveLength(3));
+});
+
+test.each([
+  [{ locked: true }, { role: "pull" }, /conversation is locked/],
+  [{}, { archived: true }, /repository is archived/],
+])("a thread that cannot be written to says why", async (issue, repo, reason) => {
+  await open(issue, repo);
+  expect(screen.getByText(reason)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Comment" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Close" })).toBeNull();
+});
+
+test("find counts its matches, and the menu opens", async () => {
+  await open({ comments: ["It crashes here too"] });
+  await fireEvent.press(screen.getByRole("button", { name: "Find in thread" }));
+  await fireEvent.changeText(screen.getByLabelText("Text to find"), "crashes");
+  expect(await screen.findByText("1/2")).toBeOnTheScreen();
+  await fireEvent.press(screen.getByRole("button", { name: "More actions" }));
+  expect(screen.getByRole("button", { name: "Open on GitHub" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["/issue/other/repo/1", "Not on this device"],
+  ["/issue/acme/tool/99", "GitHub shows you no such issue"],
+  ["/no/such/page", "This link leads nowhere"],
+])("%s says what is missing", async (url, message) => {
+  await launch({ repos: [{ name: "acme/tool", issues: 1 }] }, url);
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});

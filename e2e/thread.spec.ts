@@ -1,0 +1,249 @@
+import { expect, test } from "./support/test";
+
+const one = (issue, repo = {}) => ({
+  repos: [
+    {
+      name: "acme/tool",
+      issues: [{ title: "Crash on launch", body: "It crashes.", ...issue }],
+      ...repo,
+    },
+  ],
+});
+const replies = (count, from = 1) =>
+  Array.from(
+    { length: count },
+    (_, index) => `Reply ${index + from}.\n\n${"More words. ".repeat(30)}`,
+  );
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const open = (page, title = "Crash on launch") =>
+  page.getByTestId("issue-row").filter({ hasText: title }).click();
+const thread = (page) => page.getByTestId("thread").last();
+
+async function choose(page, action) {
+  await button(page, "More actions").click();
+  await page.getByRole("dialog").getByRole("button", { name: action }).click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+}
+
+async function syncNow(page, app) {
+  const synced = page.waitForResponse(/\/api\/repos\/\d+\/comments/);
+  await button(page, "Sync now").click();
+  await synced;
+  await app.synced();
+}
+
+test("acceptance check 7: a reference opens its issue", async ({ page, launch }) => {
+  const issues = [{ title: "Crash on launch" }, { title: "Second" }, { title: "The third issue" }];
+  const app = await launch({ repos: [{ name: "acme/tool", issues }] });
+  app.github.addComment("acme/tool", 1, "Same as #3, unlike #99");
+  await open(page);
+  const comment = page.getByTestId("comment");
+  await expect(comment.getByRole("link", { name: "#3" })).toBeVisible();
+  await expect(comment.getByRole("link", { name: "#99" })).toHaveCount(0);
+  await comment.getByRole("link", { name: "#3" }).click();
+  await expect(page).toHaveURL(/\/issue\/acme\/tool\/3$/);
+  await expect(thread(page)).toContainText("The third issue");
+});
+
+test("acceptance check 12: no Close button without push rights", async ({ page, launch }) => {
+  await launch(one({}, { role: "pull" }));
+  await open(page);
+  await expect(button(page, "Comment")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Close" })).toHaveCount(0);
+});
+
+test("a maintainer closes and reopens, and a refusal reverts", async ({ page, launch }) => {
+  const app = await launch(one({}));
+  await open(page);
+  await button(page, "Close").click();
+  await expect(page.getByTestId("event")).toContainText("Closed");
+  expect(app.github.issue("acme/tool", 1).state).toBe("closed");
+
+  app.github.fail({ match: "PATCH", status: 403, message: "Must have push access" });
+  await button(page, "Reopen").click();
+  await expect(page.getByTestId("toast")).toHaveText("No permission");
+  await expect(page.getByTestId("issue-state")).toHaveText("Closed as completed");
+});
+
+test("a refresh follows added, edited and deleted comments", async ({ page, launch }) => {
+  const app = await launch(one({ comments: ["First", "Second"] }));
+  await open(page);
+  const comments = page.getByTestId("comment");
+  await expect(comments).toHaveCount(2);
+
+  app.github.addComment("acme/tool", 1, "Third");
+  await choose(page, "Refresh");
+  await expect(comments).toHaveCount(3);
+
+  const [first, second] = app.github.issue("acme/tool", 1).comments;
+  app.github.editComment("acme/tool", first.id, "First, corrected");
+  app.github.deleteComment("acme/tool", second.id);
+  await choose(page, "Refresh");
+  await expect(comments).toHaveCount(2);
+  await expect(comments.filter({ hasText: "First, corrected" })).toContainText("edited");
+});
+
+test("it opens from the cache, and a refresh that lands later moves no text", async ({
+  page,
+  launch,
+}) => {
+  const app = await launch(one({ comments: replies(30) }));
+  const release = Promise.withResolvers();
+  await page.route("**/api/issues/**", (route) => release.promise.then(() => route.continue()));
+  const comments = app.github.issue("acme/tool", 1).comments;
+  await app.goto(`/issue/acme/tool/1?comment=${comments[19].id}`);
+  const reading = page.getByText("Reply 20.");
+  await expect(reading).toBeInViewport();
+  await page.waitForTimeout(500);
+  const before = await reading.boundingBox();
+
+  app.github.deleteComment("acme/tool", comments[2].id);
+  app.github.editComment("acme/tool", comments[17].id, "Much shorter now");
+  app.github.addComment("acme/tool", 1, "A late reply");
+  release.resolve(null);
+  await expect(button(page, "1 new comment")).toBeVisible();
+  await expect
+    .poll(async () => Math.abs((await reading.boundingBox()).y - before.y))
+    .toBeLessThan(2);
+
+  await button(page, "1 new comment").click();
+  await expect(page.getByText("A late reply")).toBeInViewport();
+});
+
+test("after eight read comments and three new ones, it opens at the ninth", async ({
+  page,
+  launch,
+}) => {
+  const app = await launch(one({ comments: replies(8) }));
+  await page.waitForTimeout(1100);
+  for (const body of replies(3, 9)) app.github.addComment("acme/tool", 1, body);
+  await syncNow(page, app);
+  await expect(page.getByTestId("unread-dot")).toHaveCount(1);
+  await open(page);
+  await expect(page.getByTestId("unread-divider")).toBeInViewport();
+  await expect(page.getByText("Reply 9.")).toBeInViewport();
+  await expect(page.getByText("Reply 7.")).not.toBeInViewport();
+
+  await button(page, "Back").click();
+  await expect(page.getByTestId("unread-dot")).toHaveCount(0);
+  await open(page);
+  await choose(page, "Mark as unread");
+  await expect(page.getByTestId("unread-dot")).toHaveCount(1);
+});
+
+test("one's own reply leaves the thread read", async ({ page, launch }) => {
+  const app = await launch(one({ comments: ["First"] }));
+  await page.waitForTimeout(1100);
+  app.github.addComment("acme/tool", 1, { body: "My reply", author: "demo-maintainer" });
+  await syncNow(page, app);
+  await expect(page.getByTestId("unread-dot")).toHaveCount(0);
+  await open(page);
+  await expect(page.getByText("My reply")).toBeVisible();
+  await expect(page.getByTestId("unread-divider")).toHaveCount(0);
+});
+
+test("opened from a search it shows the match, and find steps through the rest", async ({
+  page,
+  launch,
+}) => {
+  const log = Array.from({ length: 900 }, (_, line) =>
+    line === 700 ? "a quasar in the log" : `line ${line}`,
+  );
+  const comments = [
+    ...replies(40),
+    `${"Words.\n\n".repeat(60)}The first quasar.`,
+    ...replies(40),
+    ["```", ...log, "```"].join("\n"),
+  ];
+  await launch(one({ comments }));
+  await page.getByTestId("search-input").fill("quasar");
+  await expect(page.getByTestId("issue-row")).toContainText("quasar");
+  await open(page);
+  const match = thread(page).getByText("quasar", { exact: true });
+  await expect(page.getByTestId("find-count")).toHaveText("1/2");
+  await expect(match.first()).toBeInViewport();
+
+  await button(page, "Next match").click();
+  await expect(thread(page).getByText("The first")).toHaveCount(0);
+  await expect(match).toBeInViewport();
+
+  await page.getByRole("textbox", { name: "Text to find" }).fill("CRASHES");
+  await expect(page.getByTestId("find-count")).toHaveText("1/1");
+  await expect(page.getByTestId("issue-body")).toBeInViewport();
+});
+
+test("jumps to the end and the top, and moves through the list", async ({ page, launch }) => {
+  const issues = [
+    { title: "Older", updatedAt: "2026-01-01T00:00:00Z", createdAt: "2026-01-01T00:00:00Z" },
+    { title: "Crash on launch", comments: replies(200) },
+  ];
+  await launch({ repos: [{ name: "acme/tool", issues }] });
+  await open(page);
+  await button(page, "Jump to end").click();
+  await expect(page.getByText("Reply 200.")).toBeInViewport();
+  await button(page, "Jump to top").click();
+  await expect(thread(page).getByText("Crash on launch")).toBeInViewport();
+
+  await expect(button(page, "Previous issue")).toBeDisabled();
+  await button(page, "Next issue").click();
+  await expect(thread(page)).toContainText("Older");
+  await button(page, "Back").click();
+  await expect(page.getByTestId("search-input")).toBeVisible();
+});
+
+test("a label, a milestone and a person filter the list", async ({ page, launch }) => {
+  await launch(one({ labels: ["help wanted"], milestone: "v2", author: "kim" }));
+  for (const [name, query] of [
+    ["Label: help wanted", 'label:"help wanted"'],
+    ["Milestone: v2", "milestone:v2"],
+    [/^kim/, "author:kim"],
+  ]) {
+    await open(page);
+    await page.getByRole("link", { name }).click();
+    await expect(page.getByTestId("search-input")).toHaveValue(query);
+    await expect(page.getByTestId("thread")).toHaveCount(0);
+  }
+});
+
+test("a comment is copied as Markdown and as a link", async ({ page, launch }) => {
+  const app = await launch(one({ comments: [{ body: "Try **this**", author: "kim" }] }));
+  const { id } = app.github.issue("acme/tool", 1).comments[0];
+  await open(page);
+  for (const [action, copied] of [
+    ["Copy as Markdown", "Try **this**"],
+    ["Copy link", `https://github.com/acme/tool/issues/1#issuecomment-${id}`],
+  ]) {
+    await button(page, "Actions for the comment by kim").click();
+    await button(page, action).click();
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(copied);
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+  }
+});
+
+test("a deleted or transferred issue says so", async ({ page, launch }) => {
+  const issues = [{ title: "Spam", body: "Buy now" }, { title: "Wrong place" }];
+  const app = await launch({ repos: [{ name: "acme/tool", issues }, { name: "acme/site" }] });
+  app.github.deleteIssue("acme/tool", 1);
+  app.github.transferIssue("acme/tool", 2, "acme/site");
+
+  await open(page, "Spam");
+  await expect(page.getByText("This issue was deleted on GitHub")).toBeVisible();
+  await expect(page.getByTestId("issue-body")).toContainText("Buy now");
+  await expect(button(page, "Comment")).toHaveCount(0);
+  await button(page, "Back").click();
+
+  await open(page, "Wrong place");
+  await page.getByRole("button", { name: /transferred to acme\/site#1/ }).click();
+  await expect(page).toHaveURL(/\/issue\/acme\/site\/1$/);
+  await expect(thread(page)).toContainText("Wrong place");
+});
+
+test("events that were fetched once show offline", async ({ page, context, launch }) => {
+  const app = await launch(one({ events: [{ event: "labeled", label: "bug", actor: "lee" }] }));
+  await open(page);
+  await expect(page.getByTestId("event")).toContainText("Labelled bug by lee");
+  await context.route("**/api/**", (route) => route.abort());
+  await app.goto("/issue/acme/tool/1");
+  await expect(page.getByTestId("event")).toContainText("Labelled bug by lee");
+  await expect(page.getByText("Offline – showing cached data").last()).toBeVisible();
+});
