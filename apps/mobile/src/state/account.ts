@@ -16,6 +16,9 @@ export function clearCache(): Promise<void> {
 async function replaceSession(replace: () => Promise<void>): Promise<void> {
   // The next session starts at the list, not on the screen that ended this one.
   router.dismissTo("/");
-  await replace();
-  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  try {
+    await replace();
+  } finally {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  }
 }

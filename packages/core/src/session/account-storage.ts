@@ -16,7 +16,7 @@ export type DeviceRecord = ReturnType<typeof openDeviceRecord>;
 
 /** What belongs to no account: who is signed in, and which wipes are unfinished. */
 export function openDeviceRecord(storage: DeviceStorage) {
-  const store = storage.small("device");
+  const store = storage.small("device", true);
   const unfinishedWipes = () =>
     store.keys().flatMap((key) => (key.startsWith(WIPE_KEY) ? key.slice(WIPE_KEY.length) : []));
 
@@ -62,7 +62,7 @@ export function openUserStore(
   storage: DeviceStorage,
   viewer: Viewer,
 ): SmallStore & { seal(): void } {
-  let store: SmallStore | null = storage.small(`${accountPrefix(viewer)}user`);
+  let store: SmallStore | null = storage.small(`${accountPrefix(viewer)}user`, true);
   return {
     get: (key) => store?.get(key),
     set: (key, value) => store?.set(key, value),

@@ -18,7 +18,8 @@ export interface BulkStore {
 
 /** Each name is an instance of its own, so damage to one leaves the others whole. */
 export interface DeviceStorage {
-  small(name: string): SmallStore;
+  /** With `salvage`, a damaged instance keeps what can be read of it, and is not discarded. */
+  small(name: string, salvage?: boolean): SmallStore;
   bulk(name: string): BulkStore;
   /** Deletes every instance whose name starts with `prefix`. */
   destroy(prefix: string): Promise<void>;

@@ -4,11 +4,11 @@ import { bulkStore, destroyBulkStores } from "./bulk";
 import { destroyInstances, instance, put } from "./instances";
 
 export const deviceStorage: DeviceStorage = {
-  small: (name) => ({
-    get: (key) => instance(name).getString(key),
-    set: (key, value) => put(instance(name), key, value),
-    delete: (key) => void instance(name).remove(key),
-    keys: () => instance(name).getAllKeys(),
+  small: (name, salvage) => ({
+    get: (key) => instance(name, salvage).getString(key),
+    set: (key, value) => put(instance(name, salvage), key, value),
+    delete: (key) => void instance(name, salvage).remove(key),
+    keys: () => instance(name, salvage).getAllKeys(),
   }),
   bulk: bulkStore,
   async destroy(prefix) {
