@@ -108,7 +108,8 @@ export interface IssueCache {
   removeIssues(refs: IssueRef[]): Promise<void>;
   /** Merges by id. A comment may arrive before its issue. */
   putComments(repoId: number, comments: Comment[]): Promise<void>;
-  replaceComments(ref: IssueRef, comments: Comment[]): Promise<void>;
+  /** `replace` is given the comments as they are once all earlier writes are stored. */
+  replaceComments(ref: IssueRef, replace: (cached: Comment[]) => Comment[]): Promise<void>;
   /** Null facts record that GitHub had none to give. */
   putFacts(entries: { ref: IssueRef; facts: IssueFacts | null }[], time: number): Promise<void>;
 

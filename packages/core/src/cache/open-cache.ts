@@ -140,8 +140,13 @@ export function openCache(options: CacheOptions): IssueCache {
           }),
         ),
       ),
-    replaceComments: (ref, comments) =>
-      change([{ ref, apply: (record) => withComments({ ...record, comments: [] }, comments) }]),
+    replaceComments: (ref, replace) =>
+      change([
+        {
+          ref,
+          apply: (record) => withComments({ ...record, comments: [] }, replace(record.comments)),
+        },
+      ]),
     putFacts: (entries, time) =>
       change(
         entries.map(({ ref, facts }) => ({

@@ -22,20 +22,21 @@ export async function refreshIssue(
 
 /** Replaces an issue's comments with GitHub's, and returns how many those were. */
 export async function refreshComments(api: Api, cache: IssueCache, ref: IssueRef): Promise<number> {
-  const cached = async () => (await cache.thread(ref))?.comments ?? [];
-  const before = byId(await cached());
-  const comments = byId(await readAll((options) => api.comments(ref, options)));
-  const fetchedCount = comments.size;
+  const before = byId((await cache.thread(ref))?.comments ?? []);
+  const answer = byId(await readAll((options) => api.comments(ref, options)));
 
-  // What a sync or the user's own reply stored meanwhile may be newer than this answer.
-  for (const comment of await cached()) {
-    const earlier = before.get(comment.id);
-    if (earlier?.updatedAt === comment.updatedAt && earlier.body === comment.body) continue;
-    const fetched = comments.get(comment.id);
-    if (!fetched || fetched.updatedAt <= comment.updatedAt) comments.set(comment.id, comment);
-  }
-  await cache.replaceComments(ref, [...comments.values()]);
-  return fetchedCount;
+  await cache.replaceComments(ref, (cached) => {
+    const comments = new Map(answer);
+    // What a sync or the user's own reply stored meanwhile may be newer than this answer.
+    for (const comment of cached) {
+      const earlier = before.get(comment.id);
+      if (earlier?.updatedAt === comment.updatedAt && earlier.body === comment.body) continue;
+      const fetched = comments.get(comment.id);
+      if (!fetched || fetched.updatedAt <= comment.updatedAt) comments.set(comment.id, comment);
+    }
+    return [...comments.values()];
+  });
+  return answer.size;
 }
 
 export async function refreshThread(

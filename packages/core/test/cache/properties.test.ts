@@ -21,7 +21,11 @@ const step = (name, ...args) => fc.tuple(fc.constant(name), ...args);
 const anyWrite = fc.oneof(
   { weight: 3, arbitrary: step("putIssues", list(any.anyIssue, 25)) },
   { weight: 2, arbitrary: step("putComments", any.repoId, list(any.anyComment, 25)) },
-  step("replaceComments", any.anyRef, list(any.anyComment, 2)),
+  step(
+    "replaceComments",
+    any.anyRef,
+    list(any.anyComment, 2).map((comments) => () => comments),
+  ),
   step("removeIssues", list(any.anyRef, 20)),
   step("putFacts", list(fc.record({ ref: any.anyRef, facts: any.anyFacts })), fc.nat()),
 );
@@ -33,7 +37,7 @@ function afterWrite(records, [name, first, second]) {
   const change = (ref, apply) =>
     next.set(issueKey(ref), apply(next.get(issueKey(ref)) ?? emptyRecord(ref)));
   if (name === "replaceComments") {
-    change(first, (record) => withComments({ ...record, comments: [] }, second));
+    change(first, (record) => withComments({ ...record, comments: [] }, second()));
   } else if (name === "putComments") {
     for (const comment of second) {
       const ref = { repoId: first, number: comment.issueNumber };
