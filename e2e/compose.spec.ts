@@ -230,3 +230,18 @@ test("a 403 shows “No permission” and keeps the draft", async ({ page, launc
   await expect(page.getByTestId("toast")).toHaveText("No permission");
   await expect(body(page)).toHaveValue("ok");
 });
+
+test("coming back from Preview does not select an earlier edit again", async ({ page, launch }) => {
+  await launch(world);
+  await commentOn(page, "Crash on launch");
+  await page.keyboard.type("word");
+  await page.keyboard.press("ControlOrMeta+a");
+  await button(page, "Bold").click();
+  await page.keyboard.press("End");
+  await page.keyboard.type(" more");
+  await page.getByRole("tab", { name: "Preview" }).click();
+  await page.getByRole("tab", { name: "Write" }).click();
+  await body(page).focus();
+  await page.keyboard.type("!");
+  await expect(body(page)).toHaveValue(/\*\*word\*\* more/);
+});

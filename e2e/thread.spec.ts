@@ -247,3 +247,12 @@ test("events that were fetched once show offline", async ({ page, context, launc
   await expect(page.getByTestId("event")).toContainText("Labelled bug by lee");
   await expect(page.getByText("Offline – showing cached data").last()).toBeVisible();
 });
+
+test("a known emoji is an image, and an unknown one stays text", async ({ page, launch }) => {
+  await launch(one({ body: "Nice :smile: :nosuchcode:" }));
+  await open(page);
+  const body = page.getByTestId("issue-body");
+  await expect(body.locator('img[src*="emoji"]')).toHaveCount(1);
+  await expect(body).toContainText(":nosuchcode:");
+  await expect(body).not.toContainText(":smile:");
+});

@@ -28,6 +28,8 @@ const attemptSchema = z.object({
   since: z.number(),
   /** Ids of comments, or numbers of issues, that existed before the request. */
   known: z.array(z.number()),
+  /** The draft was emptied since, so even the same text is a new one. */
+  emptied: z.boolean().optional(),
   /** From then on the request can no longer be applied. */
   settledAt: z.number(),
 });

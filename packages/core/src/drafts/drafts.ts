@@ -79,7 +79,9 @@ export const draftsOf = perSession((session): Drafts => {
     },
     edit(target, change) {
       const draft = readDraft(userStore, target) ?? blank(target);
-      writeDraft(userStore, { ...draft, ...change, editedAt: clock.now() });
+      const edited = { ...draft, ...change, editedAt: clock.now() };
+      if (edited.attempt && !hasText(edited)) edited.attempt = { ...edited.attempt, emptied: true };
+      writeDraft(userStore, edited);
     },
     move(fromRepoId, toRepoId) {
       const from = readDraft(userStore, { repoId: fromRepoId, issueNumber: null });

@@ -1,3 +1,4 @@
+import { hasErrorCode } from "../api/error";
 import { describeWriteFailure, wasRefused } from "../actions/write-failure";
 import type { IssueRef } from "../contract/issue";
 import type { Session } from "../session/client";
@@ -9,6 +10,8 @@ import { cachePost, createPost, describeDropped, isIssue, type Post } from "./po
 export const SAVED_OFFLINE = "Offline – saved as draft";
 export const EARLIER_TEXT_POSTED =
   "The text from before your edit had already been posted. Submit to post this as well.";
+export const EARLIER_SEND_UNKNOWN =
+  "This may already be posted in the repository that you can no longer read. Submit to post it here.";
 
 export type SendOutcome =
   | {
@@ -56,6 +59,24 @@ export async function sendDraft(
     }
   }
 
+  async function findEarlier(attempt: Attempt) {
+    try {
+      return await findPosted(session, attempt);
+    } catch (error) {
+      const isLost = hasErrorCode(
+        error,
+        "not_found",
+        "gone",
+        "forbidden",
+        "sso_required",
+        "organization_restricted",
+      );
+      if (!isLost || attempt.repoId === draft.repoId) throw error;
+      update({ attempt: null });
+      throw new Error(EARLIER_SEND_UNKNOWN, { cause: error });
+    }
+  }
+
   async function finish(attempt: Attempt, posted: Post): Promise<SendOutcome> {
     // It is posted whether or not the cache has room, and the next sync brings it.
     await cachePost(session, attempt.repoId, posted).catch(() => {});
@@ -71,7 +92,7 @@ export async function sendDraft(
   try {
     writeDraft(userStore, { ...draft, status: "sending", error: null, sendId });
     if (draft.attempt) {
-      const posted = await findPosted(session, draft.attempt);
+      const posted = await findEarlier(draft.attempt);
       if (posted) return await finish(draft.attempt, posted);
     }
     const attempt = await prepareAttempt(session, draft);
@@ -89,6 +110,7 @@ export async function sendDraft(
 
 function holdsTextOf({ repoId, title, body }: Draft, attempt: Attempt): boolean {
   return (
+    !attempt.emptied &&
     repoId === attempt.repoId &&
     title.trim() === attempt.title.trim() &&
     body.trim() === attempt.body.trim()

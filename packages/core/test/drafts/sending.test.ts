@@ -173,6 +173,27 @@ describe("an edit between a send in doubt and the retry", () => {
     expect(posted()).toEqual(["ok, thanks"]);
   });
 
+  it("is kept when the draft was emptied and the same text typed anew", async () => {
+    const { drafts, send, posted } = await edited("loseReply");
+    drafts().edit(ON_4, { body: "ok" });
+    expect(await send(ON_4)).toMatchObject({ draftKept: true });
+    await send(ON_4);
+    expect(posted()).toEqual(["ok", "ok"]);
+  });
+
+  it("can be posted elsewhere, after a warning, once the first repository is lost", async () => {
+    const { drafts, github, send } = await writer();
+    drafts().edit(NEW_ISSUE, { title: "Moved" });
+    github.disconnect({ match: POSTS, times: 1 });
+    await send(NEW_ISSUE);
+    github.removeRepo(1);
+    drafts().move(1, 2);
+    const elsewhere = { repoId: 2, issueNumber: null };
+    expect((await send(elsewhere)).message).toMatch(/may already be posted/);
+    await send(elsewhere);
+    expect(github.issue(2, 2).title).toBe("Moved");
+  });
+
   it("is kept when the first text was posted, until the user submits it knowingly", async () => {
     const { drafts, send, posted } = await edited("loseReply");
     expect(await send(ON_4)).toMatchObject({ status: "posted", draftKept: true });

@@ -25,7 +25,10 @@ export function useEditor(repoId: number, text: string, onChangeText: (text: str
 
   // A browser reports the selection twice for each key.
   function onSelect(next: Selection) {
-    if (next.start !== selection.start || next.end !== selection.end) setSelection(next);
+    if (next.start === selection.start && next.end === selection.end) return;
+    setSelection(next);
+    // Or the field would select it again on coming back from Preview.
+    setPlaced(undefined);
   }
 
   function replace(next: EditorState) {

@@ -29,11 +29,13 @@ export function useSend(target: DraftTarget) {
       else AccessibilityInfo.announceForAccessibility(outcome.message);
       return;
     }
+    // What was posted is an earlier text, which the open composer explains.
+    if (isOpen && outcome.draftKept) return;
     const done =
       target.issueNumber === null ? `Issue #${outcome.ref.number} created` : "Comment posted";
     if (outcome.notice) showToast(`${done}. ${outcome.notice}`, "error");
     else showToast(done);
-    if (isOpen && !outcome.draftKept) goBack();
+    if (isOpen) goBack();
   }
 
   return { send, checking };
