@@ -1,6 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
-import { expect, test } from "./support/test";
+import { expect, nextSecond, test } from "./support/test";
 
 const REPO = "acme/tool";
 const small = {
@@ -168,6 +168,7 @@ test("neither a sync nor a visit to a thread moves the place in the list", async
   const { number } = places[1];
 
   app.github.createIssue(REPO, { title: "Brand new" });
+  await nextSecond();
   app.github.addComment(REPO, number, "Any news?");
   await syncNow(page, app);
   await expect(count(page)).toHaveText("301 results");
@@ -200,6 +201,7 @@ test("a new search starts from the top, and the list scrolls to its very end", a
 test("activity by others is unread until it is read or marked", async ({ page, launch }) => {
   const app = await launch(small);
   await expect(page.getByTestId("unread-dot")).toHaveCount(0);
+  await nextSecond();
   for (const number of [1, 2, 3]) app.github.addComment(REPO, number, "Any news?");
   await syncNow(page, app);
   await button(page, "Open menu").click();

@@ -1,4 +1,4 @@
-import { expect, test } from "./support/test";
+import { expect, nextSecond, test } from "./support/test";
 
 const one = (issue, repo = {}) => ({
   repos: [
@@ -94,7 +94,7 @@ test("it opens from the cache, and a refresh that lands later moves no text", as
   await app.goto(`/issue/acme/tool/1?comment=${comments[19].id}`);
   const reading = page.getByText("Reply 20.");
   await expect(reading).toBeInViewport();
-  await page.waitForTimeout(500);
+  await nextSecond();
   const before = await reading.boundingBox();
 
   app.github.deleteComment("acme/tool", comments[2].id);
@@ -115,7 +115,7 @@ test("after eight read comments and three new ones, it opens at the ninth", asyn
   launch,
 }) => {
   const app = await launch(one({ comments: replies(8) }));
-  await page.waitForTimeout(1100);
+  await nextSecond();
   for (const body of replies(3, 9)) app.github.addComment("acme/tool", 1, body);
   await syncNow(page, app);
   await expect(page.getByTestId("unread-dot")).toHaveCount(1);
@@ -133,7 +133,7 @@ test("after eight read comments and three new ones, it opens at the ninth", asyn
 
 test("one's own reply leaves the thread read", async ({ page, launch }) => {
   const app = await launch(one({ comments: ["First"] }));
-  await page.waitForTimeout(1100);
+  await nextSecond();
   app.github.addComment("acme/tool", 1, { body: "My reply", author: "demo-maintainer" });
   await syncNow(page, app);
   await expect(page.getByTestId("unread-dot")).toHaveCount(0);

@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { createStandIn, type StandInOptions } from "@issue-client/stand-in/stand-in";
 import { expect, test as base } from "@playwright/test";
 
@@ -55,3 +57,6 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect };
+
+/** GitHub's times are whole seconds, and all within the first sync's second counts as read. */
+export const nextSecond = () => setTimeout(1100);
