@@ -86,6 +86,22 @@ test("a full disk is shown, and what was typed stays until it can be stored", as
   expect(github.issue(1, 1).comments).toMatchObject([{ body: "ok" }]);
 });
 
+test("leaving text that could not be stored asks first", async () => {
+  const { session } = await launch(world, "/compose?repoId=1&number=1");
+  const refuse = jest.spyOn(session.userStore, "set").mockImplementation(() => {
+    throw new StorageFullError();
+  });
+  await type("ok");
+  await press("Back");
+  await press("Cancel");
+  expect(screen.getByTestId("compose-body")).toHaveTextContent("ok");
+
+  refuse.mockRestore();
+  await press("Back");
+  await press("Leave");
+  await waitFor(() => expect(screen.queryByTestId("compose-body")).toBeNull());
+});
+
 test("Drafts lists what is unsent, and discards it after asking", async () => {
   const { session } = await signIn(world);
   draftsOf(session).edit(ON_1, { body: "Unsent words" });

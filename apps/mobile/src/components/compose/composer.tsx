@@ -21,6 +21,7 @@ import { IssueOptions } from "./issue-options";
 import { KeyboardRow } from "./keyboard-row";
 import { SendNotice } from "./send-notice";
 import { SuggestionList } from "./suggestion-list";
+import { UnsavedGuard } from "./unsaved-guard";
 import { useCachedIssue } from "./use-cached-issue";
 import { useDraft } from "./use-draft";
 import { useEditor } from "./use-editor";
@@ -157,6 +158,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
           {showsTools && <KeyboardRow onTool={editor.onTool} />}
         </Dock>
       )}
+      <UnsavedGuard unsaved={saveError !== undefined} />
     </Screen>
   );
 }
