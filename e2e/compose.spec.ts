@@ -129,6 +129,8 @@ test("each issue keeps its draft, which the drawer leads to after a restart", as
     await button(page, "Back").click();
     await expect(body(page)).toBeHidden();
     await button(page, "Back").click();
+    // The browser goes back later than the screen, and that would cancel the restart.
+    await expect(page).toHaveURL(`${app.url}/`);
   }
   await app.goto("/");
   await button(page, "Open menu").click();
