@@ -1,9 +1,9 @@
+import { messageOf } from "@issue-client/core/api/error";
 import type { Sort } from "@issue-client/core/query/filter";
 import type { Criteria } from "@issue-client/core/views/list-view";
 import { resolveView } from "@issue-client/core/views/resolve";
 import { useEffect, useState } from "react";
 
-import { errorMessage } from "@/lib/format";
 import { useSession } from "@/state/session";
 
 /** A sync writes many times a second, and a count need not follow each write. */
@@ -37,7 +37,7 @@ export function useMatchCount(criteria: Criteria): MatchCount | null {
     function recount() {
       timer = undefined;
       void measure()
-        .catch((error) => ({ count: 0, sort: view.sort, error: errorMessage(error) }))
+        .catch((error) => ({ count: 0, sort: view.sort, error: messageOf(error) }))
         .then((measured) => stop.signal.aborted || setMatches(measured));
     }
 

@@ -39,10 +39,6 @@ export function formatCount(count: number): string {
   return count < 1000 ? String(count) : countFormat.format(count);
 }
 
-export function errorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
 /** One of GitHub's codes as words: "OFF_TOPIC" gives "off topic". */
 export function humanize(code: string): string {
   return code.toLowerCase().replaceAll("_", " ");

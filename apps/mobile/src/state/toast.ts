@@ -1,7 +1,6 @@
+import { messageOf } from "@issue-client/core/api/error";
 import { observable } from "@legendapp/state";
 import { AccessibilityInfo } from "react-native";
-
-import { errorMessage } from "@/lib/format";
 
 export interface Toast {
   message: string;
@@ -25,6 +24,6 @@ export function orToast(write: () => void): void {
   try {
     write();
   } catch (error) {
-    showToast(errorMessage(error), "error");
+    showToast(messageOf(error), "error");
   }
 }

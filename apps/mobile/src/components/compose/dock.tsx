@@ -5,15 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { theme } from "@/constants/theme";
+import { KEEPS_FOCUS } from "@/lib/keeps-focus";
 
 interface DockProps {
   children: ReactNode;
   /** How much of the page the dock hides above the keyboard. */
   onHeight: (height: number) => void;
 }
-
-// In a browser, pressing a button would take the focus, and the keyboard, from the body field.
-const keepFocus = (event: { preventDefault(): void }) => event.preventDefault();
 
 /** Rests above the home bar, and rides on the keyboard. */
 export function Dock({ children, onHeight }: DockProps) {
@@ -24,7 +22,7 @@ export function Dock({ children, onHeight }: DockProps) {
       style={{ paddingBottom: bottom + theme.space.sm }}
     >
       <View
-        onMouseDown={keepFocus}
+        {...KEEPS_FOCUS}
         style={styles.dock}
         onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + theme.space.sm)}
       >

@@ -1,14 +1,13 @@
 import Check from "lucide-react-native/icons/check";
-import Search from "lucide-react-native/icons/search";
 import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
 import { Sheet, SheetScroll, type SheetProps } from "@/components/ui/sheet";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { formatCount } from "@/lib/format";
 
 interface Choices {
@@ -50,16 +49,7 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
   return (
     <>
       <SheetForm>
-        <TextField
-          hideLabel
-          label="Search"
-          placeholder="Search"
-          glyph={Search}
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="Search" value={query} onChangeText={setQuery} />
       </SheetForm>
       <SheetScroll>
         {matches.slice(0, SHOWN_LIMIT).map(({ name, leading }) => (

@@ -1,9 +1,9 @@
+import { messageOf } from "@issue-client/core/api/error";
 import { NO_CONTENT, type DraftContent, type DraftTarget } from "@issue-client/core/drafts/draft";
 import { draftsOf } from "@issue-client/core/drafts/drafts";
 import { useSelector } from "@legendapp/state/react";
 import { useState } from "react";
 
-import { errorMessage } from "@/lib/format";
 import { useSession } from "@/state/session";
 
 /** The stored draft is what a composer shows. Only what a full disk refused is held in memory. */
@@ -21,7 +21,7 @@ export function useDraft(target: DraftTarget) {
       setUnsaved(undefined);
       return true;
     } catch (error) {
-      setUnsaved({ change, error: errorMessage(error) });
+      setUnsaved({ change, error: messageOf(error) });
       return false;
     }
   }

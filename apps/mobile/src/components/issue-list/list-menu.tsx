@@ -1,3 +1,4 @@
+import { messageOf } from "@issue-client/core/api/error";
 import { markAll } from "@issue-client/core/list/marks";
 import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";
@@ -6,7 +7,7 @@ import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useMatchCount } from "@/hooks/use-match-count";
 import { useListView } from "@/hooks/use-views";
-import { errorMessage, plural } from "@/lib/format";
+import { plural } from "@/lib/format";
 import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
 import { showToast } from "@/state/toast";
@@ -34,7 +35,7 @@ function MarkRows({ onClose }: { onClose: () => void }) {
         feed.restart();
         showToast(`Marked ${plural(changed, "item")} as ${as}`);
       },
-      (error) => showToast(errorMessage(error), "error"),
+      (error) => showToast(messageOf(error), "error"),
     );
   }
 

@@ -1,9 +1,9 @@
+import { messageOf } from "@issue-client/core/api/error";
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import { termsBeyondTitle } from "@issue-client/core/list/excerpts";
 import { Keyboard } from "react-native";
 
 import { useViews } from "@/hooks/use-views";
-import { errorMessage } from "@/lib/format";
 import { openIssue } from "@/lib/navigation";
 import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
@@ -34,7 +34,7 @@ export function useRowActions(): RowActions {
       feed.keep(ref);
       cache.ready
         .then(() => (unread ? cache.readMarks.markRead([ref]) : cache.readMarks.markUnread([ref])))
-        .catch((error) => showToast(errorMessage(error), "error"));
+        .catch((error) => showToast(messageOf(error), "error"));
     },
   };
 }

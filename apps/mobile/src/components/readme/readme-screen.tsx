@@ -1,4 +1,4 @@
-import { hasErrorCode } from "@issue-client/core/api/error";
+import { hasErrorCode, isUnanswered } from "@issue-client/core/api/error";
 import { useLocalSearchParams } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -67,7 +67,7 @@ function ReadmeBody({ repoId }: { repoId: number }) {
   if (restoring || fetching || !error) return <Loading label="Loading the README" />;
 
   const retry = { label: "Retry", onPress: () => void refetch() };
-  return hasErrorCode(error, "unreachable", "timeout") ? (
+  return isUnanswered(error) ? (
     <EmptyState
       glyph={CloudOff}
       title="Not downloaded yet"

@@ -1,7 +1,6 @@
 import type { Repository } from "@issue-client/core/contract/repository";
 import { LegendList } from "@legendapp/list/react-native";
 import FolderGit from "lucide-react-native/icons/folder-git-2";
-import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -10,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
-import { TextField } from "@/components/ui/text-field";
+import { SearchField } from "@/components/ui/search-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { plural } from "@/lib/format";
 import { openExternal } from "@/lib/navigation";
@@ -36,16 +35,7 @@ export function RepositoriesScreen() {
         subtitle={plural(repositories.length, "repository", "repositories")}
       />
       <View style={styles.search}>
-        <TextField
-          hideLabel
-          label="Find a repository"
-          placeholder="Find a repository"
-          glyph={Search}
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="Find a repository" value={query} onChangeText={setQuery} />
       </View>
       {shown.length === 0 ? (
         <EmptyState

@@ -1,9 +1,9 @@
+import { messageOf } from "@issue-client/core/api/error";
 import { useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { TextField } from "@/components/ui/text-field";
-import { errorMessage } from "@/lib/format";
 
 interface NameFormProps {
   initialName: string;
@@ -20,7 +20,7 @@ export function NameForm({ initialName, submitLabel, onSubmit }: NameFormProps) 
     try {
       onSubmit(name);
     } catch (refusal) {
-      setError(errorMessage(refusal));
+      setError(messageOf(refusal));
     }
   }
 

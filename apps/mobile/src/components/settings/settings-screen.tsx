@@ -1,3 +1,4 @@
+import { messageOf } from "@issue-client/core/api/error";
 import { SYNC_MINUTES } from "@issue-client/core/user/settings";
 import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
@@ -19,7 +20,6 @@ import { Segmented } from "@/components/ui/segmented";
 import { ConfirmSheet } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
 import { useSyncState } from "@/hooks/use-sync-state";
-import { errorMessage } from "@/lib/format";
 import { clearCache, signOut } from "@/state/account";
 import { useSession } from "@/state/session";
 import { orToast, showToast } from "@/state/toast";
@@ -28,7 +28,7 @@ import { signOutWarning } from "./sign-out-warning";
 
 const INTERVALS = SYNC_MINUTES.map((value) => ({ value, label: `${value} min` }));
 
-const showFailure = (error: unknown) => showToast(errorMessage(error), "error");
+const showFailure = (error: unknown) => showToast(messageOf(error), "error");
 
 export function SettingsScreen() {
   const { account, settings } = useSession();

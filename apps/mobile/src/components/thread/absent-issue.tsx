@@ -1,4 +1,4 @@
-import { hasErrorCode } from "@issue-client/core/api/error";
+import { isUnanswered } from "@issue-client/core/api/error";
 import type { Repository } from "@issue-client/core/contract/repository";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -73,7 +73,7 @@ function Reason({ refresh }: { refresh: Refresh }) {
   if (departure)
     return <EmptyState glyph={SearchX} title={departure.message} action={departure.action} />;
   if (!refresh.error || refresh.isFetching) return <Loading label="Fetching the issue" />;
-  const offline = hasErrorCode(refresh.error, "unreachable", "timeout");
+  const offline = isUnanswered(refresh.error);
   return (
     <EmptyState
       glyph={CloudOff}

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 
 import type { Find } from "./use-find";
 
@@ -15,18 +15,15 @@ export function FindBar({ find }: { find: Find }) {
   return (
     <View style={styles.bar}>
       <View style={styles.field}>
-        <TextField
+        <SearchField
           label="Text to find"
-          hideLabel
+          glyph={undefined}
           placeholder="Find in thread"
           value={text ?? ""}
           onChangeText={find.setText}
           onSubmitEditing={() => find.step(1)}
           // Opened by a search, it must not cover the match with the keyboard.
           autoFocus={text === ""}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="search"
           trailing={
             count !== null && (
               <Text

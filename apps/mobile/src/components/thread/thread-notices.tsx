@@ -1,4 +1,4 @@
-import { hasErrorCode } from "@issue-client/core/api/error";
+import { isUnanswered } from "@issue-client/core/api/error";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
@@ -19,8 +19,7 @@ interface ThreadNoticesProps {
 /** Above the dock, where a bar that comes late pushes no text down. */
 export function ThreadNotices({ refresh: { error, refetch }, departure }: ThreadNoticesProps) {
   const offline = useSyncState((state) => state.offline);
-  if (!departure && !offline && (!error || hasErrorCode(error, "unreachable", "timeout")))
-    return null;
+  if (!departure && !offline && (!error || isUnanswered(error))) return null;
   return (
     <View style={styles.frame}>
       {departure ? (
