@@ -4,8 +4,7 @@ import { type CommentSpec, issueSpecs, type IssueSpec, type RepoSpec } from "../
 /** Real vocabularies grow with about this power of the amount of text (Heaps' law). */
 const GROWTH = 0.65;
 
-/** Splitting on it leaves the words at the odd places. */
-const WORD = /([A-Za-z\d]{4,})/;
+const WORDS = /[A-Za-z\d]{4,}/g;
 
 const commentsOf = (issue: IssueSpec): CommentSpec[] =>
   (issue.comments ?? []).map((comment) =>
@@ -16,27 +15,44 @@ function wordsUsedOnce(issues: IssueSpec[]): Set<string> {
   const counts = new Map<string, number>();
   for (const issue of issues) {
     const text = [issue.title, issue.body, ...commentsOf(issue).map(({ body }) => body)].join(" ");
-    const words = text
-      .toLowerCase()
-      .split(WORD)
-      .filter((_, index) => index % 2 === 1);
+    const words = text.toLowerCase().match(WORDS);
     for (const word of new Set(words)) counts.set(word, (counts.get(word) ?? 0) + 1);
   }
   return new Set([...counts].filter(([, count]) => count === 1).map(([word]) => word));
 }
 
+/** Cuts a text so that its rare words are at the odd places. Every copy needs the same cuts. */
+function cutter(rare: Set<string>): (text: string) => string[] {
+  const known = new Map<string, string[]>();
+  return (text) => {
+    if (known.has(text)) return known.get(text)!;
+    const pieces: string[] = [];
+    let from = 0;
+    for (const { 0: word, index } of text.matchAll(WORDS)) {
+      if (!rare.has(word.toLowerCase())) continue;
+      pieces.push(text.slice(from, index), word);
+      from = index + word.length;
+    }
+    pieces.push(text.slice(from));
+    known.set(text, pieces);
+    return pieces;
+  };
+}
+
 /** Gives a share of the rare words a new beginning, so that each copy brings words of its own. */
-function reworder(rare: Set<string>, copy: number): (text: string) => string {
+function reworder(cut: (text: string) => string[], copy: number): (text: string) => string {
   const share = (copy + 1) ** (GROWTH - 1);
   const beginning = copy
     .toString(26)
     .replace(/./g, (digit) => (Number.parseInt(digit, 26) + 10).toString(36));
-  const renewed = new Set([...rare].filter((word) => hash(word + beginning) / 2 ** 32 < share));
-  const words = new RegExp(WORD, "g");
+  const renew = (word: string) =>
+    hash(word.toLowerCase() + beginning) / 2 ** 32 < share
+      ? `${word[0]}${beginning}${word.slice(1)}`
+      : word;
   return (text) =>
-    text.replace(words, (word) =>
-      renewed.has(word.toLowerCase()) ? `${word[0]}${beginning}${word.slice(1)}` : word,
-    );
+    cut(text)
+      .map((piece, index) => (index % 2 === 1 ? renew(piece) : piece))
+      .join("");
 }
 
 function reworded(issue: IssueSpec, reword: (text: string) => string): IssueSpec {
@@ -60,10 +76,10 @@ function reworded(issue: IssueSpec, reword: (text: string) => string): IssueSpec
 export function scaleRepos(repos: RepoSpec[], total: number): RepoSpec[] {
   const all = repos.flatMap(issueSpecs);
   if (all.length === 0) throw new Error("There are no issues to scale");
-  const rare = wordsUsedOnce(all);
+  const cut = cutter(wordsUsedOnce(all));
   const scaled: RepoSpec[] = [];
   for (let copy = 0, left = total; left > 0; copy++) {
-    const reword = reworder(rare, copy);
+    const reword = reworder(cut, copy);
     for (const repo of repos) {
       const issues = issueSpecs(repo).slice(0, left);
       left -= issues.length;
