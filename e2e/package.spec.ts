@@ -48,3 +48,18 @@ test("the packed tarball installs elsewhere and serves the app", async ({ page, 
   command.kill("SIGINT");
   expect(await once(command, "exit")).toEqual([0, null]);
 });
+
+test("a stop signal to `npm start` reaches the server", async () => {
+  test.slow();
+  command = spawn("npm", ["start", "--", "--port", "0"], {
+    cwd: ROOT,
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  let output = "";
+  command.stdout.on("data", (text) => (output += text));
+  await expect.poll(() => output, { timeout: 120_000 }).toContain("Stop it with Ctrl+C");
+
+  command.kill("SIGTERM");
+  expect(await once(command, "exit")).toEqual([0, null]);
+  await expect(fetch(output.match(/(?<=is at )\S+/)[0])).rejects.toThrow("fetch failed");
+});

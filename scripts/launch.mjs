@@ -1,6 +1,7 @@
 // Usage: node scripts/launch.mjs SCRIPT [ARGS…]
 // Provides a recent Node and the workspace's packages, then runs SCRIPT. It must run on Node 20.
-import { existsSync } from "node:fs";
+// package.json starts it with `exec`, since npm passes a stop signal only to the shell that it ran.
+import { existsSync, rmSync } from "node:fs";
 import { createRequire } from "node:module";
 import { delimiter, dirname, join } from "node:path";
 import { pathToFileURL } from "node:url";
@@ -35,6 +36,10 @@ const env = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
 };
+
+// `npm install` knows only the root's packages, and removes all the others.
+const modules = join(root, "node_modules");
+if (existsSync(join(modules, ".package-lock.json"))) rmSync(modules, { recursive: true });
 
 await whenChanged(["pnpm-lock.yaml"], "node_modules/.install-stamp", () =>
   must("npx", ["--yes", PNPM, "install", "--frozen-lockfile"], { env }),
