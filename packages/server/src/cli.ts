@@ -15,7 +15,10 @@ const ANY_ADDRESS = /\/\/(0\.0\.0\.0|\[::\]):/;
 
 function chooseGitHub({ data = [], issues }: Flags) {
   const clientId = process.env.GITHUB_CLIENT_ID?.trim();
-  if (!clientId) return { standIn: createDemo({ dataFiles: data, issueCount: issues }) };
+  if (!clientId) {
+    if (issues) console.error(`Making ${issues.toLocaleString("en-US")} issues for the demo…`);
+    return { standIn: createDemo({ dataFiles: data, issueCount: issues }) };
+  }
   if (data.length > 0 || issues !== undefined) {
     throw new Error("--data and --issues are for the demo. Unset GITHUB_CLIENT_ID to use them.");
   }

@@ -57,6 +57,16 @@ test("a browser signs in, refreshes and signs out over HTTP", async () => {
   expect(direct.status).toBe(404);
 });
 
+test.each(["{", "null", '{"user_code":{"toString":1}}'])(
+  "the verification page refuses %s as a bad request",
+  async (body) => {
+    const server = await startServer({ port: 0, standIn: createStandIn() });
+    onTestFinished(() => server.close());
+    const init = { method: "POST", body, headers: { "content-type": "application/json" } };
+    expect((await fetch(`${server.url}/demo/web/login/device`, init)).status).toBe(400);
+  },
+);
+
 test("behind a proxy that ends TLS, the demo's links use https", async () => {
   const server = await startServer({ port: 0, standIn: createStandIn(), proxies: 1 });
   onTestFinished(() => server.close());

@@ -145,11 +145,27 @@ describe("dumps", () => {
     expect(() => parseDump(given)).toThrow(message);
   });
 
+  it.each(["2026-01-05 09:30:00Z", "2026-01-05T15:00:00+0530", "2026-01-05 04:30:00 -0500"])(
+    "may write a time as %s",
+    (created_at) => {
+      const [{ createdAt }] = issuesOf([
+        parseDump({ ...dump, issues: [{ ...issue, created_at }] }),
+      ]);
+      expect(createdAt).toBe(Date.parse("2026-01-05T09:30:00Z"));
+    },
+  );
+
   it("name the file that cannot be read", () => {
     expect(() => readDump(file("cut.json", "{"))).toThrow(
       /Cannot load .*cut\.json: it is not JSON/,
     );
     expect(() => readDump(join(folder, "none.json"))).toThrow(/none\.json: .*no such file/);
+    expect(() => readDump(folder)).toThrow("it is a folder");
+    expect(() => readDump(file("lines.json", "[\n\nNaN]"))).toThrow(/^[^\n]+$/);
+    for (const encoding of ["latin1", "utf16le"]) {
+      const bytes = Buffer.from(JSON.stringify({ ...dump, note: "café" }), encoding);
+      expect(() => readDump(file("other.json", bytes))).toThrow("it is not UTF-8 text");
+    }
   });
 
   it("share no ids with each other, and cannot be given twice", () => {
@@ -162,7 +178,7 @@ describe("dumps", () => {
       controls.repo("a/b").id,
     );
     expect(() => createDemo({ dataFiles: [dataFiles[0], dataFiles[0]] })).toThrow(
-      "Two repositories are named a/b",
+      `a/b is already loaded from ${dataFiles[0]}`,
     );
   });
 

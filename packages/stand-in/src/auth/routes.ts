@@ -24,11 +24,13 @@ const DESCRIPTIONS = {
 
 /** GitHub takes these from the query, a form or JSON alike. */
 async function readParameters(c: Context): Promise<(name: string) => string> {
-  const text = await c.req.text();
   const given: Record<string, unknown> = c.req.header("content-type")?.includes("json")
     ? Object(await readJson(c))
-    : Object.fromEntries(new URLSearchParams(text));
-  return (name) => String(given[name] ?? c.req.query(name) ?? "");
+    : Object.fromEntries(new URLSearchParams(await c.req.text()));
+  return (name) => {
+    const value = given[name] ?? c.req.query(name);
+    return typeof value === "string" ? value : "";
+  };
 }
 
 function reply(c: Context, fields: Record<string, string | number>): Response {

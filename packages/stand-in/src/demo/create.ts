@@ -1,4 +1,4 @@
-import { readDump } from "../dump/read";
+import { readDumps } from "../dump/read";
 import { generateRepos } from "../generate/repos";
 import { scaleRepos } from "../generate/scale";
 import { hash } from "../hash";
@@ -13,7 +13,7 @@ export interface DemoOptions extends Omit<StandInOptions, "repos"> {
 }
 
 function chooseRepos(dataFiles: string[], issueCount: number | undefined, now: number): RepoSpec[] {
-  const dumps = dataFiles.map(readDump);
+  const dumps = readDumps(dataFiles);
   if (issueCount === undefined) return dumps.length > 0 ? dumps : demoRepos(now);
   return dumps.length > 0
     ? scaleRepos(dumps, issueCount)

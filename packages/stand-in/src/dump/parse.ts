@@ -8,10 +8,11 @@ import {
   type RepoSpec,
 } from "../world/spec";
 
-const time = z.iso.datetime({
-  offset: true,
-  error: "expected a time such as 2026-01-05T09:30:00Z",
-});
+/** Also as databases and Python write it: a space before the hour, or no colon in the offset. */
+const time = z
+  .string()
+  .overwrite((text) => text.replace(/^(\S{10}) /, "$1T").replace(/ ?([+-]\d\d)(\d\d)$/, "$1:$2"))
+  .pipe(z.iso.datetime({ offset: true, error: "expected a time such as 2026-01-05T09:30:00Z" }));
 const user = z.object({ login: z.string().min(1) });
 
 const label = z.preprocess(

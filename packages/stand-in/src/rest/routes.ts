@@ -8,7 +8,7 @@ import { type ApiEnv, conditional, gate, grantOf } from "./gate";
 import { canRead, isBarred } from "./lookup";
 import { numberedPage } from "./paging";
 import { repoReads } from "./reads";
-import { notFound, refusal, validated } from "./refusal";
+import { notFound, readJson, refusal, validated } from "./refusal";
 import { repoJson } from "./repo-json";
 import { siteOf, userId } from "./site";
 import { teamJson, viewerJson } from "./user-json";
@@ -26,7 +26,7 @@ export const apiRoutes = new Hono<ApiEnv>()
     const given = validated(
       "OauthAccess",
       z.object({ access_token: z.string() }),
-      await c.req.json(),
+      await readJson(c),
     );
     if (!c.env.tokens.revoke(given.access_token)) throw refusal(422, "Validation Failed");
     return c.body(null, 204);

@@ -32,12 +32,8 @@ export const authorJson = (site: Site, login: string | null) =>
 /** For dates that nothing depends on. */
 export const LONG_AGO = "2019-03-04T09:00:00Z";
 
+/** What the profiles of a user and of an organisation share. */
 const PROFILE = {
-  name: null,
-  company: null,
-  blog: "",
-  location: null,
-  email: null,
   public_repos: 0,
   public_gists: 0,
   followers: 0,
@@ -49,6 +45,11 @@ const PROFILE = {
 export const viewerJson = (site: Site) => ({
   ...userJson(site, site.login),
   ...PROFILE,
+  name: null,
+  company: null,
+  blog: "",
+  location: null,
+  email: null,
   hireable: null,
   bio: null,
 });
@@ -75,6 +76,7 @@ export function teamJson(site: Site, team: string) {
     updated_at: LONG_AGO,
     organization: {
       ...userJson(site, organization),
+      ...PROFILE,
       type: "Organization",
       url,
       hooks_url: `${url}/hooks`,
@@ -84,12 +86,6 @@ export function teamJson(site: Site, team: string) {
       description: null,
       has_organization_projects: true,
       has_repository_projects: true,
-      public_repos: 0,
-      public_gists: 0,
-      followers: 0,
-      following: 0,
-      created_at: LONG_AGO,
-      updated_at: LONG_AGO,
       archived_at: null,
     },
   };

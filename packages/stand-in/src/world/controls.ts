@@ -1,15 +1,6 @@
 import type { Changes, IssueEdit } from "./changes";
 import type { CommentRecord, IssueRecord } from "./records";
-import type {
-  CommentSpec,
-  EventSpec,
-  Facts,
-  IssueSpec,
-  Reactions,
-  RepoSpec,
-  RepoTraits,
-  Role,
-} from "./spec";
+import type { CommentSpec, IssueSpec, Reactions, RepoSpec, RepoTraits, Role } from "./spec";
 import type { RepoRef, World } from "./world";
 
 function found<Value>(value: Value | undefined, what: string): Value {
@@ -46,9 +37,6 @@ export function worldControls(world: World, changes: Changes) {
     setRole(ref: RepoRef, role: Role, login = world.viewer) {
       repo(ref).roles.set(login, role);
     },
-    setTeams(teams: string[], login = world.viewer) {
-      world.teams.set(login, teams);
-    },
     renameLabel: (ref: RepoRef, from: string, to: string) =>
       changes.renameLabel(repo(ref), from, to),
 
@@ -63,13 +51,6 @@ export function worldControls(world: World, changes: Changes) {
     },
     setReactions(ref: RepoRef, number: number, reactions: Reactions) {
       issue(ref, number).reactions = reactions;
-    },
-    setFacts(ref: RepoRef, number: number, facts: Facts) {
-      const target = issue(ref, number);
-      target.facts = { ...target.facts, ...facts };
-    },
-    addEvent(ref: RepoRef, number: number, event: EventSpec) {
-      issue(ref, number).events.push(world.build.event(event, world.now()));
     },
 
     addComment: (ref: RepoRef, number: number, spec: string | CommentSpec) =>
