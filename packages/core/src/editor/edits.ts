@@ -48,11 +48,20 @@ function toggleMarks(state: EditorState, mark: string): EditorState {
 }
 
 function italic(state: EditorState): EditorState {
-  const { start, end } = trimmed(state);
+  const { text } = state;
+  const range = trimmed(state);
+  let { start, end } = range;
+  while (text[start - 1] === "*" && text[end] === "*") [start, end] = [start - 1, end + 1];
+  // Asterisks come in pairs for bold, so an odd one is italic.
+  if ((range.start - start) % 2 === 1) return toggleMarks(state, "*");
   // Underscores do not emphasise inside a word.
-  const isInWord = /[A-Za-z0-9]/.test(state.text.charAt(start - 1) + state.text.charAt(end));
-  return toggleMarks(state, isInWord ? "*" : "_");
+  const isInWord = isLetter(text.charAt(start - 1)) || isLetter(text.charAt(end));
+  if (!isInWord) return toggleMarks(state, "_");
+  return splice(text, range, "*", text.slice(range.start, range.end), "*");
 }
+
+/** Or a digit. Past ASCII it errs towards yes, since asterisks work beside anything. */
+const isLetter = (character: string) => /[A-Za-z0-9]|[^\s -~]/.test(character);
 
 /** The whole lines that the selection touches, without the last one's line break. */
 function selectedLines({ text, selection: { start, end } }: EditorState): Selection {
