@@ -17,8 +17,22 @@ export const systemClock: Clock = {
   yield: () => new Promise((resolve) => setTimeout(resolve, 0)),
 };
 
-export function sleep(clock: Clock, ms: number): Promise<void> {
-  return new Promise((resolve) => clock.after(ms, resolve));
+/** Ends early, and without an error, when `signal` aborts. */
+export function sleep(clock: Clock, ms: number, signal?: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    const cancelTimer = clock.after(ms, finish);
+    signal?.addEventListener("abort", finish);
+    function finish() {
+      cancelTimer();
+      signal?.removeEventListener("abort", finish);
+      resolve();
+    }
+  });
+}
+
+/** As GitHub takes a time: in whole seconds. */
+export function toSince(time: number): string {
+  return `${new Date(time).toISOString().slice(0, 19)}Z`;
 }
 
 export const SECOND = 1000;

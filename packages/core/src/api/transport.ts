@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { SECOND, type Clock } from "../clock";
 import { errorReplySchema, REPLY_HEADERS } from "../contract/replies";
+import { tryJson } from "../json";
 import { ApiError } from "./error";
 
 // Zod would compile its checks with `new Function`, which the web build's security policy forbids.
@@ -112,17 +113,9 @@ function readReply(status: number, headers: Headers, text: string): Reply {
   };
   return {
     status,
-    json: parseJson(text),
+    json: tryJson(text),
     etag: headers.get("etag"),
     serverTime: Number.isNaN(serverTime) ? null : serverTime,
     quota: Object.values(quota).some(Number.isNaN) ? null : quota,
   };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

@@ -1,4 +1,4 @@
-import { MINUTE } from "../clock";
+import { MINUTE, toSince } from "../clock";
 import type { Comment, Issue } from "../contract/issue";
 import type { Session } from "../session/client";
 import type { DraftContent, DraftTarget } from "./draft";
@@ -31,15 +31,13 @@ export async function fetchPosts(
   since: number | undefined,
   page?: string,
 ): Promise<{ posts: Post[]; next: string | undefined; serverTime: number }> {
-  const options = { page, since: since === undefined ? undefined : toWholeSeconds(since) };
+  const options = { page, since: since === undefined ? undefined : toSince(since) };
   const { data, serverTime } =
     issueNumber === null
       ? await api.issues(repoId, options)
       : await api.comments({ repoId, number: issueNumber }, options);
   return { posts: data?.items ?? [], next: data?.next ?? undefined, serverTime };
 }
-
-const toWholeSeconds = (time: number) => `${new Date(time).toISOString().slice(0, 19)}Z`;
 
 export async function cachedPosts(
   { cache }: Session,

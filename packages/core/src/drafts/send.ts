@@ -1,4 +1,4 @@
-import { hasErrorCode } from "../api/error";
+import { isRefusal } from "../api/error";
 import { describeWriteFailure, wasRefused } from "../actions/write-failure";
 import type { IssueRef } from "../contract/issue";
 import type { Session } from "../session/client";
@@ -63,15 +63,7 @@ export async function sendDraft(
     try {
       return await findPosted(session, attempt);
     } catch (error) {
-      const isLost = hasErrorCode(
-        error,
-        "not_found",
-        "gone",
-        "forbidden",
-        "sso_required",
-        "organization_restricted",
-      );
-      if (!isLost || attempt.repoId === draft.repoId) throw error;
+      if (!isRefusal(error) || attempt.repoId === draft.repoId) throw error;
       update({ attempt: null });
       throw new Error(EARLIER_SEND_UNKNOWN, { cause: error });
     }

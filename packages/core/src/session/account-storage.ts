@@ -12,8 +12,6 @@ const WIPE_KEY = "wipe:";
 export const accountPrefix = ({ mode, id }: Viewer) => `${mode}.${id}.`;
 export const cachePrefix = (viewer: Viewer) => `${accountPrefix(viewer)}cache.`;
 
-export type DeviceRecord = ReturnType<typeof openDeviceRecord>;
-
 /** What belongs to no account: who is signed in, and which wipes are unfinished. */
 export function openDeviceRecord(storage: DeviceStorage) {
   const store = storage.small("device", true);

@@ -1,6 +1,7 @@
 import type { ObservableReadable } from "@legendapp/state";
 
 import type { Api } from "../api/api";
+import type { Connection } from "../api/transport";
 import type { IssueCache } from "../cache/cache";
 import type { Clock } from "../clock";
 import type { Viewer } from "../contract/auth";
@@ -10,13 +11,9 @@ import type { Persisted } from "../user/persisted";
 import type { Settings } from "../user/settings";
 
 /** All that the core takes from the device. */
-export interface Platform {
-  /** The backend's origin, without `/api`. */
-  baseUrl: string;
-  fetch: (url: string, init?: RequestInit) => Promise<Response>;
+export interface Platform extends Connection {
   storage: DeviceStorage;
   secrets: SecretStore;
-  clock: Clock;
 }
 
 export interface Account extends Viewer {

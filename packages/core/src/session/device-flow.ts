@@ -1,6 +1,6 @@
 import type { Api } from "../api/api";
 import { hasErrorCode } from "../api/error";
-import { SECOND, type Clock } from "../clock";
+import { SECOND, sleep, type Clock } from "../clock";
 import type { DeviceCode, Grant, PollResult } from "../contract/auth";
 
 const DENIED = "The request was denied on GitHub.";
@@ -23,7 +23,7 @@ export async function runDeviceFlow(options: DeviceFlowOptions): Promise<Grant |
   const deadline = clock.now() + code.expiresIn * SECOND;
   let { interval } = code;
   for (;;) {
-    await wait(clock, interval * SECOND, signal);
+    await sleep(clock, interval * SECOND, signal);
     if (signal.aborted) return null;
     const result = await api.pollDeviceFlow(code.deviceCode).catch((error): PollResult => {
       // The connection often drops while the user is away in the browser.
@@ -39,16 +39,4 @@ export async function runDeviceFlow(options: DeviceFlowOptions): Promise<Grant |
 
 export function isPassing(error: unknown) {
   return hasErrorCode(error, "unreachable", "timeout", "upstream", "rate_limited");
-}
-
-function wait(clock: Clock, ms: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const cancelTimer = clock.after(ms, finish);
-    signal.addEventListener("abort", finish);
-    function finish() {
-      cancelTimer();
-      signal.removeEventListener("abort", finish);
-      resolve();
-    }
-  });
 }

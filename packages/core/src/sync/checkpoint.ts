@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { IssueCache } from "../cache/cache";
 import { takeTurns } from "../concurrency";
-import { parseJson } from "../user/persisted";
+import { parseJson } from "../json";
 
 // Every time here is GitHub's, in epoch milliseconds.
 

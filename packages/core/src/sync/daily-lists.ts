@@ -5,7 +5,7 @@ import { itemsOf, knownPagesSchema, readPages, type FetchPage, type KnownPage } 
 import { DAY } from "../clock";
 import { pageSchema, type Page } from "../contract/replies";
 import type { BulkStore } from "../storage/storage";
-import { parseJson } from "../user/persisted";
+import { parseJson } from "../json";
 
 interface Shelf {
   documents: BulkStore;

@@ -1,6 +1,7 @@
 import { observable, type Observable, type ObservableReadable } from "@legendapp/state";
 import type { z } from "zod";
 
+import { parseJson } from "../json";
 import type { SmallStore } from "../storage/storage";
 
 /** One JSON value under one key. */
@@ -37,16 +38,4 @@ export function readJson<Value>(
   schema: z.ZodType<Value>,
 ): Value | undefined {
   return parseJson(store.get(key), schema);
-}
-
-export function parseJson<Value>(
-  text: string | undefined,
-  schema: z.ZodType<Value>,
-): Value | undefined {
-  if (text === undefined) return undefined;
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return undefined;
-  }
 }

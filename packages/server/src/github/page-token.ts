@@ -1,10 +1,11 @@
+import { toSince } from "@issue-client/core/clock";
 import { decodeBase64Url, encodeBase64Url } from "hono/utils/encode";
 import { z } from "zod";
 
 /** GitHub takes whole seconds in UTC. */
 export const sinceSchema = z.iso
   .datetime({ offset: true, error: "Expected a time such as 2027-01-31T09:30:00Z" })
-  .transform((time) => new Date(time).toISOString().replace(/\.\d+Z$/, "Z"));
+  .transform((time) => toSince(Date.parse(time)));
 
 const cursor = z.string().min(1).max(500);
 

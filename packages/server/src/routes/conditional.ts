@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from "@issue-client/core/api/page-size";
 import type { Page } from "@issue-client/core/contract/replies";
 import { z } from "zod";
 
@@ -40,7 +41,7 @@ export function toPage<Source, Item>(
 
 /** GitHub's parameters for the page that the app asks for. */
 export function pageQuery(c: ApiContext): Record<string, string> {
-  return { per_page: "100", ...queryValueOf(c, "page", pageTokenSchema) };
+  return { per_page: String(PAGE_SIZE), ...queryValueOf(c, "page", pageTokenSchema) };
 }
 
 /** As `pageQuery`, for a list that takes `since`. */
