@@ -3,9 +3,12 @@ const INDENTED = /^(?: {4}|\t)/;
 const LIST_ITEM = /^\s*(?:[-*+]|\d+[.)])\s/;
 const INLINE_CODE =
   /(?<!`)(`+)(?!`)(?:[^\n]|\n(?!\s*\n))*?(?<!`)\1(?!`)|<!--[^]*?(?:-->|$)|<(pre|code)[\s>][^]*?(?:<\/\2>|$)/gi;
-/** Not inside an e-mail address or a path, and not the start of a host's name. */
+/**
+ * Not inside an e-mail address or a path, and not the start of a host's name. The login of an
+ * account that an enterprise manages ends in `_` and its short code.
+ */
 const MENTION =
-  /@(?<![a-z\d/@]@|[a-z\d]_@)([a-z\d][a-z\d-]{0,38}(?:\/[a-z\d][\w-]*)?)(?![a-z\d/-]|[._][a-z\d])/gi;
+  /@(?<![a-z\d/@]@|[a-z\d]_@)([a-z\d][a-z\d-]{0,38}(?:_[a-z\d]+)?(?:\/[a-z\d][\w-]*)?)(?![a-z\d/-]|[._][a-z\d])/gi;
 
 /** The logins and `ORG/TEAM` names that Markdown mentions outside code, as written. */
 export function findMentions(markdown: string): string[] {

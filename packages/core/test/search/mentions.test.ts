@@ -9,6 +9,7 @@ test.each([
   ["a stray ` and @ada\r\n\r\nanother `", ["ada"]],
   ["```js\r\n@decorator\r\n~~~\r\n@still\r\n```\r\n@ada", ["ada"]],
   ["> ~~~\n> @quoted\n> ~~~\n> @ada", ["ada"]],
+  ["@ada_acme, and @snake_case_name", ["ada_acme"]],
   ["```\n@unclosed", []],
   ["text\n\n    @indented\n\n@ada", ["ada"]],
   ["- item\n\n    @ada", ["ada"]],
