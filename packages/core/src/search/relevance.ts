@@ -1,4 +1,5 @@
-import type { Filter } from "../query/filter";
+import { ALL_SCOPES, type Filter } from "../query/filter";
+import { wantedTerms } from "../query/inspect";
 import { listBits } from "./bits";
 import { foldTerm } from "./fold";
 import type { Work } from "./pacer";
@@ -17,13 +18,8 @@ const MAX_WORDS = 8;
 
 /** The words that the filter asks for, as opposed to those that it excludes. */
 export function scoredWords(filter: Filter): string[] {
-  return Array.from(new Set(wanted(filter, true))).slice(0, MAX_WORDS);
-}
-
-function wanted(filter: Filter, positive: boolean): string[] {
-  if (filter.kind === "text") return positive ? wordsOf(foldTerm(filter.text)) : [];
-  if (filter.kind === "not") return wanted(filter.item, !positive);
-  return "items" in filter ? filter.items.flatMap((item) => wanted(item, positive)) : [];
+  const words = wantedTerms(filter, ALL_SCOPES).flatMap((term) => wordsOf(foldTerm(term)));
+  return Array.from(new Set(words)).slice(0, MAX_WORDS);
 }
 
 export function* scoresOf(segment: Segment, words: string[]): Work<Uint32Array> {
