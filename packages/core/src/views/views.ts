@@ -1,8 +1,8 @@
 import type { ObservableReadable } from "@legendapp/state";
 
+import { perSession } from "../actions/per-session";
 import type { Sort } from "../query/filter";
-import type { Session } from "../session/client";
-import type { SmallStore } from "../storage/storage";
+import { StorageFullError, type SmallStore } from "../storage/storage";
 import { persisted } from "../user/persisted";
 import { NO_CONDITIONS } from "./conditions";
 import { describeGroup } from "./describe";
@@ -37,8 +37,24 @@ export function filterLabel(view: ListView, saved: SavedFilter[]): string | null
   return saved.find(({ id }) => id === view.savedId)?.name ?? (describeGroup(view.root) || null);
 }
 
+/** Searching must go on with a full disk, at the price of a restart showing an earlier view. */
+function evenWhenFull(store: SmallStore): SmallStore {
+  return {
+    get: (key) => store.get(key),
+    keys: () => store.keys(),
+    delete: (key) => store.delete(key),
+    set(key, value) {
+      try {
+        store.set(key, value);
+      } catch (error) {
+        if (!(error instanceof StorageFullError)) throw error;
+      }
+    },
+  };
+}
+
 export function openViews(userStore: SmallStore): Views {
-  const view = persisted(userStore, "list-view", listViewSchema, viewOfScope("all"));
+  const view = persisted(evenWhenFull(userStore), "list-view", listViewSchema, viewOfScope("all"));
   const saved = openSavedFilters(userStore);
   const change = (changes: Partial<ListView>) => view.set({ ...view.get(), ...changes });
   const showScope = (scope: Scope, text = "") =>
@@ -72,11 +88,4 @@ export function openViews(userStore: SmallStore): Views {
   };
 }
 
-const opened = new WeakMap<SmallStore, Views>();
-
-/** The one `Views` of a session's account. */
-export function viewsOf({ userStore }: Pick<Session, "userStore">): Views {
-  const views = opened.get(userStore) ?? openViews(userStore);
-  opened.set(userStore, views);
-  return views;
-}
+export const viewsOf = perSession(({ userStore }) => openViews(userStore));

@@ -93,6 +93,13 @@ test("a refused change says why and changes nothing", () => {
   expect(order(views)).toEqual(["0 A", "1 B"]);
 });
 
+test("a full disk does not stop searching", () => {
+  const { storage, views } = launch();
+  storage.fillAfter(0);
+  narrow(views);
+  expect(views.current()).toMatchObject(NARROWED);
+});
+
 test("recent searches are kept latest first, once each, twelve at most", () => {
   const { views, restart } = launch();
   for (const query of [..."abcdefghijklmn", " c ", " "]) views.recent.add(query);
