@@ -22,6 +22,9 @@ export function named(
   return { kind: "name", field, name, match };
 }
 
+export const namesOf = (field: NameField, words: string[]): Record<string, Filter> =>
+  Object.fromEntries(words.map((word) => [word, named(field, word)]));
+
 export function inRange(field: DateField | CountField, bounds: Bounds): Filter {
   return { kind: "range", field, bounds };
 }

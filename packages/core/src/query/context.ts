@@ -14,7 +14,7 @@ export interface QueryContext {
   fieldNames(): string[];
 }
 
-export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory">;
+export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory" | "settings">;
 
 /** Reads names from the cache, so it needs `cache.ready`. */
 export function queryContext({ account, cache, clock, directory }: QuerySession): QueryContext {

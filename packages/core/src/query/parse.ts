@@ -1,12 +1,16 @@
+import { foldTerm } from "../search/fold";
+import { withAddressesRead } from "./address";
 import { allOf, anyOf, not, NOTHING } from "./build";
 import type { QueryContext } from "./context";
 import { ALL_SCOPES, EVERYTHING, type Filter, type Sort, type TextScope } from "./filter";
 import { attempt, QueryProblem } from "./problem";
 import { filterQualifier, IN_QUALIFIER, isQualifierKey, SORT_QUALIFIER } from "./qualifiers";
+import { plainDigits } from "./ranges";
+import { slipNotice } from "./slips";
 import { groupTokens, MAX_QUERY_LENGTH, type Group, type Term } from "./syntax";
 import { tokenize, type QualifierToken } from "./tokens";
 import type { Reading } from "./values";
-import { wordFilter, wordNotice } from "./words";
+import { wordFilter } from "./words";
 
 export interface ParsedQuery {
   /** Matches nothing while there is an `error`. */
@@ -16,14 +20,46 @@ export interface ParsedQuery {
   /** Names the first thing that cannot be answered. */
   error: string | null;
   /** Says how the query was read, where that might surprise. */
-  notice: string | null;
+  notices: string[];
 }
+
+/** `comments:1,500` may mean one number, while `number:1,500` hardly does. */
+const THOUSANDS = /^(?!number).+[:<>=.]\d{1,3},\d{3}(?!\d)/i;
 
 /** Never throws. With a `caret`, the value that it is at may be half typed. */
 export function parseQuery(query: string, context: QueryContext, caret?: number): ParsedQuery {
-  const parsed = attempt(() => new Parser(query, context, caret).parse());
+  const parsed = attempt(() => {
+    refuseTooLong(query);
+    const read = withAddressesRead(query);
+    if (read === query) return new Parser(query, context, caret).parse();
+    const { notices, ...rest } = new Parser(read, context, undefined).parse();
+    return { ...rest, notices: [`The address is read as “${read.trim()}”.`, ...notices] };
+  });
   if (!(parsed instanceof QueryProblem)) return parsed;
-  return { filter: NOTHING, sort: null, error: parsed.message, notice: null };
+  return { filter: NOTHING, sort: null, error: parsed.message, notices: [] };
+}
+
+function refuseTooLong({ length }: string): void {
+  if (length <= MAX_QUERY_LENGTH) return;
+  throw new QueryProblem(
+    `A search can be at most ${MAX_QUERY_LENGTH} characters long, and this one has ${length}.`,
+  );
+}
+
+/**
+ * GitHub has read a space between places as OR and as AND. Only OR is of use in `org:a repo:b/c`,
+ * and only AND in `org:a repo:a/b`.
+ */
+function joinFamily(members: Filter[]): Filter {
+  const either = anyOf(members);
+  if (members.length < 2 || either.kind !== "or") return either;
+  const names = either.items.filter((it) => it.kind === "name");
+  const owners = names.filter(({ field }) => field === "owner");
+  const repositories = names.filter(({ field }) => field === "repo");
+  const overlap = repositories.some((repository) =>
+    owners.some(({ name }) => foldTerm(repository.name).startsWith(`${foldTerm(name)}/`)),
+  );
+  return overlap ? allOf([anyOf(owners), anyOf(repositories)]) : either;
 }
 
 const isPresent = <Item>(item: Item | null): item is Item => item !== null;
@@ -31,7 +67,7 @@ const isPresent = <Item>(item: Item | null): item is Item => item !== null;
 /** Its methods return null for a part that asks for nothing, which is then left out. */
 class Parser {
   private sort: Sort | null = null;
-  private notice: string | null = null;
+  private readonly notices = new Set<string>();
 
   constructor(
     private readonly query: string,
@@ -40,18 +76,17 @@ class Parser {
   ) {}
 
   parse(): ParsedQuery {
-    const { length } = this.query;
-    if (length > MAX_QUERY_LENGTH) {
-      throw new QueryProblem(
-        `A search can be at most ${MAX_QUERY_LENGTH} characters long, and this one has ${length}.`,
-      );
-    }
     const filter = this.group(groupTokens(tokenize(this.query, isQualifierKey)), ALL_SCOPES);
-    return { filter: filter ?? EVERYTHING, sort: this.sort, error: null, notice: this.notice };
+    return {
+      filter: filter ?? EVERYTHING,
+      sort: this.sort,
+      error: null,
+      notices: [...this.notices],
+    };
   }
 
   private notify(notice: string | undefined): void {
-    this.notice ??= notice ?? null;
+    if (notice) this.notices.add(notice);
   }
 
   /** An `in:` holds for its own run, and for the runs of its group that have none. */
@@ -64,19 +99,23 @@ class Parser {
   }
 
   private scopes(terms: Term[]): TextScope[] | null {
-    const wanted = terms.flatMap(({ body, negated }) => {
-      if (body.kind !== "qualifier" || body.key !== IN_QUALIFIER.key) return [];
-      const listed = this.values(body, IN_QUALIFIER.values.read);
-      if (!negated || listed.length === 0) return listed;
-      return ALL_SCOPES.filter((scope) => !listed.includes(scope));
-    });
-    return wanted.length > 0 ? ALL_SCOPES.filter((scope) => wanted.includes(scope)) : null;
+    const wanted: TextScope[] = [];
+    const unwanted: TextScope[] = [];
+    for (const { body, negated } of terms) {
+      if (body.kind !== "qualifier" || body.key !== IN_QUALIFIER.key) continue;
+      (negated ? unwanted : wanted).push(...this.values(body, IN_QUALIFIER.values.read));
+    }
+    if (wanted.length + unwanted.length === 0) return null;
+    return ALL_SCOPES.filter(
+      (scope) => (wanted.length === 0 || wanted.includes(scope)) && !unwanted.includes(scope),
+    );
   }
 
   private run(terms: Term[], scopes: TextScope[]): Filter | null {
     const required: Filter[][] = [];
     const families = new Map<string, Filter[]>();
-    for (const term of terms) {
+    for (const [at, term] of terms.entries()) {
+      this.notify(slipNotice(terms, at));
       const filter = this.term(term, scopes);
       if (!filter) continue;
       const { body, negated, afterAnd } = term;
@@ -86,7 +125,7 @@ class Parser {
       alternatives.push(filter);
       if (family) families.set(family, alternatives);
     }
-    return required.length > 0 ? allOf(required.map(anyOf)) : null;
+    return required.length > 0 ? allOf(required.map(joinFamily)) : null;
   }
 
   private term({ body, negated }: Term, scopes: TextScope[]): Filter | null {
@@ -94,8 +133,10 @@ class Parser {
     let filter: Filter | null = null;
     if (body.kind === "group") filter = this.group(body, scopes);
     else if (body.text.trim() !== "") {
-      this.notify(wordNotice(body));
-      filter = wordFilter(body, scopes);
+      if (scopes.length === 0) {
+        throw new QueryProblem(`“in:” leaves nowhere to look for “${body.text}”.`);
+      }
+      filter = wordFilter(body, scopes, this.context);
     }
     return filter && negated ? not(filter) : filter;
   }
@@ -112,6 +153,9 @@ class Parser {
     if (!qualifier) return null;
     const filters = this.values(token, qualifier.values.read);
     if (filters.length === 0) return null;
+    if (THOUSANDS.test(plainDigits(this.written(token)))) {
+      this.notify(`“${this.written(token)}” is read as a list. Write a number without commas.`);
+    }
     if (!negated) return anyOf(filters);
     const domain = qualifier.domain ? anyOf(this.values(token, qualifier.domain)) : EVERYTHING;
     return allOf([domain, not(anyOf(filters))]);
@@ -122,8 +166,8 @@ class Parser {
     if (given.length === 0 && this.caret !== token.end) {
       this.notify(`“${this.written(token)}” is left out: its value must follow with no space.`);
     }
-    return given.flatMap(({ text, quoted, end }) => {
-      const typing = this.caret === end;
+    return given.flatMap(({ text, quoted, closed, end }) => {
+      const typing = this.caret === end && !closed;
       const notify = (notice: string) => this.notify(notice);
       const meaning = attempt(() => read({ text, quoted, typing, context: this.context, notify }));
       if (!(meaning instanceof QueryProblem)) return [meaning];

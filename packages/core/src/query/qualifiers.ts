@@ -1,8 +1,20 @@
-import { allOf, anyOf, flag, has, IS_ISSUE, IS_PULL_REQUEST, named, not } from "./build";
-import type { Filter, NameField, TextScope } from "./filter";
+import { foldTerm } from "../search/fold";
+import { allOf, flag, has, IS_ISSUE, IS_PULL_REQUEST, named, namesOf, not } from "./build";
+import type { Filter, TextScope } from "./filter";
 import { QueryProblem } from "./problem";
+import { reviewers, reviewValues, teamMemberValues } from "./reviews";
 import { SORT_VALUES } from "./sorts";
-import { choice, counts, dates, fieldValues, isViewer, names, ownedNames, people } from "./values";
+import {
+  choice,
+  counts,
+  dates,
+  fieldValues,
+  isAny,
+  nameInAddress,
+  names,
+  ownedNames,
+  people,
+} from "./values";
 import type { Reading, Values } from "./values";
 
 export interface Qualifier<Meaning = Filter> {
@@ -19,9 +31,6 @@ export const FIELD_PREFIX = "field.";
 
 const mapValues = <From, To>(record: Record<string, From>, map: (value: From) => To) =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, map(value)]));
-
-const namesOf = (field: NameField, words: string[]) =>
-  Object.fromEntries(words.map((word) => [word, named(field, word)]));
 
 const pullRequestsWhere = (filter: Filter) => allOf([IS_PULL_REQUEST, filter]);
 
@@ -82,7 +91,14 @@ const issueTypes = names("type", "type");
 const typeValues: Values = {
   ...issueTypes,
   offers: [...KINDS.keys()].map((value) => ({ value })),
-  read: (reading) => KINDS.get(reading.text.toLowerCase()) ?? issueTypes.read(reading),
+  read(reading) {
+    const typed = foldTerm(reading.text);
+    const guesses =
+      reading.typing &&
+      !reading.context.names("type").some(({ folded }) => folded.startsWith(typed));
+    const kind = [...KINDS].find(([word]) => (guesses ? word.startsWith(typed) : word === typed));
+    return kind?.[1] ?? issueTypes.read(reading);
+  },
 };
 
 const linkers = choice({ pr: IS_ISSUE, issue: IS_PULL_REQUEST });
@@ -95,44 +111,14 @@ const projects = ownedNames("project", "project", "/");
 const projectValues: Values = {
   ...projects,
   read(reading) {
-    if (reading.text.split("/").length < 3) return projects.read(reading);
+    if (nameInAddress(reading.text).split("/").length < 3) return projects.read(reading);
     throw new QueryProblem("That names a classic project, and those are not synced.");
   },
 };
 
 const headValues: Values = {
   fields: ["head"],
-  read: ({ text }) => (text === "*" ? has("head") : named("head", text, "prefix")),
-};
-
-const requestedOfTeams = ({ context }: Reading) =>
-  anyOf(context.teams().map((team) => named("requestedTeam", team)));
-
-/** GitHub tells us the viewer's teams and nobody else's. */
-function reviewers(...fields: NameField[]): Values {
-  const direct = people("reviewer", ...fields);
-  return {
-    ...direct,
-    read(reading) {
-      if (isViewer(reading)) return anyOf([direct.read(reading), requestedOfTeams(reading)]);
-      const filter = direct.read(reading);
-      reading.notify(
-        `Requests to the teams of “${reading.text}” are left out: only yours are known.`,
-      );
-      return filter;
-    },
-  };
-}
-
-const teamMemberValues: Values = {
-  offers: [{ value: "@me" }],
-  read(reading) {
-    if (isViewer(reading)) return requestedOfTeams(reading);
-    throw new QueryProblem(
-      "Only your own teams are known. Use @me.",
-      "@me".startsWith(reading.text),
-    );
-  },
+  read: (reading) => (isAny(reading) ? has("head") : named("head", reading.text, "prefix")),
 };
 
 const ASSOCIATIONS = [
@@ -213,11 +199,7 @@ export const FILTER_QUALIFIERS: Qualifier[] = [
     "Draft pull requests",
     choice({ true: flag("draft"), false: pullRequestsWhere(not(flag("draft"))) }),
   ),
-  row(
-    "review",
-    "Review status",
-    choice(namesOf("review", ["none", "required", "approved", "changes_requested"])),
-  ),
+  row("review", "Review status", reviewValues),
   row("reviewed-by", "Reviewed by", people("reviewer", "reviewedBy")),
   row("review-requested", "Review asked of", reviewers("requestedUser")),
   row("user-review-requested", "Review asked directly of", people("reviewer", "requestedUser")),
@@ -244,7 +226,7 @@ export const IN_QUALIFIER = row(
 export const SORT_QUALIFIER = row("sort", "Order of the results", SORT_VALUES);
 
 /** Keys of GitHub's searches for repositories, code, commits and discussions. */
-export const FOREIGN_KEYS = [
+const FOREIGN_KEYS = [
   "stars",
   "forks",
   "fork",

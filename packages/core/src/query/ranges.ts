@@ -7,18 +7,25 @@ type ReadPoint = (text: string) => Bounds;
 
 const COMPARISON = /^(>=|<=|>|<|=|≥|≤)(.*)$/;
 
+/** NFKC turns full-width digits into plain ones, and an ellipsis into three dots. */
+export const plainDigits = (text: string): string =>
+  text.normalize("NFKC").replace(/[–−]/g, "-").trim();
+
+export const exactly = (value: number): Bounds => ({ min: value, max: value });
+export const above = ({ max }: Bounds, step = 1): Bounds => ({ min: max + step, max: Infinity });
+export const below = ({ min }: Bounds, step = 1): Bounds => ({ min: -Infinity, max: min - step });
+
 /** `n`, `>n`, `>=n`, `<n`, `<=n`, `a..b`, `a..*` and `*..b`. `step` is the least difference. */
 export function readRange(written: string, readPoint: ReadPoint, step = 1): Bounds {
-  // NFKC turns full-width digits into plain ones, and an ellipsis into three dots.
-  const text = written.normalize("NFKC").replace(/[–−]/g, "-").trim();
+  const text = plainDigits(written);
   if (/[^.]\.$/.test(text)) throw new QueryProblem("A range has two dots, as in 1..5.", true);
   const [, operator, operand = ""] = COMPARISON.exec(text) ?? [];
   if (operator) {
-    const { min, max } = readPoint(operand);
-    if (operator === ">") return { min: max + step, max: Infinity };
-    if (operator === "<") return { min: -Infinity, max: min - step };
-    if (operator === "=") return { min, max };
-    return operator === ">=" || operator === "≥" ? { min, max: Infinity } : { min: -Infinity, max };
+    const point = readPoint(operand);
+    if (operator === ">") return above(point, step);
+    if (operator === "<") return below(point, step);
+    if (operator === "=") return point;
+    return /[>≥]/.test(operator) ? { ...point, max: Infinity } : { ...point, min: -Infinity };
   }
   const [from = "", to, ...more] = text.split(/\.{2,3}/);
   const isOpen = (end: string) => end === "*" || end === "";
@@ -26,12 +33,11 @@ export function readRange(written: string, readPoint: ReadPoint, step = 1): Boun
   if (to === undefined || more.length > 0) return readPoint(text);
   const min = isOpen(from) ? -Infinity : readPoint(from).min;
   const max = isOpen(to) ? Infinity : readPoint(to).max;
-  if (min > max)
-    throw new QueryProblem("The range ends before it starts.", to.length < from.length);
-  return { min, max };
+  if (min <= max) return { min, max };
+  // `5..1` is on the way to `5..10`.
+  const unfinished = to.length < from.length || /^\d{1,3}$/.test(to);
+  throw new QueryProblem("The range ends before it starts.", unfinished);
 }
-
-const exactly = (value: number): Bounds => ({ min: value, max: value });
 
 export function readCount(text: string): Bounds {
   // "000" is what a comma list leaves of "1,000".

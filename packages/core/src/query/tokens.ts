@@ -7,6 +7,8 @@ export interface Span {
 export interface Value extends Span {
   text: string;
   quoted: boolean;
+  /** Its closing quote is there, so nothing more of it is to come. */
+  closed?: boolean;
 }
 
 export interface QualifierToken extends Span {
@@ -32,17 +34,19 @@ const SINGLE_QUOTES = "'‘’";
 const OPENERS = "(（";
 const CLOSERS = ")）";
 const COMMAS = ",，";
+/** With the invisible marks that come along when text is copied from a page. */
+const SPACES = "\\s\\u200b\\u200e\\u200f\\u202a-\\u202e\\u2060\\u2066-\\u2069";
 
-const SPACE = /[\s\u200b]/;
-const OPERATOR = /^(AND|OR|NOT)(?=$|[\s(（])/;
+const SPACE = new RegExp(`[${SPACES}]`);
+const OPERATOR = new RegExp(`^(AND|OR|NOT)(?=$|[${SPACES}${OPENERS}${CLOSERS}${DOUBLE_QUOTES}])`);
 const OPERATORS = { AND: "and", OR: "or", NOT: "not" } as const;
 /** `--flag`, `->` and `-1` are text. */
 const NEGATION = /^[-－−–](?=$|[\sA-Za-z"(#@]|[^ -~])/;
 const QUOTED_FIELD = `field\\.[${DOUBLE_QUOTES}][^${DOUBLE_QUOTES}]*[${DOUBLE_QUOTES}]`;
-const KEY = new RegExp(`^(${QUOTED_FIELD}|[^\\s:：()]+)[:：](?![:：]|//)`, "i");
+const KEY = new RegExp(`^(${QUOTED_FIELD}|[^${SPACES}:：()]+)[:：](?![:：]|//)`, "i");
 const ANY_DOUBLE_QUOTE = new RegExp(`[${DOUBLE_QUOTES}]`, "g");
 const NEEDS_QUOTES = new RegExp(
-  `[\\s\\u200b${DOUBLE_QUOTES}${OPENERS}${CLOSERS}${COMMAS}]|^[${SINGLE_QUOTES}:：/]|^\\*?$`,
+  `[${SPACES}${DOUBLE_QUOTES}${OPENERS}${CLOSERS}${COMMAS}]|^[${SINGLE_QUOTES}:：/]|^\\*?$`,
 );
 const NEEDS_ESCAPE = new RegExp(`[\\\\${DOUBLE_QUOTES}]`, "g");
 
@@ -55,9 +59,8 @@ export function quoteValue(name: string): string {
 export function tokenize(query: string, isKey: (key: string) => boolean): Token[] {
   const tokens: Token[] = [];
   let at = 0;
-  let openGroups = 0;
-  // Parentheses opened inside a word, as in `max(a, b)`, whose closers are text too.
-  let openInText = 0;
+  // A parenthesis that opens inside a word, as in `max(a, b)`, is text, and so is its closer.
+  const unclosed: ("group" | "text")[] = [];
 
   const isAt = (characters: string) => at < query.length && characters.includes(query.charAt(at));
 
@@ -69,18 +72,19 @@ export function tokenize(query: string, isKey: (key: string) => boolean): Token[
       if (isAt("\\") && next !== "" && escapable.includes(next)) at++;
       text += query.charAt(at++);
     }
-    if (at < query.length) at++;
-    return { start, end: at, text, quoted: true };
+    const closed = at < query.length;
+    if (closed) at++;
+    return { start, end: at, text, quoted: true, closed };
   }
 
   function readBare(isValue: boolean): Value {
     const start = at;
     for (; at < query.length && !SPACE.test(query.charAt(at)); at++) {
       if (isValue && isAt(COMMAS)) break;
-      if (isAt(OPENERS)) openInText++;
+      if (isAt(OPENERS)) unclosed.push("text");
       else if (isAt(CLOSERS)) {
-        if (openInText > 0) openInText--;
-        else if (openGroups > 0 || isValue) break;
+        if (unclosed.at(-1) === "text") unclosed.pop();
+        else if (unclosed.length > 0 || isValue) break;
       }
     }
     return { start, end: at, text: query.slice(start, at), quoted: false };
@@ -101,11 +105,11 @@ export function tokenize(query: string, isKey: (key: string) => boolean): Token[
     const start = at;
     const rest = query.slice(at);
     if (isAt(OPENERS)) {
-      openGroups++;
+      unclosed.push("group");
       return { kind: "open", start, end: ++at };
     }
-    if (isAt(CLOSERS) && openInText === 0) {
-      openGroups = Math.max(0, openGroups - 1);
+    if (isAt(CLOSERS) && unclosed.at(-1) !== "text") {
+      unclosed.pop();
       return { kind: "close", start, end: ++at };
     }
     if (isAt(DOUBLE_QUOTES)) return { kind: "text", ...readQuoted(DOUBLE_QUOTES, DOUBLE_QUOTES) };

@@ -29,7 +29,7 @@ export interface Values<Meaning = Filter> {
   fields?: NameField[];
 }
 
-export const ME = "@me";
+const ME = "@me";
 const COPILOT = "@copilot";
 const COPILOT_LOGINS = ["Copilot", "copilot-swe-agent[bot]", "copilot-pull-request-reviewer[bot]"];
 
@@ -63,15 +63,19 @@ export function choice<Meaning>(
   };
 }
 
+export const isAny = ({ text, quoted }: Reading): boolean => !quoted && spelling(text) === "*";
+
 const inAny = (fields: NameField[], name: string, match?: "prefix") =>
   anyOf(fields.map((field) => named(field, name, match)));
 
 const prefixNotice = (noun: string, text: string) =>
   `Matching every ${noun} that starts with “${text}”.`;
 
+const absenceNotice = (noun: string, text: string) => `Nothing cached has the ${noun} “${text}”.`;
+
 function readName(noun: string, fields: NameField[], reading: Reading): Filter {
-  const { text, quoted, typing, context, notify } = reading;
-  if (text === "*" && !quoted) return anyOf(fields.map(has));
+  const { text, typing, context, notify } = reading;
+  if (isAny(reading)) return anyOf(fields.map(has));
   const typed = foldTerm(text);
   const someName = (test: (name: string) => boolean) =>
     fields.some((field) => context.names(field).some(({ folded }) => test(folded)));
@@ -81,7 +85,7 @@ function readName(noun: string, fields: NameField[], reading: Reading): Filter {
     notify(prefixNotice(noun, text));
     return inAny(fields, text, "prefix");
   }
-  notify(`Nothing cached has the ${noun} “${text}”.`);
+  notify(absenceNotice(noun, text));
   return inAny(fields, text);
 }
 
@@ -90,26 +94,39 @@ export function names(noun: string, field: NameField): Values {
   return { fields: [field], read: (reading) => readName(noun, [field], reading) };
 }
 
-/** A login, with or without `@`; `@me`, `@copilot` or `app/NAME`. */
+/** The logins meant by one with or without `@`, by `@me`, by `@copilot` or by `app/NAME`. */
+export function loginsMeant(written: string, viewerLogin: string): string[] {
+  const text = written.normalize("NFKC");
+  if (text.toLowerCase() === ME) return [viewerLogin];
+  if (text.toLowerCase() === COPILOT) return COPILOT_LOGINS;
+  return [text.replace(/^@(?=.)/, "").replace(/^app\/(.+)/i, "$1[bot]")];
+}
+
+/** `@me`, or the start of it at the caret. */
+export function saysMe({ text, typing }: Reading): boolean {
+  return typing ? ME.startsWith(spelling(text)) : spelling(text) === ME;
+}
+
 export function people(noun: string, ...fields: NameField[]): Values {
   return {
     fields,
     offers: [{ value: ME, hint: "You" }],
     read(reading) {
-      const typed = reading.text.toLowerCase();
-      if (typed === ME || (reading.typing && ME.startsWith(typed))) {
-        return inAny(fields, reading.context.login);
-      }
-      if (typed === COPILOT) return anyOf(COPILOT_LOGINS.map((login) => inAny(fields, login)));
-      const text = reading.text.replace(/^@/, "").replace(/^app\/(.+)/i, "$1[bot]");
-      return readName(noun, fields, { ...reading, text });
+      const { text, context } = reading;
+      if (saysMe(reading)) return inAny(fields, context.login);
+      const logins = loginsMeant(text, context.login);
+      if (logins.length > 1) return anyOf(logins.map((login) => inAny(fields, login)));
+      return readName(noun, fields, { ...reading, text: logins[0]! });
     },
   };
 }
 
-export function isViewer({ text, context }: Reading): boolean {
-  const typed = text.toLowerCase();
-  return typed === ME || typed.replace(/^@/, "") === context.login.toLowerCase();
+/** The project, issue or repository whose page the text is the address of, or else the text. */
+export function nameInAddress(text: string): string {
+  return text
+    .replace(/^https?:\/\/[^/]+\/(?:orgs|users)\/([^/]+)\/projects\/(\d+).*$/, "$1/$2")
+    .replace(/^https?:\/\/[^/]+\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+).*$/, "$1#$2")
+    .replace(/^https?:\/\/[^/]+\/([^/]+\/[^/]+)\/?$/, "$1");
 }
 
 /** A name that starts with its owner. Without one, it stands for every cached name that ends so. */
@@ -117,18 +134,25 @@ export function ownedNames(noun: string, field: NameField, separator: "/" | "#")
   return {
     fields: [field],
     read(reading) {
-      const text = reading.text
-        .replace(/^https?:\/\/[^/]+\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+).*$/, "$1#$2")
-        .replace(/^[@#]/, "");
+      // Logins are mentioned like teams, and must not pass for one.
+      if (isAny(reading)) return named(field, separator, "contains");
+      const known = reading.context.names(field).filter((it) => it.folded.includes(separator));
+      const text = nameInAddress(reading.text).replace(/^[@#]/, "");
       const ending = separator + foldTerm(text);
-      const begun = reading.context.names(field).filter((it) => it.folded.includes(ending));
+      const begun = known.filter((it) => it.folded.includes(ending));
       const whole = begun.filter((it) => it.folded.endsWith(ending));
       if (whole.length > 0) return anyOf(whole.map(({ name }) => named(field, name)));
       if (reading.typing && begun.length > 0) {
         reading.notify(prefixNotice(noun, text));
         return named(field, ending, "contains");
       }
-      return readName(noun, [field], { ...reading, text });
+      if (text.includes(separator)) return readName(noun, [field], { ...reading, text });
+      const owned = known.filter((it) => reading.typing && it.folded.startsWith(foldTerm(text)));
+      reading.notify((owned.length > 0 ? prefixNotice : absenceNotice)(noun, text));
+      // No name is a bare ending. Unlike `NOTHING`, it still tells which facts the query needs.
+      return owned.length > 0
+        ? anyOf(owned.map(({ name }) => named(field, name)))
+        : named(field, ending);
     },
   };
 }
@@ -164,13 +188,14 @@ const FIELD_STEP = 1e-6;
 export function fieldValues(writtenName: string): Values {
   return {
     offers: [{ value: "*", hint: "Any value" }],
-    read({ text, quoted, context, notify }) {
+    read(reading) {
+      const { text, quoted, context, notify } = reading;
       const field = context.fieldNames().find((it) => spelling(it) === spelling(writtenName));
       if (field === undefined) {
-        notify(`Nothing cached has the field “${writtenName}”.`);
+        notify(absenceNotice("field", writtenName));
         return NOTHING;
       }
-      if (text === "*" && !quoted) return { kind: "field", field, value: null };
+      if (isAny(reading)) return { kind: "field", field, value: null };
 
       const asNumber = attempt(() => readRange(text, readDecimal, FIELD_STEP));
       const range =

@@ -1,31 +1,42 @@
 import { allOf, anyOf, inRange, named } from "./build";
+import type { QueryContext } from "./context";
 import { ALL_SCOPES, type Filter, type TextScope } from "./filter";
+import { exactly } from "./ranges";
 import type { TextToken } from "./tokens";
 
-const ISSUE_NUMBER = /^([\w.-]+\/[\w.-]+)?[#＃](\d{1,15})$/;
+/** `#000` is a colour. */
+const ISSUE_NUMBER = /^([\w./-]*)#([1-9]\d{0,14})$/;
 const COMMIT_ID = /^[\da-f]{7,40}$/i;
-/** Leaves out `std::vector`, URLs, `localhost:8080` and `error:`. */
-const QUALIFIER_LOOKALIKE = /^([a-z][a-z-]+:)[a-z"“@<>*]/i;
 
-/** What a word or phrase outside any qualifier asks for. */
-export function wordFilter({ text, quoted }: TextToken, scopes: TextScope[]): Filter {
-  const asText = (words: string): Filter => ({ kind: "text", text: words, scopes });
-  if (quoted) return asText(text);
-
-  const [, repoName, digits] = ISSUE_NUMBER.exec(text) ?? [];
-  if (digits) {
-    const numbered = inRange("number", { min: Number(digits), max: Number(digits) });
-    return repoName ? allOf([named("repo", repoName), numbered]) : numbered;
-  }
-  if (COMMIT_ID.test(text) && scopes.length === ALL_SCOPES.length) {
-    return anyOf([asText(text), named("commit", text, "prefix")]);
-  }
+export function textFilter(text: string, scopes: TextScope[]): Filter {
   // iOS turns the two hyphens of `--flag` into a dash.
-  if (text.includes("—")) return anyOf([asText(text), asText(text.replace(/—/g, "--"))]);
-  return asText(text);
+  const spellings = new Set([text, text.replace(/—/g, "--")]);
+  return anyOf(Array.from(spellings, (words) => ({ kind: "text", text: words, scopes })));
 }
 
-export function wordNotice({ text, quoted }: TextToken): string | undefined {
-  const key = quoted ? undefined : QUALIFIER_LOOKALIKE.exec(text)?.[1];
-  return key && `“${key}” is not a qualifier, so “${text}” is searched as text.`;
+/** A reference to a repository that is not cached names no item, but issues may quote it. */
+function itemFilter(reference: string, context: QueryContext): Filter | undefined {
+  const [, repoName, digits] = ISSUE_NUMBER.exec(reference.normalize("NFKC")) ?? [];
+  if (!digits) return undefined;
+  const numbered = inRange("number", exactly(Number(digits)));
+  if (!repoName) return numbered;
+  const repositories = context
+    .names("repo")
+    .filter(({ folded }) => `/${folded}`.endsWith(`/${repoName.toLowerCase()}`))
+    .map(({ name }) => named("repo", name));
+  return repositories.length > 0 ? allOf([anyOf(repositories), numbered]) : undefined;
+}
+
+/** What a word or phrase outside any qualifier asks for. */
+export function wordFilter(
+  { text, quoted }: TextToken,
+  scopes: TextScope[],
+  context: QueryContext,
+): Filter {
+  const asText = textFilter(text, scopes);
+  if (quoted) return asText;
+  if (COMMIT_ID.test(text) && scopes.length === ALL_SCOPES.length) {
+    return anyOf([asText, named("commit", text, "prefix")]);
+  }
+  return itemFilter(text, context) ?? asText;
 }

@@ -3,9 +3,10 @@ import type { QueryContext } from "../query/context";
 import { ALL_SCOPES, EVERYTHING, type Bounds, type Filter } from "../query/filter";
 import { attempt, QueryProblem } from "../query/problem";
 import { KINDS, STATES } from "../query/qualifiers";
-import { readCount, readDate } from "../query/ranges";
+import { above, below, exactly, plainDigits, readCount, readDate } from "../query/ranges";
 import { MAX_QUERY_LENGTH } from "../query/syntax";
-import { ME } from "../query/values";
+import { loginsMeant } from "../query/values";
+import { textFilter } from "../query/words";
 import { conditionsOf, FIELD_RULES, isGroup, MAX_CONDITIONS } from "./conditions";
 import type { Condition, ConditionGroup, Operator } from "./conditions";
 
@@ -19,21 +20,21 @@ const STATE_FILTERS = new Map([
   ["draft", allOf([STATES.open, flag("draft")])],
 ]);
 
-function compare(operator: Operator, { min, max }: Bounds): Bounds {
-  if (operator === "after" || operator === "gt") return { min: max + 1, max: Infinity };
-  if (operator === "before" || operator === "lt") return { min: -Infinity, max: min - 1 };
-  return { min, max };
+function compare(operator: Operator, point: Bounds): Bounds {
+  if (operator === "after" || operator === "gt") return above(point);
+  return operator === "before" || operator === "lt" ? below(point) : point;
 }
 
 function matching({ field, operator }: Condition, text: string, context: Context): Filter {
   switch (field) {
     case "text":
-      return { kind: "text", text, scopes: ALL_SCOPES };
+      // The value is a phrase with or without quotes around it.
+      return textFilter(text.replace(/^["“„](\S[^"“”]*)["“”]$/, "$1"), ALL_SCOPES);
     case "created":
     case "updated":
-      return inRange(field, compare(operator, readDate(text.normalize("NFKC"), context.now)));
+      return inRange(field, compare(operator, readDate(plainDigits(text), context.now)));
     case "comments": {
-      const count = attempt(() => readCount(text.normalize("NFKC")));
+      const count = attempt(() => readCount(plainDigits(text)));
       if (count instanceof QueryProblem) throw new QueryProblem("Use a whole number.");
       return inRange(field, compare(operator, count));
     }
@@ -43,12 +44,12 @@ function matching({ field, operator }: Condition, text: string, context: Context
       return state;
     }
     case "type":
-      return KINDS.get(text) ?? named(field, text);
+      return KINDS.get(text.toLowerCase()) ?? named(field, text);
     default: {
       const isPerson = field === "author" || field === "assignee";
-      if (isPerson && text.toLowerCase() === ME) return named(field, context.login);
-      const name = isPerson ? text.replace(/^@(?=.)/, "") : text;
-      return named(field, name, operator === "contains" ? "contains" : "exact");
+      const names = isPerson ? loginsMeant(text, context.login) : [text];
+      const match = operator === "contains" ? "contains" : "exact";
+      return anyOf(names.map((name) => named(field, name, match)));
     }
   }
 }
@@ -58,7 +59,7 @@ function conditionFilter(condition: Condition, context: Context): Filter {
   const { label, operators, names } = FIELD_RULES[field];
   if (!operators.includes(operator))
     throw new QueryProblem(`${label} cannot be compared that way.`);
-  if (operator === "none") return names ? not(has(names)) : inRange("comments", { min: 0, max: 0 });
+  if (operator === "none") return names ? not(has(names)) : inRange("comments", exactly(0));
 
   const text = String(value).trim();
   if (text === "") throw new QueryProblem(`${label} needs a value.`, true);

@@ -19,6 +19,8 @@ export interface ResolvedView {
   notice: string | null;
 }
 
+/** More would push the results off a phone's screen. */
+const MAX_NOTICES = 3;
 const PROJECT_SCOPES = ["read:project", "project"];
 
 function factsNotice(filter: Filter, { account, cache }: QuerySession): string | null {
@@ -59,18 +61,22 @@ export function resolveView(view: Criteria, session: QuerySession, caret?: numbe
   if (typeof view.scope === "number") {
     const repository = session.cache.repository(view.scope);
     if (!repository) return refused("This view's repository is not in the cache.");
+    if (session.settings.get().excludedRepoIds.includes(repository.id)) {
+      return refused(`${repository.fullName} is left out of sync, so it is not searched.`);
+    }
     parts.unshift(named("repo", repository.fullName));
   } else {
     parts.unshift(filterOf(BUILT_IN_VIEWS[view.scope]));
   }
 
   const filter = allOf(parts);
+  const notices = [factsNotice(filter, session) ?? [], typed.notices].flat();
   return {
     filter,
     sort,
     titleTerms: wantedTerms(filter, ["title"]),
     excerptTerms: wantedTerms(filter, ["body", "comments"]),
     error: null,
-    notice: factsNotice(filter, session) ?? typed.notice,
+    notice: notices.slice(0, MAX_NOTICES).join(" ") || null,
   };
 }

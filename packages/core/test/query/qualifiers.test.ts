@@ -40,6 +40,7 @@ const MATCHES = Object.entries({
   "segfault in:comments": "crash",
   "#1": "crash internal twin",
   "acme/tool#1": "crash",
+  "intranet#1": "internal",
   "number:>6": "merged rejected",
   e1109ab: "queued",
   "is:open": "crash docs queued draft internal",
@@ -79,6 +80,8 @@ const MATCHES = Object.entries({
   "mentions:dee": "docs",
   "mentions:ana": "",
   "team:acme/core": "crash",
+  "team:*": "crash",
+  "team:dee": "",
   "involves:ana": "crash fixed",
   "involves:dee involves:eve": "docs internal twin",
   "involves:bo": "crash docs fixed",
@@ -145,7 +148,7 @@ const MATCHES = Object.entries({
   "status:success": "queued merged",
   "status:failure": "rejected",
   "status:pending": "draft",
-  "review:none": "merged",
+  "review:none": "draft merged",
   "review:required": "draft",
   "review:approved": "queued",
   "review:changes_requested": "rejected",
@@ -153,6 +156,7 @@ const MATCHES = Object.entries({
   "reviewed-by:@copilot": "rejected",
   "review-requested:@me": "draft merged",
   "review-requested:ana": "merged",
+  "review-requested:*": "draft merged rejected",
   "user-review-requested:@me": "merged",
   "team-review-requested:acme/web": "rejected",
   "team-review-requested-user:@me": "draft",
@@ -239,6 +243,12 @@ describe("from GitHub through sync to the list", () => {
   });
 });
 
+test("a view of a repository that is left out of sync says so", async () => {
+  const { session } = await syncedHarness(WORLD);
+  session.settings.set({ ...session.settings.get(), excludedRepoIds: [2] });
+  expect(resolveView(viewOfScope(2), session).error).toContain("acme/intranet is left out");
+});
+
 describe("facts that are not there", () => {
   const noticeOf = (app, query) => resolveView(viewOf(query), app.session).notice;
 
@@ -249,6 +259,8 @@ describe("facts that are not there", () => {
     await app.sync();
     expect(noticeOf(app, "-review:approved")).toMatch(/^Reviews are not synced yet for 10 items/);
     expect(noticeOf(app, "is:queued")).toMatch(/^Merge queues/);
+    expect(noticeOf(app, "project:7")).toMatch(/^Projects/);
+    expect(noticeOf(app, "is:queued lable:bug")).toMatch(/^Merge queues.* is not a qualifier/);
     expect(noticeOf(app, "is:open label:bug")).toBeNull();
 
     recover();

@@ -1,3 +1,7 @@
+import { expect, test } from "vitest";
+
+import { parseQuery } from "../../src/query/parse";
+
 const NAMES = {
   repo: ["acme/tool", "acme/site", "zed/tool"],
   owner: ["acme", "zed"],
@@ -20,6 +24,21 @@ export const context = {
   names: (field) =>
     (NAMES[field] ?? []).map((name) => ({ name, count: 1, folded: name.toLowerCase() })),
 };
+
+export function parse(query, caret?) {
+  const parsed = parseQuery(query, context, caret);
+  return { ...parsed, notice: parsed.notices.join(" ") };
+}
+
+/** With the caret at the end. */
+export const typed = (query) => parse(query, query.length);
+
+export function expectMeanings(cases) {
+  test.each(cases)("%s", (query, meaning) => {
+    expect(parse(query).error).toBeNull();
+    expect(show(parse(query).filter)).toBe(meaning);
+  });
+}
 
 /** A filter in a line, so that a table of cases stays readable. */
 export function show(filter) {
