@@ -7,9 +7,15 @@ import { whenChanged } from "./lib/stamp.mjs";
 const SOURCES = [
   "pnpm-lock.yaml",
   "packages/core/src",
-  ...["src", "assets", "public", "index.ts", "app.config.ts", "babel.config.js"].map(
-    (path) => `apps/mobile/${path}`,
-  ),
+  ...[
+    "src",
+    "assets",
+    "public",
+    "index.ts",
+    "app.config.ts",
+    "babel.config.js",
+    "metro.config.js",
+  ].map((path) => `apps/mobile/${path}`),
 ];
 
 await whenChanged(SOURCES, "apps/mobile/dist/.build-stamp", async () => {
