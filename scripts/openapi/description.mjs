@@ -1,19 +1,18 @@
-// Drives every backend route over the stand-in, and holds each REST request and reply that passes
-// between them against GitHub's OpenAPI description.
+// GitHub's OpenAPI description, and how an exchange differs from it.
 import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import { createRequire } from "node:module";
 import { join } from "node:path";
 
-import { recordExchanges } from "./lib/exchanges.mjs";
-
-const TOOLS = join(import.meta.dirname, "../.tools/openapi");
+const TOOLS = join(import.meta.dirname, "../../.tools/openapi");
 const PACKAGES = ["@octokit/openapi@24.0.0", "ajv@8"];
 
 /** The description is of the older API version; the one that the backend pins drops these. */
 const REMOVED_FIELDS = ["assignee", "has_downloads"];
-/** GitHub's own Link headers use the cursor, and its docs promise 304 on any read. */
-const UNDESCRIBED = { query: ["after"], statuses: [304] };
+/** GitHub's own Link headers use it. */
+const CURSOR = "after";
+/** GitHub's docs promise these of any operation: a move, a bad token, a barrier or a limit. */
+const COMMON_STATUSES = [301, 307, 401, 403, 429];
 
 if (!existsSync(join(TOOLS, "node_modules/ajv"))) {
   console.log(`Installing ${PACKAGES.join(" and ")} (400 MB) into ${TOOLS}`);
@@ -54,7 +53,7 @@ function mismatch(schema, value, ajv = exact) {
   return validate(value) ? undefined : ajv.errorsText(validate.errors.slice(0, 3));
 }
 
-function findOperation(method, path) {
+export function findOperation({ method, path }) {
   // `/repositories/{id}` is not described, but mirrors `/repos/{owner}/{repo}`.
   const named = path.replace(/^\/repositories\/\d+/, "/repos/owner/repo");
   const [template] = Object.keys(description.paths)
@@ -70,30 +69,29 @@ function* problemsOf(operation, { query, sent, status, received }) {
   if (!operation) return yield "no such operation";
   const parameters = (operation.parameters ?? []).map(resolve);
   for (const [name, value] of query) {
-    if (UNDESCRIBED.query.includes(name)) continue;
+    if (name === CURSOR) continue;
     const parameter = parameters.find((each) => each.in === "query" && each.name === name);
     yield parameter ? mismatch(parameter.schema, value, coercing) : `no parameter ${name}`;
   }
   if (sent) yield mismatch(operation.requestBody.content["application/json"].schema, sent);
-  if (UNDESCRIBED.statuses.includes(status)) return;
-  const response = resolve(operation.responses[status]);
+  // Any read may be conditional.
+  if (status === 304) return;
+  const common = COMMON_STATUSES.includes(status)
+    ? description.components.responses.forbidden
+    : undefined;
+  const response = resolve(operation.responses[status] ?? common);
   if (!response) return yield `no status ${status}`;
   const schema = response.content?.["application/json"]?.schema;
   if (schema) yield mismatch(schema, received);
 }
 
-const exchanges = await recordExchanges();
-const operations = new Set();
-const problems = new Set();
-for (const exchange of exchanges) {
-  const { name, operation } = findOperation(exchange.method, exchange.path);
-  operations.add(name);
-  for (const problem of problemsOf(operation, exchange)) {
-    if (problem) problems.add(`${name} (${exchange.status}): ${problem}`);
-  }
+export function differencesOf(exchange) {
+  return [...problemsOf(findOperation(exchange).operation, exchange)].filter(Boolean);
 }
-for (const problem of problems) console.error(problem);
-console.log(
-  `${exchanges.length} exchanges, ${operations.size} operations, ${problems.size} differences`,
-);
-process.exitCode = problems.size > 0 ? 1 : 0;
+
+export function errorStatusesOf(exchange) {
+  const { responses = {} } = findOperation(exchange).operation ?? {};
+  return Object.keys(responses)
+    .map(Number)
+    .filter((status) => status >= 400);
+}
