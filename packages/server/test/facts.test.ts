@@ -31,6 +31,12 @@ test("a pull request's facts", async () => {
       isInMergeQueue: true,
       commits: nodes({ commit: { oid: "abc" } }),
       mergeCommit: { oid: "def" },
+      timelineItems: nodes(
+        { createdAt: "2026-01-01T00:00:00Z", actor: { __typename: "User", login: "bo" } },
+        { createdAt: "2026-01-02T00:00:00Z", actor: null },
+        { createdAt: "2026-01-03T00:00:00Z", actor: { __typename: "Bot", login: "helper" } },
+        { createdAt: "2026-01-04T00:00:00Z", actor: { __typename: "Bot", login: "helper" } },
+      ),
     }),
   );
   expect(facts).toEqual({
@@ -48,6 +54,10 @@ test("a pull request's facts", async () => {
     checkStatus: "failure",
     queued: true,
     commitIds: ["abc", "def"],
+    lastChanges: [
+      { actorLogin: "helper[bot]", createdAt: "2026-01-04T00:00:00Z" },
+      { actorLogin: "ghost", createdAt: "2026-01-02T00:00:00Z" },
+    ],
   });
 });
 

@@ -50,7 +50,9 @@ export function openCache(options: CacheOptions): IssueCache {
   const queue = openWriteQueue(stores, catalog, pacer, publish);
   const activityOf = (ref: IssueRef) => {
     const place = placeOf(ref);
-    return place?.member.segment.columns.activity[place.doc];
+    return (
+      place && { ...digestAt(place), byOthers: place.member.segment.columns.activity[place.doc]! }
+    );
   };
   const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, publish);
   const source: Searchable = { repositories, marks, segments, pacer, readTexts };

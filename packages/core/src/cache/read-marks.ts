@@ -1,6 +1,6 @@
 import type { IssueRef } from "../contract/issue";
 import type { SmallStore } from "../storage/storage";
-import type { ReadMarks } from "./cache";
+import type { IssueDigest, ReadMarks } from "./cache";
 import { groupBy } from "./group-by";
 import { parseStored } from "./stored-json";
 
@@ -21,13 +21,25 @@ interface RepositoryMarks {
   marks: Marks;
 }
 
+/** `byOthers` is the time of the last activity that is known not to be the viewer's. */
+type Activity = IssueDigest & { byOthers: number };
+
+/**
+ * A change shows at once, but who made it is known only with the next facts, so reading has to cover
+ * it in advance. That must not cover a comment which is still to arrive.
+ */
+function timeSeen({ byOthers, factsAt, updatedAt, commentCount, cachedCommentCount }: Activity) {
+  const showsChange = factsAt === null && cachedCommentCount >= commentCount;
+  return showsChange ? Math.max(byOthers, updatedAt) : byOthers;
+}
+
 /**
  * A mark is kept only for an issue that differs from its repository's baseline. It holds the time of
  * the activity that was read, by GitHub's clock, so that the device's clock cannot disturb it.
  */
 export function openReadMarks(
   store: SmallStore,
-  activityOf: (ref: IssueRef) => number | undefined,
+  activityOf: (ref: IssueRef) => Activity | undefined,
   afterChange: () => void,
 ) {
   const repositories = new Map<number, RepositoryMarks>();
@@ -74,17 +86,19 @@ export function openReadMarks(
   }
 
   function mark(refs: IssueRef[], unread: boolean) {
-    const changing = refs.filter((ref) => {
+    const changing = refs.flatMap((ref) => {
       const activity = activityOf(ref);
-      return activity !== undefined && isUnread(ref.repoId, ref.number, activity) !== unread;
+      if (!activity) return [];
+      const time = unread ? activity.byOthers : timeSeen(activity);
+      const { repoId, number } = ref;
+      return isUnread(repoId, number, time) === unread ? [] : { repoId, number, time };
     });
     try {
       for (const [repoId, ofRepository] of groupBy(changing, (ref) => ref.repoId)) {
         const { baseline, marks } = marksOf(repoId);
-        const markFor = (ref: IssueRef) => {
-          if (unread) return -1 - (marks.get(ref.number) ?? 0);
-          const activity = activityOf(ref)!;
-          return activity > baseline ? activity : undefined;
+        const markFor = ({ number, time }: { number: number; time: number }) => {
+          if (unread) return -1 - (marks.get(number) ?? 0);
+          return time > baseline ? time : undefined;
         };
         const pages = groupBy(ofRepository, ({ number }) => Math.floor(number / PAGE_SIZE));
         for (const [page, onPage] of pages) {

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { issueLinkSchema } from "./issue";
+import { issueEventSchema, issueLinkSchema } from "./issue";
 
 export const FACTS_BATCH_LIMIT = 50;
 
@@ -23,8 +23,16 @@ export const issueFactsSchema = z.object({
   checkStatus: z.enum(["pending", "success", "failure"]).nullable(),
   queued: z.boolean(),
   commitIds: z.array(z.string()),
+  /**
+   * The latest change of state, labels, assignees, milestone, title or lock by each of the last two
+   * people who made one, newest first. So the latest that is not the viewer's is among them.
+   */
+  lastChanges: z.array(issueEventSchema.pick({ actorLogin: true, createdAt: true })),
 });
 export type IssueFacts = z.infer<typeof issueFactsSchema>;
+
+export const mayReadProjects = (scopes: string[]): boolean =>
+  scopes.includes("read:project") || scopes.includes("project");
 
 export const factsRequestSchema = z.object({
   nodeIds: z.array(z.string().min(1).max(200)).min(1).max(FACTS_BATCH_LIMIT),

@@ -83,15 +83,17 @@ export function numbersOf(issue: Issue): Record<DateField | CountField, number> 
   return numbers;
 }
 
-/**
- * When somebody else last opened or commented on the issue, or 0. Other changes do not count,
- * since GitHub's lists do not say who made them.
- */
-export function activityByOthers({ issue, comments }: FullRecord, viewerLogin: string): number {
+/** When somebody else last opened, commented on or changed the issue, or 0. */
+export function activityByOthers(
+  { issue, comments, facts }: FullRecord,
+  viewerLogin: string,
+): number {
   const viewer = viewerLogin.toLowerCase();
-  const posts = [issue, ...comments].reverse();
-  const last = posts.find(({ authorLogin }) => authorLogin.toLowerCase() !== viewer);
-  return last ? Date.parse(last.createdAt) : 0;
+  const isOther = (login: string) => login.toLowerCase() !== viewer;
+  const post = [issue, ...comments].findLast(({ authorLogin }) => isOther(authorLogin));
+  // Facts stored in format 1 have no `lastChanges`.
+  const change = facts?.lastChanges?.find(({ actorLogin }) => isOther(actorLogin));
+  return Math.max(post ? Date.parse(post.createdAt) : 0, change ? Date.parse(change.createdAt) : 0);
 }
 
 export function nameMatcher(

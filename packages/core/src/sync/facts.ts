@@ -2,7 +2,7 @@ import type { Api } from "../api/api";
 import { hasErrorCode } from "../api/error";
 import type { IssueCache, IssueDigest } from "../cache/cache";
 import { HOUR } from "../clock";
-import { FACTS_BATCH_LIMIT } from "../contract/facts";
+import { FACTS_BATCH_LIMIT, mayReadProjects } from "../contract/facts";
 
 /** Checks, reviews and project membership change without moving an item's update time. */
 const REFRESH_OPEN_EVERY = 2 * HOUR;
@@ -64,7 +64,7 @@ async function storeFacts({ api, cache, scopes, serverNow }: FactsJob, batch: Is
   if (items.length === 0) return;
   const answers = await api.facts({
     nodeIds: items.map(({ nodeId }) => nodeId),
-    withProjects: scopes.includes("read:project") || scopes.includes("project"),
+    withProjects: mayReadProjects(scopes),
   });
   const byNodeId = new Map(answers.map((facts) => [facts.nodeId, facts]));
   await cache.putFacts(

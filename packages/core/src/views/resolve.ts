@@ -1,3 +1,4 @@
+import { mayReadProjects } from "../contract/facts";
 import { allOf, named, NOTHING } from "../query/build";
 import { queryContext, type QuerySession } from "../query/context";
 import type { Filter, Sort } from "../query/filter";
@@ -21,12 +22,10 @@ export interface ResolvedView {
 
 /** More would push the results off a phone's screen. */
 const MAX_NOTICES = 3;
-const PROJECT_SCOPES = ["read:project", "project"];
 
 function factsNotice(filter: Filter, { account, cache }: QuerySession): string | null {
   const used = factsUsed(filter);
-  const readsProjects = account.scopes.some((scope) => PROJECT_SCOPES.includes(scope));
-  if (!readsProjects && used.some(({ fact }) => fact === "project")) {
+  if (!mayReadProjects(account.scopes) && used.some(({ fact }) => fact === "project")) {
     return "Projects are unknown, because read:project was not granted. Sign in again to grant it.";
   }
   const missing = used[0] ? cache.missingFactsCount() : 0;

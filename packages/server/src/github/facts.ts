@@ -1,6 +1,6 @@
 import { ApiError } from "@issue-client/core/api/error";
 import type { FactsRequest, IssueFacts } from "@issue-client/core/contract/facts";
-import type { IssueLink } from "@issue-client/core/contract/issue";
+import { GHOST_LOGIN, type IssueLink } from "@issue-client/core/contract/issue";
 
 import { factsQuery } from "./facts-query";
 import { rateLimited } from "./refusal";
@@ -34,6 +34,7 @@ interface FactsNode {
   isInMergeQueue?: boolean;
   commits?: Connection<{ commit: { oid: string } }>;
   mergeCommit?: { oid: string } | null;
+  timelineItems?: Connection<{ createdAt: string; actor: Actor | null }>;
 }
 
 interface FactsReply {
@@ -78,6 +79,14 @@ function checkStatusOf({ statusCheckRollup }: FactsNode): IssueFacts["checkStatu
   return state === "FAILURE" || state === "ERROR" ? "failure" : "pending";
 }
 
+function lastChangesOf({ timelineItems }: FactsNode): IssueFacts["lastChanges"] {
+  const [latest, ...earlier] = nodesOf(timelineItems)
+    .map(({ actor, createdAt }) => ({ actorLogin: loginsOf([actor])[0] ?? GHOST_LOGIN, createdAt }))
+    .reverse();
+  const byAnother = earlier.find(({ actorLogin }) => actorLogin !== latest?.actorLogin);
+  return [latest, byAnother].filter((change) => change !== undefined);
+}
+
 function toFacts(node: FactsNode): IssueFacts {
   const isPullRequest = node.__typename === "PullRequest";
   const requested = nodesOf(node.reviewRequests).map((request) => request.requestedReviewer);
@@ -100,6 +109,7 @@ function toFacts(node: FactsNode): IssueFacts {
     checkStatus: isPullRequest ? checkStatusOf(node) : null,
     queued: node.isInMergeQueue ?? false,
     commitIds: [...new Set(commitIds)],
+    lastChanges: lastChangesOf(node),
   };
 }
 

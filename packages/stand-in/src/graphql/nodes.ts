@@ -1,8 +1,10 @@
 import { hexDigest } from "../hash";
 import { issueNodeId } from "../rest/issue-json";
+import { isoTime } from "../time";
 import type { IssueRecord } from "../world/records";
 import type { IssueAddress } from "../world/spec";
 import type { World } from "../world/world";
+import { CHANGE_EVENTS } from "./schema";
 
 export interface Reading {
   world: World;
@@ -32,6 +34,21 @@ const actor = (login: string) =>
 function projectItem(project: string) {
   const [login, number] = project.split("/");
   return { project: { number: Number(number), owner: { __typename: "Organization", login } } };
+}
+
+function timeline({ events }: IssueRecord, itemTypes: string[]) {
+  const wanted = CHANGE_EVENTS.filter(([, , itemType]) => itemTypes.includes(itemType));
+  return [...events]
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .flatMap(({ event, actor: login, createdAt }) =>
+      wanted
+        .filter(([name]) => name === event)
+        .map(([, __typename]) => ({
+          __typename,
+          createdAt: isoTime(createdAt),
+          actor: login === null ? null : actor(login),
+        })),
+    );
 }
 
 /** An issue or pull request, for GraphQL's default resolvers to read. */
@@ -65,6 +82,8 @@ export function issueNode(reading: Reading, issue: IssueRecord): object {
     number: issue.number,
     repository: { nameWithOwner: repo.name },
     projectItems: (slice: Slice) => connection(slice, facts.projects?.map(projectItem)),
+    timelineItems: (slice: Slice & { itemTypes: string[] }) =>
+      connection(slice, timeline(issue, slice.itemTypes)),
   };
   if (!issue.isPullRequest) {
     return {

@@ -1,3 +1,20 @@
+/** The timeline's events that change an item: their names in REST, as a type and in `itemTypes`. */
+export const CHANGE_EVENTS = [
+  ["closed", "ClosedEvent", "CLOSED_EVENT"],
+  ["reopened", "ReopenedEvent", "REOPENED_EVENT"],
+  ["merged", "MergedEvent", "MERGED_EVENT"],
+  ["labeled", "LabeledEvent", "LABELED_EVENT"],
+  ["unlabeled", "UnlabeledEvent", "UNLABELED_EVENT"],
+  ["assigned", "AssignedEvent", "ASSIGNED_EVENT"],
+  ["unassigned", "UnassignedEvent", "UNASSIGNED_EVENT"],
+  ["milestoned", "MilestonedEvent", "MILESTONED_EVENT"],
+  ["demilestoned", "DemilestonedEvent", "DEMILESTONED_EVENT"],
+  ["renamed", "RenamedTitleEvent", "RENAMED_TITLE_EVENT"],
+  ["locked", "LockedEvent", "LOCKED_EVENT"],
+  ["unlocked", "UnlockedEvent", "UNLOCKED_EVENT"],
+] as const;
+const EVENT_TYPES = CHANGE_EVENTS.map(([, type]) => type);
+
 /** The part of GitHub's schema that the backend asks about, under the same names. */
 export const SCHEMA = /* GraphQL */ `
   type Query {
@@ -17,6 +34,7 @@ export const SCHEMA = /* GraphQL */ `
     ): PullRequestConnection
     blockedBy(first: Int!): IssueConnection!
     blocking(first: Int!): IssueConnection!
+    timelineItems(last: Int!, itemTypes: [TimelineItemType!]!): TimelineItemConnection!
     projectItems(first: Int!): ProjectV2ItemConnection!
   }
 
@@ -34,6 +52,7 @@ export const SCHEMA = /* GraphQL */ `
     isInMergeQueue: Boolean!
     commits(last: Int!): PullRequestCommitConnection!
     mergeCommit: Commit
+    timelineItems(last: Int!, itemTypes: [TimelineItemType!]!): TimelineItemConnection!
     projectItems(first: Int!): ProjectV2ItemConnection!
   }
 
@@ -46,6 +65,14 @@ export const SCHEMA = /* GraphQL */ `
   type Repository {
     nameWithOwner: String!
   }
+
+  # GitHub has one of each of these three for issues, and another for pull requests.
+  enum TimelineItemType { ${CHANGE_EVENTS.map(([, , itemType]) => itemType).join(" ")} }
+  union TimelineItem = ${EVENT_TYPES.join(" | ")}
+  type TimelineItemConnection {
+    nodes: [TimelineItem]
+  }
+  ${EVENT_TYPES.map((type) => `type ${type} { createdAt: String! actor: Actor }`).join("\n")}
 
   interface Actor {
     login: String!
