@@ -35,6 +35,12 @@ const EXTENSIONS = split("ts cpp py rs go java h json");
 const HOSTS = split("docs.example.com example.org ci.example.net forum.example.com");
 const SPEAKERS = ["maintainer", "author", "other"] as const;
 
+interface Place {
+  chinese: boolean;
+  repoName: string;
+  number: number;
+}
+
 /** Text that is as hard to search as real issues are, without having to make sense. */
 export class HardText {
   private readonly words: Words;
@@ -81,19 +87,21 @@ export class HardText {
 
   private block(room: number, place: Place): string {
     const { random } = this;
-    const lines = (most: number, line: () => string) =>
-      random.several(random.between(1, most), line);
     const roll = room < 120 ? 1 : random.next();
     const most = Math.min(40, Math.ceil(room / 80));
-    if (roll < 0.12) return ["```", ...lines(most, () => this.codeLine()), "```"].join("\n");
-    if (roll < 0.2) return ["```text", ...lines(most, () => this.logLine()), "```"].join("\n");
+    if (roll < 0.12) return ["```", ...this.lines(most, () => this.codeLine()), "```"].join("\n");
+    if (roll < 0.2) return ["```text", ...this.lines(most, () => this.logLine()), "```"].join("\n");
     if (roll < 0.3) return `### ${random.pick(HEADINGS)}`;
     if (roll < 0.38) {
       const marker = random.pick(["-", "1.", "- [ ]", "- [x]", ">"]);
-      return lines(4, () => `${marker} ${this.sentence(place)}`).join("\n");
+      return this.lines(4, () => `${marker} ${this.sentence(place)}`).join("\n");
     }
     if (roll < 0.4) return `<!-- ${this.sentence(place)} -->`;
-    return lines(Math.min(4, most), () => this.sentence(place)).join(place.chinese ? "" : " ");
+    return this.lines(Math.min(4, most), () => this.sentence(place)).join(place.chinese ? "" : " ");
+  }
+
+  private lines(most: number, line: () => string): string[] {
+    return this.random.several(this.random.between(1, most), line);
   }
 
   private sentence(place: Place): string {
@@ -144,10 +152,4 @@ export class HardText {
     const address = random.chance(0.2) ? ` 0x${random.hex(8)}` : "";
     return `[${time}] ${random.favour(["INFO", "WARN", "ERROR"])} ${words.phrase(random.between(3, 7))}${address}`;
   }
-}
-
-interface Place {
-  chinese: boolean;
-  repoName: string;
-  number: number;
 }

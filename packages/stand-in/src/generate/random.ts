@@ -25,7 +25,7 @@ export class Random {
 
   /** The first items far more often than the last, as by Zipf's law. */
   favour<Item>(items: readonly Item[]): Item {
-    return items[Math.floor((items.length + 1) ** this.next()) - 1]!;
+    return items[Math.floor(Math.exp(Math.log(items.length + 1) * this.next())) - 1]!;
   }
 
   /** Log-normal: mostly near the median, now and then many times more. */
@@ -39,8 +39,8 @@ export class Random {
   }
 
   several<Item>(count: number, make: (index: number) => Item): Item[] {
-    const items: Item[] = [];
-    for (let index = 0; index < count; index++) items.push(make(index));
+    const items = Array<Item>(count);
+    for (let index = 0; index < count; index++) items[index] = make(index);
     return items;
   }
 }

@@ -48,21 +48,23 @@ const COMMON_HANZI = Array.from(
 const capital = (word: string) => word[0]!.toUpperCase() + word.slice(1);
 
 /** Takes successive digits of a number, each in the base of the list that it picks from. */
-function digitsOf(number: number) {
-  let rest = number;
-  return {
-    take<Item>(items: readonly Item[]): Item {
-      const item = items[rest % items.length]!;
-      rest = Math.floor(rest / items.length);
-      return item;
-    },
-    left: () => rest > 0,
-  };
+class Digits {
+  constructor(private rest: number) {}
+
+  take<Item>(items: readonly Item[]): Item {
+    const item = items[this.rest % items.length]!;
+    this.rest = Math.floor(this.rest / items.length);
+    return item;
+  }
+
+  left(): boolean {
+    return this.rest > 0;
+  }
 }
 
 /** Inflections, compounds and coined names: rare words share parts with common ones, as real ones do. */
 function rareWord(rank: number): string {
-  const digits = digitsOf(rank);
+  const digits = new Digits(rank);
   const kind = digits.take(["derived", "coined", "compound", "coined"]);
   let word = kind === "coined" ? "" : digits.take(STEMS);
   if (kind === "compound") {
