@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import CirclePause from "lucide-react-native/icons/circle-pause";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { StatusBanner } from "@/components/status/status-banner";
 import { Notice } from "@/components/ui/notice";
+import { OfflineNotice } from "@/components/ui/offline-notice";
 import { useSyncState } from "@/hooks/use-sync-state";
-import { OFFLINE_MESSAGE, pausedMessage } from "@/lib/sync-messages";
+import { pausedMessage } from "@/lib/sync-messages";
 import { useSession } from "@/state/session";
 
 /** What keeps the cache from being current. */
@@ -26,7 +26,7 @@ export function ListNotices() {
   return (
     <View style={styles.notices}>
       <StatusBanner />
-      {offline && <Notice tone="soft" glyph={CloudOff} message={OFFLINE_MESSAGE} />}
+      {offline && <OfflineNotice />}
       {pausedUntil !== null && <Notice glyph={CirclePause} message={pausedMessage(pausedUntil)} />}
       {error !== null && !offline && (
         <Notice

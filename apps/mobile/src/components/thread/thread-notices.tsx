@@ -1,12 +1,11 @@
 import { isUnanswered } from "@issue-client/core/api/error";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Notice } from "@/components/ui/notice";
+import { OfflineNotice } from "@/components/ui/offline-notice";
 import { useSyncState } from "@/hooks/use-sync-state";
-import { OFFLINE_MESSAGE } from "@/lib/sync-messages";
 
 import type { Departure } from "./departure";
 import type { Refresh } from "./use-thread";
@@ -25,7 +24,7 @@ export function ThreadNotices({ refresh: { error, refetch }, departure }: Thread
       {departure ? (
         <Notice glyph={CircleAlert} {...departure} />
       ) : offline ? (
-        <Notice glyph={WifiOff} message={OFFLINE_MESSAGE} />
+        <OfflineNotice />
       ) : (
         <Notice
           glyph={CircleAlert}
