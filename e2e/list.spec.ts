@@ -30,7 +30,7 @@ const inView = (page) =>
     const { top, bottom } = list.getBoundingClientRect();
     return [...list.querySelectorAll("[data-testid=issue-row]")]
       .map((it) => ({
-        number: Number(/#(\d+)/.exec(it.ariaLabel)[1]),
+        number: Number(/#(\d+)/.exec(it.innerText)[1]),
         y: Math.round(it.getBoundingClientRect().top),
       }))
       .filter(({ y }) => y >= top - 1 && y < bottom)
@@ -205,7 +205,7 @@ test("activity by others is unread until it is read or marked", async ({ page, l
   for (const number of [1, 2, 3]) app.github.addComment(REPO, number, "Any news?");
   await syncNow(page, app);
   await button(page, "Open menu").click();
-  await button(page, "Unread, 3 items, 3 unread").click();
+  await button(page, "Unread 3 unread").click();
   await expect(count(page)).toHaveText("3 results");
 
   await row(page, "Crash on launch").click();
@@ -229,16 +229,16 @@ test("the drawer finds a repository, and is out of reach while closed", async ({
 }) => {
   await launch(small);
   const drawer = page.getByTestId("drawer");
-  // A row's name starts with its title, but spells out what the row abbreviates, such as "3d".
-  const axe = new AxeBuilder({ page }).disableRules("label-content-name-mismatch");
+  const axe = new AxeBuilder({ page });
   await expect(drawer).toHaveCount(0);
   expect((await axe.analyze()).violations).toEqual([]);
 
   await button(page, "Open menu").click();
-  await expect(button(page, "Assigned to me, 1 item")).toBeVisible();
+  await expect(button(page, "Assigned to me 1 item")).toBeVisible();
+  expect((await axe.analyze()).violations).toEqual([]);
   await drawer.getByRole("textbox").fill("SITE");
   await expect(button(page, /^acme\/tool/)).toBeHidden();
-  await button(page, "acme/site, 1 item").click();
+  await button(page, "acme/site 1 item").click();
   await expect(page.getByRole("heading", { name: "acme/site" })).toBeVisible();
   await expect(rows(page)).toHaveText([/Broken link/]);
   await expect(drawer).toHaveCount(0);

@@ -25,9 +25,9 @@ async function openList(url) {
 
 test("rows say all that they show, and a search marks its match in an excerpt", async () => {
   await openList();
-  await button(/^Crash on launch\. Issue\. Open\. acme\/tool#1\. Labels: .*Assigned to demo-m/);
-  await button(/^Old idea\. Issue\. Closed as not planned/);
-  await button(/^Faster export\. Pull request\. Draft/);
+  await button(/^Crash on launch Issue, Open bug ui p1 ios acme\/tool #1 Assigned to demo-m/);
+  await button(/^Old idea Issue, Closed as not planned/);
+  await button(/^Faster export Pull request, Draft/);
   expect(screen.getByText("+1")).toBeOnTheScreen();
 
   await fireEvent.changeText(screen.getByTestId("search-input"), "KUMQUAT");
@@ -39,7 +39,7 @@ test("a screen reader marks a row unread with an action", async () => {
   await openList();
   const action = { nativeEvent: { actionName: "toggleRead" } };
   await fireEvent(await button(/^Old idea/), "accessibilityAction", action);
-  expect((await button(/^Unread\. Old idea/)).props.accessibilityActions).toContainEqual({
+  expect((await button(/^Unread Old idea/)).props.accessibilityActions).toContainEqual({
     name: "toggleRead",
     label: "Mark as read",
   });
@@ -70,8 +70,8 @@ test("the drawer counts its views, and shows the chosen one", async () => {
   await fireEvent.press(await button("Open menu"));
   await screen.findByTestId("drawer");
   await layOutLists();
-  await button("acme/tool, 4 items");
-  await fireEvent.press(await button("Assigned to me, 1 item"));
+  await button("acme/tool 4 items");
+  await fireEvent.press(await button("Assigned to me 1 item"));
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
 });
 

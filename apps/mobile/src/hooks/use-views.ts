@@ -9,9 +9,15 @@ export function useViews(): Views {
   return viewsOf(useSession());
 }
 
-export function useListView(): ListView {
+/** Picks one part of the view, so that typing renders only what shows the text. */
+export function useViewPart<Value>(pick: (view: ListView) => Value): Value {
   const views = useViews();
-  return useSyncExternalStore((notify) => views.current$.onChange(notify), views.current);
+  const subscribe = (notify: () => void) => views.current$.onChange(notify);
+  return useSyncExternalStore(subscribe, () => pick(views.current()));
+}
+
+export function useListView(): ListView {
+  return useViewPart((view) => view);
 }
 
 export function useSavedFilters(): SavedFilter[] {

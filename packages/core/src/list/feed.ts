@@ -108,8 +108,11 @@ function openFeed(session: Session): Feed {
 
   function rowsOf({ size, kept }: Run, results: SearchResults) {
     const refs = withKept(firstRefs(results, size), page.refs ?? [], kept);
+    const present =
+      kept.size === 0 ? refs : refs.filter((ref) => !kept.has(issueKey(ref)) || cachedRow(ref));
+    const unchanged = page.refs?.length === present.length && movesNothing(page.refs, present);
     return {
-      refs: refs.filter((ref) => !kept.has(issueKey(ref)) || cachedRow(ref)),
+      refs: unchanged ? page.refs! : present,
       hasMore: results.length > size || !results.complete,
     };
   }
@@ -147,8 +150,9 @@ function openFeed(session: Session): Feed {
 
   async function follow(current: Run) {
     const { resolved, results, countAll } = await ask(current);
-    if (current.size > results.length) await during(current, results.finish());
     const count = await countAll();
+    // After the count, during which more rows may have been asked for.
+    if (current.size > results.length) await during(current, results.finish());
 
     const rows = rowsOf(current, results);
     const outdated = attention !== "top" && !movesNothing(page.refs ?? [], rows.refs);

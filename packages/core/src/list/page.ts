@@ -22,6 +22,8 @@ export interface Page {
   hasMore: boolean;
   /** The cache has a newer order, which is held back because the list is being read. */
   outdated: boolean;
+  /** The view narrows what is cached. */
+  filtered: boolean;
   sort: Sort;
   terms: Terms;
   error: string | null;
@@ -36,6 +38,7 @@ export function blankPage(sort: Sort): Page {
     count: null,
     hasMore: false,
     outdated: false,
+    filtered: false,
     sort,
     terms: { title: [], text: [] },
     error: null,
@@ -45,8 +48,9 @@ export function blankPage(sort: Sort): Page {
 
 /** The parts of a page that its view decides. Equal terms stay the same object, so no row redraws. */
 export function describeView(resolved: ResolvedView, page: Page) {
-  const { sort, error, notice, titleTerms, excerptTerms } = resolved;
+  const { filter, sort, error, notice, titleTerms, excerptTerms } = resolved;
   const terms = { title: titleTerms, text: excerptTerms };
   const same = JSON.stringify(terms) === JSON.stringify(page.terms);
-  return { sort, error, notice, terms: same ? page.terms : terms };
+  const filtered = filter.kind !== "and" || filter.items.length > 0;
+  return { filtered, sort, error, notice, terms: same ? page.terms : terms };
 }

@@ -64,7 +64,7 @@ export function openViews(userStore: SmallStore): Views {
     current$: view.value$,
     current: view.get,
     saved,
-    recent: openRecentSearches(userStore),
+    recent: openRecentSearches(evenWhenFull(userStore)),
     setText: (text) => change({ text }),
     toggleChip(chip) {
       const { chips } = view.get();

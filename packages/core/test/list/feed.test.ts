@@ -81,6 +81,15 @@ describe("searching", () => {
     expect([...counts]).toEqual([100]);
   });
 
+  test("an empty list is called filtered until the wider search has answered", async () => {
+    const list = await openList(3);
+    await list.type("zeppelin");
+    list.views.setText("sort:created");
+    expect(list.page).toMatchObject({ refs: [], filtered: true });
+    await list.rest();
+    expect(list.page).toMatchObject({ count: 3, filtered: false });
+  });
+
   test("a half-typed value keeps results until the field loses the focus", async () => {
     const list = await openList(3);
     list.feed.setCaret("comments:>".length);

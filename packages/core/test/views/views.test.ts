@@ -97,7 +97,9 @@ test("a full disk does not stop searching", () => {
   const { storage, views } = launch();
   storage.fillAfter(0);
   narrow(views);
+  views.recent.add("crash");
   expect(views.current()).toMatchObject(NARROWED);
+  expect(views.recent.all$.get()).toEqual(["crash"]);
 });
 
 test("recent searches are kept latest first, once each, twelve at most", () => {

@@ -13,6 +13,7 @@ import Mail from "lucide-react-native/icons/mail";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import UserCheck from "lucide-react-native/icons/user-check";
+import { Platform, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { useDraftCount } from "@/components/drafts/use-drafts";
@@ -23,7 +24,6 @@ import { Text } from "@/components/ui/text";
 import { useMatchCount } from "@/hooks/use-match-count";
 import { useListView, useSavedFilters, useViews } from "@/hooks/use-views";
 import { formatCount, plural } from "@/lib/format";
-import { orToast } from "@/state/toast";
 
 import type { Entry } from "./entries";
 
@@ -47,7 +47,7 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
   const savedId = useSavedFilters().find(({ id }) => id === view.savedId)?.id;
   const choose = (show: () => void) => () => {
     onClose();
-    orToast(show);
+    show();
   };
 
   switch (entry.kind) {
@@ -102,6 +102,9 @@ function DraftCount() {
   return count > 0 && <Pill tone="amber" text={formatCount(count)} />;
 }
 
+/** A browser's buttons cannot be selected, and a phone knows no `aria-current`. */
+const CURRENT = Platform.OS === "web" ? "aria-current" : "aria-selected";
+
 interface ViewRowProps {
   name: string;
   glyph: Glyph;
@@ -114,22 +117,27 @@ function ViewRow({ name, criteria, ...row }: ViewRowProps) {
   const all = useMatchCount(criteria);
   const unread = useMatchCount({ ...criteria, chips: [...criteria.chips, "unread"] })?.count ?? 0;
   const count = all && all.error === null ? all.count : null;
-  const spoken = [name, count !== null && plural(count, "item"), unread > 0 && `${unread} unread`];
   // In the Unread view the two numbers are one.
   const showsTotal = count !== null && (criteria.scope !== "unread" || unread === 0);
   return (
     <Row
       {...row}
-      aria-label={spoken.filter(Boolean).join(", ")}
-      {...{ "aria-current": row.selected }}
-      accessibilityState={{ selected: row.selected }}
+      {...{ [CURRENT]: row.selected }}
       title={name}
       style={styles.row}
       trailing={
         <>
-          {unread > 0 && <Pill dot tone="blue" text={formatCount(unread)} />}
+          {unread > 0 && (
+            <View aria-label={`${formatCount(unread)} unread`}>
+              <Pill dot tone="blue" text={formatCount(unread)} />
+            </View>
+          )}
           {showsTotal && (
-            <Text variant="mono" tone={row.selected ? "soft" : "secondary"}>
+            <Text
+              aria-label={plural(count, "item")}
+              variant="mono"
+              tone={row.selected ? "soft" : "secondary"}
+            >
               {formatCount(count)}
             </Text>
           )}

@@ -2,7 +2,6 @@ import { LegendList } from "@legendapp/list/react-native";
 import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import { useDrawerStatus } from "expo-router/drawer";
-import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import Settings from "lucide-react-native/icons/settings";
 import { useEffect, useState } from "react";
@@ -13,7 +12,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
-import { TextField } from "@/components/ui/text-field";
+import { SearchField } from "@/components/ui/search-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useSavedFilters } from "@/hooks/use-views";
 import { useSession } from "@/state/session";
@@ -66,17 +65,7 @@ function Entries({ onClose }: { onClose: () => void }) {
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          label="Find a view or repository"
-          hideLabel
-          placeholder="Find a view or repository"
-          glyph={Search}
-          value={search}
-          onChangeText={setSearch}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-        />
+        <SearchField label="Find a view or repository" value={search} onChangeText={setSearch} />
       </View>
       <LegendList
         data={drawerEntries(saved, included, search)}
@@ -101,10 +90,9 @@ function AccountRow({ onClose }: { onClose: () => void }) {
   return (
     <View style={styles.footer}>
       <Row
-        aria-label={`Settings, signed in as ${account.login}`}
         leading={<Avatar login={account.login} url={account.avatarUrl} size={32} />}
-        title={account.login}
-        subtitle={account.mode === "demo" ? "Demo account · Settings" : "Settings"}
+        title="Settings"
+        subtitle={account.mode === "demo" ? `${account.login} · demo` : account.login}
         trailing={<Icon glyph={Settings} tone="soft" />}
         onPress={() => {
           onClose();

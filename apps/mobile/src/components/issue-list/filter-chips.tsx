@@ -5,14 +5,13 @@ import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Chip } from "@/components/ui/chip";
-import { useListView, useSavedFilters, useViews } from "@/hooks/use-views";
-import { orToast } from "@/state/toast";
+import { useSavedFilters, useViewPart, useViews } from "@/hooks/use-views";
 
 export function FilterChips() {
   const views = useViews();
-  const view = useListView();
-  const active = filterLabel(view, useSavedFilters());
-  const { chips } = view;
+  const saved = useSavedFilters();
+  const active = useViewPart((view) => filterLabel(view, saved));
+  const chips = useViewPart((view) => view.chips);
   return (
     <>
       {active !== null && (
@@ -26,7 +25,7 @@ export function FilterChips() {
           glyph={ListFilter}
           trailingGlyph={X}
           style={styles.active}
-          onPress={() => orToast(views.dropFilter)}
+          onPress={views.dropFilter}
         />
       )}
       {CHIP_IDS.map((id) => (
@@ -34,7 +33,7 @@ export function FilterChips() {
           key={id}
           label={CHIPS[id].label}
           selected={chips.includes(id)}
-          onPress={() => orToast(() => views.toggleChip(id))}
+          onPress={() => views.toggleChip(id)}
         />
       ))}
     </>

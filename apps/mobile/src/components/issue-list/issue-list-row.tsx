@@ -1,7 +1,7 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import type { IssueRef, Label } from "@issue-client/core/contract/issue";
+import type { Label } from "@issue-client/core/contract/issue";
 import { termsBeyondTitle } from "@issue-client/core/list/excerpts";
-import type { Terms } from "@issue-client/core/list/page";
+import type { Slot } from "@issue-client/core/list/sweep";
 import { findMatches } from "@issue-client/core/search/fold";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { View } from "react-native";
@@ -22,8 +22,7 @@ import { RowExcerpt } from "./row-excerpt";
 import { toggleReadLabel, type RowActions } from "./use-row-actions";
 
 interface IssueListRowProps {
-  issue: IssueRef;
-  terms: Terms;
+  slot: Slot;
   actions: RowActions;
   onMenu: (row: IssueRow) => void;
 }
@@ -31,22 +30,22 @@ interface IssueListRowProps {
 const MAX_LABELS = 3;
 const MAX_ASSIGNEES = 3;
 
-export function IssueListRow({ issue, terms, actions, onMenu }: IssueListRowProps) {
-  const row = useRow(issue);
-  const now = useNow();
+/**
+ * Named by its content, so that what is heard holds what is seen. Its parts therefore stand in
+ * reading order, and those that abbreviate have a label. Each view costs time on every key press.
+ */
+export function IssueListRow({ slot, actions, onMenu }: IssueListRowProps) {
+  const row = useRow(slot);
   if (!row) return null;
-  const { glyph, tone } = stateLook(row);
+  const { terms } = slot;
+  const { glyph, tone, text } = stateLook(row);
   const excerptTerms = termsBeyondTitle(row.title, terms);
 
   return (
     <Touchable
       testID="issue-row"
       feedback="highlight"
-      aria-label={spoken(row, now)}
-      accessibilityActions={[
-        { name: "toggleRead", label: toggleReadLabel(row) },
-        { name: "longpress", label: "More actions" },
-      ]}
+      accessibilityActions={row.unread ? ACTIONS.unread : ACTIONS.read}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === "toggleRead" ? actions.toggleRead(row) : onMenu(row)
       }
@@ -54,37 +53,47 @@ export function IssueListRow({ issue, terms, actions, onMenu }: IssueListRowProp
       onLongPress={() => onMenu(row)}
       style={styles.row}
     >
-      <View style={styles.state}>
+      {row.unread && <View testID="unread-dot" aria-label="Unread" style={styles.dot} />}
+      <Text variant="label" numberOfLines={2} style={!row.unread && styles.readTitle}>
+        <MarkedText text={row.title} matches={findMatches(row.title, terms.title)} />
+      </Text>
+      <View
+        aria-label={`${row.isPullRequest ? "Pull request" : "Issue"}, ${text}`}
+        style={styles.state}
+      >
         <Icon glyph={glyph} size={16} tone={tone} />
-        {row.unread && <View testID="unread-dot" style={styles.dot} />}
       </View>
-      <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2} style={!row.unread && styles.readTitle}>
-          <MarkedText text={row.title} matches={findMatches(row.title, terms.title)} />
-        </Text>
-        {excerptTerms.length > 0 && <RowExcerpt row={row} terms={excerptTerms} />}
-        {row.labels.length > 0 && <Labels labels={row.labels} />}
-        <Facts row={row} now={now} />
-      </View>
+      {excerptTerms.length > 0 && <RowExcerpt row={row} terms={excerptTerms} />}
+      {row.labels.length > 0 && <Labels labels={row.labels} />}
+      <Facts row={row} />
     </Touchable>
   );
 }
 
+const actionsWhen = (unread: boolean) => [
+  { name: "toggleRead", label: toggleReadLabel(unread) },
+  { name: "longpress", label: "More actions" },
+];
+const ACTIONS = { unread: actionsWhen(true), read: actionsWhen(false) };
+
 // Children are keyed by position, so that a recycled row reuses its views.
 function Labels({ labels }: { labels: Label[] }) {
+  const others = labels.slice(MAX_LABELS).map(({ name }) => name);
   return (
     <View style={styles.labels}>
       {labels.slice(0, MAX_LABELS).map((label, position) => (
         <LabelPill key={position} label={label} />
       ))}
-      {labels.length > MAX_LABELS && (
-        <Text variant="mono" tone="secondary">{`+${labels.length - MAX_LABELS}`}</Text>
+      {others.length > 0 && (
+        <Text variant="mono" tone="secondary" aria-label={others.join(", ")}>
+          {`+${others.length}`}
+        </Text>
       )}
     </View>
   );
 }
 
-function Facts({ row, now }: { row: IssueRow; now: number }) {
+function Facts({ row }: { row: IssueRow }) {
   return (
     <View style={styles.facts}>
       {/* A long name gives way; the number never does. */}
@@ -92,64 +101,66 @@ function Facts({ row, now }: { row: IssueRow; now: number }) {
         {row.repoName}
       </Text>
       <Text variant="mono" tone="secondary" style={styles.number}>{`#${row.number}`}</Text>
-      {row.assignees.slice(0, MAX_ASSIGNEES).map(({ login, avatarUrl }, position) => (
+      {row.assignees.length > 0 && <Assignees assignees={row.assignees} />}
+      {row.commentCount > 0 && <CommentCount count={row.commentCount} />}
+      <Age time={row.updatedAt} />
+    </View>
+  );
+}
+
+function Assignees({ assignees }: Pick<IssueRow, "assignees">) {
+  const logins = assignees.map(({ login }) => login).join(", ");
+  return (
+    <View aria-label={`Assigned to ${logins}`} style={styles.facts}>
+      {assignees.slice(0, MAX_ASSIGNEES).map(({ login, avatarUrl }, position) => (
         <Avatar key={position} login={login} url={avatarUrl} size={16} />
       ))}
-      {row.commentCount > 0 && (
-        <View style={styles.comments}>
-          <Icon glyph={MessageSquare} size={12} tone="secondary" />
-          <Text variant="mono" tone="secondary">
-            {row.commentCount}
-          </Text>
-        </View>
-      )}
-      <Text variant="mono" tone="secondary" style={styles.age}>
-        {shortAge(row.updatedAt, now)}
+    </View>
+  );
+}
+
+function CommentCount({ count }: { count: number }) {
+  return (
+    <View aria-label={plural(count, "comment")} style={styles.comments}>
+      <Icon glyph={MessageSquare} size={12} tone="secondary" />
+      <Text variant="mono" tone="secondary">
+        {count}
       </Text>
     </View>
   );
 }
 
-/** All that the row shows, for a screen reader. */
-function spoken(row: IssueRow, now: number): string {
-  const { labels, assignees, commentCount } = row;
-  return [
-    row.unread && "Unread",
-    row.title,
-    row.isPullRequest ? "Pull request" : "Issue",
-    stateLook(row).text,
-    `${row.repoName}#${row.number}`,
-    labels.length > 0 && `Labels: ${labels.map(({ name }) => name).join(", ")}`,
-    assignees.length > 0 && `Assigned to ${assignees.map(({ login }) => login).join(", ")}`,
-    commentCount > 0 && plural(commentCount, "comment"),
-    `Updated ${timeAgo(row.updatedAt, now)}`,
-  ]
-    .filter(Boolean)
-    .join(". ");
+function Age({ time }: { time: number }) {
+  const now = useNow();
+  const spoken = `Updated ${timeAgo(time, now)}`;
+  return (
+    <Text variant="mono" tone="secondary" aria-label={spoken} style={styles.age}>
+      {shortAge(time, now)}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({
   row: {
-    flexDirection: "row",
-    gap: 10,
-    paddingHorizontal: theme.space.gutter,
+    gap: theme.space.xs,
+    paddingLeft: theme.space.gutter + 26,
+    paddingRight: theme.space.gutter,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderColor: theme.colors.hairline,
   },
-  state: { paddingTop: 2 },
+  state: { position: "absolute", top: 12, left: theme.space.gutter },
   dot: {
     position: "absolute",
-    top: 7,
-    left: -12,
+    top: 17,
+    left: theme.space.gutter - 12,
     width: 7,
     height: 7,
     borderRadius: theme.radius.round,
     backgroundColor: theme.colors.blue,
   },
-  texts: { flex: 1, gap: theme.space.xs },
   readTitle: { fontWeight: "400" },
-  labels: { flexDirection: "row", alignItems: "center", gap: theme.space.xs },
+  labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.space.xs },
   facts: { flexDirection: "row", alignItems: "center" },
   repo: { flexShrink: 1 },
   number: { flexGrow: 1, paddingRight: theme.space.sm },

@@ -6,7 +6,6 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Screen } from "@/components/ui/screen";
 import { useViews } from "@/hooks/use-views";
-import { orToast } from "@/state/toast";
 
 import { ComposeButton } from "./compose-button";
 import { IssueRows } from "./issue-rows";
@@ -40,7 +39,7 @@ function useLinkedQuery() {
   const { q } = useLocalSearchParams<{ q?: string | string[] }>();
   const query = Array.isArray(q) ? q.join(" ") : q;
   useLayoutEffect(() => {
-    if (query !== undefined) orToast(() => views.showQuery(query));
+    if (query !== undefined) views.showQuery(query);
   }, [views, query]);
   useEffect(() => {
     if (query !== undefined) navigation.setParams({ q: undefined });

@@ -1,10 +1,10 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import { sleep } from "@issue-client/core/clock";
-import { issueKey, type IssueRef } from "@issue-client/core/contract/issue";
-import { sameIssue } from "@issue-client/core/list/order";
+import { issueKey } from "@issue-client/core/contract/issue";
+import { sameSlot } from "@issue-client/core/list/sweep";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
-import { useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { RefreshControl, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -21,28 +21,33 @@ import { ListEmpty } from "./list-empty";
 import { RowMenu } from "./row-menu";
 import { useAttention } from "./use-attention";
 import { useRowActions } from "./use-row-actions";
+import { useSlots } from "./use-slots";
 
-const NO_ROWS: IssueRef[] = [];
 /** The spinner says that a sync began; the header follows one that takes longer. */
 const MAX_SPIN_MS = 3000;
 
 export function IssueRows() {
   const { sync, clock } = useSession();
   const feed = useFeed();
-  const refs = usePage((page) => page.refs) ?? NO_ROWS;
-  const terms = usePage((page) => page.terms);
-  const edition = usePage((page) => page.edition);
+  const hasMore = usePage((page) => page.hasMore);
   const outdated = usePage((page) => page.outdated);
   const actions = useRowActions();
   const { scrolled, onOffset, touchHandlers } = useAttention();
+  const { slots, edition, complete } = useSlots(scrolled);
+  const growing = complete && hasMore;
   const [refreshing, setRefreshing] = useState(false);
   const [menu, setMenu] = useState<{ row: IssueRow; visible: boolean }>();
   const list = useRef<LegendListRef>(null);
 
-  useLayoutEffect(() => {
-    if (list.current?.getState().scroll)
-      void list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [edition]);
+  const toTop = useEffectEvent(() => {
+    if (scrolled) void list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useLayoutEffect(() => toTop(), [edition]);
+
+  // Launch rows can be scrolled to their end before there is more to load.
+  useEffect(() => {
+    if (growing && scrolled && list.current?.getState().isNearEnd) feed.loadMore();
+  }, [feed, growing, scrolled]);
 
   function refresh() {
     setRefreshing(true);
@@ -59,17 +64,14 @@ export function IssueRows() {
     <View testID="issue-list" {...touchHandlers} style={styles.frame}>
       <LegendList
         ref={list}
-        data={refs}
-        extraData={terms}
+        data={slots}
         keyExtractor={issueKey}
-        itemsAreEqual={sameIssue}
-        renderItem={({ item }) => (
-          <IssueListRow issue={item} terms={terms} actions={actions} onMenu={openMenu} />
-        )}
+        itemsAreEqual={sameSlot}
+        renderItem={({ item }) => <IssueListRow slot={item} actions={actions} onMenu={openMenu} />}
         recycleItems
         estimatedItemSize={88}
         drawDistance={200}
-        onEndReached={feed.loadMore}
+        onEndReached={() => growing && feed.loadMore()}
         onEndReachedThreshold={1.5}
         onScroll={({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y)}
         keyboardDismissMode="on-drag"
@@ -83,7 +85,7 @@ export function IssueRows() {
           />
         }
         ListEmptyComponent={ListEmpty}
-        ListFooterComponent={ListFoot}
+        ListFooterComponent={<ListFoot loading={growing} />}
         style={FILL}
       />
       {outdated && scrolled && (
@@ -96,9 +98,8 @@ export function IssueRows() {
   );
 }
 
-function ListFoot() {
-  const hasMore = usePage((page) => page.hasMore);
-  return <View style={styles.foot}>{hasMore && <Loading label="Loading more issues" />}</View>;
+function ListFoot({ loading }: { loading: boolean }) {
+  return <View style={styles.foot}>{loading && <Loading label="Loading more issues" />}</View>;
 }
 
 const FILL = { flex: 1 };

@@ -8,19 +8,16 @@ import { StyleSheet } from "react-native-unistyles";
 import { EmptyState, Loading } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { useSyncState } from "@/hooks/use-sync-state";
-import { useListView, useViews } from "@/hooks/use-views";
+import { useViews } from "@/hooks/use-views";
 import { usePage } from "@/state/list-feed";
-import { orToast } from "@/state/toast";
 
 /** Says why there are no rows, and what to do about it. */
 export function ListEmpty() {
   const views = useViews();
-  const { scope, text, chips, root } = useListView();
   const searched = usePage((page) => page.refs !== null);
   const error = usePage((page) => page.error);
   const incomplete = useSyncState((state) => state.syncedAt === null);
-  const filtered = scope !== "all" || text.trim() !== "" || chips.length + root.items.length > 0;
-  const clear = { label: "Clear filter", onPress: () => orToast(views.clear) };
+  const filtered = usePage((page) => page.filtered);
 
   if (!searched) return <Loading label="Loading issues" />;
   if (error !== null) {
@@ -36,7 +33,7 @@ export function ListEmpty() {
         glyph={SearchX}
         title="No issues match"
         message={incomplete ? "The first sync is not done, so more may turn up." : undefined}
-        action={clear}
+        action={{ label: "Clear filter", onPress: views.clear }}
       />
     );
   }

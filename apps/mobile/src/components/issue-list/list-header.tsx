@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useNow } from "@/hooks/use-now";
 import { useSyncState } from "@/hooks/use-sync-state";
-import { useListView, useSavedFilters } from "@/hooks/use-views";
+import { useSavedFilters, useViewPart } from "@/hooks/use-views";
 import { useSession } from "@/state/session";
 
 import { syncLine } from "./sync-line";
@@ -34,7 +34,8 @@ export function ListHeader() {
 }
 
 function useViewName(): string {
-  const { scope, savedId } = useListView();
+  const scope = useViewPart((view) => view.scope);
+  const savedId = useViewPart((view) => view.savedId);
   const saved = useSavedFilters().find(({ id }) => id === savedId);
   const scopeName = useCacheValue((cache) =>
     typeof scope === "number" ? cache.repository(scope)?.fullName : BUILT_IN_VIEWS[scope].name,

@@ -1,3 +1,4 @@
+import type { Page } from "@issue-client/core/list/page";
 import { sortLabel } from "@issue-client/core/query/sorts";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -12,7 +13,6 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useViews } from "@/hooks/use-views";
 import { usePage } from "@/state/list-feed";
-import { orToast } from "@/state/toast";
 
 import { ListMenu } from "./list-menu";
 
@@ -49,8 +49,15 @@ export function ListSummary() {
   );
 }
 
+/** Starts with the number, which has a plus while there may be more. Null until there is one. */
+function countLine({ count, refs }: Page): string | null {
+  if (count === null) return refs && `${refs.length}+ results`;
+  return `${count} ${count === 1 ? "result" : "results"}`;
+}
+
 function ResultCount() {
-  const count = usePage((page) => page.count);
+  const line = usePage(countLine);
+  if (line === null) return <View style={styles.count} />;
   return (
     <Text
       testID="result-count"
@@ -59,7 +66,7 @@ function ResultCount() {
       numberOfLines={1}
       style={styles.count}
     >
-      {count === null ? "Counting…" : `${count} ${count === 1 ? "result" : "results"}`}
+      {line}
     </Text>
   );
 }
@@ -81,7 +88,7 @@ function SortButton() {
       <SortSheet
         visible={open}
         sort={{ field, dir }}
-        onChange={(sort) => orToast(() => views.setSort(sort))}
+        onChange={views.setSort}
         onClose={() => setOpen(false)}
       />
     </>

@@ -10,7 +10,6 @@ import { Divider } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useViews } from "@/hooks/use-views";
-import { orToast } from "@/state/toast";
 
 import { toggleReadLabel, useRowActions } from "./use-row-actions";
 
@@ -26,7 +25,7 @@ export function RowMenu({ row, visible, onClose }: RowMenuProps) {
   const { toggleRead } = useRowActions();
   const narrow = (key: "author" | "repo" | "label", name: string) => () => {
     onClose();
-    orToast(() => views.setText(narrowQuery(views.current().text, qualifierText(key, name))));
+    views.setText(narrowQuery(views.current().text, qualifierText(key, name)));
   };
   return (
     <Sheet
@@ -37,7 +36,7 @@ export function RowMenu({ row, visible, onClose }: RowMenuProps) {
     >
       <Row
         glyph={row.unread ? MailOpen : Mail}
-        title={toggleReadLabel(row)}
+        title={toggleReadLabel(row.unread)}
         onPress={() => {
           onClose();
           toggleRead(row);

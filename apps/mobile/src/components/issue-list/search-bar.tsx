@@ -1,20 +1,16 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { FilterBuilderSheet } from "@/components/filter-builder/filter-builder-sheet";
 import { IconButton } from "@/components/ui/icon-button";
-import { TextField } from "@/components/ui/text-field";
+import { SearchField } from "@/components/ui/search-field";
+import { KEEPS_FOCUS } from "@/lib/keeps-focus";
 
 import { FilterChips } from "./filter-chips";
 import { Suggestions } from "./suggestions";
 import { useSearchField } from "./use-search-field";
-
-/** In a browser, pressing a control would take the focus, and with it the keyboard, from the field. */
-const KEEPS_FOCUS = { onMouseDown: (event: { preventDefault(): void }) => event.preventDefault() };
 
 export function SearchBar() {
   const { text, caret, selection, moveCaret, type, replace, remember } = useSearchField();
@@ -22,38 +18,19 @@ export function SearchBar() {
     <View>
       <View style={styles.line}>
         <View style={styles.field}>
-          <TextField
+          <SearchField
             testID="search-input"
             label="Search issues"
-            hideLabel
-            placeholder="Search issues"
-            glyph={Search}
             value={text}
             selection={selection}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            enterKeyHint="search"
             onChangeText={type}
+            onClear={() => replace("", 0)}
             onFocus={() => moveCaret(text.length)}
             onBlur={() => moveCaret(undefined)}
             onSelectionChange={({ nativeEvent }) => {
               if (caret !== undefined) moveCaret(nativeEvent.selection.end);
             }}
             onSubmitEditing={remember}
-            trailing={
-              text !== "" && (
-                <IconButton
-                  {...KEEPS_FOCUS}
-                  label="Clear search"
-                  kind="bare"
-                  tone="soft"
-                  glyph={X}
-                  onPress={() => replace("", 0)}
-                />
-              )
-            }
           />
         </View>
         <FilterButton />

@@ -12,7 +12,7 @@ import { tint } from "@/constants/theme";
 import { useViews } from "@/hooks/use-views";
 import { usePage } from "@/state/list-feed";
 import { useSession } from "@/state/session";
-import { orToast, showToast } from "@/state/toast";
+import { showToast } from "@/state/toast";
 
 interface SuggestionsProps {
   text: string;
@@ -59,11 +59,10 @@ function RecentSearches({ onTake }: Pick<SuggestionsProps, "onTake">) {
     (notify) => recent.all$.onChange(notify),
     () => recent.all$.peek(),
   );
-  const forget = (query: string) =>
-    orToast(() => {
-      recent.remove(query);
-      showToast("Removed from recent searches");
-    });
+  const forget = (query: string) => {
+    recent.remove(query);
+    showToast("Removed from recent searches");
+  };
   return queries.map((query) => (
     <Offer
       key={query}

@@ -7,14 +7,14 @@ import { useViews } from "@/hooks/use-views";
 import { openIssue } from "@/lib/navigation";
 import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
-import { orToast, showToast } from "@/state/toast";
+import { showToast } from "@/state/toast";
 
 export interface RowActions {
   open(row: IssueRow): void;
   toggleRead(row: IssueRow): void;
 }
 
-export const toggleReadLabel = ({ unread }: IssueRow) => `Mark as ${unread ? "read" : "unread"}`;
+export const toggleReadLabel = (unread: boolean) => `Mark as ${unread ? "read" : "unread"}`;
 
 export function useRowActions(): RowActions {
   const { cache } = useSession();
@@ -26,7 +26,7 @@ export function useRowActions(): RowActions {
       const inText = termsBeyondTitle(row.title, terms).length > 0;
       Keyboard.dismiss();
       feed.keep(row);
-      orToast(() => views.recent.add(views.current().text));
+      views.recent.add(views.current().text);
       openIssue(row, { terms: inText ? terms.text : [] });
     },
     toggleRead({ repoId, number, unread }) {

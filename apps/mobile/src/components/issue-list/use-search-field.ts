@@ -1,8 +1,7 @@
 import { useState } from "react";
 
-import { useListView, useViews } from "@/hooks/use-views";
+import { useViewPart, useViews } from "@/hooks/use-views";
 import { useFeed } from "@/state/list-feed";
-import { orToast } from "@/state/toast";
 
 /** Where an edit ended. Platforms report the caret before, after or long after the text. */
 export function caretAfterEdit(before: string, after: string): number {
@@ -18,7 +17,7 @@ export function caretAfterEdit(before: string, after: string): number {
 export function useSearchField() {
   const views = useViews();
   const feed = useFeed();
-  const { text } = useListView();
+  const text = useViewPart((view) => view.text);
   /** Undefined while the field lacks the focus. */
   const [caret, setCaret] = useState<number>();
   /** Imposed once, after a suggestion; a field whose selection is always controlled stutters. */
@@ -31,7 +30,7 @@ export function useSearchField() {
   }
 
   function edit(next: string, at: number) {
-    orToast(() => views.setText(next));
+    views.setText(next);
     moveCaret(caret === undefined ? undefined : at);
   }
 
@@ -45,6 +44,6 @@ export function useSearchField() {
       edit(next, at);
       if (at < next.length) setSelection({ start: at, end: at });
     },
-    remember: () => orToast(() => views.recent.add(text)),
+    remember: () => views.recent.add(text),
   };
 }

@@ -1,0 +1,44 @@
+import type { Page } from "@issue-client/core/list/page";
+import { slotsOf, sweep } from "@issue-client/core/list/sweep";
+import { useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { usePage } from "@/state/list-feed";
+
+/** A title of one line over the facts. */
+const LOWEST_ROW = 62;
+
+type Source = Pick<Page, "refs" | "terms" | "edition">;
+
+const slotsFor = ({ refs, terms }: Source) => slotsOf(refs ?? [], terms);
+
+/** The page's rows as far as they are drawn. No frame draws so many that a key would wait for it. */
+export function useSlots(scrolled: boolean) {
+  const refs = usePage((page) => page.refs);
+  const terms = usePage((page) => page.terms);
+  const edition = usePage((page) => page.edition);
+  const source = { refs, terms, edition };
+  const inView = Math.ceil(useWindowDimensions().height / LOWEST_ROW);
+  const [state, setState] = useState(() => {
+    const wanted = slotsFor(source);
+    return { ...source, wanted, shown: wanted };
+  });
+
+  if (state.refs !== refs || state.terms !== terms || state.edition !== edition) {
+    const wanted = slotsFor(source);
+    // The list is going back to its top, whose old rows are not drawn either.
+    const from = scrolled && state.edition !== edition ? [] : state.shown;
+    setState({ ...source, wanted, shown: sweep(from, wanted, inView) });
+  }
+
+  const { shown, wanted } = state;
+  useEffect(() => {
+    if (shown === wanted) return;
+    const frame = requestAnimationFrame(() =>
+      setState((last) => ({ ...last, shown: sweep(last.shown, last.wanted, inView) })),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [shown, wanted, inView]);
+
+  return { slots: shown, edition: state.edition, complete: shown === wanted };
+}
