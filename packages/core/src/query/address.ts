@@ -46,6 +46,7 @@ function encodedSearch(word: string): string | undefined {
 
 /** Writes out each search that was pasted from the browser's address bar. */
 export function withAddressesRead(query: string): string {
+  if (!/[%+?]/.test(query)) return query;
   return tokenize(query, isQualifierKey).reduceRight((text, { start, end }) => {
     const word = query.slice(start, end);
     const search = searchOfPage(word) ?? encodedSearch(word);

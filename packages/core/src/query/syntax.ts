@@ -2,7 +2,7 @@ import { QueryProblem } from "./problem";
 import type { QualifierToken, TextToken, Token } from "./tokens";
 
 export const MAX_QUERY_LENGTH = 1000;
-export const MAX_QUERY_DEPTH = 10;
+const MAX_QUERY_DEPTH = 10;
 
 export interface Term {
   negated: boolean;

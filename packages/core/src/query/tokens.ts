@@ -46,7 +46,7 @@ const QUOTED_FIELD = `field\\.[${DOUBLE_QUOTES}][^${DOUBLE_QUOTES}]*[${DOUBLE_QU
 const KEY = new RegExp(`^(${QUOTED_FIELD}|[^${SPACES}:：()]+)[:：](?![:：]|//)`, "i");
 const ANY_DOUBLE_QUOTE = new RegExp(`[${DOUBLE_QUOTES}]`, "g");
 const NEEDS_QUOTES = new RegExp(
-  `[${SPACES}${DOUBLE_QUOTES}${OPENERS}${CLOSERS}${COMMAS}]|^[${SINGLE_QUOTES}:：/]|^\\*?$`,
+  `[${SPACES}${DOUBLE_QUOTES}${OPENERS}${CLOSERS}${COMMAS}]|^[${SINGLE_QUOTES}:：/]|^\\*?$|\\+.*:`,
 );
 const NEEDS_ESCAPE = new RegExp(`[\\\\${DOUBLE_QUOTES}]`, "g");
 

@@ -7,7 +7,7 @@ import { persisted } from "../user/persisted";
 import { problemOf } from "./condition-filter";
 import { criteriaOf, criteriaSchema, type Criteria } from "./list-view";
 
-export const MAX_FILTER_NAME_LENGTH = 60;
+const MAX_FILTER_NAME_LENGTH = 60;
 
 const savedFilterSchema = criteriaSchema.extend({
   id: z.string(),
@@ -32,7 +32,7 @@ export interface SavedFilters {
 
 const tidy = (name: string) => name.trim().replace(/\s+/g, " ");
 
-export function nameProblem(name: string): string | null {
+function nameProblem(name: string): string | null {
   if (tidy(name) === "") return "Give the filter a name.";
   if (tidy(name).length <= MAX_FILTER_NAME_LENGTH) return null;
   return `A name can be at most ${MAX_FILTER_NAME_LENGTH} characters long.`;

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { withAddressesRead } from "../../src/query/address";
-import { withoutSort } from "../../src/query/edit";
+import { qualifierText, withoutSort } from "../../src/query/edit";
 import { show, typed } from "./support";
 
 test.each([
@@ -38,6 +38,10 @@ test("the search says how it read the address, and guesses at no value", () => {
   const { filter, notice } = typed("/issues?q=label:bu");
   expect(show(filter)).toBe("label=bu");
   expect(notice).toContain("The address is read as “label:bu”.");
+});
+
+test("a name that looks like an address is quoted", () => {
+  expect(show(typed(qualifierText("label", "c+type:bug")).filter)).toBe("label=c+type:bug");
 });
 
 test("the sort menu can override the sort in an address", () => {

@@ -39,6 +39,7 @@ describe("the website's meanings", () => {
     ["(org:acme OR repo:acme/tool) a", "and(or(owner=acme repo=acme/tool) <a>)"],
     ["author:ana author:bo", "or(author=ana author=bo)"],
     ["assignee:ana assignee:bo", "and(assignee=ana assignee=bo)"],
+    ["review:none", "or(review=none and(review=required !reviewedBy=*))"],
     ["draft:false", "and(pullRequest !draft)"],
     ["-linked:pr", "and(!pullRequest !and(!pullRequest linked=*))"],
     ["author:app/robot", "author=robot[bot]"],

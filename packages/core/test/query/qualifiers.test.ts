@@ -122,6 +122,7 @@ const MATCHES = Object.entries({
   "project:acme/7": "crash",
   "linked:pr": "crash",
   "linked:issue": "queued",
+  "-linked:pr": "docs fixed wontfix internal twin",
   "-linked:issue": "draft merged rejected",
   "parent-issue:acme/tool#1": "docs",
   "parent-issue:*": "docs",
