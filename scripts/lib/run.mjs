@@ -9,8 +9,9 @@ export const mobile = join(root, "apps", "mobile");
 const STOP_SIGNALS = ["SIGINT", "SIGTERM"];
 
 /** Runs a command to its end, passing on stop signals, and resolves with its exit code. */
-export function run(command, args, { cwd = root, env = {} } = {}) {
-  const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: "inherit" });
+export function run(command, args, { cwd = root, env = {}, stdin = "inherit" } = {}) {
+  const stdio = [stdin, "inherit", "inherit"];
+  const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio });
   const forward = (signal) => child.kill(signal);
   for (const signal of STOP_SIGNALS) process.on(signal, forward);
   return new Promise((resolve, reject) => {
