@@ -1,3 +1,4 @@
+import { readAll } from "@issue-client/core/api/pages";
 import { attachmentUrl } from "@issue-client/stand-in/assets/attachments";
 import { createStandIn } from "@issue-client/stand-in/stand-in";
 import { expect, onTestFinished, test } from "vitest";
@@ -16,16 +17,6 @@ function signedIn(tool = {}, options = {}) {
   const backend = createInMemoryBackend({ repos, ...options });
   const { controls } = backend.standIn;
   return { backend, controls, api: apiAt(backend, controls.issueToken().token) };
-}
-
-async function walk(list) {
-  const items = [];
-  for (let page; page !== null;) {
-    const { data } = await list({ page });
-    items.push(...data.items);
-    page = data.next;
-  }
-  return items;
 }
 
 test("a browser signs in, refreshes and signs out over HTTP", async () => {
@@ -77,7 +68,7 @@ test("behind a proxy that ends TLS, the demo's links use https", async () => {
 
 test("tokens walk past the depth at which page numbers fail", async () => {
   const { api } = signedIn({ issues: 45 }, { maxPageSize: 10, issuePageDepth: 20 });
-  const issues = await walk((options) => api.issues(1, options));
+  const issues = await readAll((options) => api.issues(1, options));
   expect(new Set(issues.map(({ number }) => number)).size).toBe(45);
 });
 

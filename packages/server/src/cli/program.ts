@@ -1,4 +1,4 @@
-import { Command, InvalidArgumentError, Option } from "commander";
+import { Command, InvalidArgumentError } from "commander";
 
 import { version } from "../../../../package.json" with { type: "json" };
 
@@ -51,10 +51,11 @@ export function createProgram(): Command {
       "demo: use this many generated issues",
       wholeNumber(1, GENERATED_ISSUE_LIMIT),
     )
-    .addOption(
-      new Option("--trust-proxy <count>", "number of reverse proxies in front of the server")
-        .argParser(wholeNumber(0, 10))
-        .default(0),
+    .option(
+      "--trust-proxy <count>",
+      "number of reverse proxies in front of the server",
+      wholeNumber(0, 10),
+      0,
     )
     .addHelpText("after", ENVIRONMENT_HELP)
     .showHelpAfterError("Run with --help for the options.");

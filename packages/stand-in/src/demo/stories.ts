@@ -1,5 +1,6 @@
 import type { Plot, Story } from "../generate/history";
 import type { Random } from "../generate/random";
+import { capital } from "../generate/words";
 import { DEFAULT_VIEWER } from "../world/spec";
 import { type Area, fence, type Project } from "./project";
 
@@ -16,7 +17,6 @@ interface Subject {
   version: string;
 }
 
-const capital = (text: string) => text[0]!.toUpperCase() + text.slice(1);
 const lower = (text: string) => text.replace(/^[A-Z](?=[a-z ])/, (letter) => letter.toLowerCase());
 const says = (by: Line["by"], body: string): Line => ({ by, body });
 

@@ -45,7 +45,7 @@ const COMMON_HANZI = Array.from(
   "的是不了在有我这个一中为上们到时要以会可出也能就对没后用请问题错误版本文件配置运行安装更新功能支持使用无法显示数据服务器连接失败页面加载内存启动程序代码测试修复建议需要设置系统环境日志返回结果方法参数类型接口调用异常如果但已经现发生正常应该怎么解决谢谢希望增加优化性能网络请求下载窗口打开关闭保存删除输入输出选择默认编译依赖升级用户登录权限缓存同步搜索列表图片字体",
 );
 
-const capital = (word: string) => word[0]!.toUpperCase() + word.slice(1);
+export const capital = (word: string) => word[0]!.toUpperCase() + word.slice(1);
 
 /** Takes successive digits of a number, each in the base of the list that it picks from. */
 class Digits {
