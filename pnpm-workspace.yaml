@@ -14,3 +14,6 @@ overrides:
   markdown-it: 15.3.0
 patchedDependencies:
   react-native-unistyles: patches/react-native-unistyles.patch
+permissions:
+  tsdown:
+    skills: false
