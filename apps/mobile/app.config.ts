@@ -20,6 +20,12 @@ const config: ExpoConfig = {
     package: APP_ID,
     // The cache holds private issues, which do not belong in a cloud backup.
     allowBackup: false,
+    // Expo's template asks for these, and the app needs none.
+    blockedPermissions: [
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       backgroundColor: PAGE,
       foregroundImage: "./assets/mark.png",
