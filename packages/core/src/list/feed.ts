@@ -1,6 +1,7 @@
 import { observable, type ObservableReadable } from "@legendapp/state";
 
 import { perSession } from "../actions/per-session";
+import { messageOf } from "../api/error";
 import type { IssueRow, SearchResults } from "../cache/cache";
 import { readFirstScreen, saveFirstScreen } from "../cache/first-screen";
 import { issueKey, type IssueRef } from "../contract/issue";
@@ -102,8 +103,7 @@ function openFeed(session: Session): Feed {
     if (stop.signal.aborted) return;
     // The cache was closed, and the next session has a feed of its own.
     if (error instanceof AbortedError) return unsubscribe();
-    const reason = error instanceof Error ? error.message : String(error);
-    publish({ ...NO_ROWS, refs: [], count: 0, error: `The search failed. ${reason}` });
+    publish({ ...NO_ROWS, refs: [], count: 0, error: `The search failed. ${messageOf(error)}` });
   }
 
   function rowsOf({ size, kept }: Run, results: SearchResults) {

@@ -21,7 +21,7 @@ import { Icon, type Glyph } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { useMatchCount } from "@/hooks/use-match-count";
+import { useMatchCount, useUnreadCount } from "@/hooks/use-match-count";
 import { useListView, useSavedFilters, useViews } from "@/hooks/use-views";
 import { formatCount, plural } from "@/lib/format";
 
@@ -75,7 +75,7 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
     case "saved":
       return (
         <ViewRow
-          name={entry.name}
+          entry={entry}
           glyph={Bookmark}
           criteria={entry.filter}
           selected={savedId === entry.filter.id}
@@ -86,7 +86,7 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
       const scope = entry.kind === "view" ? entry.id : entry.repository.id;
       return (
         <ViewRow
-          name={entry.name}
+          entry={entry}
           glyph={entry.kind === "view" ? VIEW_GLYPHS[entry.id] : repositoryGlyph(entry.repository)}
           criteria={viewOfScope(scope)}
           selected={savedId === undefined && view.scope === scope}
@@ -106,44 +106,48 @@ function DraftCount() {
 const CURRENT = Platform.OS === "web" ? "aria-current" : "aria-selected";
 
 interface ViewRowProps {
-  name: string;
+  entry: Entry;
   glyph: Glyph;
   criteria: Criteria;
   selected: boolean;
   onPress: () => void;
 }
 
-function ViewRow({ name, criteria, ...row }: ViewRowProps) {
-  const all = useMatchCount(criteria);
-  const unread = useMatchCount({ ...criteria, chips: [...criteria.chips, "unread"] })?.count ?? 0;
-  const count = all && all.error === null ? all.count : null;
-  // In the Unread view the two numbers are one.
-  const showsTotal = count !== null && (criteria.scope !== "unread" || unread === 0);
+function ViewRow({ entry, criteria, ...row }: ViewRowProps) {
   return (
     <Row
       {...row}
       {...{ [CURRENT]: row.selected }}
-      title={name}
+      title={entry.name}
       style={styles.row}
-      trailing={
-        <>
-          {unread > 0 && (
-            <View aria-label={`${formatCount(unread)} unread`}>
-              <Pill dot tone="blue" text={formatCount(unread)} />
-            </View>
-          )}
-          {showsTotal && (
-            <Text
-              aria-label={plural(count, "item")}
-              variant="mono"
-              tone={row.selected ? "soft" : "secondary"}
-            >
-              {formatCount(count)}
-            </Text>
-          )}
-        </>
-      }
+      // Rows are recycled, and must not show the counts of their last entry.
+      trailing={<Counts key={entry.key} criteria={criteria} selected={row.selected} />}
     />
+  );
+}
+
+function Counts({ criteria, selected }: Pick<ViewRowProps, "criteria" | "selected">) {
+  const all = useMatchCount(criteria);
+  const unread = useUnreadCount(criteria) ?? 0;
+  // In the Unread view the two numbers are one.
+  const showsTotal = all?.error === null && (criteria.scope !== "unread" || unread === 0);
+  return (
+    <>
+      {unread > 0 && (
+        <View aria-label={`${formatCount(unread)} unread`}>
+          <Pill dot tone="blue" text={formatCount(unread)} />
+        </View>
+      )}
+      {showsTotal && (
+        <Text
+          aria-label={plural(all.count, "item")}
+          variant="mono"
+          tone={selected ? "soft" : "secondary"}
+        >
+          {formatCount(all.count)}
+        </Text>
+      )}
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { useDrawerStatus } from "expo-router/drawer";
 import SearchX from "lucide-react-native/icons/search-x";
 import Settings from "lucide-react-native/icons/settings";
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -14,11 +14,12 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
+import { useGradually } from "@/hooks/use-gradually";
 import { useSavedFilters } from "@/hooks/use-views";
 import { useSession } from "@/state/session";
 
 import { DrawerEntry } from "./drawer-entry";
-import { drawerEntries } from "./entries";
+import { drawerGroups, findEntries } from "./entries";
 
 /** The drawer's slide, with a little to spare. */
 const SLIDE_MS = 400;
@@ -54,13 +55,22 @@ export function DrawerPanel({ onClose }: { onClose: () => void }) {
   );
 }
 
-function Entries({ onClose }: { onClose: () => void }) {
+/** A hook of its own, so that the compiler keeps its result while the search changes. */
+function useGroups() {
   const { settings } = useSession();
-  const [search, setSearch] = useState("");
   const saved = useSavedFilters();
   const repositories = useCacheValue((cache) => cache.repositories());
   const excluded = new Set(useSelector(() => settings.value$.get().excludedRepoIds));
-  const included = repositories.filter(({ id }) => !excluded.has(id));
+  return drawerGroups(
+    saved,
+    repositories.filter(({ id }) => !excluded.has(id)),
+  );
+}
+
+function Entries({ onClose }: { onClose: () => void }) {
+  const [search, setSearch] = useState("");
+  const groups = useGroups();
+  const entries = useGradually(findEntries(groups, useDeferredValue(search)), 4);
 
   return (
     <>
@@ -68,11 +78,11 @@ function Entries({ onClose }: { onClose: () => void }) {
         <SearchField label="Find a view or repository" value={search} onChangeText={setSearch} />
       </View>
       <LegendList
-        data={drawerEntries(saved, included, search)}
+        data={entries}
         keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.kind}
+        getItemType={({ kind }) => (kind === "heading" || kind === "page" ? kind : "view")}
         renderItem={({ item }) => <DrawerEntry entry={item} onClose={onClose} />}
-        recycleItems={false}
+        recycleItems
         estimatedItemSize={44}
         drawDistance={100}
         keyboardShouldPersistTaps="handled"

@@ -5,7 +5,7 @@ import MailOpen from "lucide-react-native/icons/mail-open";
 
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
-import { useMatchCount } from "@/hooks/use-match-count";
+import { useMatchCount, useUnreadCount } from "@/hooks/use-match-count";
 import { useListView } from "@/hooks/use-views";
 import { plural } from "@/lib/format";
 import { useFeed } from "@/state/list-feed";
@@ -25,7 +25,7 @@ function MarkRows({ onClose }: { onClose: () => void }) {
   const feed = useFeed();
   const view = useListView();
   const all = useMatchCount(view)?.count;
-  const unread = useMatchCount({ ...view, chips: [...view.chips, "unread"] })?.count;
+  const unread = useUnreadCount(view);
   const read = all === undefined || unread === undefined ? undefined : all - unread;
 
   function mark(as: "read" | "unread") {

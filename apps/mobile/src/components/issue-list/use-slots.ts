@@ -21,7 +21,7 @@ export function useSlots(scrolled: boolean) {
   const inView = Math.ceil(useWindowDimensions().height / LOWEST_ROW);
   const [state, setState] = useState(() => {
     const wanted = slotsFor(source);
-    return { ...source, wanted, shown: wanted };
+    return { ...source, wanted, shown: sweep([], wanted, inView) };
   });
 
   if (state.refs !== refs || state.terms !== terms || state.edition !== edition) {
