@@ -243,3 +243,27 @@ test("the drawer finds a repository, and is out of reach while closed", async ({
   await expect(rows(page)).toHaveText([/Broken link/]);
   await expect(drawer).toHaveCount(0);
 });
+
+test("each of many repositories shows its own count in the drawer", async ({ page, launch }) => {
+  const sizes = Array.from({ length: 50 }, (_, at) => 2 + (at % 7));
+  await launch({ repos: sizes.map((issues, at) => ({ name: `acme/r${10 + at}`, issues })) });
+  await button(page, "Open menu").click();
+  await button(page, `acme/r10 ${sizes[0]} items`).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(button(page, /^acme\/r59/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  for (let at = 40; at < 50; at++) {
+    await expect(button(page, `acme/r${10 + at} ${sizes[at]} items`)).toBeVisible();
+  }
+});
+
+test("on a narrow phone, labels wrap and keep their names", async ({ page, launch }) => {
+  const labels = ["needs more information", "good first issue", "ui"];
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launch({ repos: [{ name: REPO, issues: [{ labels }] }] });
+  for (const name of labels) {
+    const label = rows(page).getByText(name, { exact: true });
+    expect(await label.evaluate((it) => it.scrollWidth - it.clientWidth), name).toBe(0);
+  }
+});

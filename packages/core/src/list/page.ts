@@ -54,3 +54,9 @@ export function describeView(resolved: ResolvedView, page: Page) {
   const filtered = filter.kind !== "and" || filter.items.length > 0;
   return { filtered, sort, error, notice, terms: same ? page.terms : terms };
 }
+
+/** Starts with the number, which has a plus while there may be more. Null until there is one. */
+export function countLine({ count, refs }: Page): string | null {
+  if (count === null) return refs && `${refs.length}+ results`;
+  return `${count} ${count === 1 ? "result" : "results"}`;
+}

@@ -4,6 +4,7 @@ import { MINUTE } from "../../src/clock";
 import { excerptReaderOf, termsBeyondTitle } from "../../src/list/excerpts";
 import { feedOf, FOLLOW_MS } from "../../src/list/feed";
 import { markAll } from "../../src/list/marks";
+import { countLine } from "../../src/list/page";
 import { viewsOf } from "../../src/views/views";
 import { syncedHarness } from "../support/harness";
 
@@ -71,14 +72,13 @@ describe("searching", () => {
     expect(list.app.device.urls).toEqual([]);
   });
 
-  test("never gives a partial count", async () => {
+  test("a count that is not exact yet has a plus", async () => {
     const bodies = ["one two three", "three two one"];
     const list = await openList(Array.from({ length: 200 }, (_, at) => ({ body: bodies[at % 2] })));
     const counts = new Set();
-    list.feed.revision$.onChange(() => counts.add(list.page.count));
+    list.feed.revision$.onChange(() => counts.add(countLine(list.page)));
     await list.type('"one two three"');
-    counts.delete(null);
-    expect([...counts]).toEqual([100]);
+    expect([...counts]).toEqual(["30+ results", "100 results"]);
   });
 
   test("an empty list is called filtered until the wider search has answered", async () => {

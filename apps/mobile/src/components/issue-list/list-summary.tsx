@@ -1,4 +1,4 @@
-import type { Page } from "@issue-client/core/list/page";
+import { countLine } from "@issue-client/core/list/page";
 import { sortLabel } from "@issue-client/core/query/sorts";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -47,12 +47,6 @@ export function ListSummary() {
       <ListMenu visible={menuOpen} onClose={() => setMenuOpen(false)} />
     </View>
   );
-}
-
-/** Starts with the number, which has a plus while there may be more. Null until there is one. */
-function countLine({ count, refs }: Page): string | null {
-  if (count === null) return refs && `${refs.length}+ results`;
-  return `${count} ${count === 1 ? "result" : "results"}`;
 }
 
 function ResultCount() {
