@@ -1,12 +1,13 @@
 import { issueKey, type IssueRef } from "../contract/issue";
 import type { Pace } from "../search/pacer";
+import { decodeFilters } from "../search/pairs";
 import { decodeSegment, encodeSegment, SEGMENT_PARTS } from "../search/segment-codec";
-import type { SegmentSet } from "../search/segment-set";
+import type { Member, SegmentSet } from "../search/segment-set";
 import type { BulkStore } from "../storage/storage";
 import { parseStored } from "./stored-json";
 
 /** An index of any other format is rebuilt, so raise this when segments or folding change. */
-const FORMAT = 1;
+const FORMAT = 2;
 const MANIFEST = "manifest";
 const JOURNAL = "journal";
 /** Segments are spread over instances, since one that grows is rewritten whole. */
@@ -27,6 +28,7 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
   const index = bulk("index");
   const storeOf = (id: number) => bulk(`segments-${id % INSTANCE_COUNT}`);
   const keysOf = (id: number) => SEGMENT_PARTS.map((part) => `${id}.${part}`);
+  const pairsKey = (id: number) => `${id}.pairs`;
   const storedIds = new Set<number>();
   const journal = new Map<string, IssueRef>();
 
@@ -60,6 +62,12 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
       return refs;
     },
 
+    async readPairs({ id, segment }: Member) {
+      return (
+        segment.pairs ?? decodeFilters((await storeOf(id).read([pairsKey(id)]))[0], segment.size)
+      );
+    },
+
     /** Before a rebuild, whose segments take the ids that the old manifest names. */
     abandon: () => index.write([[MANIFEST, undefined]]),
 
@@ -76,6 +84,9 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
         await pace.breathe();
         const parts = encodeSegment(segment);
         await storeOf(id).write(keysOf(id).map((key, at) => [key, parts[at]]));
+        await pace.breathe();
+        await storeOf(id).write([[pairsKey(id), segment.pairs?.buffer]]);
+        segment.pairs = undefined;
         storedIds.add(id);
       }
       const manifest: Manifest = {
@@ -90,7 +101,7 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
 
       for (const id of Array.from(storedIds)) {
         if (members.some((member) => member.id === id)) continue;
-        await storeOf(id).write(keysOf(id).map((key) => [key, undefined]));
+        await storeOf(id).write([...keysOf(id), pairsKey(id)].map((key) => [key, undefined]));
         storedIds.delete(id);
       }
     },

@@ -5,7 +5,7 @@ import { issueKey, type IssueRef } from "../contract/issue";
 import { foldText } from "../search/fold";
 import { createPacer } from "../search/pacer";
 import { count, search, type Searchable, type TextRequest } from "../search/search";
-import { SegmentSet } from "../search/segment-set";
+import { SegmentSet, type ReadPairs } from "../search/segment-set";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
 import type { IssueCache } from "./cache";
 import { readCurrent, remove, update, type Change } from "./commit";
@@ -55,7 +55,9 @@ export function openCache(options: CacheOptions): IssueCache {
     );
   };
   const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, publish);
-  const source: Searchable = { repositories, marks, segments, pacer, readTexts };
+  const readPairs: ReadPairs = async (member) =>
+    queue.isClosed() ? undefined : index.readPairs(member);
+  const source: Searchable = { repositories, marks, segments, pacer, readTexts, readPairs };
   const extras = whileOpen(storage.small(`${prefix}extras`), queue.isClosed);
 
   function placeOf(ref: IssueRef) {

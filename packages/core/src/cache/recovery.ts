@@ -68,7 +68,7 @@ export async function reindex(stores: Stores, refs: IssueRef[], pace: Pace): Pro
     }
     const segment = await pace.run(buildSegment(await pace.run(entriesOf(records)), viewerLogin));
     segments.replace(batch, segment);
-    if (refs.length > BATCH_SIZE) await pace.run(segments.mergeOnce());
+    if (refs.length > BATCH_SIZE) await segments.mergeOnce(stores.index.readPairs, pace);
   }
 }
 

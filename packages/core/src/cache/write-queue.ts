@@ -46,7 +46,7 @@ export function openWriteQueue(
   async function merge() {
     const pace = pacer.begin(closing);
     await pace.pause();
-    while (await pace.run(segments.mergeOnce())) {
+    while (await segments.mergeOnce(index.readPairs, pace)) {
       await enqueue(index.save).catch(ignoreRefusal);
     }
     merging = undefined;

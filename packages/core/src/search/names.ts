@@ -2,7 +2,7 @@ import type { NameCount } from "../cache/cache";
 import type { Bits } from "./bits";
 import type { IssueField } from "./fields";
 import { NAME_SECTIONS, type Segment } from "./segment";
-import { termsOf } from "./term-table";
+import { countDocs, termsOf } from "./term-table";
 
 /** Counts by folded name, each under the first spelling that was met. */
 export type NameTally = Map<string, NameCount>;
@@ -16,14 +16,9 @@ export function addName(tally: NameTally, folded: string, name: string, count: n
 /** Adds the names that the given documents have. */
 export function tallyNames(tally: NameTally, segment: Segment, field: IssueField, docs: Bits) {
   const section = NAME_SECTIONS.indexOf(field);
-  const { postings, postingStarts, sectionStarts } = segment.names;
-  let term = sectionStarts[section]!;
+  let term = segment.names.sectionStarts[section]!;
   for (const text of termsOf(segment.names, section)) {
-    let count = 0;
-    for (let at = postingStarts[term]!, end = postingStarts[++term]!; at < end; at++) {
-      const posting = postings[at]!;
-      count += (docs[posting >> 8]! >>> (posting >> 3)) & 1;
-    }
+    const count = countDocs(segment.names, term++, docs);
     if (count === 0) continue;
     const [folded = "", spelling] = text.split("\t");
     addName(tally, folded, spelling || folded, count);

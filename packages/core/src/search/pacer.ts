@@ -3,6 +3,9 @@ import type { Clock } from "../clock";
 /** Long synchronous work, which yields wherever it may be paused. */
 export type Work<Result = void> = Generator<void, Result, void>;
 
+/** About how many simple steps such work takes between two chances to pause. */
+export const STEP = 4000;
+
 /** One task's share of the thread. */
 export interface Pace {
   run<Result>(work: Work<Result>): Promise<Result>;

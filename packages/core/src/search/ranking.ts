@@ -1,9 +1,9 @@
 import type { Filter, Sort } from "../query/filter";
-import { countBits, listBits } from "./bits";
+import { allBits, countBits, listBits, type Bits } from "./bits";
 import { segmentMemo } from "./memo";
 import type { Work } from "./pacer";
 import { scoredWords, scoresOf } from "./relevance";
-import { compareByUpdate, type Segment } from "./segment";
+import { compareByUpdate, type OrderedColumn, type Segment } from "./segment";
 import type { Selection } from "./selection";
 import { sortInSteps } from "./sort";
 
@@ -40,15 +40,17 @@ export class Ranking {
         field === "relevance"
           ? yield* scoresOf(segment, scoredWords(filter))
           : segment.columns[field];
-      let order: ArrayLike<number> = segment.byUpdate;
+      let order: ArrayLike<number>;
       if (count <= few) {
         order = listBits(maybe).sort(
           (a, b) =>
             values[a]! - values[b]! || compareByUpdate(segment.columns, a, segment.columns, b),
         );
       } else if (field === "relevance") {
-        order = yield* orderBy(segment, values);
-      } else if (field !== "updated") {
+        order = yield* orderBy(segment, values, maybe);
+      } else if (field in segment.orders) {
+        order = segment.orders[field as OrderedColumn];
+      } else {
         order = yield* rememberOrder(segment, field, () => orderBy(segment, values));
       }
       const position = sort.dir === "asc" ? -1 : order.length;
@@ -103,17 +105,15 @@ export class Ranking {
 
 const rememberOrder = segmentMemo<Uint16Array>(6);
 
-/** Most sorts have few distinct values, so only those are sorted. */
-function* orderBy({ byUpdate }: Segment, values: ArrayLike<number>): Work<Uint16Array> {
-  const docsByValue = new Map<number, number[]>();
-  for (let at = 0; at < byUpdate.length; at++) {
-    const doc = byUpdate[at]!;
-    const docs = docsByValue.get(values[doc]!);
-    if (docs) docs.push(doc);
-    else docsByValue.set(values[doc]!, [doc]);
-  }
+/** These sorts have few distinct values, so only those are sorted. */
+function* orderBy(
+  segment: Segment,
+  values: ArrayLike<number>,
+  wanted = allBits(segment.size),
+): Work<Uint16Array> {
+  const docsByValue = groupByValue(segment.orders.updated, values, wanted);
   yield;
-  const order = new Uint16Array(byUpdate.length);
+  const order = new Uint16Array(countBits(wanted));
   let filled = 0;
   for (const value of yield* sortInSteps(Array.from(docsByValue.keys()), (a, b) => a - b)) {
     const docs = docsByValue.get(value)!;
@@ -121,4 +121,16 @@ function* orderBy({ byUpdate }: Segment, values: ArrayLike<number>): Work<Uint16
     filled += docs.length;
   }
   return order;
+}
+
+function groupByValue(order: ArrayLike<number>, values: ArrayLike<number>, wanted: Bits) {
+  const docsByValue = new Map<number, number[]>();
+  for (let at = 0; at < order.length; at++) {
+    const doc = order[at]!;
+    if ((wanted[doc >> 5]! & (1 << doc)) === 0) continue;
+    const docs = docsByValue.get(values[doc]!);
+    if (docs) docs[docs.length] = doc;
+    else docsByValue.set(values[doc]!, [doc]);
+  }
+  return docsByValue;
 }

@@ -5,7 +5,7 @@ import { countBits } from "./bits";
 import type { Surroundings } from "./conditions";
 import type { Pace, Pacer } from "./pacer";
 import { Ranking, type Candidate } from "./ranking";
-import type { SegmentSet } from "./segment-set";
+import type { ReadPairs, SegmentSet } from "./segment-set";
 import { select, type Selection } from "./selection";
 
 export interface TextRequest extends IssueRef {
@@ -17,13 +17,14 @@ export interface Searchable extends Surroundings {
   pacer: Pacer;
   /** Each issue's folded title, body and comments, a line each; undefined where it is gone. */
   readTexts(requests: TextRequest[]): Promise<(string | undefined)[]>;
+  readPairs: ReadPairs;
 }
 
 const FIRST_ROWS = 30;
 const READ_BATCH = 96;
 const WALK_BATCH = 500;
-/** A search that is not done after this many candidates looks up even the commonest words. */
-const PATIENCE = 80;
+/** Narrowing costs about one text's reading for this many candidates. */
+const CANDIDATES_PER_READ = 50;
 
 export async function search(
   source: Searchable,
@@ -47,13 +48,16 @@ export async function search(
 
   let narrowed = false;
   for (let tried = 0; numbers.length < FIRST_ROWS && !ranking.done;) {
-    if (tried >= PATIENCE && !narrowed) {
-      for (const selection of selections) await pace.run(selection.narrow());
+    const expected = ((FIRST_ROWS - numbers.length) * (tried + 1)) / (numbers.length + 1);
+    if (
+      tried > 0 &&
+      !narrowed &&
+      expected > FIRST_ROWS + candidateCount(selections) / CANDIDATES_PER_READ
+    ) {
+      for (const selection of selections) await selection.narrow(source.readPairs, pace);
       narrowed = true;
     }
-    const expected = ((FIRST_ROWS - numbers.length) * (tried + 1)) / (numbers.length + 1);
-    const batch = Math.min(Math.ceil(expected), narrowed ? READ_BATCH : PATIENCE - tried);
-    const candidates = ranking.take(batch);
+    const candidates = ranking.take(Math.min(Math.ceil(expected), READ_BATCH));
     const doubtful = candidates.filter(
       ({ selection, doc }) => selection.verdict(doc) === undefined,
     );
@@ -100,11 +104,15 @@ export async function count(
   return selections.reduce((sum, { sure }) => sum + countBits(sure), 0);
 }
 
+function candidateCount(selections: Selection[]): number {
+  return selections.reduce((sum, { maybe }) => sum + countBits(maybe), 0);
+}
+
 /** Leaves nothing in doubt. Texts are read in a segment's order, in which neighbours share a shard. */
 async function settle(source: Searchable, selections: Selection[], pace: Pace) {
   for (const selection of selections) {
     if (selection.sure === selection.maybe) continue;
-    await pace.run(selection.narrow());
+    await selection.narrow(source.readPairs, pace);
     const doubtful = selection.doubtful().map((doc) => ({ selection, doc }));
     for (let at = 0; at < doubtful.length; at += READ_BATCH) {
       await readAll(source, doubtful.slice(at, at + READ_BATCH), pace);

@@ -1,33 +1,42 @@
 import type { BulkValue } from "../storage/storage";
 import { ARRAY_TYPES, type NumberArray } from "./number-array";
-import { NARROW_COLUMNS, WIDE_COLUMNS, type Columns, type Segment } from "./segment";
+import {
+  NARROW_COLUMNS,
+  ORDERED_COLUMNS,
+  WIDE_COLUMNS,
+  type Columns,
+  type Segment,
+} from "./segment";
+import { NON_ASCII } from "./strings";
 import type { TermTable } from "./term-table";
 import { NON_ASCII_SECTION } from "./words";
 
 /**
- * A segment is stored as three values. ASCII is kept apart from other text because one wide
- * character doubles the size of a whole string in memory.
+ * A segment is stored as three values. ASCII is kept apart, so that it loads at a byte a character.
  */
 export const SEGMENT_PARTS = ["numbers", "ascii", "text"] as const;
 
 const COLUMNS = [...WIDE_COLUMNS, ...NARROW_COLUMNS];
-const NON_ASCII = /[\u0080-\uffff]/;
 
 export function encodeSegment(segment: Segment): BulkValue[] {
   const { columns, words, names } = segment;
-  const strings = [...words.sections, ...names.sections, segment.strings];
-  const isWide = strings.map((text, at) => at >= NON_ASCII_SECTION && NON_ASCII.test(text));
+  const [asciiPool, widePool] = segment.strings;
+  const strings = [...words.sections, ...names.sections, asciiPool.text, widePool.text];
+  const isWide = strings.map(
+    (text, at) => at >= NON_ASCII_SECTION && text !== asciiPool.text && NON_ASCII.test(text),
+  );
   const numbers = packArrays([
     new Uint32Array(strings.map((text, at) => text.length * 2 + Number(isWide[at]))),
     ...COLUMNS.map((name) => columns[name]),
-    segment.stringStarts,
-    segment.byUpdate,
+    ...ORDERED_COLUMNS.map((name) => segment.orders[name]),
     ...[words, names].flatMap((table) => [
       table.sectionStarts,
       table.termOffsets,
       table.postingStarts,
       table.postings,
     ]),
+    asciiPool.starts,
+    widePool.starts,
   ]);
   const joined = (wide: boolean) => strings.filter((_, at) => isWide[at] === wide).join("");
   return [numbers, joined(false), joined(true)];
@@ -58,11 +67,13 @@ export function decodeSegment(parts: (BulkValue | undefined)[]): Segment | undef
   return {
     size: columns.number.length,
     columns,
-    stringStarts: next(),
-    byUpdate: next(),
+    orders: Object.fromEntries(ORDERED_COLUMNS.map((name) => [name, next()])) as Segment["orders"],
     words: nextTable(),
     names: nextTable(),
-    strings: strings[0]!,
+    strings: [
+      { text: strings[0]!, starts: next() },
+      { text: strings[1]!, starts: next() },
+    ],
   };
 }
 

@@ -10,10 +10,11 @@ import {
   without,
   type Bits,
 } from "./bits";
-import { mergeSegments } from "./build-segment";
-import type { Work } from "./pacer";
+import { mergeSegments } from "./merge-segments";
+import type { Pace, Work } from "./pacer";
+import type { PairFilters } from "./pairs";
+import { PagedMap } from "./paged-map";
 import { hasFlag, type Segment } from "./segment";
-import { MAX_DOCS } from "./term-table";
 
 /** A segment, and which of its documents are still the current copy of their issue. */
 export interface Member {
@@ -24,6 +25,9 @@ export interface Member {
   liveCount: number;
 }
 
+/** Undefined when the filters are lost, or went with a merge. */
+export type ReadPairs = (member: Member) => Promise<PairFilters | undefined>;
+
 export interface Place {
   member: Member;
   doc: number;
@@ -31,11 +35,12 @@ export interface Place {
 
 interface RepositoryDocs {
   /** By issue number: the member's id times `MAX_DOCS`, plus the document. */
-  places: Map<number, number>;
+  places: PagedMap;
   open: number;
   total: number;
 }
 
+const MAX_DOCS = 8192;
 /** A segment this large is merged again only to shed dead documents. */
 const FULL_SIZE = 2000;
 /** Smaller segments weigh this much, so that single writes do not pile up. */
@@ -66,7 +71,7 @@ export class SegmentSet {
   }
 
   numbersIn(repoId: number): number[] {
-    return Array.from(this.repositories.get(repoId)?.places.keys() ?? []);
+    return this.repositories.get(repoId)?.places.keys() ?? [];
   }
 
   counts(repoId: number): { open: number; total: number } {
@@ -92,7 +97,7 @@ export class SegmentSet {
       clearBit(member.live, doc);
       member.liveCount--;
       const repository = this.repositories.get(ref.repoId)!;
-      repository.places.delete(ref.number);
+      repository.places.put(ref.number, undefined);
       tally(repository, member.segment, doc, -1);
     }
     this.dismiss(this.members.filter((member) => member.liveCount === 0));
@@ -105,14 +110,16 @@ export class SegmentSet {
     this.purged.add(repoId);
   }
 
-  /** Makes one merge, if one is due. Issues may be added and removed while it is paused. */
-  *mergeOnce(): Work<boolean> {
+  /** Makes one merge, if one is due. Issues may be added and removed meanwhile. */
+  async mergeOnce(readPairs: ReadPairs, pace: Pace): Promise<boolean> {
     const group = dueForMerge(this.members, this.purged);
-    if (group.length === 0) {
-      this.purged.clear();
-      return false;
-    }
-    const sources = group.map(({ segment, live }) => ({ segment, live }));
+    if (group.length === 0) this.purged.clear();
+    else await pace.run(this.merge(group, await Promise.all(group.map(readPairs))));
+    return group.length > 0;
+  }
+
+  private *merge(group: Member[], pairs: (PairFilters | undefined)[]): Work {
+    const sources = group.map(({ segment, live }, at) => ({ segment, live, pairs: pairs[at] }));
     const segment = yield* mergeSegments(sources);
     yield;
 
@@ -126,7 +133,6 @@ export class SegmentSet {
     });
     this.dismiss(group);
     this.admit(segment, live);
-    return true;
   }
 
   private admit(segment: Segment, live: Bits, id = this.lastId + 1) {
@@ -138,12 +144,15 @@ export class SegmentSet {
     for (const doc of listBits(member.live)) {
       if (!repository || repoId[doc] !== currentId) {
         currentId = repoId[doc]!;
-        repository = this.repositories.get(currentId) ?? { places: new Map(), open: 0, total: 0 };
+        repository = this.repositories.get(currentId) ?? {
+          places: new PagedMap(),
+          open: 0,
+          total: 0,
+        };
         this.repositories.set(currentId, repository);
       }
-      const known = repository.places.size;
-      repository.places.set(number[doc]!, id * MAX_DOCS + doc);
-      if (repository.places.size > known) tally(repository, segment, doc, 1);
+      const isNew = repository.places.put(number[doc]!, id * MAX_DOCS + doc);
+      if (isNew) tally(repository, segment, doc, 1);
     }
     this.byId.set(id, member);
     this.members = [...this.members, member];

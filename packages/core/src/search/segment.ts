@@ -1,6 +1,8 @@
 import { REACTION_KINDS } from "../contract/issue";
 import { ISSUE_FLAGS, ISSUE_NAMES, type IssueField, type IssueFlag } from "./fields";
 import type { NumberArray } from "./number-array";
+import type { PairFilters } from "./pairs";
+import { stringWithId, type Strings } from "./strings";
 import type { TermTable } from "./term-table";
 
 /** Columns whose values may pass 32 bits or be NaN. */
@@ -29,6 +31,10 @@ export const NARROW_COLUMNS = [
   ...STRING_COLUMNS,
 ] as const;
 
+/** Columns with so many distinct values that sorting by them cannot wait for a search. */
+export const ORDERED_COLUMNS = ["updated", "created", "number"] as const;
+
+export type OrderedColumn = (typeof ORDERED_COLUMNS)[number];
 export type ColumnName = (typeof WIDE_COLUMNS)[number] | (typeof NARROW_COLUMNS)[number];
 export type StringColumn = (typeof STRING_COLUMNS)[number];
 export type Columns = Record<ColumnName, NumberArray>;
@@ -43,16 +49,16 @@ export const FLAG_BITS = Object.fromEntries(
 /** The sections of a segment's names, in order. */
 export const NAME_SECTIONS = Object.keys(ISSUE_NAMES) as IssueField[];
 
-/** The rows and the index of up to a few thousand issues, its documents. It never changes. */
+/** The rows and the index of up to a few thousand issues, its documents. Its content never changes. */
 export interface Segment {
   size: number;
   columns: Columns;
-  /** Each distinct string once, end to end. */
-  strings: string;
-  stringStarts: NumberArray;
-  /** The documents from least to most recently updated. */
-  byUpdate: NumberArray;
+  strings: Strings;
+  /** The documents in ascending order. */
+  orders: Record<OrderedColumn, NumberArray>;
   words: TermTable;
+  /** Dropped once they are stored, as they are large and few searches need them. */
+  pairs?: PairFilters;
   /** Each term is a folded name, a tab, and GitHub's spelling where that differs. */
   names: TermTable;
 }
@@ -65,15 +71,14 @@ export function emptyColumns(size: number): Columns {
 }
 
 export function stringAt(segment: Segment, column: StringColumn, doc: number): string {
-  const id = segment.columns[column][doc]!;
-  return segment.strings.slice(segment.stringStarts[id], segment.stringStarts[id + 1]);
+  return stringWithId(segment.strings, segment.columns[column][doc]!);
 }
 
 export function hasFlag(segment: Segment, doc: number, flag: StoredFlag): boolean {
   return (segment.columns.flags[doc]! & FLAG_BITS[flag]) !== 0;
 }
 
-/** The order of `byUpdate`, which breaks the ties of every sort. */
+/** The order by update, which breaks the ties of every sort. */
 export function compareByUpdate(a: Columns, docA: number, b: Columns, docB: number): number {
   return (
     a.updated[docA]! - b.updated[docB]! ||

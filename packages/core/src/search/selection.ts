@@ -1,10 +1,18 @@
 import type { Filter } from "../query/filter";
 import { both, either, hasBit, listBits, noBits, without, type Bits } from "./bits";
 import { byFlag, inSearchableRepository, selectorOf, type Surroundings } from "./conditions";
-import type { Work } from "./pacer";
+import type { Pace, Work } from "./pacer";
 import type { Segment } from "./segment";
-import type { Member } from "./segment-set";
-import { checkText, matchText, narrow, termOf, type TextMatch } from "./text-match";
+import type { Member, ReadPairs } from "./segment-set";
+import {
+  checkText,
+  matchText,
+  narrow,
+  needsSieve,
+  sieveMatch,
+  termOf,
+  type TextMatch,
+} from "./text-match";
 
 /** The documents that surely match, and a superset: those that may. */
 interface Estimate {
@@ -24,13 +32,15 @@ type Planner = (segment: Segment, texts: TextMatch[]) => Work<Plan>;
 export class Selection implements Estimate {
   sure!: Bits;
   maybe!: Bits;
+  readonly segment: Segment;
 
   constructor(
-    readonly segment: Segment,
+    private readonly member: Member,
     private readonly searchable: Bits,
     private readonly plan: Plan,
     private readonly texts: TextMatch[],
   ) {
+    this.segment = member.segment;
     this.update();
   }
 
@@ -58,9 +68,12 @@ export class Selection implements Estimate {
   }
 
   /** Rules out all that the index can, however common the words. */
-  *narrow(): Work {
+  async narrow(readPairs: ReadPairs, pace: Pace): Promise<void> {
     if (this.sure === this.maybe) return;
-    for (const match of this.texts) yield* narrow(this.segment, match);
+    const unsieved = this.texts.filter((match) => needsSieve(match, this.segment));
+    const filters = unsieved.length > 0 && (await readPairs(this.member));
+    if (filters) for (const match of unsieved) sieveMatch(match, filters);
+    for (const match of this.texts) await pace.run(narrow(this.segment, match));
     this.update();
   }
 }
@@ -71,7 +84,7 @@ export function select(
   filter: Filter,
   surroundings: Surroundings,
 ): Work<Selection[]> {
-  const snapshot = members.map(({ segment, live }) => ({ segment, live }));
+  const snapshot = members.map((member) => ({ ...member }));
   const planner = plannerOf(filter, surroundings);
   const searchable = searchableDocs(surroundings);
   return (function* () {
@@ -80,7 +93,7 @@ export function select(
       const texts: TextMatch[] = [];
       const docs = yield* searchable(member);
       const plan = yield* planner(member.segment, texts);
-      selections.push(new Selection(member.segment, docs, plan, texts));
+      selections.push(new Selection(member, docs, plan, texts));
       yield;
     }
     return selections;

@@ -1,5 +1,4 @@
-import type { Work } from "./pacer";
-import { STEP } from "./term-table";
+import { STEP, type Work } from "./pacer";
 
 /** A stable merge sort, since the built-in sort cannot be paused. Reuses `items` as scratch space. */
 export function* sortInSteps<Item>(

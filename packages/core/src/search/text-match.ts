@@ -2,10 +2,11 @@ import type { TextScope } from "../query/filter";
 import { allBits, both, clearBit, countBits, noBits, setBit, type Bits } from "./bits";
 import { foldTerm } from "./fold";
 import { segmentMemo } from "./memo";
-import type { Work } from "./pacer";
+import { STEP, type Work } from "./pacer";
+import { pairKeysOf, sieve, type PairFilters } from "./pairs";
 import type { Segment } from "./segment";
-import { addDocs, ANY_SCOPE, findTerms, postingCountOf, SCOPE_BITS } from "./term-table";
-import { piecesOf, type Piece } from "./words";
+import { addDocs, ANY_SCOPE, findTerms, SCOPE_BITS, type TermTable } from "./term-table";
+import { NON_ASCII_SECTION, piecesOf, wordsOf, type Piece } from "./words";
 
 export interface Term {
   key: string;
@@ -13,6 +14,10 @@ export interface Term {
   scopes: number;
   /** Those that are likely to rule out the most come first. */
   pieces: Piece[];
+  /** Empty for a single word. The last come first, since addresses and paths begin alike. */
+  pairKeys: number[];
+  /** The pieces that were too common in one segment, and so are not tried in the others. */
+  common: Set<Piece>;
 }
 
 /** What is known so far of where a term occurs in a segment. It narrows as texts are read. */
@@ -21,65 +26,135 @@ export interface TextMatch {
   sure: Bits;
   /** Includes `sure`. */
   maybe: Bits;
-  /** Pieces so common that reading a screenful of texts is quicker than looking them up. */
+  /** The pieces that were not worth looking up yet. */
   deferred: Piece[];
+  /** The pair filters could still rule documents out. */
+  unsieved: boolean;
 }
 
-/** More pieces than this rule out little more. */
-const MAX_PIECES = 6;
-/** Reading this many texts is about as quick as looking up one more piece. */
-const FEW_DOCS = 4;
+/** A walk through the sections of the dictionary that may hold a piece. */
+interface Finding {
+  terms: number[];
+  section: number;
+  cost: number;
+  /** Another piece has narrowed the search already, so even a walk that finds little may be too dear. */
+  optional: boolean;
+}
+
+/** More than this many rule out little more. */
+const MAX_PIECES = 10;
+const MAX_PAIR_KEYS = 32;
+/** What finding a term, trying a section and reading a text cost, counted in postings. */
+const TERM_COST = 12;
+const SECTION_COST = 6;
+const READ_COST = 300;
+/** This many characters of the dictionary are searched in the time of one posting. */
+const CHARACTERS_PER_POSTING = 30;
 
 export function termOf(text: string, scopes: TextScope[]): Term {
   const folded = foldTerm(text);
+  const words = wordsOf(folded);
   const mask = scopes.reduce((bits, scope) => bits | SCOPE_BITS[scope], 0);
-  const pieces = piecesOf(folded).sort((a, b) => b.needle.length - a.needle.length);
-  return { key: mask + folded, folded, scopes: mask, pieces: pieces.slice(0, MAX_PIECES) };
+  const pieces = piecesOf(words).sort((a, b) => rarityOf(b) - rarityOf(a));
+  return {
+    key: mask + folded,
+    folded,
+    scopes: mask,
+    pieces: pieces.slice(0, MAX_PIECES),
+    pairKeys: words.length > 1 ? pairKeysOf(words).reverse().slice(0, MAX_PAIR_KEYS) : [],
+    common: new Set(),
+  };
+}
+
+function rarityOf({ needle }: Piece): number {
+  return needle.length + (/\d\d/.test(needle) ? 8 : 0);
 }
 
 const remember = segmentMemo<TextMatch>(24);
 
+/** Looks up all but the pieces so common that reading a screenful of texts is quicker. */
 export function matchText(segment: Segment, term: Term): Work<TextMatch> {
   return remember(segment, term.key, function* () {
     const maybe = allBits(segment.size);
     const sure = term.folded === "" ? maybe : noBits(segment.size);
-    const match = { term, sure, maybe, deferred: term.pieces };
-    yield* narrow(segment, match, 64 + segment.size);
+    const match = { term, sure, maybe, deferred: term.pieces, unsieved: term.pairKeys.length > 0 };
+    for (const piece of term.pieces) {
+      if (term.common.has(piece)) continue;
+      const worth = worthOfNarrowing(match);
+      const most = 1000 + (term.pieces.length === 1 ? 3 : 1) * segment.size;
+      if (worth < READ_COST) break;
+      const done = yield* lookUp(segment, match, piece, Math.min(most, worth));
+      if (!done && worth > most) term.common.add(piece);
+    }
     return match;
   });
 }
 
-/** Looks up the deferred pieces that have at most `budget` postings. */
-export function* narrow(segment: Segment, match: TextMatch, budget = Infinity): Work {
-  const { pieces, scopes } = match.term;
-  for (const piece of match.deferred) {
-    if (pieces.length > 1 && countBits(match.maybe, FEW_DOCS) <= FEW_DOCS) break;
-    const docs = yield* docsWithPiece(segment, piece, scopes, budget);
-    if (!docs) continue;
-    match.deferred = match.deferred.filter((other) => other !== piece);
-    if (pieces.length === 1) match.sure = match.maybe = docs;
-    else match.maybe = both(match.maybe, docs);
-  }
+/** Looks up the deferred pieces where that is quicker than reading. This settles a single word. */
+export function* narrow(segment: Segment, match: TextMatch): Work {
+  for (const piece of match.deferred) yield* lookUp(segment, match, piece, worthOfNarrowing(match));
 }
 
-function* docsWithPiece(segment: Segment, piece: Piece, scopes: number, budget: number) {
-  const { words } = segment;
-  const terms: number[] = [];
-  // Finding a term costs about as much as this many postings.
-  const termCost = 16;
-  let cost = 0;
-  for (let at = 0, counted = 0; at < piece.sections.length; at++) {
-    const section = piece.sections[at]!;
-    if (words.sections[section] === "") continue;
-    findTerms(words, section, piece.needle, terms, budget / termCost + 1);
-    if (terms.length === counted) continue;
-    while (counted < terms.length) cost += termCost + postingCountOf(words, terms[counted++]!);
-    if (cost > budget) return undefined;
-    if (budget === Infinity) yield;
+/** The most to spend on one more piece, which may well rule out only a share of the candidates. */
+function worthOfNarrowing({ term, maybe }: TextMatch): number {
+  return term.pieces.length === 1 ? Infinity : (countBits(maybe) * READ_COST) / 4;
+}
+
+/** Reading a segment's filters costs about as much as reading a few of its texts. */
+export function needsSieve({ unsieved, maybe }: TextMatch, { size }: Segment): boolean {
+  const few = 2 + size / 400;
+  return unsieved && countBits(maybe, few) > few;
+}
+
+export function sieveMatch(match: TextMatch, filters: PairFilters): void {
+  match.maybe = sieve(filters, match.term.pairKeys, match.maybe);
+  match.unsieved = false;
+}
+
+/** Gives up, and returns false, if it would cost more than `budget`. */
+function* lookUp({ words, size }: Segment, match: TextMatch, piece: Piece, budget: number) {
+  const optional = match.deferred !== match.term.pieces;
+  const finding: Finding = { terms: [], section: piece.section, cost: 0, optional };
+  while (findMore(words, piece, finding, budget)) yield;
+  if (finding.cost > budget) return false;
+
+  const docs = noBits(size);
+  yield* addDocs(words, finding.terms, match.term.scopes, docs);
+  match.deferred = match.deferred.filter((other) => other !== piece);
+  if (match.term.pieces.length === 1) match.sure = match.maybe = docs;
+  else match.maybe = both(match.maybe, docs);
+  return true;
+}
+
+/** Goes on through the piece's sections for one step. Returns whether there is more to do. */
+function findMore(
+  table: TermTable,
+  { needle, section: own, spreads }: Piece,
+  finding: Finding,
+  budget: number,
+): boolean {
+  const { sections, postingStarts } = table;
+  const { terms, optional } = finding;
+  let { section } = finding;
+  for (let effort = 0; effort < STEP;) {
+    const text = sections[section]!;
+    const scanning = SECTION_COST + text.length / CHARACTERS_PER_POSTING;
+    effort += scanning;
+    if (optional) finding.cost += scanning;
+    if (text.includes(needle)) {
+      let counted = terms.length;
+      findTerms(table, section, needle, terms, budget / TERM_COST + 1);
+      for (; counted < terms.length; counted++, effort += TERM_COST) {
+        const term = terms[counted]!;
+        finding.cost += TERM_COST + postingStarts[term + 1]! - postingStarts[term]!;
+      }
+    }
+    if (finding.cost > budget) return false;
+    section = (section + 1) | own;
+    if (!spreads || section >= NON_ASCII_SECTION) return false;
   }
-  const docs = noBits(segment.size);
-  yield* addDocs(words, terms, scopes, docs);
-  return docs;
+  finding.section = section;
+  return true;
 }
 
 /** Settles one document from its folded title, body and comments, given a line each. */

@@ -1,8 +1,43 @@
-/** A run of ASCII letters and digits, of ASCII punctuation or of another alphabet, or one character. */
-const WORD = /[a-z\d]+|[!-/:-@[-`{-~]+|[\u00c0-\u1fff]+|[\ud800-\udbff][\udc00-\udfff]|\S/g;
+/** A word is a run of characters of one kind, except that each `SINGLE` stands alone. */
+const SPACE = 0;
+const SINGLE = 1;
+const PUNCTUATION = 2;
+const ASCII_LETTER_OR_DIGIT = 3;
+const OTHER_ALPHABET = 4;
 
+const ASCII_KINDS = Array.from({ length: 128 }, (_, code) => {
+  if (code === 0x20) return SPACE;
+  return /[a-z\d]/.test(String.fromCharCode(code)) ? ASCII_LETTER_OR_DIGIT : PUNCTUATION;
+});
+
+function kindOf(code: number): number {
+  if (code < 0x80) return ASCII_KINDS[code]!;
+  return code >= 0xc0 && code < 0x2000 ? OTHER_ALPHABET : SINGLE;
+}
+
+/** By hand, since a regular expression takes three times as long on Hermes. */
 export function wordsOf(folded: string): string[] {
-  return folded.match(WORD) ?? [];
+  const words: string[] = [];
+  let start = 0;
+  let run = SPACE;
+  for (let at = 0; at < folded.length; at++) {
+    const code = folded.charCodeAt(at);
+    const kind = code < 0x80 ? ASCII_KINDS[code]! : kindOf(code);
+    if (kind === run && (kind !== SINGLE || (code & 0xfc00) === 0xdc00)) continue;
+    if (run !== SPACE) words.push(folded.slice(start, at));
+    start = at;
+    run = kind;
+  }
+  if (run !== SPACE) words.push(start === 0 ? folded : folded.slice(start));
+  return words;
+}
+
+export function isSpelled(word: string): boolean {
+  return kindOf(word.charCodeAt(0)) >= ASCII_LETTER_OR_DIGIT;
+}
+
+export function isPunctuation(word: string): boolean {
+  return kindOf(word.charCodeAt(0)) === PUNCTUATION;
 }
 
 /**
@@ -29,24 +64,20 @@ export function sectionOfWord(word: string): number {
 
 /** A word of a search term, as it is looked for in a dictionary. */
 export interface Piece {
-  word: string;
   /** The word, with a line break at each end that must also be the end of a word in the text. */
   needle: string;
-  sections: number[];
-}
-
-export function pieceOf(word: string, startsWord = false, endsWord = false): Piece {
-  const own = sectionOfWord(word);
-  const sections = [own];
-  if (own !== PUNCTUATION_SECTION && !(startsWord && endsWord)) {
-    for (let wider = (own + 1) | own; wider < NON_ASCII_SECTION; wider = (wider + 1) | own) {
-      sections.push(wider);
-    }
-  }
-  return { word, needle: `${startsWord ? "\n" : ""}${word}${endsWord ? "\n" : ""}`, sections };
+  section: number;
+  /** It may also lie in the sections that have further groups. */
+  spreads: boolean;
 }
 
 /** A text holds the term only if it holds all of these. For a single piece, the reverse is true too. */
-export function piecesOf(term: string): Piece[] {
-  return wordsOf(term).map((word, at, words) => pieceOf(word, at > 0, at < words.length - 1));
+export function piecesOf(words: string[]): Piece[] {
+  return words.map((word, at) => {
+    const before = at > 0 ? "\n" : "";
+    const after = at < words.length - 1 ? "\n" : "";
+    const section = sectionOfWord(word);
+    const hasGroups = section !== PUNCTUATION_SECTION && section !== NON_ASCII_SECTION;
+    return { needle: before + word + after, section, spreads: hasGroups && !(before && after) };
+  });
 }

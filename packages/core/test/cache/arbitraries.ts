@@ -17,7 +17,7 @@ const FRAGMENTS = [
 ];
 const NAMES = ["ada", "Ada", "bob", VIEWER, "bug", "Bug Fix", "é\tx", "__proto__", "崩溃", "3"];
 
-const prose = (maxLength) =>
+export const prose = (maxLength) =>
   fc.array(fc.constantFrom(...FRAGMENTS), { maxLength, size: "max" }).map((all) => all.join(""));
 const name = fc.constantFrom(...NAMES);
 const names = fc.array(name, { maxLength: 2 });
@@ -27,7 +27,7 @@ const few = fc.nat(3);
 
 export const REPO_IDS = [1, 2, 5_000_000_000];
 export const repoId = fc.constantFrom(...REPO_IDS);
-export const number = fc.oneof(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 250, max: 260 }));
+const number = fc.oneof(fc.integer({ min: 1, max: 12 }), fc.integer({ min: 250, max: 260 }));
 export const anyRef = fc.record({ repoId, number });
 
 const authored = {

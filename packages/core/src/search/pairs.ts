@@ -1,0 +1,143 @@
+import type { BulkValue } from "../storage/storage";
+import { countBits, type Bits } from "./bits";
+import { isPunctuation, isSpelled } from "./words";
+
+/**
+ * For each document, a Bloom filter of the words that follow each other in it. It spares a search
+ * for a phrase from reading the many texts that hold all of the words, but apart. The array
+ * starts with the position of each filter and of the last one's end. Each is a power of two long.
+ */
+export type PairFilters = Int32Array<ArrayBuffer>;
+
+/**
+ * Hashes of how a word begins and ends. A pair is filed twice, with a few letters of one word and a
+ * single letter of the other, since a phrase may begin or end with only a letter of a word.
+ */
+export interface Edges {
+  shortHead: number;
+  longHead: number;
+  shortTail: number;
+  longTail: number;
+  /** The words on its two sides make a pair too, as in `std::vector`. */
+  bridged: boolean;
+}
+
+const LONG_EDGE = 3;
+/** Each filter gets at least this many bits for each distinct key, and less than twice as many. */
+const BITS_PER_KEY = 2;
+
+export function edgesOf(word: string): Edges {
+  const { length } = word;
+  const long = Math.min(length, reachOf(word));
+  return {
+    shortHead: hash(1, word, 0, 1),
+    longHead: hash(2, word, 0, long),
+    shortTail: hash(3, word, length - 1, length),
+    longTail: hash(4, word, length - long, length),
+    bridged: isPunctuation(word),
+  };
+}
+
+function reachOf(word: string): number {
+  return isSpelled(word) ? LONG_EDGE : 1;
+}
+
+function hash(seed: number, word: string, start: number, end: number): number {
+  let value = seed << 20;
+  for (let at = start; at < end; at++) {
+    value = Math.imul(value ^ word.charCodeAt(at), 0x9e3779b1);
+    value ^= value >>> 15;
+  }
+  return Math.imul(value, 0x85ebca6b) >>> 4;
+}
+
+/** The keys that every text with these words in a row has. The first and last may be cut short. */
+export function pairKeysOf(words: string[]): number[] {
+  const edges = words.map(edgesOf);
+  const isWhole = (at: number, outermost: number) =>
+    at !== outermost || words[at]!.length >= reachOf(words[at]!);
+  const keys = new Set<number>();
+  for (let right = 1; right < words.length; right++) {
+    const lefts = right > 1 && edges[right - 1]!.bridged ? [right - 1, right - 2] : [right - 1];
+    for (const left of lefts) {
+      if (isWhole(left, 0)) keys.add(edges[left]!.longTail ^ edges[right]!.shortHead);
+      if (isWhole(right, words.length - 1))
+        keys.add(edges[left]!.shortTail ^ edges[right]!.longHead);
+    }
+  }
+  return Array.from(keys);
+}
+
+/** Room for the pairs of a text, to be filled by `addPair` and then cut down by `fitted`. */
+export function roomyFilter(characters: number): Bits {
+  return new Int32Array(powerOfTwo((characters * 2) / 32));
+}
+
+export function addPair(filter: Bits, left: Edges, right: Edges): void {
+  const mask = filter.length - 1;
+  const first = left.longTail ^ right.shortHead;
+  const second = left.shortTail ^ right.longHead;
+  filter[(first >> 5) & mask]! |= 1 << first;
+  filter[(second >> 5) & mask]! |= 1 << second;
+}
+
+/** Folds a filter onto itself, to the size that its keys need. */
+export function fitted(filter: Bits): Bits {
+  const room = filter.length * 32;
+  const keyCount = -room * Math.log(1 - countBits(filter) / (room + 1));
+  const length = powerOfTwo((keyCount * BITS_PER_KEY) / 32);
+  if (length >= filter.length) return filter;
+  const folded = new Int32Array(length);
+  for (let at = filter.length - 1; at >= 0; at--) folded[at & (length - 1)]! |= filter[at]!;
+  return folded;
+}
+
+function powerOfTwo(least: number): number {
+  return least <= 1 ? 1 : 1 << (32 - Math.clz32(Math.ceil(least) - 1));
+}
+
+export function joinFilters(filters: Bits[]): PairFilters {
+  let end = filters.length + 1;
+  const joined = new Int32Array(filters.reduce((sum, { length }) => sum + length, end));
+  joined[0] = end;
+  for (let doc = 0; doc < filters.length; doc++) {
+    joined.set(filters[doc]!, end);
+    joined[doc + 1] = end += filters[doc]!.length;
+  }
+  return joined;
+}
+
+/** Undefined when the stored value is missing or cut short. */
+export function decodeFilters(
+  stored: BulkValue | undefined,
+  size: number,
+): PairFilters | undefined {
+  if (typeof stored !== "object" || stored.byteLength % 4 !== 0) return undefined;
+  const filters = new Int32Array(stored);
+  return filters[size] === filters.length ? filters : undefined;
+}
+
+/** A filter that was lost becomes one that lets everything through. */
+export function filterAt(filters: PairFilters | undefined, doc: number): Bits {
+  return filters ? filters.subarray(filters[doc], filters[doc + 1]) : Int32Array.of(-1);
+}
+
+/** Those of the documents that may have all of the keys. */
+export function sieve(filters: PairFilters, keys: number[], docs: Bits): Bits {
+  const kept = docs.slice();
+  const keyCount = keys.length;
+  for (let at = 0; at < docs.length; at++) {
+    for (let rest = docs[at]!; rest !== 0; rest &= rest - 1) {
+      const doc = at * 32 + 31 - Math.clz32(rest & -rest);
+      const start = filters[doc]!;
+      const mask = filters[doc + 1]! - start - 1;
+      for (let next = 0; next < keyCount; next++) {
+        const key = keys[next]!;
+        if (filters[start + ((key >> 5) & mask)]! & (1 << key)) continue;
+        kept[at]! ^= rest & -rest;
+        break;
+      }
+    }
+  }
+  return kept;
+}
