@@ -19,6 +19,10 @@ async function replaceSession(replace: () => Promise<void>): Promise<void> {
   try {
     await replace();
   } finally {
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await clearImages();
   }
+}
+
+export async function clearImages(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

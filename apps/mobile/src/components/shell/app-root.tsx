@@ -12,6 +12,7 @@ import { SignInScreen } from "@/components/sign-in/sign-in-screen";
 import { ToastHost } from "@/components/ui/toast";
 import { colors } from "@/constants/theme";
 import { deviceClient } from "@/lib/device-client";
+import { clearImages } from "@/state/account";
 
 import { SignedInApp } from "./signed-in-app";
 
@@ -22,6 +23,11 @@ export function AppRoot() {
   const subscribe = (notify: () => void) => client.sessionRevision$.onChange(notify);
   const session = useSyncExternalStore(subscribe, () => client.session());
   const revision = useSyncExternalStore(subscribe, () => client.sessionRevision$.peek());
+
+  // A sign-out that a kill cut short is finished at the next launch, and the core knows no images.
+  useEffect(() => {
+    if (!client.session()) void clearImages();
+  }, [client]);
 
   const [fontsLoaded, fontError] = useFonts({ GeistMono_400Regular, GeistMono_500Medium });
   // A browser swaps a font in when it arrives; a phone's text keeps the one it was drawn with.

@@ -1,6 +1,6 @@
 import type { BulkStore } from "@issue-client/core/storage/storage";
 
-import { destroyInstances, instance, put } from "./instances";
+import { instance, put } from "./instances";
 
 // MMKV does not record a value's type, so the key does.
 const TEXT = "t";
@@ -28,6 +28,5 @@ export function bulkStore(name: string): BulkStore {
   };
 }
 
-export async function destroyBulkStores(prefix: string): Promise<void> {
-  destroyInstances(prefix);
-}
+/** They are MMKV instances here, and go with the others. */
+export async function destroyBulkStores(_prefix: string): Promise<void> {}

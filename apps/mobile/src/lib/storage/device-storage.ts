@@ -1,18 +1,16 @@
+import { finishAll } from "@issue-client/core/concurrency";
 import type { DeviceStorage } from "@issue-client/core/storage/storage";
 
 import { bulkStore, destroyBulkStores } from "./bulk";
-import { destroyInstances, instance, put } from "./instances";
+import { destroyInstances, instance, put, remove } from "./instances";
 
 export const deviceStorage: DeviceStorage = {
   small: (name, salvage) => ({
     get: (key) => instance(name, salvage).getString(key),
     set: (key, value) => put(instance(name, salvage), key, value),
-    delete: (key) => void instance(name, salvage).remove(key),
+    delete: (key) => remove(instance(name, salvage), key),
     keys: () => instance(name, salvage).getAllKeys(),
   }),
   bulk: bulkStore,
-  async destroy(prefix) {
-    destroyInstances(prefix);
-    await destroyBulkStores(prefix);
-  },
+  destroy: (prefix) => finishAll([destroyInstances(prefix), destroyBulkStores(prefix)]),
 };

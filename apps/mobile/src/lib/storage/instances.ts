@@ -1,3 +1,4 @@
+import { finishAll } from "@issue-client/core/concurrency";
 import { StorageFullError } from "@issue-client/core/storage/storage";
 import { createMMKV, type MMKV } from "react-native-mmkv";
 
@@ -31,11 +32,34 @@ export function put(mmkv: MMKV, key: string, value: string | ArrayBuffer): void 
   }
 }
 
-export function destroyInstances(prefix: string): void {
-  for (const name of catalog.getAllKeys().filter((key) => key.startsWith(prefix))) {
-    // Emptied, not deleted: the library's app-state listeners would go on using the freed instance.
-    instance(name).clearAll();
-    catalog.remove(name);
-    listed.delete(name);
+/** The largest page of memory on a phone, which is what `clearAll` shrinks a file to. */
+const PAGE_BYTES = 16_384;
+
+/** Empties an instance. It is not deleted: the library's app-state listeners would go on using it. */
+function erase(mmkv: MMKV): void {
+  mmkv.clearAll();
+  try {
+    // What is left of the file still holds the old bytes.
+    mmkv.set("blank", " ".repeat(PAGE_BYTES));
+  } catch {
+    // A full disk must not stop a wipe.
   }
+  mmkv.clearAll();
+}
+
+/** A file keeps the bytes of removed values, so it is erased with the last of them. */
+export function remove(mmkv: MMKV, key: string): void {
+  if (mmkv.remove(key) && mmkv.length === 0) erase(mmkv);
+}
+
+/** One that fails keeps none of the others from being erased, and stays listed for the next try. */
+export function destroyInstances(prefix: string): Promise<void> {
+  const names = catalog.getAllKeys().filter((name) => name.startsWith(prefix));
+  return finishAll(
+    names.map(async (name) => {
+      erase(instance(name));
+      remove(catalog, name);
+      listed.delete(name);
+    }),
+  );
 }
