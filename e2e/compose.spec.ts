@@ -233,6 +233,18 @@ test("a 403 shows “No permission” and keeps the draft", async ({ page, launc
   await expect(body(page)).toHaveValue("ok");
 });
 
+test("in Preview, a footnote leads to its note and back", async ({ page, launch }) => {
+  await launch(world);
+  await commentOn(page, "Crash on launch");
+  await body(page).fill(`A claim[^a]\n\n${"Words.\n\n".repeat(40)}[^a]: The source.`);
+  await page.getByRole("tab", { name: "Preview" }).click();
+  await expect(page.getByText("The source.")).not.toBeInViewport();
+  await page.getByRole("link", { name: "[1]" }).click();
+  await expect(page.getByText("The source.")).toBeInViewport();
+  await page.getByRole("link", { name: "↩" }).click();
+  await expect(page.getByText("A claim")).toBeInViewport();
+});
+
 test("coming back from Preview does not select an earlier edit again", async ({ page, launch }) => {
   await launch(world);
   await commentOn(page, "Crash on launch");

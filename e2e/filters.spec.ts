@@ -32,7 +32,7 @@ async function pick(page, opener, field, value) {
   await button(sheet(page, "Filter"), opener).click();
   const picker = sheet(page, "Condition");
   await button(picker, field).click();
-  await button(picker, value).click();
+  await picker.getByRole("radio", { name: new RegExp(`^${value}(,|$)`) }).click();
   await picker.waitFor({ state: "detached" });
 }
 

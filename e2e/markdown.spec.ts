@@ -94,11 +94,26 @@ test("long code is coloured, scrolls as one and is copied whole", async ({ page,
     "color",
     "rgb(255, 123, 114)",
   );
-  const scrollers = page.getByTestId("code").locator("> div[tabindex]");
+  const scrollers = page.getByTestId("code").locator("div[tabindex]");
   await scrollers.first().evaluate((scroller) => (scroller.scrollLeft = 120));
   await expect(scrollers.nth(1)).toHaveJSProperty("scrollLeft", 120);
   await page.getByRole("button", { name: "Copy code" }).click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(code);
+});
+
+test("the copy button hides no code", async ({ page, launch }) => {
+  const line = "wide ".repeat(30);
+  const app = await launch(withBody(`~~~\n${line}\n~~~\n~~~\n${line}\n${line}\n~~~`));
+  await app.goto(ISSUE);
+  await expect(page.getByTestId("code")).toHaveCount(2);
+  const [one, two] = await Promise.all(
+    (await page.getByTestId("code").all()).map(async (code) => ({
+      text: (await code.locator("div[tabindex]").boundingBox())!,
+      copy: (await code.getByRole("button").boundingBox())!,
+    })),
+  );
+  expect(one.copy.x).toBeGreaterThanOrEqual(one.text.x + one.text.width);
+  expect(two.copy.y + two.copy.height).toBeLessThanOrEqual(two.text.y);
 });
 
 test("a private attachment is signed when shown, and zooms in the viewer", async ({

@@ -196,7 +196,7 @@ test("a label, a milestone and a person filter the list", async ({ page, launch 
   for (const [name, query] of [
     ["Label: help wanted", 'label:"help wanted"'],
     ["Milestone: v2", "milestone:v2"],
-    [/^kim/, "author:kim"],
+    ["Issues by kim", "author:kim"],
   ]) {
     await open(page);
     await page.getByRole("link", { name }).click();
@@ -246,6 +246,36 @@ test("events that were fetched once show offline", async ({ page, context, launc
   await app.goto("/issue/acme/tool/1");
   await expect(page.getByTestId("event")).toContainText("Labelled bug by lee");
   await expect(page.getByText("Offline – showing cached data").last()).toBeVisible();
+});
+
+test("events that come late move no text, and show once their place has left the screen", async ({
+  page,
+  launch,
+}) => {
+  const hour = (number) => `2026-01-01T${number}:00:00Z`;
+  const comments = replies(12).map((body, index) => ({ body, createdAt: hour(11 + index) }));
+  const events = [
+    { event: "labeled", label: "early", createdAt: hour(10) },
+    { event: "labeled", label: "late", createdAt: hour(23) },
+  ];
+  await launch(one({ createdAt: hour(10), comments, events }));
+  const release = Promise.withResolvers();
+  await page.route("**/events*", (route) => release.promise.then(() => route.continue()));
+  await open(page);
+  const reading = page.getByText("Reply 1.");
+  await expect(reading).toBeInViewport();
+  await nextSecond();
+  const before = await reading.boundingBox();
+  const fetched = page.waitForResponse("**/events*");
+  release.resolve(null);
+  await fetched;
+  await nextSecond();
+  expect(await reading.boundingBox()).toEqual(before);
+
+  await button(page, "Jump to end").click();
+  await expect(page.getByText("Labelled late")).toBeInViewport();
+  await choose(page, "Jump to top");
+  await expect(page.getByText("Labelled early")).toBeInViewport();
 });
 
 test("a known emoji is an image, and an unknown one stays text", async ({ page, launch }) => {

@@ -40,16 +40,16 @@ describe("the Filter Builder", () => {
     const views = await openBuilder();
     await press("Add condition");
     await press("Label");
-    await fireEvent.press(screen.getAllByRole("button", { name: "Dismiss" }).at(-1));
+    await press("Dismiss");
     expect(button("Apply")).toBeDisabled();
     expect(button("Save")).toBeDisabled();
 
     await press("Edit label is. Label needs a value.");
     await press("is not", "radio");
-    await screen.findByRole("button", { name: "ui" });
+    await screen.findByRole("radio", { name: "ui, 1 item" });
     await fireEvent.changeText(screen.getByLabelText("Search names"), "CHO");
-    expect(screen.queryByRole("button", { name: "ui" })).toBeNull();
-    await press("chore");
+    expect(screen.queryByRole("radio", { name: /^ui/ })).toBeNull();
+    await press("chore, 2 items", "radio");
     expect(await screen.findByText("1 match")).toBeOnTheScreen();
 
     await press("Apply");
@@ -84,7 +84,7 @@ describe("the Filter Builder", () => {
   test("saving needs a name, keeps the sort, and says when it would replace", async () => {
     const views = await openBuilder([OPEN]);
     views.saved.save("Triage", { ...views.current(), text: "old" });
-    await fireEvent.press((await screen.findAllByRole("button", { name: /^Sort:/ })).at(-1));
+    await press(/^Sort:/);
     await press("Most comments", "radio");
     await press("Save");
     await press("Save filter");
@@ -97,6 +97,18 @@ describe("the Filter Builder", () => {
     ]);
     expect(views.current().savedId).toBe(views.saved.all()[0].id);
   });
+});
+
+test("a screen reader reaches only the topmost sheet", async () => {
+  const reachable = () =>
+    ["Open menu", "Apply", "State"].filter((name) => screen.queryByRole("button", { name }));
+  await openBuilder();
+  expect(reachable()).toEqual(["Apply"]);
+  await press("Add condition");
+  expect(reachable()).toEqual(["State"]);
+  await press("Dismiss");
+  await press("Dismiss");
+  expect(reachable()).toEqual(["Open menu"]);
 });
 
 describe("Saved Filters", () => {
@@ -125,6 +137,7 @@ describe("Saved Filters", () => {
     await press("Save name");
     expect(screen.getByRole("alert")).toHaveTextContent("Another filter is called “chore”.");
 
+    await press("Dismiss");
     await press(/^chore.*label:chore/);
     expect(await screen.findByTestId("search-input")).toHaveDisplayValue("label:chore");
     expect(views.saved.all().map(({ name }) => name)).toEqual(["ui", "chore"]);

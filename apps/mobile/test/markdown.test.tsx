@@ -65,8 +65,8 @@ test("details open to their code, stay open when mounted again, and open for a m
   expect(screen.getByText("segfault here")).toBeOnTheScreen();
   await second.unmount();
 
-  await show(text, { scope: { ...SCOPE, commentId: 5, terms: ["SEGFAULT"] }, currentMatch: 0 });
-  expect(screen.getByTestId("current-match")).toHaveTextContent("segfault");
+  await show(text, { scope: { ...SCOPE, commentId: 5, terms: ["SEGFAULT"] } });
+  expect(screen.getByTestId("match")).toHaveTextContent("segfault");
 });
 
 test("a phrase is marked across formats", async () => {

@@ -17,7 +17,7 @@ test("Settings sets the interval, and names unsent drafts before it signs out", 
   expect(
     screen.getByText(/1 unsent draft will be lost.*New issue in acme\/tool/s),
   ).toBeOnTheScreen();
-  await fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+  await fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
 });
 

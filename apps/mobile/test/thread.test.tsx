@@ -29,7 +29,14 @@ test("a thread shows all that is known of the issue", async () => {
     locked: true,
     lockReason: "too heated",
     reactions: { "+1": 12 },
-    events: [{ event: "renamed", actor: "lee", rename: { from: "Crash", to: "Crash on launch" } }],
+    events: [
+      {
+        event: "renamed",
+        actor: "lee",
+        createdAt: "2099-01-01T00:00:00Z",
+        rename: { from: "Crash", to: "Crash on launch" },
+      },
+    ],
     comments: [
       { body: "Me again", author: "kim", association: "MEMBER" },
       { body: "Cheap watches", hiddenReason: "spam" },
@@ -62,6 +69,18 @@ test("a deleted account is shown as ghost, and is not taken for the issue's auth
   await open({ author: null, comments: [{ body: "Gone too", author: null }] });
   expect(screen.getAllByRole("heading", { name: "ghost" })).toHaveLength(2);
   expect(screen.queryByText("Author")).toBeNull();
+});
+
+test("a byline's heading is not inside its link, where a screen reader would miss it", async () => {
+  await open({ author: "kim" });
+  const link = screen.getByRole("link", { name: "Issues by kim" });
+  expect(within(link).queryByRole("heading")).toBeNull();
+  expect(screen.getByRole("heading", { name: "kim" })).toBeOnTheScreen();
+});
+
+test("a short post is shown whole, however many elements it has", async () => {
+  await open({ body: `a|b|c|d\n-|-|-|-\n${"x|x|x|x\n".repeat(100)}\nThe end` });
+  expect(screen.getByText("The end")).toBeOnTheScreen();
 });
 
 test("pulling down fetches a new comment", async () => {

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from "@issue-client/core/clock";
+import type { IssueLink } from "@issue-client/core/contract/issue";
 
 const UNITS = [
   { ms: 365 * DAY, short: "y", long: "year" },
@@ -37,6 +38,11 @@ const countFormat = new Intl.NumberFormat("en-US");
 
 export function formatCount(count: number): string {
   return count < 1000 ? String(count) : countFormat.format(count);
+}
+
+/** "#12" within the repository `here`, and "acme/tool#12" from any other. */
+export function shortReference({ repoName, number }: IssueLink, here: string | undefined): string {
+  return `${repoName === here ? "" : repoName}#${number}`;
 }
 
 /** One of GitHub's codes as words: "OFF_TOPIC" gives "off topic". */

@@ -12,13 +12,19 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("@gorhom/bottom-sheet", () => {
   const mock = require("@gorhom/bottom-sheet/mock");
-  // The library's mock never reports that a sheet has gone.
+  const { Portal, PortalProvider } = require("@gorhom/portal");
+  const { createElement } = require("react");
+  const { View } = require("react-native");
+  // The library's mock renders a sheet inside its screen, and never reports that it has gone.
   class BottomSheetModal extends mock.BottomSheetModal {
     dismiss() {
       this.props.onDismiss?.();
     }
+    render() {
+      return createElement(Portal, null, createElement(View, null, super.render()));
+    }
   }
-  return { ...mock, BottomSheetModal };
+  return { ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
 });
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),

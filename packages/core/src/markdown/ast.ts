@@ -61,13 +61,13 @@ export interface Column {
 export interface Listing {
   text: string;
   language: string;
+  lineCount: number;
   /** The length of its longest line. */
   width: number;
 }
 
 /** Shared by all pieces of one `<details>`. */
 export interface Fold {
-  id: number;
   startsOpen: boolean;
   /** The visible words of each piece, for finding out whether it holds a match. */
   texts: string[];

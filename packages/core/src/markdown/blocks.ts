@@ -8,6 +8,13 @@ function foldsAround(node: Node): Fold[] {
   return node.type === "details" ? [node.fold, ...inner] : inner;
 }
 
+/** The first blocks, as many as fit in `weight`, but at least one. */
+export function leadingBlocks(blocks: Block[], weight: number): Block[] {
+  let left = weight;
+  const full = blocks.findIndex((block) => (left -= block.weight) < 0);
+  return full === -1 ? blocks : blocks.slice(0, Math.max(1, full));
+}
+
 /** Joins a piece's words into one text, and tells each of its nodes where it lies in that text. */
 export function toBlock({ node: root, weight }: Piece, index: number): Block {
   const lines: string[] = [];

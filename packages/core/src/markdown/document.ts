@@ -1,4 +1,4 @@
-import { type Clock, systemClock } from "../clock";
+import { systemClock } from "../clock";
 import { type Block, createNode, type Flavor } from "./ast";
 import { toBlock } from "./blocks";
 import { cutIntoParts, cutPoint } from "./cut";
@@ -6,14 +6,6 @@ import { INLINE_LIMIT, SOURCE_LIMIT } from "./limits";
 import { piecesOf } from "./pieces";
 import { readMarkdown } from "./tokens";
 import { TreeBuilder } from "./tree";
-
-export interface MarkdownDocument {
-  /** The blocks parsed so far. It is replaced by a longer array as parsing goes on. */
-  readonly blocks: Block[];
-  readonly complete: boolean;
-  /** Parses the rest in slices that leave frames free. */
-  finish(clock?: Clock): Promise<void>;
-}
 
 /** In characters of source. */
 const SLICE = 6_000;
@@ -33,7 +25,8 @@ function* readSource(text: string, flavor: Flavor, tree: TreeBuilder): Generator
 }
 
 /** A parse that can be paused. */
-export class Parse implements MarkdownDocument {
+export class Parse {
+  /** The blocks parsed so far. It is replaced by a longer array as parsing goes on. */
   blocks: Block[] = [];
   complete = false;
   private readonly tree: TreeBuilder;
@@ -59,6 +52,7 @@ export class Parse implements MarkdownDocument {
     return this.blocks;
   }
 
+  /** Parses the rest in slices that leave frames free. */
   async finish(clock = systemClock): Promise<void> {
     while (!this.complete) {
       await clock.yield();
@@ -71,7 +65,8 @@ export class Parse implements MarkdownDocument {
 const remembered = new Map<string, { flavor: Flavor; parse: Parse }>();
 let rememberedLength = 0;
 
-function parseOf(text: string, flavor: Flavor): Parse {
+/** For a text of any length: its first screens are parsed at once, the rest by `finish`. */
+export function openDocument(text: string, flavor: Flavor = "comment"): Parse {
   let entry = remembered.get(text);
   if (!remembered.delete(text)) rememberedLength += text.length + ENTRY_LENGTH;
   if (entry?.flavor !== flavor) {
@@ -87,12 +82,7 @@ function parseOf(text: string, flavor: Flavor): Parse {
   return entry.parse;
 }
 
-/** For a text of any length: its first screens are parsed at once, the rest by `finish`. */
-export function openDocument(text: string, flavor: Flavor = "comment"): MarkdownDocument {
-  return parseOf(text, flavor);
-}
-
 /** All of a text's blocks at once. */
 export function parseMarkdown(text: string, flavor: Flavor = "comment"): Block[] {
-  return parseOf(text, flavor).advance(Infinity);
+  return openDocument(text, flavor).advance(Infinity);
 }

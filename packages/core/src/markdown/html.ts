@@ -1,5 +1,9 @@
 import { Tokenizer } from "htmlparser2";
 
+import { cutIntoParts } from "./cut";
+
+const PART = 2_000;
+
 export type Attributes = ReadonlyMap<string, string>;
 
 export interface HtmlSink {
@@ -12,8 +16,9 @@ export interface HtmlSink {
 /**
  * Reads a fragment of HTML, whose elements may open or close in other fragments. Comments are
  * hidden. All else that is not an accepted tag stays visible: `<char>`, `<?xml?>`, half a tag.
+ * It yields the length of each part that it has read.
  */
-export function readHtml(html: string, sink: HtmlSink): void {
+export function* readHtml(html: string, sink: HtmlSink): Generator<number, void> {
   let shownUpTo = 0;
   let name = "";
   let attributes = new Map<string, string>();
@@ -65,6 +70,9 @@ export function readHtml(html: string, sink: HtmlSink): void {
       onend: () => showUpTo(html.length),
     },
   );
-  tokenizer.write(html);
+  for (const part of cutIntoParts(html, PART)) {
+    tokenizer.write(part);
+    yield part.length;
+  }
   tokenizer.end();
 }

@@ -10,6 +10,12 @@ export const OPEN_TAG_LIMIT = 48;
 /** Longer paragraphs are parsed in parts of this length, so no inline markup spans more. */
 export const INLINE_LIMIT = 8_000;
 
+/** A longer list or paragraph goes on as a new one. */
+export const ELEMENT_LINE_LIMIT = 1_000;
+
+/** A table holds at least this many cells. The rows that it has no room for show as text. */
+export const CELL_LIMIT = 4_000;
+
 /** Further cells of a row join its last one. */
 export const COLUMN_LIMIT = 40;
 

@@ -1,4 +1,5 @@
 import type { IssueLink } from "../contract/issue";
+import { anchorName } from "./anchors";
 import { type Place, resolveAddress, websitePath } from "./place";
 
 export type LinkTarget =
@@ -14,20 +15,19 @@ const ISSUE_FRAGMENT = /^(?:|#top|#issue-\d+|#issuecomment-(\d+))$/;
 const PULL_PATH = /^\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+)(\/files|\/commits)?\/?$/;
 const COMMIT_PATH = /^\/([^/]+\/[^/]+)\/(?:commit|pull\/\d+\/commits)\/([\da-f]{7,40})$/;
 
-function anchorName(fragment: string): string {
-  let name = fragment;
+function decoded(fragment: string): string {
   try {
-    name = decodeURIComponent(fragment);
+    return decodeURIComponent(fragment);
   } catch {
     // A lone `%` is part of the name.
+    return fragment;
   }
-  return name.toLowerCase().replace(/^user-content-/, "");
 }
 
 /** Undefined for a link that must not open, such as a `javascript:` one. */
 export function classifyLink(href: string, place: Place): LinkTarget | undefined {
   if (href.startsWith("#") && !href.startsWith("#issuecomment-")) {
-    return { kind: "anchor", name: anchorName(href.slice(1)) };
+    return { kind: "anchor", name: anchorName(decoded(href.slice(1))) };
   }
   const url = href.trim() === "" ? undefined : resolveAddress(href, place, "htmlUrl");
   if (!url || !OPENABLE_SCHEMES.includes(url.protocol)) return;

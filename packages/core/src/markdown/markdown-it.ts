@@ -1,4 +1,4 @@
-import MarkdownIt, { type Delimiter, type StateBlock, type StateInline } from "markdown-it";
+import MarkdownIt, { type Delimiter, type StateInline } from "markdown-it";
 // @ts-expect-error The plugin ships no types.
 import footnotes from "markdown-it-footnote";
 
@@ -7,26 +7,6 @@ import { NESTING_LIMIT } from "./limits";
 
 /** A marker of its own, so that `~` never pairs with `~~`. */
 const SINGLE_TILDE = -0x7e;
-
-/** markdown-it drops what lies past its own limit, so ours comes first and keeps the line. */
-function tooDeep(state: StateBlock, line: number): boolean {
-  if (state.level < NESTING_LIMIT) return false;
-  const start = state.bMarks[line]! + state.tShift[line]!;
-  state.push("plain", "", 0).content = state.src.slice(start, state.eMarks[line]);
-  state.line = line + 1;
-  return true;
-}
-
-/**
- * A quote looks ahead over every line without a `>` that might continue it, so many short quotes
- * take quadratic time. Once the look-ahead has used up its allowance, such a line ends the quote.
- */
-function endsQuote(state: StateBlock, _line: number, _end: number, isLookAhead: boolean): boolean {
-  if (!isLookAhead) return false;
-  const looks = Number(state.env.quoteLooks ?? 0) + 1;
-  state.env.quoteLooks = looks;
-  return looks > 1_000 + 2 * state.bMarks.length;
-}
 
 /** Takes a bare address as text in one piece, so that its `_` and `*` start no emphasis. */
 function bareUrl(state: StateInline, silent: boolean): boolean {
@@ -60,13 +40,11 @@ function pairSingleTildes(state: StateInline): void {
   for (const meta of state.tokens_meta) pair(meta?.delimiters ?? []);
 }
 
-/** GitHub's dialect. `parse` reads blocks only: their inline content is parsed as it is needed. */
+/** GitHub's dialect. Its block and inline parsers are called apart, each as far as is needed. */
 export const markdownIt = new MarkdownIt({ html: true, maxNesting: NESTING_LIMIT + 4 })
   .use(footnotes)
-  .disable(["inline", "text_join", "linkify", "footnote_inline", "footnote_tail"]);
+  .disable(["linkify", "footnote_inline"]);
 
-markdownIt.block.ruler.before("table", "too_deep", tooDeep);
-markdownIt.block.ruler.after("too_deep", "ends_quote", endsQuote, { alt: ["blockquote"] });
 markdownIt.inline.ruler.after("text", "bare_url", bareUrl);
 markdownIt.inline.ruler.after("strikethrough", "single_tilde", singleTilde);
 markdownIt.inline.ruler2.after("strikethrough", "single_tilde", pairSingleTildes);

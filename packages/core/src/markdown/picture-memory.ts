@@ -1,19 +1,21 @@
 import { observable } from "@legendapp/state";
+import { z } from "zod";
 
 import { perSession } from "../actions/per-session";
+import { parseJson } from "../json";
 import { StorageFullError } from "../storage/storage";
 
-export interface Size {
-  width: number;
-  height: number;
-}
+const sizeSchema = z.object({ width: z.number(), height: z.number() });
+const sizesSchema = z.array(z.tuple([z.string(), sizeSchema]));
+
+type Size = z.infer<typeof sizeSchema>;
 
 const KEY = "picture-sizes";
 const REMEMBERED_SIZES = 300;
 
 /** The sizes of pictures seen before, so that text does not move as they load again. */
 export const pictureMemoryOf = perSession(({ cache }) => {
-  const sizes = new Map<string, Size>(JSON.parse(cache.extras.get(KEY) ?? "[]"));
+  const sizes = new Map<string, Size>(parseJson(cache.extras.get(KEY), sizesSchema));
   const allowed = new Set<string>();
   const revision$ = observable(0);
   const changed = () => revision$.set((revision) => revision + 1);

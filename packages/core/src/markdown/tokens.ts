@@ -5,6 +5,7 @@ import { cutIntoParts } from "./cut";
 import { readHtml } from "./html";
 import { INLINE_LIMIT } from "./limits";
 import { markdownIt } from "./markdown-it";
+import { structureOf } from "./structure";
 import { isAllowedTag } from "./tags";
 import type { TreeBuilder } from "./tree";
 
@@ -24,6 +25,7 @@ interface Reading {
 type Steps = Generator<number, void>;
 
 const TOKEN_COST = 10;
+const FINDING_COST = 3;
 const ALERT = /^\[!(\w+)\][ \t]*(?:\n|$)/;
 const TASK = /^\[([ xX])\](?:\s+|$)/;
 
@@ -42,7 +44,7 @@ function readInlineToken(token: Token, { tree, flavor }: Reading): void {
     case "code_inline":
       return run.literal(token.content, "code");
     case "html_inline":
-      return readHtml(token.content, tree);
+      return void Array.from(readHtml(token.content, tree));
     case "image":
       return run.picture({ src: String(token.attrGet("src")), alt: altText(token.children) });
     case "link_open":
@@ -84,8 +86,7 @@ function* readHtmlBlock(html: string, reading: Reading): Steps {
     name &&
     (name[1] === undefined || isAllowedTag(name[1].toLowerCase()) || name[1] === "source")
   ) {
-    readHtml(html, reading.tree);
-    yield html.length;
+    yield* readHtml(html, reading.tree);
   } else {
     yield* readInline(html, reading);
   }
@@ -190,7 +191,15 @@ export function* readMarkdown(source: string, flavor: Flavor, tree: TreeBuilder)
   // The budget bounds how much a few long link definitions can be multiplied.
   const env: Environment = { referenceBudget: Math.max(100_000, source.length) };
   const reading: Reading = { tree, flavor, env, notes: new Map() };
-  yield* readBlocks(markdownIt.parse(source, env), reading);
+  // A definition gives meaning to the text above it, which then has to wait until all is found.
+  const mayDefine = source.includes("]:");
+  const waiting: Token[][] = [];
+  for (const tokens of structureOf(source, env)) {
+    yield tokens.length * FINDING_COST;
+    if (mayDefine) waiting.push(tokens);
+    else yield* readBlocks(tokens, reading);
+  }
+  for (const tokens of waiting) yield* readBlocks(tokens, reading);
   if (reading.notes.size > 0) yield* readNotes(reading);
   tree.closeAll();
   tree.run.closeDownTo(0);

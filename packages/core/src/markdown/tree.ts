@@ -1,3 +1,4 @@
+import { anchorName, headingAnchors } from "./anchors";
 import {
   type Alignment,
   createNode,
@@ -25,9 +26,6 @@ interface Frame {
 
 const NO_ATTRIBUTES: Attributes = new Map();
 const SUMMARY_LIMIT = 500;
-/** ASCII and general punctuation, symbols and emoji, which GitHub leaves out of an anchor. */
-const NOT_IN_ANCHOR =
-  /[!-,./:-@[-^`{-~\u00a0-\u00bf\u2000-\u2bff\u3000-\u3004\ud83c-\ud83e\uff01-\uff0f\udc00-\udfff\uff1a-\uff20]/g;
 
 const textOf = (spans: Span[]) => spans.map(({ text }) => text).join("");
 const holdsContent = ({ node }: Frame) => !!node && node.type !== "table" && node.type !== "row";
@@ -41,9 +39,8 @@ export class TreeBuilder implements HtmlSink {
   /** Top-level elements, each added once it is complete. */
   readonly finished: Node[] = [];
   private readonly frames: Frame[] = [];
-  private readonly anchorUses = new Map<string, number>();
+  private readonly headingAnchor = headingAnchors();
   private pendingAnchors: string[] = [];
-  private foldCount = 0;
   /** The content of an open `<pre>`. */
   private preformatted: { text: string; language: string } | undefined;
 
@@ -62,7 +59,7 @@ export class TreeBuilder implements HtmlSink {
   }
 
   anchor(name: string | undefined): void {
-    if (name) this.pendingAnchors.push(name.toLowerCase().replace(/^user-content-/, ""));
+    if (name) this.pendingAnchors.push(anchorName(name));
   }
 
   openTag(name: string, attributes: Attributes): boolean {
@@ -125,8 +122,9 @@ export class TreeBuilder implements HtmlSink {
 
   code(source: string, language: string): void {
     const text = source.replace(/\n$/, "");
-    const width = text.split("\n").reduce((most, line) => Math.max(most, line.length), 0);
-    const listing = { text, language: language.toLowerCase(), width };
+    const lines = text.split("\n");
+    const width = lines.reduce((most, line) => Math.max(most, line.length), 0);
+    const listing = { text, language: language.toLowerCase(), lineCount: lines.length, width };
     this.leaf({ type: "code", listing, text, start: 0, offset: 0 });
   }
 
@@ -186,7 +184,7 @@ export class TreeBuilder implements HtmlSink {
           : { type: "item", marker: { kind: "number", number: list.nextNumber++ } };
       }
       case "details": {
-        const fold = { id: this.foldCount++, startsOpen: attributes.has("open"), texts: [] };
+        const fold = { startsOpen: attributes.has("open"), texts: [] };
         return { type: "details", fold, spans: [] };
       }
       case "table":
@@ -257,12 +255,5 @@ export class TreeBuilder implements HtmlSink {
     const siblings = this.innermost(holdsContent)?.node!.children;
     if (siblings?.length === 0) node.leads = true;
     (siblings ?? this.finished).push(node);
-  }
-
-  private headingAnchor(title: string): string {
-    const name = title.trim().toLowerCase().replace(NOT_IN_ANCHOR, "").replace(/\s/g, "-");
-    const uses = this.anchorUses.get(name) ?? 0;
-    this.anchorUses.set(name, uses + 1);
-    return uses === 0 ? name : `${name}-${uses}`;
   }
 }

@@ -1,4 +1,5 @@
 import type { Api } from "../api/api";
+import { readAll } from "../api/pages";
 import { MINUTE } from "../clock";
 import type { IssueEvent, IssueRef } from "../contract/issue";
 
@@ -12,15 +13,8 @@ const JOINED: Kind[] = ["labeled", "unlabeled", "assigned", "unassigned"];
 const STATE_CHANGES: Kind[] = ["closed", "reopened", "merged"];
 const UNFOLDED_LIMIT = 3;
 
-export async function fetchEvents(api: Api, ref: IssueRef): Promise<IssueEvent[]> {
-  const events: IssueEvent[] = [];
-  let page: string | undefined;
-  do {
-    const { data } = await api.events(ref, { page });
-    events.push(...(data?.items ?? []));
-    page = data?.next ?? undefined;
-  } while (page);
-  return events;
+export function fetchEvents(api: Api, ref: IssueRef): Promise<IssueEvent[]> {
+  return readAll((options) => api.events(ref, options));
 }
 
 export function toActivities(events: IssueEvent[]): Activity[] {

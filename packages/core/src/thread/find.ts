@@ -1,7 +1,9 @@
 import type { Clock } from "../clock";
+import { anchorTarget } from "../markdown/anchors";
 import type { Block } from "../markdown/ast";
 import { openDocument } from "../markdown/document";
 import { findMatches } from "../search/fold";
+import { createPacer } from "../search/pacer";
 import { postKey, type Post } from "./posts";
 
 /** A place in a thread to bring into view. */
@@ -14,7 +16,6 @@ export interface Spot {
   depth: number;
 }
 
-const SLICE_MS = 6;
 /** About how many characters of prose fit on a phone's line. */
 const LINE_LENGTH = 45;
 
@@ -26,18 +27,15 @@ export async function findInPosts(
   signal?: AbortSignal,
 ): Promise<Spot[]> {
   const spots: Spot[] = [];
-  let sliceStart = -Infinity;
-  const breathe = async () => {
-    await clock.yield();
-    sliceStart = clock.now();
-  };
+  const pace = createPacer(clock).begin();
+  await pace.pause();
   for (const post of posts) {
-    if (clock.now() - sliceStart > SLICE_MS) await breathe();
+    await pace.breathe();
     if (signal?.aborted) break;
     const document = openDocument(post.body);
     await document.finish(clock);
     for (const block of document.blocks) {
-      if (clock.now() - sliceStart > SLICE_MS) await breathe();
+      await pace.breathe();
       findMatches(block.text, terms).forEach(({ start }, match) => {
         spots.push({
           postKey: postKey(post),
@@ -52,8 +50,12 @@ export async function findInPosts(
 }
 
 /** Where a footnote or an in-page link of `post` leads. */
-export function anchorSpot(post: Post, anchor: string): Spot | undefined {
-  const block = openDocument(post.body).blocks.find(({ anchors }) => anchors.includes(anchor));
+export function anchorSpot(
+  post: Post,
+  anchor: string,
+  isShown: (block: Block) => boolean,
+): Spot | undefined {
+  const block = anchorTarget(openDocument(post.body).blocks, anchor, isShown);
   return block && { postKey: postKey(post), blockKey: block.key, depth: 0 };
 }
 

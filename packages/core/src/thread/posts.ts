@@ -41,9 +41,15 @@ export function unreadComments(
   return comments.slice(lastRead + 1).filter(isUnread);
 }
 
-/** The issue's page on GitHub, or a comment on it. GitHub redirects a pull request's. */
+/** An issue's page on GitHub, or a comment on it. GitHub redirects a pull request's. */
+export function issueUrl(repositoryUrl: string, number: number, commentId?: number): string {
+  const fragment = commentId === undefined ? "" : `#issuecomment-${commentId}`;
+  return `${repositoryUrl}/issues/${number}${fragment}`;
+}
+
 export function postUrl(repositoryUrl: string, post: Post): string {
-  return isComment(post)
-    ? `${repositoryUrl}/issues/${post.issueNumber}#issuecomment-${post.id}`
-    : `${repositoryUrl}/${post.isPullRequest ? "pull" : "issues"}/${post.number}`;
+  if (isComment(post)) return issueUrl(repositoryUrl, post.issueNumber, post.id);
+  return post.isPullRequest
+    ? `${repositoryUrl}/pull/${post.number}`
+    : issueUrl(repositoryUrl, post.number);
 }

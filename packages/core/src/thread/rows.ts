@@ -1,6 +1,7 @@
 import type { Thread } from "../cache/cache";
 import type { IssueEvent } from "../contract/issue";
 import type { Block } from "../markdown/ast";
+import { leadingBlocks } from "../markdown/blocks";
 import { shownWhenFolded, toActivities, type Activity } from "./activity";
 import { postKey, type Post } from "./posts";
 
@@ -33,9 +34,7 @@ export function isLong(post: Post): boolean {
 
 /** The first blocks of a long post. Parsing further never changes which they are. */
 export function leadOf(blocks: Block[]): Block[] {
-  let weight = 0;
-  const full = blocks.findIndex((block) => (weight += block.weight) > LEAD_WEIGHT);
-  return full === -1 ? blocks : blocks.slice(0, Math.max(1, full));
+  return leadingBlocks(blocks, LEAD_WEIGHT);
 }
 
 export function blockRowKey(postKey: string, blockKey: string): string {
@@ -68,13 +67,13 @@ export function threadRows({ issue, comments }: Thread, layout: ThreadLayout): T
   }
 
   /** GitHub's timestamps all have one format, so they compare as text. */
-  function addEventsBefore(time: string | null) {
+  function addEventsBefore(next: Post | null) {
     const start = nextEvent;
-    while (nextEvent < events.length && (time === null || events[nextEvent]!.createdAt < time))
+    while (nextEvent < events.length && (!next || events[nextEvent]!.createdAt < next.createdAt))
       nextEvent++;
     if (nextEvent === start) return;
     const run = toActivities(events.slice(start, nextEvent));
-    const key = `events-${start}`;
+    const key = `events-before-${next ? postKey(next) : "end"}`;
     const shown = new Set(layout.unfolded.has(key) ? run : shownWhenFolded(run));
     if (shown.size < run.length) rows.push({ kind: "fold", key, count: run.length - shown.size });
     run.forEach((activity, index) => {
@@ -84,7 +83,7 @@ export function threadRows({ issue, comments }: Thread, layout: ThreadLayout): T
 
   addPost(issue, false);
   for (const comment of comments) {
-    addEventsBefore(comment.createdAt);
+    addEventsBefore(comment);
     addPost(comment, comment.id === layout.firstUnreadId);
   }
   addEventsBefore(null);

@@ -1,8 +1,15 @@
 import * as fc from "fast-check";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import { openDocument, Parse, parseMarkdown } from "../../src/markdown/document";
-import { BLOCK_WEIGHT, NESTING_LIMIT, SOURCE_LIMIT } from "../../src/markdown/limits";
+import {
+  BLOCK_WEIGHT,
+  CELL_LIMIT,
+  ELEMENT_LINE_LIMIT,
+  NESTING_LIMIT,
+  SOURCE_LIMIT,
+} from "../../src/markdown/limits";
+import { markdownIt } from "../../src/markdown/markdown-it";
 import { nodesOf } from "./outline";
 
 const numbered = (count, line) => Array.from({ length: count }, (_, n) => line(`w${n}w`)).join("");
@@ -57,6 +64,18 @@ test("a row of too many cells loses none", () => {
   expect(wordsOf(textOf(parseMarkdown(text))).sort()).toEqual(wordsOf(text).sort());
 });
 
+test("a list past its limit goes on as a new one, and a table's further rows as text", () => {
+  const starts = (text) =>
+    parseMarkdown(text).flatMap(({ node }) => (node.continued ? [] : node.type));
+  expect(starts("- a\n".repeat(ELEMENT_LINE_LIMIT))).toEqual(["list"]);
+  expect(starts("- a\n".repeat(ELEMENT_LINE_LIMIT + 1))).toEqual(["list", "list"]);
+  const table = (cells) => "|a|\n|-|\n" + numbered(cells - 1, (word) => `|${word}|\n`);
+  expect(starts(table(CELL_LIMIT))).toEqual(["table"]);
+  expect(starts(table(CELL_LIMIT + 500))).toEqual(["table", "paragraph"]);
+  expect(wordsOf(textOf(parseMarkdown(table(CELL_LIMIT + 500))))).toHaveLength(CELL_LIMIT + 499);
+  expect(starts("~~~\n" + "a\n".repeat(2 * ELEMENT_LINE_LIMIT))).toEqual(["code"]);
+});
+
 test("past the limit the rest shows as plain text", () => {
   const blocks = parseMarkdown(
     `${"```\n" + "x".repeat(999) + "\n```\n"}`.repeat(SOURCE_LIMIT / 1000) + "**END**",
@@ -74,6 +93,26 @@ test("a long document starts at once and finishes in slices", async () => {
   expect(document.blocks[0]).toBe(firstScreens[0]);
   expect(document.blocks).toEqual(new Parse(text, "comment").advance(Infinity));
   expect(parseMarkdown(text)).toBe(document.blocks);
+});
+
+test.each([
+  ["paragraphs", "Words.\n\n"],
+  ["quotes", "> # a\nb\n"],
+  ["paragraphs of HTML", "<p>Words &amp; more</p>"],
+])("a slice takes in few of many %s", (_name, pattern) => {
+  const parse = new Parse(pattern.repeat(5000), "comment");
+  const push = vi.spyOn(markdownIt.block.State.prototype, "push");
+  expect(parse.advance().length).toBeGreaterThan(50);
+  expect(parse.blocks.length).toBeLessThan(1000);
+  expect(push.mock.calls.length).toBeLessThan(2000);
+  push.mockRestore();
+});
+
+test("a definition at the end of a long text serves a link at its start", () => {
+  const text = `[docs] and[^n]\r\n\r\n${"Words.\r\n\r\n".repeat(2000)}[docs]: /d\r\n\r\n[^n]: Note`;
+  const blocks = parseMarkdown(text);
+  expect(blocks[0].node.spans.map(({ href }) => href)).toEqual(["/d", undefined, "#fn-1"]);
+  expect(blocks).toHaveLength(2002);
 });
 
 test("any mix of markup keeps its words, and spans know their place in the block's text", async () => {

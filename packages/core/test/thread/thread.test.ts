@@ -6,6 +6,7 @@ import { fetchEvents } from "../../src/thread/activity";
 import { anchorSpot, findInPosts } from "../../src/thread/find";
 import { postUrl, unreadComments, wasEdited } from "../../src/thread/posts";
 import { threadRows } from "../../src/thread/rows";
+import { steadyEvents } from "../../src/thread/steady-events";
 import { comment, issue } from "../cache/fixtures";
 import { createInMemoryApi } from "../support/harness";
 
@@ -48,6 +49,18 @@ test("events lie between the comments, and a closing comment comes before its cl
   ]);
 });
 
+test("new events wait only while they would land between the rows in view", () => {
+  const thread = threadOf([reply(1, 10), reply(2, 20), reply(3, 30)]);
+  const rows = threadRows(thread, { events: [], unfolded: new Set() });
+  const latest = [5, 15, 20, 35].map((minute) => event("labeled", minute));
+  const shown = steadyEvents(latest, [], rows.slice(2, 4));
+  expect(shown).toEqual([latest[0], latest[2], latest[3]]);
+  expect(steadyEvents(latest, shown, rows.slice(1, 4))).toBe(shown);
+  for (const inView of [rows.slice(3), rows.slice(0, 2), []]) {
+    expect(steadyEvents(latest, shown, inView)).toBe(latest);
+  }
+});
+
 test("labels added in one go are one row, but not across people or days", () => {
   const events = [
     event("labeled", 1),
@@ -67,7 +80,9 @@ test("a merge hides its close, and a long run folds down to its changes of state
     event(kind, 5),
   );
   expect(outline(threadOf([]), { events }).slice(2)).toEqual(["fold 4", "merged×1"]);
-  expect(outline(threadOf([]), { events, unfolded: new Set(["events-0"]) })).toHaveLength(2 + 5);
+  expect(outline(threadOf([]), { events, unfolded: new Set(["events-before-end"]) })).toHaveLength(
+    2 + 5,
+  );
 });
 
 test("a long post is spread over rows that hold each block once, and only the last ends it", () => {
@@ -122,8 +137,8 @@ test("a match far down a code block is placed by its line", async () => {
 
 test("an anchor leads to the block that holds it", () => {
   const post = reply(1, 1, { body: "Intro\n\n## Steps" });
-  expect(anchorSpot(post, "steps").blockKey).toBe(parseMarkdown(post.body)[1].key);
-  expect(anchorSpot(post, "absent")).toBeUndefined();
+  expect(anchorSpot(post, "steps", () => true).blockKey).toBe(parseMarkdown(post.body)[1].key);
+  expect(anchorSpot(post, "absent", () => true)).toBeUndefined();
 });
 
 test("links and the edited mark", () => {

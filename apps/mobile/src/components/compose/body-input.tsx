@@ -4,25 +4,17 @@ import { Text, TextInput } from "react-native";
 
 import { colors } from "@/constants/theme";
 
-import {
-  EDITOR_LINE_HEIGHT,
-  EDITOR_MIN_HEIGHT,
-  EDITOR_TYPE,
-  SPAN_STYLES,
-  type BodyInputProps,
-} from "./editor-look";
+import type { BodyInputProps } from "./body-input-props";
+import { EDITOR_LINE_HEIGHT, EDITOR_MIN_HEIGHT, EDITOR_TYPE, SPAN_STYLES } from "./editor-look";
 
 /** A phone's text field takes its text as styled children. */
 export function BodyInput({
   blocks,
   placed,
-  label,
   placeholder,
-  editable,
-  autoFocus,
   onChangeText,
   onSelect,
-  onFocusChange,
+  field,
 }: BodyInputProps) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
 
@@ -37,11 +29,9 @@ export function BodyInput({
     <TextInput
       ref={input}
       testID="compose-body"
-      aria-label={label}
+      {...field}
       multiline
       scrollEnabled={false}
-      editable={editable}
-      autoFocus={autoFocus}
       placeholder={placeholder}
       placeholderTextColor={colors.secondary}
       selectionColor={colors.blue}
@@ -49,8 +39,6 @@ export function BodyInput({
       style={INPUT}
       onChangeText={onChangeText}
       onSelectionChange={({ nativeEvent }) => onSelect(nativeEvent.selection)}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
     >
       <Text>
         {blocks.map((block) => (

@@ -3,13 +3,8 @@ import { memo, useDeferredValue, useLayoutEffect, useRef, type CSSProperties } f
 
 import { colors } from "@/constants/theme";
 
-import {
-  EDITOR_LINE_HEIGHT,
-  EDITOR_MIN_HEIGHT,
-  EDITOR_TYPE,
-  SPAN_STYLES,
-  type BodyInputProps,
-} from "./editor-look";
+import type { BodyInputProps } from "./body-input-props";
+import { EDITOR_LINE_HEIGHT, EDITOR_MIN_HEIGHT, EDITOR_TYPE, SPAN_STYLES } from "./editor-look";
 
 /** A textarea cannot style its text, so a transparent one lies over a highlighted copy. */
 export function BodyInput({
@@ -17,13 +12,10 @@ export function BodyInput({
   blocks,
   placed,
   dockHeight,
-  label,
   placeholder,
-  editable,
-  autoFocus,
   onChangeText,
   onSelect,
-  onFocusChange,
+  field,
 }: BodyInputProps) {
   const input = useRef<HTMLTextAreaElement>(null);
   const copy = useRef<HTMLDivElement>(null);
@@ -63,18 +55,14 @@ export function BodyInput({
       <textarea
         ref={input}
         data-testid="compose-body"
-        aria-label={label}
+        {...field}
         aria-placeholder={placeholder}
-        readOnly={!editable}
-        autoFocus={autoFocus}
         style={INPUT}
         onInput={({ currentTarget }) => {
           onChangeText(currentTarget.value);
           reportSelection(currentTarget);
         }}
         onSelect={({ currentTarget }) => reportSelection(currentTarget)}
-        onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
       />
     </div>
   );

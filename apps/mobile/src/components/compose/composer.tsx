@@ -1,7 +1,7 @@
 import { writeBlock } from "@issue-client/core/actions/write-block";
 import { draftProblems, type DraftTarget } from "@issue-client/core/drafts/draft";
 import { useRef, useState, type ComponentRef } from "react";
-import { View, type TextInput } from "react-native";
+import { View, type TextInput, type ViewInstance } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -46,6 +46,8 @@ export function Composer({ target, onRepository }: ComposerProps) {
   const { send, checking } = useSend(target);
   const editor = useEditor(repoId, content.body, (body) => edit({ body }));
   const titleInput = useRef<ComponentRef<typeof TextInput>>(null);
+  const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const form = useRef<ViewInstance>(null);
   const [previewing, setPreviewing] = useState(false);
   const [refused, setRefused] = useState(false);
   const [dockHeight, setDockHeight] = useState(0);
@@ -66,6 +68,9 @@ export function Composer({ target, onRepository }: ComposerProps) {
     if (problems.title) titleInput.current?.focus();
     if (isValid && (!saveError || edit({}))) void send();
   }
+
+  const reveal = (view: ViewInstance) =>
+    view.measureLayout(form.current!, (_x, y) => scroller.current?.scrollTo({ y }));
 
   return (
     <Screen>
@@ -93,12 +98,13 @@ export function Composer({ target, onRepository }: ComposerProps) {
         />
       </View>
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={dockHeight + EDITOR_LINE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={FILL}
       >
-        <View style={styles.form}>
+        <View ref={form} collapsable={false} style={styles.form}>
           {issue && (
             <Text variant="label" tone="soft" numberOfLines={2}>
               {issue.title}
@@ -132,15 +138,18 @@ export function Composer({ target, onRepository }: ComposerProps) {
             onChange={setPreviewing}
           />
           {previewing ? (
-            <BodyPreview target={target} body={content.body} />
+            <BodyPreview target={target} body={content.body} onReveal={reveal} />
           ) : (
             <BodyInput
               {...editor.input}
               dockHeight={dockHeight}
-              label="Body"
               placeholder={isComment ? "Write a comment" : "Describe the issue"}
-              editable={!sending}
-              autoFocus={isComment}
+              field={{
+                ...editor.focus,
+                "aria-label": "Body",
+                readOnly: sending,
+                autoFocus: isComment,
+              }}
             />
           )}
         </View>

@@ -1,6 +1,5 @@
 import type { Repository } from "@issue-client/core/contract/repository";
 import { issueRepositories } from "@issue-client/core/drafts/repository-choices";
-import { useSelector } from "@legendapp/state/react";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Tag from "lucide-react-native/icons/tag";
 import User from "lucide-react-native/icons/user";
@@ -11,6 +10,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "@/components/ui/avatar";
 import { Chip } from "@/components/ui/chip";
 import { useCacheValue } from "@/hooks/use-cache-value";
+import { useDirectoryValue } from "@/hooks/use-directory-value";
 import { labelColor } from "@/lib/label-color";
 import { useSession } from "@/state/session";
 
@@ -37,15 +37,11 @@ export function IssueOptions({
   onRepository,
   onChange,
 }: IssueOptionsProps) {
-  const { cache, directory } = useSession();
+  const { cache } = useSession();
   const [open, setOpen] = useState<"repository" | "labels" | "assignees" | null>(null);
   const repositories = issueRepositories(useCacheValue((cache) => cache.repositories()));
-  const allLabels = useSelector(
-    () => (directory.revision$.get(), repository && directory.labels(repository.id)),
-  );
-  const people = useSelector(
-    () => (directory.revision$.get(), repository && directory.collaborators(repository.id)),
-  );
+  const allLabels = useDirectoryValue((it) => repository && it.labels(repository.id));
+  const people = useDirectoryValue((it) => repository && it.collaborators(repository.id));
   const close = () => setOpen(null);
 
   return (

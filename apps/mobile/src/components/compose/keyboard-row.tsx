@@ -7,7 +7,7 @@ import Italic from "lucide-react-native/icons/italic";
 import Link from "lucide-react-native/icons/link";
 import List from "lucide-react-native/icons/list";
 import Smile from "lucide-react-native/icons/smile";
-import { ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 
 import type { Glyph } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -25,12 +25,14 @@ const BUTTONS: { tool: Tool; label: string; glyph: Glyph }[] = [
 
 /** Scrolls sideways on a phone too narrow for eight full-sized targets. */
 export function KeyboardRow({ onTool }: { onTool: (tool: Tool) => void }) {
+  // The narrowest phones would fit seven exactly. Half a button shows that there are more.
+  const gap = useWindowDimensions().width < 340 ? 3 : 0;
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={SPREAD}
+      contentContainerStyle={[SPREAD, { gap }]}
     >
       {BUTTONS.map(({ tool, label, glyph }) => (
         <IconButton

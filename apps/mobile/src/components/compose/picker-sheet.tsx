@@ -9,6 +9,7 @@ import { Sheet, SheetScroll, type SheetProps } from "@/components/ui/sheet";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
 import { formatCount } from "@/lib/format";
+import { nameSearch } from "@/lib/name-search";
 
 interface Choices {
   options: { name: string; leading?: ReactNode }[];
@@ -35,9 +36,8 @@ const SHOWN_LIMIT = 50;
 
 function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
   const [query, setQuery] = useState("");
-  const matches = options.filter(({ name }) =>
-    name.toLowerCase().includes(query.trim().toLowerCase()),
-  );
+  const isFound = nameSearch(query);
+  const matches = options.filter(({ name }) => isFound(name));
 
   function note() {
     if (options.length === 0) return "There are none on this device.";
@@ -48,7 +48,7 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
 
   return (
     <>
-      <SheetForm>
+      <SheetForm fixed>
         <SearchField label="Search" value={query} onChangeText={setQuery} />
       </SheetForm>
       <SheetScroll>
@@ -73,7 +73,7 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
         </SheetForm>
       </SheetScroll>
       {multiple && (
-        <SheetForm>
+        <SheetForm fixed>
           <Button kind="primary" label="Done" onPress={onClose} />
         </SheetForm>
       )}

@@ -37,9 +37,14 @@ export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
             onPress={() => onChoose(item)}
           >
             {item.imageUrl && (
-              <Image source={item.imageUrl} recyclingKey={item.imageUrl} alt="" style={EMOJI} />
+              <Image
+                source={item.imageUrl}
+                recyclingKey={item.imageUrl}
+                accessibilityLabel=""
+                style={EMOJI}
+              />
             )}
-            <Text variant="monoStrong" numberOfLines={1}>
+            <Text variant="monoStrong" numberOfLines={1} style={styles.label}>
               {item.label}
             </Text>
             <Text variant="small" tone="soft" numberOfLines={1} style={styles.detail}>
@@ -62,5 +67,6 @@ const styles = StyleSheet.create(({ colors, size, space }) => ({
     borderColor: colors.hairline,
   }),
   row: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingHorizontal: 14 },
+  label: { flexShrink: 1 },
   detail: { flex: 1 },
 }));

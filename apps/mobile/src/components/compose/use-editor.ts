@@ -19,7 +19,7 @@ export function useEditor(repoId: number, text: string, onChangeText: (text: str
   const blocks = useHighlight(text);
   const [selection, setSelection] = useState<Selection>({ start: text.length, end: text.length });
   const [placed, setPlaced] = useState<Selection>();
-  const [focused, onFocusChange] = useState(false);
+  const [focused, setFocused] = useState(false);
   const state = { text, selection };
   const suggestions = useSuggestions(repoId, focused ? triggerAt(state) : null);
 
@@ -38,7 +38,8 @@ export function useEditor(repoId: number, text: string, onChangeText: (text: str
   }
 
   return {
-    input: { text, blocks, placed, onChangeText, onSelect, onFocusChange },
+    input: { text, blocks, placed, onChangeText, onSelect },
+    focus: { onFocus: () => setFocused(true), onBlur: () => setFocused(false) },
     suggestions,
     onTool: (tool: Tool) => replace(applyTool(state, tool)),
     onSuggestion: (suggestion: Suggestion) => replace(acceptSuggestion(state, suggestion)),

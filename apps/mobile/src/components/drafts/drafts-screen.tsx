@@ -18,6 +18,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useNow } from "@/hooks/use-now";
 import { timeAgo } from "@/lib/format";
 import { useSession } from "@/state/session";
+import { orToast } from "@/state/toast";
 
 import { useDrafts } from "./use-drafts";
 
@@ -57,7 +58,7 @@ export function DraftsScreen() {
           title="Discard this draft?"
           message={`What you wrote for ${draftPlace(chosen)} will be lost.`}
           confirmLabel="Discard"
-          onConfirm={() => draftsOf(session).discard(chosen)}
+          onConfirm={() => orToast(() => draftsOf(session).discard(chosen))}
         />
       )}
     </Screen>

@@ -24,7 +24,6 @@ import { useMatchCount } from "@/hooks/use-match-count";
 import { useViews } from "@/hooks/use-views";
 import { plural } from "@/lib/format";
 import { useSession } from "@/state/session";
-import { orToast } from "@/state/toast";
 
 import { ConditionSheet } from "./condition-sheet";
 import { GroupEditor } from "./group-editor";
@@ -134,12 +133,10 @@ function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps)
             label="Apply"
             disabled={problem !== null}
             style={styles.grow}
-            onPress={() =>
-              orToast(() => {
-                views.apply(draft);
-                onClose();
-              })
-            }
+            onPress={() => {
+              views.apply(draft);
+              onClose();
+            }}
           />
         </View>
       </View>

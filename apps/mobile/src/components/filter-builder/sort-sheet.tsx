@@ -1,6 +1,5 @@
 import type { Sort } from "@issue-client/core/query/filter";
-import { REACTION_SORT_FIELDS, SORT_FIELDS } from "@issue-client/core/query/sorts";
-import type { SortField } from "@issue-client/core/query/sorts";
+import { REACTION_SORT_FIELDS, SORT_FIELDS, type SortField } from "@issue-client/core/query/sorts";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -24,6 +23,7 @@ export function SortSheet({ visible, sort, onChange, onClose }: SortSheetProps) 
     <Chip
       key={`${field} ${dir}`}
       role="radio"
+      wraps
       label={labels[dir]}
       selected={sort.field === field && sort.dir === dir}
       onPress={() => {

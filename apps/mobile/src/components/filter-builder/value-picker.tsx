@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/row";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
-import { formatCount } from "@/lib/format";
+import { formatCount, plural } from "@/lib/format";
 import { tick } from "@/lib/haptics";
 
 import { useKnownNames } from "./use-known-names";
@@ -86,8 +86,10 @@ export function ValuePicker({ condition, onChange, onDone }: ValuePickerProps) {
       {options.map(({ value, label, count }) => (
         <Row
           key={value}
+          role="radio"
+          aria-checked={value === current}
+          aria-label={count === undefined ? label : `${label}, ${plural(count, "item")}`}
           title={label}
-          aria-label={label}
           selected={value === current}
           trailing={<Trailing chosen={value === current} count={count} />}
           onPress={() => choose(value)}

@@ -28,7 +28,7 @@ export function ImageViewerScreen() {
   return (
     <Screen testID="image-viewer">
       <Header
-        title={picture.alt || "Image"}
+        title={picture.accessibilityLabel}
         slots={2}
         left={<IconButton label="Close" glyph={X} onPress={goBack} />}
         right={
@@ -52,7 +52,6 @@ export function ImageViewerScreen() {
         <Zoomable ref={zoom} aspectRatio={aspectRatio}>
           <Image
             {...picture}
-            alt={picture.alt || "Image"}
             contentFit="contain"
             allowDownscaling={false}
             onLoad={({ source }) => setAspectRatio(source.width / source.height || 1)}

@@ -1,7 +1,7 @@
 import type { ImageProps } from "expo-image";
 import { router } from "expo-router";
 
-export type ViewedPicture = Pick<ImageProps, "source" | "cachePolicy"> & { alt: string };
+type ViewedPicture = Pick<ImageProps, "source" | "cachePolicy"> & { accessibilityLabel: string };
 
 /**
  * Handed over in memory rather than in the route: a signed address must not reach the browser's

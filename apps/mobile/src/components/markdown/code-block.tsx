@@ -1,4 +1,4 @@
-import type { NodeOf } from "@issue-client/core/markdown/ast";
+import type { Listing, NodeOf } from "@issue-client/core/markdown/ast";
 import { colorsOf } from "@issue-client/core/markdown/colors";
 import type { ColorRun } from "@issue-client/core/markdown/shiki";
 import Copy from "lucide-react-native/icons/copy";
@@ -7,8 +7,10 @@ import { Text, useWindowDimensions, View, type StyleProp, type ViewStyle } from 
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
+import { Text as Caption } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { copyText } from "@/lib/clipboard";
+import { plural } from "@/lib/format";
 import { useSession } from "@/state/session";
 
 import { markedText } from "./marked-text";
@@ -50,8 +52,25 @@ function columnOfCurrentMatch({ text, offset }: Code, { matches, current }: Matc
   return (at - text.lastIndexOf("\n", at) - 1) % WIDEST_LINE;
 }
 
+function coloredText({ text, start, offset }: Code, runs: ColorRun[], matches: Matches) {
+  if (runs.length === 0) return markedText(text, offset, matches);
+  return runs.map((run, index) => {
+    const from = Math.max(run.start - start, 0);
+    const part = text.slice(from, (runs[index + 1]?.start ?? Infinity) - start);
+    return (
+      <Text key={index} style={{ color: run.color }}>
+        {markedText(part, offset + from, matches)}
+      </Text>
+    );
+  });
+}
+
+function captionOf({ language, lineCount }: Listing): string {
+  return (language && `${language} · `) + plural(lineCount, "line");
+}
+
 export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewStyle> }) {
-  const { listing, text, start, offset, continued, continues } = node;
+  const { listing, text, continued, continues } = node;
   const matches = use(MatchContext);
   const runs = useColors(node);
   const { fontScale } = useWindowDimensions();
@@ -64,6 +83,17 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
     maxWidth: WIDEST_LINE * letter + 1,
     minHeight: text.split("\n").length * LINE_HEIGHT * fontScale,
   };
+  // The button hides no code: it stands beside a single line, and above any more.
+  const isOneLine = !continued && !continues && !text.includes("\n");
+  const copy = (
+    <Touchable
+      aria-label="Copy code"
+      onPress={() => void copyText(listing.text, "Code")}
+      style={styles.copy}
+    >
+      <Icon glyph={Copy} size={15} tone="secondary" />
+    </Touchable>
+  );
   return (
     <PieceFrame
       testID="code"
@@ -71,47 +101,39 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
       continues={continues}
       style={[styles.frame, style]}
     >
-      <Sideways
-        whole={listing}
-        isLast={!continues}
-        reveal={column === undefined ? undefined : Math.max(column - LEAD_IN, 0) * letter}
-      >
-        <View style={[styles.lines, !continued && styles.first, !continues && styles.last]}>
-          <Text selectable style={[styles.code, size]}>
-            {runs.length === 0
-              ? markedText(text, offset, matches)
-              : runs.map((run, index) => {
-                  const from = Math.max(run.start - start, 0);
-                  const part = text.slice(from, (runs[index + 1]?.start ?? Infinity) - start);
-                  return (
-                    <Text key={index} style={{ color: run.color }}>
-                      {markedText(part, offset + from, matches)}
-                    </Text>
-                  );
-                })}
-          </Text>
+      {!isOneLine && !continued && (
+        <View style={styles.bar}>
+          <Caption variant="mono" tone="secondary" numberOfLines={1} style={styles.caption}>
+            {captionOf(listing)}
+          </Caption>
+          {copy}
         </View>
-      </Sideways>
-      {!continued && (
-        <Touchable
-          aria-label="Copy code"
-          onPress={() => void copyText(listing.text, "Code")}
-          style={styles.copy}
-        >
-          <View style={styles.copyFace}>
-            <Icon glyph={Copy} size={15} tone="secondary" />
-          </View>
-        </Touchable>
       )}
+      <View style={styles.beside}>
+        <Sideways
+          whole={listing}
+          isLast={!continues}
+          reveal={column === undefined ? undefined : Math.max(column - LEAD_IN, 0) * letter}
+        >
+          <View style={[styles.lines, isOneLine && styles.only, !continues && styles.last]}>
+            <Text selectable style={[styles.code, size]}>
+              {coloredText(node, runs, matches)}
+            </Text>
+          </View>
+        </Sideways>
+        {isOneLine && copy}
+      </View>
     </PieceFrame>
   );
 }
 
-const styles = StyleSheet.create(({ colors, fonts, size }) => ({
+const styles = StyleSheet.create(({ colors, fonts }) => ({
   frame: { backgroundColor: colors.code },
-  // The end of a line can be scrolled out from under the button.
-  lines: { paddingLeft: 12, paddingRight: size.target },
-  first: { paddingTop: 12 },
+  bar: { flexDirection: "row", alignItems: "center", paddingLeft: 12 },
+  caption: { flex: 1 },
+  beside: { flexDirection: "row", alignItems: "flex-start" },
+  lines: { paddingHorizontal: 12 },
+  only: { paddingTop: 12 },
   last: { paddingBottom: 13 },
   code: {
     fontFamily: fonts.mono,
@@ -119,12 +141,5 @@ const styles = StyleSheet.create(({ colors, fonts, size }) => ({
     lineHeight: LINE_HEIGHT,
     color: colors.text,
   },
-  copy: { position: "absolute", top: 0, right: 0, alignItems: "center" },
-  copyFace: {
-    padding: 6,
-    borderRadius: 6,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.code,
-  },
+  copy: { alignItems: "center" },
 }));

@@ -1,9 +1,8 @@
-import { useSelector } from "@legendapp/state/react";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { useSession } from "@/state/session";
+import { useDirectoryValue } from "@/hooks/use-directory-value";
 
 import { inLine } from "./in-line";
 
@@ -11,17 +10,13 @@ const SIZE = 18;
 
 /** The character that an emoji's file is named after, unless the name leaves out its joiners. */
 function glyphOf(url: string): string | undefined {
-  const codePoint = /\/unicode\/([\da-f]{4,5})\.png/.exec(url)?.[1];
+  const codePoint = /\/unicode\/([\da-f]{4,5})\.\w+/.exec(url)?.[1];
   return codePoint && `${String.fromCodePoint(parseInt(codePoint, 16))}\ufe0f`;
 }
 
 /** An image in the line for a known shortcode, and the shortcode as written for any other. */
 export function Emoji({ shortcode }: { shortcode: string }) {
-  const { directory } = useSession();
-  const url = useSelector(() => {
-    directory.revision$.get();
-    return directory.emojiUrl(shortcode);
-  });
+  const url = useDirectoryValue((directory) => directory.emojiUrl(shortcode));
   const [failedUrl, setFailedUrl] = useState<string>();
   const size = SIZE * useWindowDimensions().fontScale;
 
@@ -31,7 +26,7 @@ export function Emoji({ shortcode }: { shortcode: string }) {
   return (
     <Image
       source={url}
-      alt={written}
+      accessibilityLabel={written}
       contentFit="contain"
       onError={() => setFailedUrl(url)}
       style={inLine(size, size)}

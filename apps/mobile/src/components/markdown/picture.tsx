@@ -30,8 +30,7 @@ export function Gallery({ node, style }: { node: NodeOf<"gallery">; style: Style
 }
 
 function Figure({ picture }: { picture: Picture }) {
-  const { state, frame, isKnown } = usePicture(picture);
-  const name = picture.alt || "Image";
+  const { name, state, frame, isKnown } = usePicture(picture);
   const small = isSmall(picture);
   const width = frame.width ?? "100%";
   const shape = { width, maxWidth: "100%", aspectRatio: frame.aspectRatio } as const;
@@ -46,7 +45,7 @@ function Figure({ picture }: { picture: Picture }) {
       style={[styles.figure, { width }]}
     >
       <View style={[small || isKnown ? styles.loaded : styles.loading, shape]}>
-        <Image {...state.image} alt="" style={FILL} />
+        <Image {...state.image} accessibilityLabel="" style={FILL} />
       </View>
     </Touchable>
   );
@@ -92,14 +91,17 @@ function Placeholder({ state, name, small }: { state: Missing; name: string; sma
 
 /** A badge or an icon among words. */
 export function InlinePicture({ picture }: { picture: Picture }) {
-  const { state, frame } = usePicture(picture);
+  const { name, state, frame } = usePicture(picture);
   const onPress = "onPress" in state ? state.onPress : undefined;
-  const name = picture.alt || "Image";
   if (state.status !== "shown") return <InlineLink onPress={onPress}>[{name}]</InlineLink>;
   const width = Math.min(frame.width ?? Infinity, 32 * frame.aspectRatio, 240);
   return (
     <InlineText role="link" onPress={onPress}>
-      <Image {...state.image} alt={name} style={inLine(width, width / frame.aspectRatio)} />
+      <Image
+        {...state.image}
+        accessibilityLabel={name}
+        style={inLine(width, width / frame.aspectRatio)}
+      />
     </InlineText>
   );
 }

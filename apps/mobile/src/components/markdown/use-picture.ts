@@ -1,6 +1,8 @@
 import type { Picture } from "@issue-client/core/markdown/ast";
+import { MINUTE } from "@issue-client/core/clock";
 import { pictureMemoryOf } from "@issue-client/core/markdown/picture-memory";
 import { pictureFrame, pictureSource } from "@issue-client/core/markdown/pictures";
+import { issueUrl } from "@issue-client/core/thread/posts";
 import { useQuery } from "@tanstack/react-query";
 import type { ImageProps } from "expo-image";
 import { use, useState, useSyncExternalStore } from "react";
@@ -15,7 +17,7 @@ import { useFollow } from "./links";
 import { ScopeContext, textId, usePlace } from "./scope";
 
 /** GitHub's signed addresses last about five minutes. */
-const SIGNATURE_LIFE = 4 * 60_000;
+const SIGNATURE_LIFE = 4 * MINUTE;
 
 export type PictureState =
   | { status: "signing" | "offline" }
@@ -43,6 +45,7 @@ function useSignedUrl(attachmentId: string | undefined, offline: boolean) {
 
 /** Whether and from where a picture loads, what a tap on it does, and the room that it takes. */
 export function usePicture(picture: Picture) {
+  const name = picture.alt || "Image";
   const memory = pictureMemoryOf(useSession());
   const scope = use(ScopeContext);
   const place = usePlace();
@@ -61,9 +64,9 @@ export function usePicture(picture: Picture) {
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   const openOnGitHub = () => {
-    const comment = scope.commentId === undefined ? "" : `#issuecomment-${scope.commentId}`;
-    const issue = scope.issueNumber === undefined ? "" : `/issues/${scope.issueNumber}${comment}`;
-    openExternal(scope.readme?.htmlUrl ?? place.repository.htmlUrl + issue);
+    const { readme, issueNumber, commentId } = scope;
+    const page = readme?.htmlUrl ?? place.repository.htmlUrl;
+    openExternal(issueNumber === undefined ? page : issueUrl(page, issueNumber, commentId));
   };
 
   const stateOf = (): PictureState => {
@@ -89,9 +92,14 @@ export function usePicture(picture: Picture) {
         onError: () => setFailedAttempt(attempt),
       },
       isLink: follow !== undefined,
-      onPress: follow ?? (() => viewPicture({ ...file, alt: picture.alt })),
+      onPress: follow ?? (() => viewPicture({ ...file, accessibilityLabel: name })),
     };
   };
 
-  return { state: stateOf(), frame: pictureFrame(picture, size), isKnown: size !== undefined };
+  return {
+    name,
+    state: stateOf(),
+    frame: pictureFrame(picture, size),
+    isKnown: size !== undefined,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Readme } from "@issue-client/core/contract/repository";
+import { anchorTarget } from "@issue-client/core/markdown/anchors";
 import type { Block } from "@issue-client/core/markdown/ast";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useRef } from "react";
@@ -26,11 +27,8 @@ export function ReadmeText({ repoId, readme }: { repoId: number; readme: Readme 
     repoId,
     readme,
     onAnchor(name) {
-      const target = blocks.findIndex((block) => block.anchors.includes(name));
-      if (target < 0 && name !== "" && name !== "top" && name !== "readme") return;
-      // A target inside a closed fold leads to that fold.
-      const shown = blocks.slice(0, target + 1).filter((block) => isShown(block, { repoId }));
-      void list.current?.scrollToIndex({ index: Math.max(shown.length - 1, 0), animated: false });
+      const target = anchorTarget(blocks, name, (block) => rows.includes(block));
+      if (target) void list.current?.scrollToKey({ key: target.key, animated: false });
     },
   };
 
@@ -46,6 +44,7 @@ export function ReadmeText({ repoId, readme }: { repoId: number; readme: Readme 
             <MarkdownBlock block={item} scope={scope} />
           </View>
         )}
+        tabIndex={0}
         estimatedItemSize={120}
         recycleItems={false}
         contentContainerStyle={{

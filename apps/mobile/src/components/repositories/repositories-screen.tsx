@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { plural } from "@/lib/format";
+import { nameSearch } from "@/lib/name-search";
 import { openExternal } from "@/lib/navigation";
 import { useSession } from "@/state/session";
 
@@ -24,9 +25,8 @@ export function RepositoriesScreen() {
   const repositories = useCacheValue((cache) => cache.repositories());
   const [query, setQuery] = useState("");
   const sorted = [...repositories].sort((one, other) => (nameOf(one) < nameOf(other) ? -1 : 1));
-  const shown = sorted.filter((repository) =>
-    nameOf(repository).includes(query.trim().toLowerCase()),
-  );
+  const isFound = nameSearch(query);
+  const shown = sorted.filter(({ fullName }) => isFound(fullName));
 
   return (
     <Screen>

@@ -32,10 +32,8 @@ export function SavedFiltersScreen() {
   const [menu, setMenu] = useState<{ filter: SavedFilter; key: number } | null>(null);
 
   function select(filter: SavedFilter) {
-    orToast(() => {
-      views.showSaved(filter);
-      showList();
-    });
+    views.showSaved(filter);
+    showList();
   }
   function move({ id, position }: SavedFilter, step: number) {
     tick();

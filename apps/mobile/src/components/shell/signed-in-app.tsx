@@ -5,6 +5,7 @@ import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { InitialSyncScreen } from "@/components/sign-in/initial-sync-screen";
+import { UnderSheets } from "@/components/ui/sheet-stack";
 import { colors } from "@/constants/theme";
 import { useDeviceSignals } from "@/hooks/use-device-signals";
 import { useSyncState } from "@/hooks/use-sync-state";
@@ -22,7 +23,9 @@ export function SignedInApp({ session }: { session: Session }) {
     <SessionContext value={session}>
       <QueryClientProvider client={queries}>
         <BottomSheetModalProvider>
-          <Routes />
+          <UnderSheets>
+            <Routes />
+          </UnderSheets>
         </BottomSheetModalProvider>
       </QueryClientProvider>
     </SessionContext>

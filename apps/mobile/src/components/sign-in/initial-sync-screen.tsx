@@ -28,11 +28,11 @@ export function InitialSyncScreen({ onSkip }: { onSkip: () => void }) {
     >
       <Card padded>
         <Text variant="label">
-          {total === null
-            ? "Finding your repositories…"
-            : `${done} of ${plural(total, "repository", "repositories")}`}
+          {total
+            ? `${done} of ${plural(total, "repository", "repositories")}`
+            : "Finding your repositories…"}
         </Text>
-        <ProgressBar label="Repositories synced" done={done} total={total ?? 1} />
+        <ProgressBar label="Repositories synced" done={done} total={total || 1} />
         <Text variant="mono" tone="secondary" numberOfLines={1}>
           {current ?? " "}
         </Text>

@@ -19,7 +19,7 @@ export function Welcome({ title, message, children }: WelcomeProps) {
     <Screen>
       <ScreenBody>
         <View style={styles.hero}>
-          <Image source={require("../../../assets/mark.png")} alt="" style={MARK} />
+          <Image source={require("../../../assets/mark.png")} accessibilityLabel="" style={MARK} />
           <Text role="heading" variant="heading" style={styles.centered}>
             {title}
           </Text>

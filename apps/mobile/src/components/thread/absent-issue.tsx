@@ -13,15 +13,13 @@ import { openExternal } from "@/lib/navigation";
 import { departureOf } from "./departure";
 import type { Refresh } from "./use-thread";
 
-function Frame({
-  repoName,
-  number,
-  children,
-}: {
+interface FrameProps {
   repoName: string;
   number: string | number;
   children: ReactNode;
-}) {
+}
+
+function Frame({ repoName, number, children }: FrameProps) {
   return (
     <Screen>
       <Header title={`#${number}`} subtitle={repoName} slots={2} />

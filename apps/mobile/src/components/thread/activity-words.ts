@@ -2,7 +2,7 @@ import type { IssueEvent } from "@issue-client/core/contract/issue";
 import type { Activity } from "@issue-client/core/thread/activity";
 
 import type { Tone } from "@/constants/theme";
-import { humanize } from "@/lib/format";
+import { humanize, shortReference } from "@/lib/format";
 
 const VERBS: Record<IssueEvent["kind"], { verb: string; tone: Tone }> = {
   closed: { verb: "Closed", tone: "violet" },
@@ -31,8 +31,7 @@ function objectOf(activity: Activity, repoName: string | undefined): string {
   if (label) return activity.map((event) => event.label?.name).join(", ");
   if (assigneeLogin) return activity.map((event) => event.assigneeLogin).join(", ");
   if (rename) return `from “${rename.from}”`;
-  if (source)
-    return `in ${source.repoName === repoName ? "" : source.repoName}#${source.number} “${source.title}”`;
+  if (source) return `in ${shortReference(source, repoName)} “${source.title}”`;
   if (reason) return `as ${humanize(reason)}`;
   if (commitId) return `in ${commitId.slice(0, 7)}`;
   return milestone ?? "";

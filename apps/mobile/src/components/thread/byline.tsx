@@ -32,12 +32,7 @@ export function Byline({ post }: { post: Post }) {
   const when = timeAgo(Date.parse(post.createdAt), now) + (wasEdited(post) ? " · edited" : "");
   return (
     <View style={styles.line}>
-      <Touchable
-        role="link"
-        accessibilityHint="Shows this person's issues"
-        style={styles.person}
-        onPress={() => searchFor(qualifierText("author", authorLogin))}
-      >
+      <View style={styles.person}>
         <Avatar login={authorLogin} url={post.authorAvatarUrl} size={30} />
         <View style={styles.texts}>
           <View style={styles.names}>
@@ -57,7 +52,15 @@ export function Byline({ post }: { post: Post }) {
             {when}
           </Text>
         </View>
-      </Touchable>
+        {/* It lies over the heading: a phone's screen reader finds no heading inside a link. */}
+        <Touchable
+          role="link"
+          aria-label={`Issues by ${authorLogin}`}
+          feedback="highlight"
+          style={styles.link}
+          onPress={() => searchFor(qualifierText("author", authorLogin))}
+        />
+      </View>
       {isComment(post) && (
         <IconButton
           kind="bare"
@@ -80,7 +83,21 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: theme.space.sm,
     paddingBottom: 6,
   },
-  person: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  person: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: theme.size.target,
+  },
+  link: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: -6,
+    right: -6,
+    borderRadius: theme.radius.card,
+  },
   texts: { flexShrink: 1 },
   names: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   login: { flexShrink: 1 },

@@ -15,7 +15,7 @@ import { LabelPill, Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useCacheValue } from "@/hooks/use-cache-value";
-import { humanize, plural } from "@/lib/format";
+import { humanize, plural, shortReference } from "@/lib/format";
 import { openIssue, searchFor } from "@/lib/navigation";
 
 import { useThreadContext } from "./thread-context";
@@ -73,8 +73,10 @@ function Links({ issue }: { issue: Issue }) {
         </Link>
       )}
       {issue.assignees.map(({ login, avatarUrl }) => (
-        <Link key={login} label={`Assigned to ${login}`} onPress={filter("assignee", login)}>
-          <Avatar login={login} url={avatarUrl} size={20} />
+        <Link key={login} onPress={filter("assignee", login)}>
+          <View role="img" aria-label="Assigned to">
+            <Avatar login={login} url={avatarUrl} size={20} />
+          </View>
           <Text variant="mono" tone="soft" numberOfLines={1} style={styles.fact}>
             {login}
           </Text>
@@ -82,10 +84,7 @@ function Links({ issue }: { issue: Issue }) {
       ))}
       {parent && (
         <Link onPress={() => openIssue(parent)}>
-          <Pill
-            glyph={CornerLeftUp}
-            text={`Parent ${parent.repoName === repoName ? "" : parent.repoName}#${parent.number}`}
-          />
+          <Pill glyph={CornerLeftUp} text={`Parent ${shortReference(parent, repoName)}`} />
         </Link>
       )}
       {subIssues.total > 0 && (
@@ -101,15 +100,13 @@ function Links({ issue }: { issue: Issue }) {
   );
 }
 
-function Link({
-  label,
-  onPress,
-  children,
-}: {
+interface LinkProps {
   label?: string;
   onPress: () => void;
   children: ReactNode;
-}) {
+}
+
+function Link({ label, onPress, children }: LinkProps) {
   return (
     <Touchable role="link" aria-label={label} onPress={onPress} style={styles.link}>
       {children}

@@ -1,5 +1,5 @@
 import type { Block } from "@issue-client/core/markdown/ast";
-import { openDocument } from "@issue-client/core/markdown/document";
+import { openDocument, parseMarkdown } from "@issue-client/core/markdown/document";
 import { isComment, postKey, type Post } from "@issue-client/core/thread/posts";
 import { isLong, leadOf } from "@issue-client/core/thread/rows";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -25,8 +25,7 @@ interface PostRowProps {
 
 /** Parsed only now that it is about to be seen. */
 function firstBlocks(post: Post): Block[] {
-  const { blocks } = openDocument(post.body);
-  return isLong(post) ? leadOf(blocks) : blocks;
+  return isLong(post) ? leadOf(openDocument(post.body).blocks) : parseMarkdown(post.body);
 }
 
 export function PostRow({ post, blocks = firstBlocks(post), ends, startsUnread }: PostRowProps) {

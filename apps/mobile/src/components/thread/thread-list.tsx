@@ -20,10 +20,19 @@ interface ThreadListProps {
   /** The key of the row to start at. Later changes move nothing. */
   openAt: string | undefined;
   unread: { key: string | undefined; count: number };
+  onView: (rows: ThreadRow[]) => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function ThreadList({ list, frame, rows, openAt, unread, onRefresh }: ThreadListProps) {
+export function ThreadList({
+  list,
+  frame,
+  rows,
+  openAt,
+  unread,
+  onView,
+  onRefresh,
+}: ThreadListProps) {
   const [initialIndex] = useState(() => rows.findIndex((row) => row.key === openAt));
   const [pulled, setPulled] = useState(false);
   // Comments that arrive after the opening move nothing; a chip leads to them until they are seen.
@@ -57,6 +66,7 @@ export function ThreadList({ list, frame, rows, openAt, unread, onRefresh }: Thr
           <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colors.secondary} />
         }
         onViewableItemsChanged={({ viewableItems }) => {
+          onView(viewableItems.map(({ item }) => item));
           if (viewableItems.some(({ key }) => key === arrivedKey)) setSeenUnreadKey(arrivedKey);
         }}
       />

@@ -29,6 +29,7 @@ import { ThreadNotices } from "./thread-notices";
 import { useFind } from "./use-find";
 import { useLongPosts } from "./use-long-posts";
 import { useReveal } from "./use-reveal";
+import { useSteadyEvents } from "./use-steady-events";
 import type { Refresh } from "./use-thread";
 import { useUnread } from "./use-unread";
 
@@ -81,10 +82,12 @@ export function ThreadView({
     visible: false,
   });
 
+  const steady = useSteadyEvents(events);
+  const refreshAll = () => onRefresh().then(steady.showAll);
   const longPosts = useLongPosts(thread);
   const isShown = useBlockVisibility();
   const rows = threadRows(thread, {
-    events,
+    events: steady.events,
     firstUnreadId,
     unfolded: opened,
     blocksOf(post) {
@@ -102,7 +105,10 @@ export function ThreadView({
     spotView,
     opened,
     open,
-    showAnchor: (post, anchor) => setSpot(anchorSpot(post, anchor)),
+    showAnchor(post, anchor) {
+      const scope = scopeOf(issue, post, terms);
+      setSpot(anchorSpot(post, anchor, (block) => isShown(block, scope)) ?? spot);
+    },
     openMenu: (post) => setMenu({ post, visible: true }),
   };
   const firstUnreadKey = unread[0] && postKey(unread[0]);
@@ -137,7 +143,8 @@ export function ThreadView({
           rows={rows}
           openAt={target ?? firstUnreadKey}
           unread={{ key: firstUnreadKey, count: unread.length }}
-          onRefresh={onRefresh}
+          onView={steady.onView}
+          onRefresh={refreshAll}
         />
       </ThreadContext>
       <ThreadNotices refresh={refresh} departure={departure} />
@@ -152,7 +159,7 @@ export function ThreadView({
         {...menu}
         repository={repository}
         list={list}
-        onRefresh={onRefresh}
+        onRefresh={refreshAll}
         onClose={() => setMenu((shown) => ({ ...shown, visible: false }))}
       />
     </Screen>

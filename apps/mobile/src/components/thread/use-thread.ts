@@ -29,7 +29,8 @@ export function useThread({ repoId, number }: IssueRef) {
       following = true;
       while (stale && open) {
         stale = false;
-        const cached = await cache.thread({ repoId, number });
+        // A read that fails counts as a miss, which the refresh mends or explains.
+        const cached = await cache.thread({ repoId, number }).catch(() => undefined);
         // What did not change keeps its identity, and an issue that leaves the cache stays on screen.
         if (open)
           setThread((shown) => (cached ? replaceEqualDeep(shown, cached) : (shown ?? null)));

@@ -15,7 +15,7 @@ export function Avatar({ login, url, size = 24 }: AvatarProps) {
       <Text allowFontScaling={false} style={styles.initial(size)}>
         {login.charAt(0).toUpperCase()}
       </Text>
-      {url && <Image source={url} recyclingKey={url} alt="" style={COVER} />}
+      {url && <Image source={url} recyclingKey={url} accessibilityLabel="" style={COVER} />}
     </View>
   );
 }

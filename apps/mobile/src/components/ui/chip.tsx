@@ -13,10 +13,20 @@ interface ChipProps extends Omit<TouchableProps, "children" | "onPress"> {
   selected?: boolean;
   glyph?: Glyph;
   trailingGlyph?: Glyph;
+  /** For a chip whose width is set from outside. */
+  wraps?: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, selected, glyph, trailingGlyph, onPress, ...props }: ChipProps) {
+export function Chip({
+  label,
+  selected,
+  glyph,
+  trailingGlyph,
+  wraps,
+  onPress,
+  ...props
+}: ChipProps) {
   const tone = selected ? "inverse" : "text";
   return (
     <Touchable
@@ -31,7 +41,12 @@ export function Chip({ label, selected, glyph, trailingGlyph, onPress, ...props 
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {glyph && <Icon glyph={glyph} size={14} tone={tone} />}
-        <Text variant="small" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="small"
+          tone={tone}
+          numberOfLines={wraps ? undefined : 1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingGlyph && <Icon glyph={trailingGlyph} size={14} tone={tone} />}
@@ -54,5 +69,5 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.card,
   },
   selected: { backgroundColor: theme.colors.text },
-  label: { flexShrink: 1, fontWeight: "600" },
+  label: { flexShrink: 1, fontWeight: "600", textAlign: "center" },
 }));

@@ -21,7 +21,7 @@ interface HeaderProps {
 export function Header({ title, subtitle, left, right, slots = 1 }: HeaderProps) {
   return (
     <View style={styles.header}>
-      <View style={styles.side(slots)}>
+      <View style={styles.left(slots)}>
         {left ?? <IconButton label="Back" glyph={ArrowLeft} onPress={goBack} />}
       </View>
       <View style={styles.titles}>
@@ -38,6 +38,7 @@ export function Header({ title, subtitle, left, right, slots = 1 }: HeaderProps)
           <Text
             variant="mono"
             tone="secondary"
+            ellipsizeMode="middle"
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.line}
@@ -48,7 +49,7 @@ export function Header({ title, subtitle, left, right, slots = 1 }: HeaderProps)
           subtitle
         )}
       </View>
-      <View style={[styles.side(slots), styles.right]}>{right}</View>
+      <View style={styles.right(slots)}>{right}</View>
     </View>
   );
 }
@@ -62,8 +63,18 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.gutter - 3,
     paddingVertical: theme.space.sm,
   },
-  side: (slots: number) => ({ flexDirection: "row", minWidth: slots * theme.size.target }),
-  right: { justifyContent: "flex-end" },
-  titles: { flex: 1, alignItems: "center" },
+  // It gives its spare room to a title that needs it.
+  left: (slots: number) => ({
+    flexDirection: "row",
+    width: slots * theme.size.target,
+    minWidth: theme.size.target,
+    flexShrink: 1000,
+  }),
+  right: (slots: number) => ({
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    minWidth: slots * theme.size.target,
+  }),
+  titles: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
   line: { maxWidth: "100%" },
 }));

@@ -17,10 +17,10 @@ export function Screen({ children, testID }: ScreenProps) {
 }
 
 /** The scrolling body of a plain screen. */
-export function ScreenBody({ children, centered }: { children: ReactNode; centered?: boolean }) {
+export function ScreenBody({ children }: { children: ReactNode }) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
-      <View style={[styles.body, centered && styles.centered]}>{children}</View>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
+      <View style={styles.body}>{children}</View>
     </ScrollView>
   );
 }
@@ -44,5 +44,4 @@ const styles = StyleSheet.create((theme, rt) => ({
     paddingTop: theme.space.sm,
     paddingBottom: rt.insets.bottom + theme.space.lg,
   },
-  centered: { justifyContent: "center" },
 }));

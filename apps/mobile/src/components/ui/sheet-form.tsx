@@ -6,9 +6,9 @@ import { Button } from "./button";
 import { Sheet, type SheetProps } from "./sheet";
 import { Text } from "./text";
 
-/** Lines up fields, prose and buttons with a sheet's title. */
-export function SheetForm({ children }: { children: ReactNode }) {
-  return <View style={styles.form}>{children}</View>;
+/** Lines up fields, prose and buttons with a sheet's title. A fixed one is outside what scrolls. */
+export function SheetForm({ fixed, children }: { fixed?: boolean; children: ReactNode }) {
+  return <View style={[styles.form, fixed && styles.fixed]}>{children}</View>;
 }
 
 interface ConfirmSheetProps extends Pick<SheetProps, "visible" | "onClose" | "title"> {
@@ -39,4 +39,5 @@ export function ConfirmSheet({ message, confirmLabel, onConfirm, ...sheet }: Con
 
 const styles = StyleSheet.create((theme) => ({
   form: { gap: 12, paddingHorizontal: 14, paddingVertical: theme.space.xs },
+  fixed: { paddingHorizontal: theme.space.gutter },
 }));

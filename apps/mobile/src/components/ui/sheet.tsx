@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, useEffect, useRef, useState, type ReactNode } from "react";
+import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -13,6 +13,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { colors, theme } from "@/constants/theme";
 
 import { IconButton } from "./icon-button";
+import { useSheetLayer } from "./sheet-stack";
 import { Text } from "./text";
 
 export const InSheetContext = createContext(false);
@@ -48,6 +49,7 @@ function OpenSheet({
   children,
 }: SheetProps & { onGone: () => void }) {
   const modal = useRef<BottomSheetModal>(null);
+  const layer = useSheetLayer(visible);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
@@ -57,14 +59,16 @@ function OpenSheet({
     else modal.current?.dismiss();
   }, [visible]);
 
+  // The newest listener is asked first, so a sheet must not renew its own under another sheet.
+  const onBack = useEffectEvent(onClose);
   useEffect(() => {
     if (!visible || Platform.OS !== "android") return;
     const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      onBack();
       return true;
     });
     return () => back.remove();
-  }, [visible, onClose]);
+  }, [visible]);
 
   const heading = (
     <View style={styles.heading}>
@@ -82,6 +86,7 @@ function OpenSheet({
     </View>
   );
   const dialog = {
+    ...layer,
     role: "dialog",
     "aria-modal": true,
     "aria-label": title,

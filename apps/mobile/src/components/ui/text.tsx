@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import type { Tone } from "@/constants/theme";
 
-export type TextVariant = "heading" | "title" | "body" | "label" | "small" | "mono" | "monoStrong";
+type TextVariant = "heading" | "title" | "body" | "label" | "small" | "mono" | "monoStrong";
 
 export interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: TextVariant;

@@ -1,0 +1,7 @@
+import { foldTerm, foldText } from "@issue-client/core/search/fold";
+
+/** Tells which names hold the typed text, whatever their case and accents. */
+export function nameSearch(typed: string): (name: string) => boolean {
+  const wanted = foldTerm(typed);
+  return (name) => wanted === "" || foldText(name).includes(wanted);
+}

@@ -1,0 +1,69 @@
+import type { Env, StateBlock, Token } from "markdown-it";
+
+import { CELL_LIMIT, ELEMENT_LINE_LIMIT, NESTING_LIMIT } from "./limits";
+import { markdownIt } from "./markdown-it";
+
+/** About how many tokens are found at a time. */
+const BATCH = 500;
+/** A cell takes three, and its share of its row at most two more. */
+const TABLE_TOKENS = BATCH + 5 * CELL_LIMIT;
+
+/** What the rules below keep while one text is read. */
+interface Progress {
+  /** The first line of the top-level element that is being read. */
+  elementLine: number;
+  /** Where the next batch starts. */
+  resumeAt: number;
+  quoteLooks: number;
+}
+
+const progressOf = (state: StateBlock) => state.env.progress as Progress;
+
+/** Ends a call of the tokenizer between two top-level elements. */
+function pause(state: StateBlock, line: number, end: number): boolean {
+  if (state.level > 0) return false;
+  progressOf(state).elementLine = line;
+  if (state.afterReference || state.tokens.length < BATCH) return false;
+  progressOf(state).resumeAt = line;
+  state.line = end;
+  return true;
+}
+
+/** markdown-it drops what lies past its own limit, so ours comes first and keeps the line. */
+function tooDeep(state: StateBlock, line: number): boolean {
+  if (state.level < NESTING_LIMIT) return false;
+  const start = state.bMarks[line]! + state.tShift[line]!;
+  state.push("plain", "", 0).content = state.src.slice(start, state.eMarks[line]);
+  state.line = line + 1;
+  return true;
+}
+
+/** Nothing pauses within an element, so one that is past its limit ends before `line`. */
+function tooLong(state: StateBlock, line: number, _end: number, isLookAhead: boolean): boolean {
+  if (!isLookAhead) return false;
+  if (state.parentType === "table") return state.tokens.length > TABLE_TOKENS;
+  const progress = progressOf(state);
+  // A quote looks ahead over every line without a `>` that might continue it, so many short
+  // quotes take quadratic time. Once that has used up its allowance, such a line ends the quote.
+  const allowance = 2 * (ELEMENT_LINE_LIMIT + state.line);
+  if (state.parentType === "blockquote" && progress.quoteLooks++ > allowance) return true;
+  return line - progress.elementLine >= ELEMENT_LINE_LIMIT;
+}
+
+const { ruler } = markdownIt.block;
+ruler.before("table", "pause", pause);
+ruler.before("table", "too_deep", tooDeep);
+ruler.before("table", "too_long", tooLong, { alt: ["paragraph", "list", "blockquote"] });
+
+/** The block tokens of a text, in batches that each end with a whole top-level element. */
+export function* structureOf(source: string, env: Env): Generator<Token[], void> {
+  const text = source.replace(/\r\n?/g, "\n").replaceAll("\0", "\ufffd");
+  const progress: Progress = { elementLine: 0, resumeAt: 0, quoteLooks: 0 };
+  const state = new markdownIt.block.State(text, markdownIt, Object.assign(env, { progress }), []);
+  while (progress.resumeAt < state.lineMax) {
+    const line = progress.resumeAt;
+    progress.resumeAt = state.lineMax;
+    markdownIt.block.tokenize(state, line, state.lineMax);
+    yield state.tokens.splice(0).filter(({ type }) => type !== "reference_definition");
+  }
+}
