@@ -36,10 +36,10 @@ async function unnamedControls(page: Page): Promise<string[]> {
     .map(({ role }) => `no name: a ${role?.value}`);
 }
 
-/** Runs in the page, until nothing has moved for some frames. */
+/** Runs in the page, until nothing but a spinner has moved for some frames. */
 async function stillness(): Promise<void> {
-  const places = () =>
-    JSON.stringify(Array.from(document.querySelectorAll("div"), (it) => it.getClientRects()[0]));
+  const views = () => Array.from(document.querySelectorAll("div:not([role=progressbar] *)"));
+  const places = () => JSON.stringify(views().map((view) => view.getClientRects()[0]));
   await document.fonts.ready;
   for (let still = 0, before = ""; still < 5;) {
     await new Promise(requestAnimationFrame);
