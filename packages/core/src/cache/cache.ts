@@ -57,6 +57,14 @@ export interface SearchResults {
   finish(): Promise<void>;
 }
 
+export interface FactsEntry {
+  ref: IssueRef;
+  /** Null records that GitHub had none to give. */
+  facts: IssueFacts | null;
+  /** The issue's update time when they were asked for. If it has moved since, they stay due. */
+  askedAt?: string;
+}
+
 export interface NameCount {
   name: string;
   /** As names are compared: after `foldTerm`. */
@@ -110,8 +118,7 @@ export interface IssueCache {
   putComments(repoId: number, comments: Comment[]): Promise<void>;
   /** `replace` is given the comments as they are once all earlier writes are stored. */
   replaceComments(ref: IssueRef, replace: (cached: Comment[]) => Comment[]): Promise<void>;
-  /** Null facts record that GitHub had none to give. */
-  putFacts(entries: { ref: IssueRef; facts: IssueFacts | null }[], time: number): Promise<void>;
+  putFacts(entries: FactsEntry[], time: number): Promise<void>;
 
   row(ref: IssueRef): IssueRow | undefined;
   digest(ref: IssueRef): IssueDigest | undefined;
@@ -123,8 +130,13 @@ export interface IssueCache {
   /** Resolves once the first 30 matches are known. An aborted search rejects, as does its `finish`. */
   search(filter: Filter, sort: Sort, signal?: AbortSignal): Promise<SearchResults>;
   count(filter: Filter, signal?: AbortSignal): Promise<number>;
-  /** The names in use, as GitHub spells them, most used first. */
+  /**
+   * The names in use, as GitHub spells them, most used first. In a large cache they may lag a write
+   * for a moment; `revision$` changes when they have caught up.
+   */
   names(field: NameField, repoId?: number): NameCount[];
+  /** The same, with no lag. */
+  countNames(field: NameField): Promise<NameCount[]>;
   /** The names of the organisation's issue fields in use. */
   fieldNames(): string[];
 

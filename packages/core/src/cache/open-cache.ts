@@ -45,7 +45,9 @@ export function openCache(options: CacheOptions): IssueCache {
   const stores: Stores = { repositories, shards, segments, index, viewerLogin };
 
   const revision$ = observable(0);
-  const publish = () => revision$.set(segments.version + repositories.version() + marks.version());
+  let lateCounts = 0;
+  const publish = () =>
+    revision$.set(segments.version + repositories.version() + marks.version() + lateCounts);
   const pacer = createPacer(clock);
   const queue = openWriteQueue(stores, catalog, pacer, publish);
   const activityOf = (ref: IssueRef) => {
@@ -153,9 +155,9 @@ export function openCache(options: CacheOptions): IssueCache {
       ]),
     putFacts: (entries, time) =>
       change(
-        entries.map(({ ref, facts }) => ({
-          ref,
-          apply: (record) => withFacts(record, facts, time),
+        entries.map((entry) => ({
+          ref: entry.ref,
+          apply: (record) => withFacts(record, entry, time),
         })),
       ),
 
@@ -179,7 +181,10 @@ export function openCache(options: CacheOptions): IssueCache {
 
     search: (filter, sort, signal) => queue.ready.then(() => search(source, filter, sort, signal)),
     count: (filter, signal) => queue.ready.then(() => count(source, filter, signal)),
-    ...openTallies(stores, source),
+    ...openTallies(stores, source, () => {
+      lateCounts++;
+      publish();
+    }),
 
     close: queue.close,
   };

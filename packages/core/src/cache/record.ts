@@ -1,5 +1,6 @@
 import type { IssueFacts } from "../contract/facts";
 import type { Comment, Issue, IssueRef } from "../contract/issue";
+import type { FactsEntry } from "./cache";
 
 /** All that is cached of one issue. Rows and the index are derived from it. */
 export interface IssueRecord extends IssueRef {
@@ -51,12 +52,10 @@ export function withComments(record: IssueRecord, comments: Comment[]): IssueRec
   return { ...record, comments: ordered.map(({ comment }) => comment) };
 }
 
-export function withFacts(
-  record: IssueRecord,
-  facts: IssueFacts | null,
-  time: number,
-): IssueRecord {
-  return record.issue ? { ...record, facts, factsAt: time, factsStale: false } : record;
+export function withFacts(record: IssueRecord, entry: FactsEntry, time: number): IssueRecord {
+  if (!record.issue) return record;
+  const { facts, askedAt = record.issue.updatedAt } = entry;
+  return { ...record, facts, factsAt: time, factsStale: askedAt !== record.issue.updatedAt };
 }
 
 /** The title, the body, then each comment. */

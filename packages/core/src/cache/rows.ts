@@ -1,7 +1,7 @@
 import type { Issue } from "../contract/issue";
 import type { Surroundings } from "../search/conditions";
 import type { Work } from "../search/pacer";
-import { hasFlag, stringAt } from "../search/segment";
+import { FLAG_BITS, hasFlag, stringAt } from "../search/segment";
 import type { Place, SegmentSet } from "../search/segment-set";
 import type { IssueDigest, IssueRow } from "./cache";
 
@@ -10,24 +10,28 @@ export function rowAt({ member, doc }: Place, { repositories, marks }: Surroundi
   const { columns } = segment;
   const repoId = columns.repoId[doc]!;
   const number = columns.number[doc]!;
-  const summary: [string, Issue["stateReason"]] = JSON.parse(stringAt(segment, "summary", doc));
+  const flags = columns.flags[doc]!;
   return {
     repoId,
     number,
     repoName: repositories.get(repoId)!.fullName,
     title: stringAt(segment, "title", doc),
-    state: hasFlag(segment, doc, "open") ? "open" : "closed",
-    stateReason: summary[1],
-    isPullRequest: hasFlag(segment, doc, "pullRequest"),
-    draft: hasFlag(segment, doc, "draft"),
-    merged: hasFlag(segment, doc, "merged"),
-    authorLogin: summary[0],
-    labels: JSON.parse(stringAt(segment, "labels", doc)),
-    assignees: JSON.parse(stringAt(segment, "assignees", doc)),
+    state: flags & FLAG_BITS.open ? "open" : "closed",
+    stateReason: (stringAt(segment, "reason", doc) || null) as Issue["stateReason"],
+    isPullRequest: (flags & FLAG_BITS.pullRequest) !== 0,
+    draft: (flags & FLAG_BITS.draft) !== 0,
+    merged: (flags & FLAG_BITS.merged) !== 0,
+    authorLogin: stringAt(segment, "author", doc),
+    labels: listOf(stringAt(segment, "labels", doc)),
+    assignees: listOf(stringAt(segment, "assignees", doc)),
     commentCount: columns.comments[doc]!,
     unread: marks.isUnread(repoId, number, columns.activity[doc]!),
     updatedAt: columns.updated[doc]!,
   };
+}
+
+function listOf<Item>(json: string): Item[] {
+  return json === "[]" ? [] : JSON.parse(json);
 }
 
 export function digestAt({ member: { segment }, doc }: Place): IssueDigest {

@@ -1,3 +1,4 @@
+import { tryJson } from "../json";
 import type { BulkValue } from "../storage/storage";
 
 /**
@@ -5,10 +6,5 @@ import type { BulkValue } from "../storage/storage";
  * against a schema would cost several times as much as parsing it.
  */
 export function parseStored<Value>(stored: BulkValue | undefined): Value | undefined {
-  if (typeof stored !== "string") return undefined;
-  try {
-    return JSON.parse(stored) as Value;
-  } catch {
-    return undefined;
-  }
+  return typeof stored === "string" ? (tryJson(stored) as Value | undefined) : undefined;
 }

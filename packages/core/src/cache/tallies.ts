@@ -1,6 +1,6 @@
 import type { NameField } from "../query/filter";
 import { both, countBits, without } from "../search/bits";
-import { byFlag, byRepository, type Surroundings } from "../search/conditions";
+import { byFlag, byRepository } from "../search/conditions";
 import {
   FIELD_SEPARATOR,
   isRepositoryField,
@@ -9,20 +9,29 @@ import {
 } from "../search/fields";
 import { foldTerm } from "../search/fold";
 import { addName, mostUsedFirst, tallyNames, type NameTally } from "../search/names";
-import { runAtOnce } from "../search/pacer";
+import { runAtOnce, type Work } from "../search/pacer";
+import type { Searchable } from "../search/search";
 import { searchableDocs } from "../search/selection";
 import type { IssueCache, NameCount } from "./cache";
 import type { Stores } from "./recovery";
 
-/** The cache's synchronous tallies over all issues, each remembered until its subject changes. */
+interface NameList {
+  names: NameCount[];
+  /** Of the issues and repositories, when they were last counted or the count began. */
+  version: number;
+  counting: boolean;
+}
+
+/** The cache's tallies over all issues, each remembered until its subject changes. */
 export function openTallies(
   { segments, repositories }: Stores,
-  surroundings: Surroundings,
-): Pick<IssueCache, "names" | "fieldNames" | "missingFactsCount"> {
+  surroundings: Searchable,
+  afterLateCount: () => void,
+): Pick<IssueCache, "names" | "countNames" | "fieldNames" | "missingFactsCount"> {
   const searchable = searchableDocs(surroundings);
-  const lists = new Map<string, { version: number; names: NameCount[] }>();
+  const lists = new Map<string, NameList>();
 
-  function tally(field: NameField | IssueField, repoId?: number): NameTally {
+  function* count(field: NameField | IssueField, repoId?: number): Work<NameCount[]> {
     const names: NameTally = new Map();
     if (field !== "field" && isRepositoryField(field)) {
       for (const repository of repositories.all()) {
@@ -32,38 +41,56 @@ export function openTallies(
           addName(names, foldTerm(name), name, segments.counts(id).total);
         }
       }
-      return names;
+      return yield* mostUsedFirst(names);
     }
     const inRepository = byRepository(`id${repoId}`, surroundings, (id) => id === repoId);
-    for (const member of segments.members) {
+    for (const member of segments.members.map((it) => ({ ...it }))) {
       const docs =
         repoId === undefined
-          ? runAtOnce(searchable(member))
-          : both(member.live, runAtOnce(inRepository(member.segment)));
-      if (countBits(docs, 0) > 0) tallyNames(names, member.segment, field, docs);
+          ? yield* searchable(member)
+          : both(member.live, yield* inRepository(member.segment));
+      if (countBits(docs, 0) > 0) yield* tallyNames(names, member.segment, field, docs);
     }
-    return names;
+    return yield* mostUsedFirst(names);
+  }
+
+  /** Counts for one slice at once. If that is not enough, the old names stand until the rest is done. */
+  function recount(list: NameList, work: Work<NameCount[]>) {
+    let late = false;
+    list.counting = true;
+    void surroundings.pacer.begin().run(
+      (function* () {
+        list.names = yield* work;
+        list.counting = false;
+        if (late) afterLateCount();
+      })(),
+    );
+    late = true;
   }
 
   function names(field: NameField | IssueField, repoId?: number): NameCount[] {
     const version = segments.version + repositories.version();
     let list = lists.get(field + repoId);
-    if (list?.version !== version) {
-      list = { version, names: mostUsedFirst(tally(field, repoId)) };
+    if (!list) {
+      list = { version, names: runAtOnce(count(field, repoId)), counting: false };
       lists.set(field + repoId, list);
+    } else if (list.version !== version && !list.counting) {
+      list.version = version;
+      recount(list, count(field, repoId));
     }
     return list.names;
   }
 
   return {
     names,
+    countNames: (field) => surroundings.pacer.begin().run(count(field)),
     fieldNames() {
       const fields: NameTally = new Map();
       for (const { name: entry, count } of names("field")) {
         const name = entry.slice(0, entry.indexOf(FIELD_SEPARATOR));
         addName(fields, foldTerm(name), name, count);
       }
-      return mostUsedFirst(fields).map(({ name }) => name);
+      return runAtOnce(mostUsedFirst(fields)).map(({ name }) => name);
     },
     missingFactsCount() {
       const hadFacts = byFlag("hadFacts");

@@ -70,7 +70,8 @@ function addRow(draft: RowsDraft, doc: number, record: FullRecord, viewerLogin: 
     textVersion: record.textVersion,
     flags,
     title: draft.strings.idOf(issue.title),
-    summary: draft.strings.idOf(JSON.stringify([issue.authorLogin, issue.stateReason])),
+    author: draft.strings.idOf(issue.authorLogin),
+    reason: draft.strings.idOf(issue.stateReason ?? ""),
     labels: draft.strings.idOf(JSON.stringify(issue.labels)),
     assignees: draft.strings.idOf(JSON.stringify(issue.assignees)),
   });

@@ -17,7 +17,7 @@ const LENGTH = 160;
 export function excerpt(thread: Thread, terms: readonly string[]): Excerpt | undefined {
   const parts = [{ id: null, body: thread.issue.body }, ...thread.comments];
   for (const { id, body } of parts) {
-    const [first] = findMatches(body, terms);
+    const [first] = findMatches(body, terms, 1);
     if (!first) continue;
     const text = lineAround(body, first);
     return { text, matches: findMatches(text, terms), commentId: id };

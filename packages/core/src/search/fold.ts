@@ -48,22 +48,34 @@ export function foldTerm(term: string): string {
   return foldText(term).trim();
 }
 
-/** Where the terms occur, as offsets into `text`: in order, with overlapping matches joined. */
-export function findMatches(text: string, terms: readonly string[]): MatchRange[] {
+/**
+ * Where the terms occur, as offsets into `text`: in order, with overlapping matches joined. Only the
+ * first `limit` occurrences are looked at.
+ */
+export function findMatches(
+  text: string,
+  terms: readonly string[],
+  limit = Infinity,
+): MatchRange[] {
   if (terms.length === 0) return [];
   const folded = foldText(text);
   const found: MatchRange[] = [];
   for (const term of terms.map(foldTerm)) {
-    if (term === "") continue;
-    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + term.length)) {
+    let at = term === "" ? -1 : folded.indexOf(term);
+    for (let left = limit; at >= 0 && left > 0; left--) {
       found.push({ start: at, end: at + term.length });
+      at = folded.indexOf(term, at + term.length);
     }
   }
   if (found.length === 0) return found;
 
-  const origins = originsOf(text);
+  found.sort((a, b) => a.start - b.start).splice(limit);
+  const origins = originsOf(
+    text,
+    found.reduce((last, { end }) => Math.max(last, end), 0),
+  );
   const ranges: MatchRange[] = [];
-  for (const match of found.sort((a, b) => a.start - b.start)) {
+  for (const match of found) {
     const start = origins[match.start]!;
     const end = Math.max(origins[match.end]!, origins[match.end - 1]! + 1);
     const last = ranges[ranges.length - 1];
@@ -73,16 +85,16 @@ export function findMatches(text: string, terms: readonly string[]): MatchRange[
   return ranges;
 }
 
-/** For each offset in the folded text, and for its end, the offset in `text` that it came from. */
-function originsOf(text: string): number[] {
+/** For each offset in the folded text up to `last`, the offset in `text` that it came from. */
+function originsOf(text: string, last: number): number[] {
   const origins: number[] = [];
   let afterSpace = false;
-  for (let at = 0; at < text.length; at++) {
+  for (let at = 0; at < text.length && origins.length <= last; at++) {
     const code = text.charCodeAt(at);
     const folded = isOneLetter(code) ? "x" : foldText(text[at]!);
     if (folded === "" || (folded === " " && afterSpace)) continue;
     afterSpace = folded === " ";
-    for (let left = folded.length; left > 0; left--) origins.push(at);
+    for (let left = folded.length; left > 0; left--) origins[origins.length] = at;
   }
   origins.push(text.length);
   return origins;

@@ -16,8 +16,8 @@ export const WIDE_COLUMNS = [
   "factsAt",
 ] as const;
 
-/** Columns that point into a segment's strings. All but the title's are JSON. */
-export const STRING_COLUMNS = ["title", "summary", "labels", "assignees"] as const;
+/** Columns that point into a segment's strings. The two lists are JSON. */
+export const STRING_COLUMNS = ["title", "author", "reason", "labels", "assignees"] as const;
 
 export const NARROW_COLUMNS = [
   "number",

@@ -100,11 +100,20 @@ export function select(
   })();
 }
 
+/** By a member's `live`, which is replaced whenever it changes. */
+const lastSearchable = new WeakMap<Bits, { version: number; docs: Bits }>();
+
+/** The result must not be changed. */
 export function searchableDocs(surroundings: Surroundings) {
   const withIssue = byFlag("hasIssue");
   const included = inSearchableRepository(surroundings);
   return function* ({ segment, live }: Pick<Member, "segment" | "live">): Work<Bits> {
-    return both(live, both(yield* withIssue(segment), yield* included(segment)));
+    const version = surroundings.repositories.version();
+    const last = lastSearchable.get(live);
+    if (last?.version === version) return last.docs;
+    const docs = both(live, both(yield* withIssue(segment), yield* included(segment)));
+    lastSearchable.set(live, { version, docs });
+    return docs;
   };
 }
 

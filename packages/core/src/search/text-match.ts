@@ -2,7 +2,7 @@ import type { TextScope } from "../query/filter";
 import { allBits, both, clearBit, countBits, noBits, setBit, type Bits } from "./bits";
 import { foldTerm } from "./fold";
 import { segmentMemo } from "./memo";
-import { STEP, type Work } from "./pacer";
+import type { Work } from "./pacer";
 import { pairKeysOf, sieve, type PairFilters } from "./pairs";
 import type { Segment } from "./segment";
 import { addDocs, ANY_SCOPE, findTerms, SCOPE_BITS, type TermTable } from "./term-table";
@@ -44,12 +44,12 @@ interface Finding {
 /** More than this many rule out little more. */
 const MAX_PIECES = 10;
 const MAX_PAIR_KEYS = 32;
-/** What finding a term, trying a section and reading a text cost, counted in postings. */
+/** What finding a term and reading a text cost, counted in postings. */
 const TERM_COST = 12;
-const SECTION_COST = 6;
 const READ_COST = 300;
 /** This many characters of the dictionary are searched in the time of one posting. */
 const CHARACTERS_PER_POSTING = 30;
+const SECTIONS_IN_A_STEP = 128;
 
 export function termOf(text: string, scopes: TextScope[]): Term {
   const folded = foldTerm(text);
@@ -133,28 +133,43 @@ function findMore(
   finding: Finding,
   budget: number,
 ): boolean {
-  const { sections, postingStarts } = table;
-  const { terms, optional } = finding;
+  const { sections } = table;
+  const end = spreads ? NON_ASCII_SECTION : own + 1;
   let { section } = finding;
-  for (let effort = 0; effort < STEP;) {
+  let characters = 0;
+  for (let left = SECTIONS_IN_A_STEP; left > 0 && section < end; left--) {
     const text = sections[section]!;
-    const scanning = SECTION_COST + text.length / CHARACTERS_PER_POSTING;
-    effort += scanning;
-    if (optional) finding.cost += scanning;
-    if (text.includes(needle)) {
-      let counted = terms.length;
-      findTerms(table, section, needle, terms, budget / TERM_COST + 1);
-      for (; counted < terms.length; counted++, effort += TERM_COST) {
-        const term = terms[counted]!;
-        finding.cost += TERM_COST + postingStarts[term + 1]! - postingStarts[term]!;
-      }
+    if (text !== "") {
+      characters += text.length;
+      if (text.includes(needle) && !takeTerms(table, section, needle, finding, budget))
+        return false;
     }
-    if (finding.cost > budget) return false;
     section = (section + 1) | own;
-    if (!spreads || section >= NON_ASCII_SECTION) return false;
   }
+  if (finding.optional) finding.cost += characters / CHARACTERS_PER_POSTING;
   finding.section = section;
-  return true;
+  return section < end && finding.cost <= budget;
+}
+
+/** Returns whether the cost is still within the budget. */
+function takeTerms(
+  table: TermTable,
+  section: number,
+  needle: string,
+  finding: Finding,
+  budget: number,
+) {
+  const { postingStarts } = table;
+  const { terms } = finding;
+  let { cost } = finding;
+  let counted = terms.length;
+  findTerms(table, section, needle, terms, budget / TERM_COST + 1);
+  for (; counted < terms.length; counted++) {
+    const term = terms[counted]!;
+    cost += TERM_COST + postingStarts[term + 1]! - postingStarts[term]!;
+  }
+  finding.cost = cost;
+  return cost <= budget;
 }
 
 /** Settles one document from its folded title, body and comments, given a line each. */

@@ -77,9 +77,18 @@ export type Checkpoints = ReturnType<typeof openCheckpoints>;
 
 export function openCheckpoints(cache: IssueCache) {
   const inTurn = takeTurns();
-  const find = (repoId: number) => parseJson(cache.checkpoint(repoId), checkpointSchema);
+  const parsed = new Map<number, { json?: string; checkpoint?: Checkpoint }>();
   const put = (repoId: number, checkpoint: Checkpoint) =>
     cache.putCheckpoint(repoId, JSON.stringify(checkpoint));
+
+  /** Every round looks at all repositories several times, and parsing is most of that. */
+  function find(repoId: number): Checkpoint | undefined {
+    const json = cache.checkpoint(repoId);
+    if (parsed.get(repoId)?.json !== json) {
+      parsed.set(repoId, { json, checkpoint: parseJson(json, checkpointSchema) });
+    }
+    return parsed.get(repoId)?.checkpoint;
+  }
 
   function get(repoId: number): Checkpoint {
     const checkpoint = find(repoId);

@@ -1,9 +1,9 @@
 import { PAGE_SIZE } from "../api/page-size";
 import { MAX_IN_FLIGHT } from "../api/request-queue";
-import { HOUR, SECOND } from "../clock";
+import { HOUR, SECOND, toSince } from "../clock";
 import { finishAll } from "../concurrency";
 import type { Checkpoint, Span } from "./checkpoint";
-import { asWalk, OVERLAP, toSince, type VisitContext } from "./visit-context";
+import { asWalk, OVERLAP, type VisitContext } from "./visit-context";
 
 /** One more than may be in flight, so that no slot is idle while a page is being stored. */
 export const BUSY_WALKS = MAX_IN_FLIGHT + 1;

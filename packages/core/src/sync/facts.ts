@@ -59,16 +59,20 @@ async function storeFacts({ api, cache, scopes, serverNow }: FactsJob, batch: Is
   const items = [];
   for (const { repoId, number } of batch) {
     const thread = await cache.thread({ repoId, number });
-    if (thread) items.push({ ref: { repoId, number }, nodeId: thread.issue.nodeId });
+    if (thread) items.push({ ref: { repoId, number }, issue: thread.issue });
   }
   if (items.length === 0) return;
   const answers = await api.facts({
-    nodeIds: items.map(({ nodeId }) => nodeId),
+    nodeIds: items.map(({ issue }) => issue.nodeId),
     withProjects: mayReadProjects(scopes),
   });
   const byNodeId = new Map(answers.map((facts) => [facts.nodeId, facts]));
   await cache.putFacts(
-    items.map(({ ref, nodeId }) => ({ ref, facts: byNodeId.get(nodeId) ?? null })),
+    items.map(({ ref, issue }) => ({
+      ref,
+      facts: byNodeId.get(issue.nodeId) ?? null,
+      askedAt: issue.updatedAt,
+    })),
     serverNow(),
   );
 }

@@ -2,8 +2,9 @@ import { hasErrorCode } from "../api/error";
 import type { IssueDigest } from "../cache/cache";
 import type { Issue } from "../contract/issue";
 import type { Page } from "../contract/replies";
+import { toSince } from "../clock";
 import type { Checkpoint, IssueWalk } from "./checkpoint";
-import { OVERLAP, toSince, type VisitContext } from "./visit-context";
+import { OVERLAP, type VisitContext } from "./visit-context";
 
 type Progress = Omit<IssueWalk, "nextPage">;
 

@@ -30,8 +30,3 @@ export async function asWalk(context: VisitContext, walk: () => Promise<void>): 
     context.walks.count--;
   }
 }
-
-/** GitHub's times are whole seconds. */
-export function toSince(time: number): string {
-  return `${new Date(time).toISOString().slice(0, 19)}Z`;
-}

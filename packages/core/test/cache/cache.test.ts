@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { readFirstScreen, saveFirstScreen } from "../../src/cache/first-screen";
 import { DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
+import { createMemoryStorage } from "../../src/storage/memory-storage";
 import {
   at,
   cacheOf,
@@ -9,6 +10,7 @@ import {
   drained,
   facts,
   flag,
+  hastyClock,
   issue,
   labels,
   name,
@@ -208,6 +210,21 @@ describe("search", () => {
     expect(cache.names("repo")).toMatchObject([{ name: "acme/repo-1", count: 1 }]);
     expect(cache.names("label", 2)).toMatchObject([{ name: "ui", count: 1 }]);
     expect(await cache.thread(ref(2, 2))).toBeDefined();
+  });
+
+  test("names that take more than a slice to count again catch up, and say so", async () => {
+    const cache = open(createMemoryStorage(), hastyClock(6));
+    await cache.putRepositories([repository(1)]);
+    await cache.putIssues([issue(1, { labels: labels("old") })]);
+    expect(cache.names("label")).toMatchObject([{ name: "old" }]);
+    await cache.putIssues([issue(1, { labels: labels("new") })]);
+    expect(await cache.countNames("label")).toMatchObject([{ name: "new" }]);
+
+    const revision = cache.revision$.peek();
+    expect(cache.names("label")).toMatchObject([{ name: "old" }]);
+    await drained();
+    expect(cache.revision$.peek()).not.toBe(revision);
+    expect(cache.names("label")).toMatchObject([{ name: "new" }]);
   });
 
   test("names come as GitHub spells them, most used first", async () => {

@@ -47,7 +47,7 @@ function afterWrite(records, [name, first, second]) {
     for (const item of first) {
       if (name === "putIssues") change(item, (record) => withIssue(record, item));
       else if (name === "removeIssues") next.delete(issueKey(item));
-      else change(item.ref, (record) => withFacts(record, item.facts, second));
+      else change(item.ref, (record) => withFacts(record, item, second));
     }
   }
   return next;
@@ -118,6 +118,8 @@ async function expectScanResults(device, queries) {
   expect(any.REPO_IDS.map((id) => device.cache.issueCounts(id).total)).toEqual(
     any.REPO_IDS.map((id) => items.filter(({ record }) => record.repoId === id).length),
   );
+  device.cache.names("label");
+  await drained();
   const labels = items.flatMap(({ record }) => record.issue.labels.map((l) => foldTerm(l.name)));
   expect(new Set(device.cache.names("label").map((l) => foldTerm(l.name)))).toEqual(
     new Set(labels),

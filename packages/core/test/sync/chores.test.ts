@@ -98,6 +98,15 @@ describe("facts", () => {
     expect(await withFacts(app, app.clock.now())).toHaveLength(30);
   });
 
+  test("stay due for an item that changed while they were being fetched", async () => {
+    const app = await syncedHarness({ repos });
+    const { issue } = await app.cache.thread({ repoId: 1, number: 2 });
+    const entry = { ref: issue, facts: null, askedAt: issue.updatedAt };
+    await app.cache.putIssues([{ ...issue, updatedAt: "2099-01-01T00:00:00Z" }]);
+    await app.cache.putFacts([entry], app.clock.now());
+    expect(app.cache.digest(issue).factsAt).toBeNull();
+  });
+
   test("leave projects out when that scope was not granted", async () => {
     const app = await syncedHarness({ repos, grantedScopes: ["repo"] });
     expect(app.cache.missingFactsCount()).toBe(0);

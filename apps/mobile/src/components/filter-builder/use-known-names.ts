@@ -9,7 +9,8 @@ export function useKnownNames(field: NameField | undefined): NameCount[] | null 
   const session = useSession();
   const [names, setNames] = useState<NameCount[] | null>(null);
   useEffect(() => {
-    if (field) void session.cache.ready.then(() => setNames(session.cache.names(field)));
+    const { cache } = session;
+    if (field) void cache.ready.then(() => cache.countNames(field)).then(setNames);
   }, [session, field]);
   return names;
 }
