@@ -1,3 +1,4 @@
+import { tryJson } from "@issue-client/core/json";
 import { useQuery } from "@tanstack/react-query";
 
 import { useSession } from "@/state/session";
@@ -30,7 +31,7 @@ export function useCachedQuery<Data>({
     staleTime: Infinity,
     queryFn: async () => {
       const [text] = await cache.documents.read([key]);
-      return typeof text === "string" ? (JSON.parse(text) as Stored<Data>) : null;
+      return typeof text === "string" ? ((tryJson(text) as Stored<Data>) ?? null) : null;
     },
   });
 
