@@ -8,6 +8,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Sheet, SheetScroll, type SheetProps } from "@/components/ui/sheet";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
+import { useGradually } from "@/hooks/use-gradually";
 import { formatCount } from "@/lib/format";
 import { nameSearch } from "@/lib/name-search";
 
@@ -38,6 +39,7 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
   const [query, setQuery] = useState("");
   const isFound = nameSearch(query);
   const matches = options.filter(({ name }) => isFound(name));
+  const shown = useGradually(matches.slice(0, SHOWN_LIMIT), 10);
 
   function note() {
     if (options.length === 0) return "There are none on this device.";
@@ -52,7 +54,7 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
         <SearchField label="Search" value={query} onChangeText={setQuery} />
       </SheetForm>
       <SheetScroll>
-        {matches.slice(0, SHOWN_LIMIT).map(({ name, leading }) => (
+        {shown.map(({ name, leading }) => (
           <Row
             key={name}
             role={multiple ? "checkbox" : "radio"}

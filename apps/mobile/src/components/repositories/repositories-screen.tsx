@@ -11,6 +11,7 @@ import { Header } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
+import { useGradually } from "@/hooks/use-gradually";
 import { plural } from "@/lib/format";
 import { nameSearch } from "@/lib/name-search";
 import { openExternal } from "@/lib/navigation";
@@ -26,7 +27,8 @@ export function RepositoriesScreen() {
   const [query, setQuery] = useState("");
   const sorted = [...repositories].sort((one, other) => (nameOf(one) < nameOf(other) ? -1 : 1));
   const isFound = nameSearch(query);
-  const shown = sorted.filter(({ fullName }) => isFound(fullName));
+  const found = sorted.filter(({ fullName }) => isFound(fullName));
+  const shown = useGradually(found, 3);
 
   return (
     <Screen>
