@@ -83,6 +83,7 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
         if (storedIds.has(id)) continue;
         await pace.breathe();
         const parts = encodeSegment(segment);
+        await pace.breathe();
         await storeOf(id).write(keysOf(id).map((key, at) => [key, parts[at]]));
         await pace.breathe();
         await storeOf(id).write([[pairsKey(id), segment.pairs?.buffer]]);
