@@ -14,7 +14,7 @@ const NAMES = {
 };
 
 /** Noon on 31 March 2026, by the device's clock. */
-export const NOW = new Date(2026, 2, 31, 12).getTime();
+const NOW = new Date(2026, 2, 31, 12).getTime();
 
 export const context = {
   login: "viewer",

@@ -1,4 +1,4 @@
-export const VIEWER = "demo-maintainer";
+const VIEWER = "demo-maintainer";
 
 /** Noon on the device's clock, so that the day is the same in every time zone. */
 const noon = (month, day) => new Date(2026, month - 1, day, 12).getTime();
