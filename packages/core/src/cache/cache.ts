@@ -83,7 +83,7 @@ export interface ReadMarks {
 
 /** One account's issues. A write is stored when its promise resolves; nothing here uses the network. */
 export interface IssueCache {
-  /** Changes after every write and every change of a read mark. */
+  /** Changes whenever issues, repositories or read marks do. */
   readonly revision$: ObservableReadable<number>;
   /** Resolves when rows and index are loaded. The synchronous reads of issues need it. */
   readonly ready: Promise<void>;

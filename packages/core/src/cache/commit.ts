@@ -42,7 +42,10 @@ export async function remove(stores: Stores, refs: IssueRef[], pace: Pace): Prom
 export async function readCurrent(stores: Stores, refs: IssueRef[], pace: Pace) {
   const current: Current[] = refs.map((ref) => ({ record: emptyRecord(ref) }));
   const cached = Array.from(refs.keys()).filter((at) => stores.segments.find(refs[at]!));
-  const stored = await stores.shards.readRecords(cached.map((at) => refs[at]!));
+  const stored = await stores.shards.readRecords(
+    cached.map((at) => refs[at]!),
+    pace,
+  );
   const damaged: IssueRef[] = [];
   await pace.run(
     (function* () {

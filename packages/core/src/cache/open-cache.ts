@@ -3,7 +3,7 @@ import { observable } from "@legendapp/state";
 import type { Clock } from "../clock";
 import { issueKey, type IssueRef } from "../contract/issue";
 import { foldText } from "../search/fold";
-import { createPacer } from "../search/pacer";
+import { createPacer, type Pace } from "../search/pacer";
 import { count, search, type Searchable, type TextRequest } from "../search/search";
 import { SegmentSet, type ReadPairs } from "../search/segment-set";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
@@ -81,7 +81,7 @@ export function openCache(options: CacheOptions): IssueCache {
 
   async function readRecord(ref: IssueRef): Promise<IssueRecord | undefined> {
     if (queue.isClosed() || !segments.find(ref)) return undefined;
-    const record = parseStored<IssueRecord>((await shards.readRecords([ref]))[0]);
+    const record = parseStored<IssueRecord>((await shards.readRecords([ref], pacer.begin()))[0]);
     if (record) return record;
     // Damaged, or being removed: only the queue can tell which.
     const check = queue.enqueue(async (pace) => void (await readCurrent(stores, [ref], pace)));
@@ -89,8 +89,8 @@ export function openCache(options: CacheOptions): IssueCache {
     return undefined;
   }
 
-  async function readTexts(requests: TextRequest[]) {
-    const texts = queue.isClosed() ? [] : await shards.readTexts(requests);
+  async function readTexts(requests: TextRequest[], pace: Pace) {
+    const texts = queue.isClosed() ? [] : await shards.readTexts(requests, pace);
     for (let at = 0; at < requests.length; at++) {
       if (texts[at] !== undefined) continue;
       const record = await readRecord(requests[at]!);

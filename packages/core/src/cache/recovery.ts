@@ -58,7 +58,7 @@ async function rebuild(stores: Stores, pace: Pace): Promise<boolean> {
 export async function reindex(stores: Stores, refs: IssueRef[], pace: Pace): Promise<void> {
   const { shards, segments, repositories, viewerLogin } = stores;
   for (const batch of inBatches(refs)) {
-    const stored = await shards.readRecords(batch);
+    const stored = await shards.readRecords(batch, pace);
     const records: IssueRecord[] = [];
     for (const [at, ref] of batch.entries()) {
       await pace.breathe();

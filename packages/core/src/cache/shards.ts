@@ -1,4 +1,5 @@
 import { issueKey, type IssueRef } from "../contract/issue";
+import type { Pace, Work } from "../search/pacer";
 import type { TextRequest } from "../search/search";
 import type { BulkStore, BulkValue, SmallStore } from "../storage/storage";
 import { groupBy } from "./group-by";
@@ -35,16 +36,22 @@ export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStor
   const isInUse = (shard: number) => catalog.get(IN_USE + shard) !== undefined;
   const seal = (shard: number) => storeOf(shard).write([[SEAL, SEAL]]);
 
-  async function read(refs: IssueRef[], keyOf: (ref: IssueRef) => string) {
+  /** On a phone, starting a read does all of it and may open the shard, so there are pauses between. */
+  async function read(refs: IssueRef[], keyOf: (ref: IssueRef) => string, pace: Pace) {
     const values: (BulkValue | undefined)[] = refs.map(() => undefined);
-    const groups = groupBy(refs.keys(), (at) => shardOf(refs[at]!));
-    await Promise.all(
-      Array.from(groups, ([shard, positions]) =>
-        storeOf(shard)
-          .read(positions.map((at) => keyOf(refs[at]!)))
-          .then((found) => positions.forEach((at, index) => (values[at] = found[index]))),
-      ),
-    );
+    const readShard = (shard: number, positions: number[]) =>
+      storeOf(shard)
+        .read(positions.map((at) => keyOf(refs[at]!)))
+        .then((found) => positions.forEach((at, index) => (values[at] = found[index])));
+    function* startReads(): Work<Promise<void>[]> {
+      const reads: Promise<void>[] = [];
+      for (const [shard, positions] of groupBy(refs.keys(), (at) => shardOf(refs[at]!))) {
+        reads.push(readShard(shard, positions));
+        yield;
+      }
+      return reads;
+    }
+    await Promise.all(await pace.run(startReads()));
     return values;
   }
 
@@ -70,10 +77,10 @@ export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStor
       });
     },
 
-    readRecords: (refs: IssueRef[]) => read(refs, issueKey),
+    readRecords: (refs: IssueRef[], pace: Pace) => read(refs, issueKey, pace),
     /** Undefined where the text is missing, cut short or of another version. */
-    async readTexts(requests: TextRequest[]): Promise<(string | undefined)[]> {
-      return (await read(requests, textKey)).map((text, at) =>
+    async readTexts(requests: TextRequest[], pace: Pace): Promise<(string | undefined)[]> {
+      return (await read(requests, textKey, pace)).map((text, at) =>
         typeof text === "string" && text.endsWith(versionMark(requests[at]!.textVersion))
           ? text
           : undefined,

@@ -22,7 +22,7 @@ interface NameList {
   counting: boolean;
 }
 
-/** The cache's tallies over all issues, each remembered until its subject changes. */
+/** The cache's tallies over all issues. */
 export function openTallies(
   { segments, repositories }: Stores,
   surroundings: Searchable,
@@ -30,6 +30,7 @@ export function openTallies(
 ): Pick<IssueCache, "names" | "countNames" | "fieldNames" | "missingFactsCount"> {
   const searchable = searchableDocs(surroundings);
   const lists = new Map<string, NameList>();
+  let fields: { entries: NameCount[]; names: string[] } | undefined;
 
   function* count(field: NameField | IssueField, repoId?: number): Work<NameCount[]> {
     const names: NameTally = new Map();
@@ -85,12 +86,9 @@ export function openTallies(
     names,
     countNames: (field) => surroundings.pacer.begin().run(count(field)),
     fieldNames() {
-      const fields: NameTally = new Map();
-      for (const { name: entry, count } of names("field")) {
-        const name = entry.slice(0, entry.indexOf(FIELD_SEPARATOR));
-        addName(fields, foldTerm(name), name, count);
-      }
-      return runAtOnce(mostUsedFirst(fields)).map(({ name }) => name);
+      const entries = names("field");
+      if (fields?.entries !== entries) fields = { entries, names: fieldNamesOf(entries) };
+      return fields.names;
     },
     missingFactsCount() {
       const hadFacts = byFlag("hadFacts");
@@ -100,4 +98,12 @@ export function openTallies(
       }, 0);
     },
   };
+}
+
+function fieldNamesOf(entries: NameCount[]): string[] {
+  const fields: NameTally = new Map();
+  const nameOf = (entry: string) => entry.slice(0, entry.indexOf(FIELD_SEPARATOR));
+  for (const { name, folded, count } of entries)
+    addName(fields, nameOf(folded), nameOf(name), count);
+  return runAtOnce(mostUsedFirst(fields)).map(({ name }) => name);
 }

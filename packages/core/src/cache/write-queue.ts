@@ -34,7 +34,7 @@ export function openWriteQueue(
       try {
         await write(pacer.begin());
       } finally {
-        merging ??= merge().catch(ignoreAbort);
+        merging ??= merge().catch(ignoreRefusal);
         afterWrite();
       }
     });
@@ -46,10 +46,13 @@ export function openWriteQueue(
   async function merge() {
     const pace = pacer.begin(closing);
     await pace.pause();
-    while (await segments.mergeOnce(index.readPairs, pace)) {
-      await enqueue(index.save).catch(ignoreRefusal);
+    try {
+      while (await segments.mergeOnce(index.readPairs, pace)) {
+        await enqueue(index.save).catch(ignoreRefusal);
+      }
+    } finally {
+      merging = undefined;
     }
-    merging = undefined;
   }
 
   async function removeIssuesOf(repoId: number, pace: Pace) {
@@ -75,7 +78,7 @@ export function openWriteQueue(
     await pace.pause();
     await checkShards(pace);
     if (await loading) await index.save(pace);
-    for (const repoId of segments.repoIds()) {
+    for (const repoId of await pace.run(segments.heldRepoIds())) {
       if (!repositories.get(repoId)) await removeIssuesOf(repoId, pace);
     }
     await index.sweep(pace);

@@ -7,7 +7,8 @@ import {
   type FullRecord,
   type IssueFlag,
 } from "./fields";
-import { foldTerm, foldText } from "./fold";
+import { foldInSteps, foldTerm } from "./fold";
+import { mentionsOf } from "./mentions";
 import type { Work } from "./pacer";
 import { joinFilters } from "./pairs";
 import { finishRows, startRows, type RowsDraft } from "./rows-draft";
@@ -26,10 +27,7 @@ export function* entriesOf(records: IssueRecord[]): Work<Entry[]> {
   const entries: Entry[] = [];
   for (const record of records) {
     const folded: string[] = [];
-    for (const text of textParts(record)) {
-      folded.push(foldText(text));
-      yield;
-    }
+    for (const text of textParts(record)) folded.push(yield* foldInSteps(text));
     entries.push({ record, folded });
   }
   return entries;
@@ -44,7 +42,7 @@ export function* buildSegment(entries: Entry[], viewerLogin: string): Work<Segme
     rows.columns.number[doc] = record.number;
     if (record.issue) {
       addRow(rows, doc, record as FullRecord, viewerLogin);
-      addNames(names, doc, record as FullRecord);
+      yield* addNames(names, doc, record as FullRecord);
     }
     yield* words.add(record.issue ? folded : []);
   }
@@ -80,10 +78,13 @@ function addRow(draft: RowsDraft, doc: number, record: FullRecord, viewerLogin: 
   }
 }
 
-function addNames(sections: Map<string, DraftTerm>[], doc: number, record: FullRecord) {
+function* addNames(sections: Map<string, DraftTerm>[], doc: number, record: FullRecord): Work {
+  const mentions = yield* mentionsOf(record);
   NAME_SECTIONS.forEach((field, section) => {
     const terms = sections[section]!;
-    for (const name of ISSUE_NAMES[field](record)) {
+    for (const written of field === "mention" ? mentions : ISSUE_NAMES[field](record)) {
+      // Tabs and line breaks separate the table's terms.
+      const name = written.replace(/[\t\n]/g, " ");
       let term = terms.get(name);
       if (!term) terms.set(name, (term = { text: nameTerm(name), postings: [] }));
       addPosting(term, (doc << 3) | ANY_SCOPE);
@@ -93,5 +94,5 @@ function addNames(sections: Map<string, DraftTerm>[], doc: number, record: FullR
 
 function nameTerm(name: string): string {
   const folded = foldTerm(name);
-  return `${folded}\t${name === folded ? "" : name.replace(/[\t\n]/g, " ")}`;
+  return `${folded}\t${name === folded ? "" : name}`;
 }

@@ -3,7 +3,8 @@ import { REACTION_KINDS, type Issue, type IssueLink } from "../contract/issue";
 import type { Repository } from "../contract/repository";
 import type { CountField, DateField, Flag, NameField } from "../query/filter";
 import { foldTerm } from "./fold";
-import { findMentions } from "./mentions";
+import { mentionsOf } from "./mentions";
+import { runAtOnce } from "./pacer";
 
 /** What each field of a filter means: the index and the plain scan both read it here. */
 
@@ -30,7 +31,7 @@ export const ISSUE_NAMES: Record<IssueField, (record: FullRecord) => string[]> =
   assignee: ({ issue }) => issue.assignees.map(({ login }) => login),
   commenter: ({ comments }) => comments.map(({ authorLogin }) => authorLogin),
   lastCommenter: ({ comments }) => optional(comments[comments.length - 1]?.authorLogin),
-  mention: ({ issue, comments }) => [issue, ...comments].flatMap(({ body }) => findMentions(body)),
+  mention: (record) => runAtOnce(mentionsOf(record)),
   label: ({ issue }) => issue.labels.map(({ name }) => name),
   milestone: ({ issue }) => optional(issue.milestone),
   type: ({ issue }) => optional(issue.type),

@@ -1,3 +1,5 @@
+import { STEP, type Work } from "./pacer";
+
 export interface MatchRange {
   start: number;
   end: number;
@@ -41,6 +43,17 @@ export function foldLetters(text: string): string {
 /** Text as search compares it: without case, Latin accents or curly quotes, and with single spaces. */
 export function foldText(text: string): string {
   return foldLetters(text).replace(WHITE_SPACE, " ");
+}
+
+/** `foldText`, with pauses. */
+export function* foldInSteps(text: string): Work<string> {
+  const parts: string[] = [];
+  for (let start = 0, end; start < text.length; start = end) {
+    end = text.indexOf(" ", start + STEP) + 1 || text.length;
+    parts.push(foldLetters(text.slice(start, end)));
+    yield;
+  }
+  return parts.join("").replace(WHITE_SPACE, " ");
 }
 
 /** A word or phrase as it is looked for in folded text. */

@@ -1,13 +1,12 @@
-import { textParts } from "../cache/record";
 import type { Repository } from "../contract/repository";
-import type { Bounds, Filter, NameField, Sort, TextScope } from "../query/filter";
+import { ALL_SCOPES, type Bounds, type Filter, type NameField, type Sort } from "../query/filter";
 import {
   fieldNumber,
   isRepositoryField,
   ISSUE_FLAGS,
   ISSUE_NAMES,
   nameMatcher,
-  numbersOf,
+  type numbersOf,
   REPOSITORY_NAMES,
   type FullRecord,
 } from "./fields";
@@ -18,6 +17,8 @@ export interface ScanItem {
   record: FullRecord;
   repository: Repository;
   unread: boolean;
+  /** The issue's `numbersOf`. */
+  numbers: ReturnType<typeof numbersOf>;
 }
 
 /**
@@ -33,26 +34,21 @@ export function scan(items: ScanItem[], filter: Filter, sort: Sort, fold = foldT
     }, 0);
 
   const direction = sort.dir === "asc" ? 1 : -1;
+  const valueOf = ({ record, numbers }: ScanItem) =>
+    sort.field === "relevance" ? scoreOf(record) : numbers[sort.field];
   return items
     .filter(testOf(filter, fold))
-    .map((item) => {
-      const { record } = item;
-      const numbers = numbersOf(record.issue);
-      const value = sort.field === "relevance" ? scoreOf(record) : numbers[sort.field];
-      return {
-        item,
-        value,
-        updated: numbers.updated,
-        repoId: record.repoId,
-        number: record.number,
-      };
-    })
-    .sort(
-      (a, b) =>
-        direction *
-        (a.value - b.value || a.updated - b.updated || a.repoId - b.repoId || a.number - b.number),
-    )
+    .map((item) => ({ item, value: valueOf(item) }))
+    .sort((a, b) => direction * (a.value - b.value || compareByUpdate(a.item, b.item)))
     .map(({ item }) => item);
+}
+
+function compareByUpdate(a: ScanItem, b: ScanItem): number {
+  return (
+    a.numbers.updated - b.numbers.updated ||
+    a.record.repoId - b.record.repoId ||
+    a.record.number - b.record.number
+  );
 }
 
 function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem) => boolean {
@@ -69,10 +65,15 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
     }
     case "text": {
       const term = foldTerm(filter.text);
-      const scopes: TextScope[] = ["title", "body"];
-      const holds = (text: string, part: number) =>
-        filter.scopes.includes(scopes[part] ?? "comments") && fold(text).includes(term);
-      return ({ record }) => term === "" || textParts(record).some(holds);
+      const [inTitle, inBody, inComments] = ALL_SCOPES.map((scope) =>
+        filter.scopes.includes(scope),
+      );
+      const holds = ({ body }: { body: string }) => fold(body).includes(term);
+      return ({ record: { issue, comments } }) =>
+        term === "" ||
+        (inTitle! && fold(issue.title).includes(term)) ||
+        (inBody! && holds(issue)) ||
+        (inComments! && comments.some(holds));
     }
     case "name": {
       const matches = nameMatcher(filter.name, filter.match);
@@ -87,7 +88,7 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
       return (item) => ISSUE_FLAGS[flag](item.record);
     }
     case "range":
-      return ({ record }) => within(filter.bounds, numbersOf(record.issue)[filter.field]);
+      return ({ numbers }) => within(filter.bounds, numbers[filter.field]);
     case "field": {
       const wanted = filter.value;
       const isField = nameMatcher(filter.field, "exact");

@@ -16,7 +16,7 @@ export interface Searchable extends Surroundings {
   segments: SegmentSet;
   pacer: Pacer;
   /** Each issue's folded title, body and comments, a line each; undefined where it is gone. */
-  readTexts(requests: TextRequest[]): Promise<(string | undefined)[]>;
+  readTexts(requests: TextRequest[], pace: Pace): Promise<(string | undefined)[]>;
   readPairs: ReadPairs;
 }
 
@@ -127,6 +127,7 @@ async function readAll(source: Searchable, candidates: Candidate[], pace: Pace) 
       const { repoId, number, textVersion } = selection.segment.columns;
       return { repoId: repoId[doc]!, number: number[doc]!, textVersion: textVersion[doc]! };
     }),
+    pace,
   );
   await pace.run(
     (function* () {

@@ -110,6 +110,19 @@ export class SegmentSet {
     this.purged.add(repoId);
   }
 
+  /** The repositories that the segments hold anything of, in dead documents too. */
+  *heldRepoIds(): Work<Set<number>> {
+    const ids = new Set<number>();
+    for (const { segment } of this.members) {
+      const { repoId } = segment.columns;
+      for (let doc = 0; doc < segment.size; doc++) {
+        if (repoId[doc] !== repoId[doc - 1]) ids.add(repoId[doc]!);
+      }
+      yield;
+    }
+    return ids;
+  }
+
   /** Makes one merge, if one is due. Issues may be added and removed meanwhile. */
   async mergeOnce(readPairs: ReadPairs, pace: Pace): Promise<boolean> {
     const group = dueForMerge(this.members, this.purged);

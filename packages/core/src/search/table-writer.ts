@@ -18,6 +18,7 @@ export interface TableSource {
 const LONGEST_SKIP = 31 * 32;
 /** Handling a term takes as long as this many postings. */
 const TERM_COST = 8;
+const TERMS_IN_A_STEP = STEP / TERM_COST;
 
 /** Documents arrive in order, so only the last posting can be of the same one. */
 export function addPosting({ postings }: DraftTerm, posting: number): void {
@@ -53,7 +54,12 @@ export function* mergeTables(sources: TableSource[], size: number): Work<TermTab
     for (let source = 0; source < sources.length; source++) {
       const { table } = sources[source]!;
       if (table.sections[section] === "") continue;
-      if (noteTerms(table, section, source, texts, places) > STEP / TERM_COST) yield;
+      const terms = termsOf(table, section);
+      for (let from = 0; from < terms.length; from += TERMS_IN_A_STEP) {
+        if (from > 0) yield;
+        const first = table.sectionStarts[section]! + from;
+        noteTerms(terms.slice(from, from + TERMS_IN_A_STEP), source, first, texts, places);
+      }
     }
     for (let at = 0; at < texts.length; at++) {
       writer.copy(sources, places.get(texts[at]!)!);
@@ -64,23 +70,20 @@ export function* mergeTables(sources: TableSource[], size: number): Work<TermTab
   return yield* writer.finish();
 }
 
-/** Adds to each term's places the source and its number there. Returns how many terms it met. */
+/** Adds to each term's places the source and its number there, and new terms to `texts`. */
 function noteTerms(
-  table: TermTable,
-  section: number,
+  terms: string[],
   source: number,
+  first: number,
   texts: string[],
   places: Map<string, number[]>,
-): number {
-  const terms = termsOf(table, section);
-  const first = table.sectionStarts[section]!;
+) {
   for (let at = 0; at < terms.length; at++) {
     const text = terms[at]!;
     const known = places.get(text);
     if (known) known.push(source, first + at);
     else places.set((texts[texts.length] = text), [source, first + at]);
   }
-  return terms.length;
 }
 
 /** Fills a table from its first term to its last, in arrays that are surely large enough. */

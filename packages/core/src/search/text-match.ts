@@ -113,7 +113,7 @@ export function sieveMatch(match: TextMatch, filters: PairFilters): void {
 
 /** Gives up, and returns false, if it would cost more than `budget`. */
 function* lookUp({ words, size }: Segment, match: TextMatch, piece: Piece, budget: number) {
-  const optional = match.deferred !== match.term.pieces;
+  const optional = match.deferred.length < match.term.pieces.length;
   const finding: Finding = { terms: [], section: piece.section, cost: 0, optional };
   while (findMore(words, piece, finding, budget)) yield;
   if (finding.cost > budget) return false;

@@ -3,14 +3,14 @@ import type { Work } from "./pacer";
 import { addPair, edgesOf, fitted, roomyFilter, type Edges } from "./pairs";
 import { addPosting, packTable, type DraftTerm } from "./table-writer";
 import { SCOPE_BITS, type TermTable } from "./term-table";
-import { sectionOfWord, WORD_SECTION_COUNT, wordsOf } from "./words";
+import { endOfWord, sectionOfWord, WORD_SECTION_COUNT, wordsOf } from "./words";
 
 interface Word extends DraftTerm {
   edges: Edges;
 }
 
 /** Text is indexed in steps of about this many characters, with a chance to pause after each. */
-const TEXT_STEP = 3000;
+const TEXT_STEP = 1500;
 
 /** Collects the words of a segment's documents, and the pairs that they make. */
 export class WordIndexer {
@@ -29,7 +29,7 @@ export class WordIndexer {
       const text = parts[part]!;
       const scope = [SCOPE_BITS.title, SCOPE_BITS.body][part] ?? SCOPE_BITS.comments;
       for (let start = 0, end; start < text.length; start = end) {
-        end = text.indexOf(" ", start + TEXT_STEP) + 1 || text.length;
+        end = endOfWord(text, start + TEXT_STEP);
         this.addText(text.slice(start, end), (this.filters.length << 3) | scope, filter);
         yield;
       }

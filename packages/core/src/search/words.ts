@@ -23,13 +23,25 @@ export function wordsOf(folded: string): string[] {
   for (let at = 0; at < folded.length; at++) {
     const code = folded.charCodeAt(at);
     const kind = code < 0x80 ? ASCII_KINDS[code]! : kindOf(code);
-    if (kind === run && (kind !== SINGLE || (code & 0xfc00) === 0xdc00)) continue;
+    if (kind === run && (kind !== SINGLE || continues(run, code))) continue;
     if (run !== SPACE) words.push(folded.slice(start, at));
     start = at;
     run = kind;
   }
   if (run !== SPACE) words.push(start === 0 ? folded : folded.slice(start));
   return words;
+}
+
+/** The first place from `from` on where the text can be cut without cutting a word. */
+export function endOfWord(folded: string, from: number): number {
+  const run = kindOf(folded.charCodeAt(from - 1));
+  let at = Math.min(from, folded.length);
+  while (at < folded.length && continues(run, folded.charCodeAt(at))) at++;
+  return at;
+}
+
+function continues(run: number, code: number): boolean {
+  return kindOf(code) === run && (run !== SINGLE || (code & 0xfc00) === 0xdc00);
 }
 
 export function isSpelled(word: string): boolean {

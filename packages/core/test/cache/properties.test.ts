@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { emptyRecord, withComments, withFacts, withIssue } from "../../src/cache/record";
 import { issueKey } from "../../src/contract/issue";
 import { DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
-import { activityByOthers } from "../../src/search/fields";
+import { activityByOthers, numbersOf } from "../../src/search/fields";
 import { foldTerm } from "../../src/search/fold";
 import { scan } from "../../src/search/scan";
 import { createMemoryStorage, KilledError } from "../../src/storage/memory-storage";
@@ -84,6 +84,7 @@ class Device {
       .filter(({ issue }) => issue)
       .map((record) => ({
         record,
+        numbers: numbersOf(record.issue),
         repository: REPOSITORIES.find(({ id }) => id === record.repoId),
         unread: activityByOthers(record, VIEWER) > BASELINE,
       }));

@@ -4,6 +4,7 @@ import { PAGE_SIZE } from "../../src/api/page-size";
 import { DAY, HOUR, MINUTE, SECOND } from "../../src/clock";
 import { draftsOf } from "../../src/drafts/drafts";
 import { ALL_SCOPES, DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
+import { numbersOf } from "../../src/search/fields";
 import { scan } from "../../src/search/scan";
 import { createHarness } from "../support/harness";
 import { repository } from "../support/repositories";
@@ -146,6 +147,7 @@ async function checkSearch(app) {
     record: { repoId: issue.repoId, number: issue.number, issue, comments, facts: null },
     repository: app.cache.repository(issue.repoId),
     unread: false,
+    numbers: numbersOf(issue),
   }));
   const texts = [...WORDS, "draft"].map((text) => ({ kind: "text", text, scopes: ALL_SCOPES }));
   for (const filter of [EVERYTHING, { kind: "flag", flag: "open" }, ...texts]) {
