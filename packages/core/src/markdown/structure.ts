@@ -3,7 +3,7 @@ import type { Env, StateBlock, Token } from "markdown-it";
 import { CELL_LIMIT, ELEMENT_LINE_LIMIT, NESTING_LIMIT } from "./limits";
 import { markdownIt } from "./markdown-it";
 
-/** About how many tokens are found at a time. */
+/** About how many tokens, or lines, are found at a time. */
 const BATCH = 500;
 /** A cell takes three, and its share of its row at most two more. */
 const TABLE_TOKENS = BATCH + 5 * CELL_LIMIT;
@@ -12,8 +12,8 @@ const TABLE_TOKENS = BATCH + 5 * CELL_LIMIT;
 interface Progress {
   /** The first line of the top-level element that is being read. */
   elementLine: number;
-  /** Where the next batch starts. */
-  resumeAt: number;
+  /** The first line of the batch, and after a pause that of the next. */
+  batchLine: number;
   quoteLooks: number;
 }
 
@@ -22,9 +22,11 @@ const progressOf = (state: StateBlock) => state.env.progress as Progress;
 /** Ends a call of the tokenizer between two top-level elements. */
 function pause(state: StateBlock, line: number, end: number): boolean {
   if (state.level > 0) return false;
-  progressOf(state).elementLine = line;
-  if (state.afterReference || state.tokens.length < BATCH) return false;
-  progressOf(state).resumeAt = line;
+  const progress = progressOf(state);
+  progress.elementLine = line;
+  const size = Math.max(state.tokens.length, line - progress.batchLine);
+  if (size < BATCH || state.afterReference) return false;
+  progress.batchLine = line;
   state.line = end;
   return true;
 }
@@ -58,11 +60,10 @@ ruler.before("table", "too_long", tooLong, { alt: ["paragraph", "list", "blockqu
 /** The block tokens of a text, in batches that each end with a whole top-level element. */
 export function* structureOf(source: string, env: Env): Generator<Token[], void> {
   const text = source.replace(/\r\n?/g, "\n").replaceAll("\0", "\ufffd");
-  const progress: Progress = { elementLine: 0, resumeAt: 0, quoteLooks: 0 };
+  const progress: Progress = { elementLine: 0, batchLine: 0, quoteLooks: 0 };
   const state = new markdownIt.block.State(text, markdownIt, Object.assign(env, { progress }), []);
-  while (progress.resumeAt < state.lineMax) {
-    const line = progress.resumeAt;
-    progress.resumeAt = state.lineMax;
+  for (let line = -1; line < progress.batchLine;) {
+    line = progress.batchLine;
     markdownIt.block.tokenize(state, line, state.lineMax);
     yield state.tokens.splice(0).filter(({ type }) => type !== "reference_definition");
   }

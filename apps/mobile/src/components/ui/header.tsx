@@ -14,42 +14,45 @@ interface HeaderProps {
   /** A Back button unless given. */
   left?: ReactNode;
   right?: ReactNode;
-  /** How many buttons the fuller side holds, so that the title stays centred. */
+  /** How many buttons the right side holds, so that the title stays centred. */
   slots?: 1 | 2;
 }
 
 export function Header({ title, subtitle, left, right, slots = 1 }: HeaderProps) {
   return (
     <View style={styles.header}>
-      <View style={styles.left(slots)}>
+      <View style={styles.side(1)}>
         {left ?? <IconButton label="Back" glyph={ArrowLeft} onPress={goBack} />}
       </View>
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
-          style={styles.line}
-        >
-          {title}
-        </Text>
-        {typeof subtitle === "string" ? (
+      <View style={styles.middle}>
+        <View style={styles.counterweight(slots - 1)} />
+        <View style={styles.titles}>
           <Text
-            variant="mono"
-            tone="secondary"
-            ellipsizeMode="middle"
+            role="heading"
+            variant="title"
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
             style={styles.line}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : (
-          subtitle
-        )}
+          {typeof subtitle === "string" ? (
+            <Text
+              variant="mono"
+              tone="secondary"
+              ellipsizeMode="middle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.line}
+            >
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </View>
       </View>
-      <View style={styles.right(slots)}>{right}</View>
+      <View style={[styles.side(slots), styles.right]}>{right}</View>
     </View>
   );
 }
@@ -63,18 +66,11 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.space.gutter - 3,
     paddingVertical: theme.space.sm,
   },
-  // It gives its spare room to a title that needs it.
-  left: (slots: number) => ({
-    flexDirection: "row",
-    width: slots * theme.size.target,
-    minWidth: theme.size.target,
-    flexShrink: 1000,
-  }),
-  right: (slots: number) => ({
-    flexDirection: "row",
-    justifyContent: "flex-end",
-    minWidth: slots * theme.size.target,
-  }),
-  titles: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
+  side: (slots: number) => ({ flexDirection: "row", minWidth: slots * theme.size.target }),
+  right: { justifyContent: "flex-end" },
+  middle: { flex: 1, flexDirection: "row" },
+  // It centres the title, and gives way to one that needs the room.
+  counterweight: (slots: number) => ({ width: slots * theme.size.target, flexShrink: 1 }),
+  titles: { flexGrow: 1, maxWidth: "100%", alignItems: "center" },
   line: { maxWidth: "100%" },
 }));
