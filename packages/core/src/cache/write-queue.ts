@@ -82,6 +82,7 @@ export function openWriteQueue(
       if (!repositories.get(repoId)) await removeIssuesOf(repoId, pace);
     }
     await index.sweep(pace);
+    segments.gather();
   }
 
   enqueue(tidyUp).catch(ignoreRefusal);

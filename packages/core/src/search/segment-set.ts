@@ -47,6 +47,8 @@ const FULL_SIZE = 2000;
 const LEAST_WEIGHT = 32;
 /** A merge must multiply its largest source by this, which bounds how often an issue is copied. */
 const GROWTH = 3;
+/** Enough once in a while, to gather what a burst of writes left: every segment slows a search. */
+const GROWTH_WHEN_GATHERING = 1.25;
 const LEAST_LIVE_SHARE = 0.7;
 
 /** The current rows and index of every cached issue. */
@@ -58,6 +60,7 @@ export class SegmentSet {
   private readonly byId = new Map<number, Member>();
   private readonly repositories = new Map<number, RepositoryDocs>();
   private readonly purged = new Set<number>();
+  private growth = GROWTH;
   private lastId = 0;
 
   find({ repoId, number }: IssueRef): Place | undefined {
@@ -110,6 +113,11 @@ export class SegmentSet {
     this.purged.add(repoId);
   }
 
+  /** Has the next merge leave as few segments as is worth the work. */
+  gather(): void {
+    this.growth = GROWTH_WHEN_GATHERING;
+  }
+
   /** The repositories that the segments hold anything of, in dead documents too. */
   *heldRepoIds(): Work<Set<number>> {
     const ids = new Set<number>();
@@ -125,7 +133,8 @@ export class SegmentSet {
 
   /** Makes one merge, if one is due. Issues may be added and removed meanwhile. */
   async mergeOnce(readPairs: ReadPairs, pace: Pace): Promise<boolean> {
-    const group = dueForMerge(this.members, this.purged);
+    const group = dueForMerge(this.members, this.purged, this.growth);
+    this.growth = GROWTH;
     if (group.length === 0) this.purged.clear();
     else await pace.run(this.merge(group, await Promise.all(group.map(readPairs))));
     return group.length > 0;
@@ -182,7 +191,7 @@ function tally(repository: RepositoryDocs, segment: Segment, doc: number, change
   if (hasFlag(segment, doc, "open")) repository.open += change;
 }
 
-function dueForMerge(members: Member[], purged: Set<number>): Member[] {
+function dueForMerge(members: Member[], purged: Set<number>, growth: number): Member[] {
   const small = members
     .filter(({ liveCount }) => liveCount < FULL_SIZE)
     .sort((a, b) => a.liveCount - b.liveCount);
@@ -190,7 +199,7 @@ function dueForMerge(members: Member[], purged: Set<number>): Member[] {
   let weight = 0;
   for (const [at, { liveCount }] of small.entries()) {
     weight += Math.max(liveCount, LEAST_WEIGHT);
-    if (at > 0 && weight >= GROWTH * Math.max(liveCount, LEAST_WEIGHT)) {
+    if (at > 0 && weight >= growth * Math.max(liveCount, LEAST_WEIGHT)) {
       group = small.slice(0, at + 1);
     }
     // Stopping here keeps the result below `MAX_DOCS`.

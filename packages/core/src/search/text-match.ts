@@ -16,7 +16,7 @@ export interface Term {
   pieces: Piece[];
   /** Empty for a single word. The last come first, since addresses and paths begin alike. */
   pairKeys: number[];
-  /** The pieces that were too common in one segment, and so are not tried in the others. */
+  /** Lone letters, and the pieces that proved too common in one segment to try in the others. */
   common: Set<Piece>;
 }
 
@@ -62,7 +62,7 @@ export function termOf(text: string, scopes: TextScope[]): Term {
     scopes: mask,
     pieces: pieces.slice(0, MAX_PIECES),
     pairKeys: words.length > 1 ? pairKeysOf(words).reverse().slice(0, MAX_PAIR_KEYS) : [],
-    common: new Set(),
+    common: new Set(pieces.filter(({ needle, spreads }) => spreads && needle.trim().length === 1)),
   };
 }
 
