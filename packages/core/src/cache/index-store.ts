@@ -7,7 +7,7 @@ import type { BulkStore } from "../storage/storage";
 import { parseStored } from "./stored-json";
 
 /** An index of any other format is rebuilt, so raise this when segments or folding change. */
-const FORMAT = 3;
+const FORMAT = 4;
 const MANIFEST = "manifest";
 const JOURNAL = "journal";
 /** Segments are spread over instances, since one that grows is rewritten whole. */

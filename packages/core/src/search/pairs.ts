@@ -10,8 +10,8 @@ import { isPunctuation, isSpelled } from "./words";
 export type PairFilters = Int32Array<ArrayBuffer>;
 
 /**
- * Hashes of how a word begins and ends. A pair is filed twice, with a few letters of one word and a
- * single letter of the other, since a phrase may begin or end with only a letter of a word.
+ * Hashes of how a word begins and ends. A pair is filed twice, with three letters of one word and
+ * two of the other, since a phrase may begin or end with only a little of a word.
  */
 export interface Edges {
   shortHead: number;
@@ -22,24 +22,24 @@ export interface Edges {
   bridged: boolean;
 }
 
+const SHORT_EDGE = 2;
 const LONG_EDGE = 3;
 /** Each filter gets at least this many bits for each distinct key, and less than twice as many. */
-const BITS_PER_KEY = 2;
+const BITS_PER_KEY = 2.5;
 
 export function edgesOf(word: string): Edges {
   const { length } = word;
-  const long = Math.min(length, reachOf(word));
+  // Punctuation and ideographs tell enough by the one character next to the gap.
+  const reach = isSpelled(word) ? length : 1;
+  const short = Math.min(reach, SHORT_EDGE);
+  const long = Math.min(reach, LONG_EDGE);
   return {
-    shortHead: hash(1, word, 0, 1),
+    shortHead: hash(1, word, 0, short),
     longHead: hash(2, word, 0, long),
-    shortTail: hash(3, word, length - 1, length),
+    shortTail: hash(3, word, length - short, length),
     longTail: hash(4, word, length - long, length),
     bridged: isPunctuation(word),
   };
-}
-
-function reachOf(word: string): number {
-  return isSpelled(word) ? LONG_EDGE : 1;
 }
 
 function hash(seed: number, word: string, start: number, end: number): number {
@@ -54,15 +54,16 @@ function hash(seed: number, word: string, start: number, end: number): number {
 /** The keys that every text with these words in a row has. The first and last may be cut short. */
 export function pairKeysOf(words: string[]): number[] {
   const edges = words.map(edgesOf);
-  const isWhole = (at: number, outermost: number) =>
-    at !== outermost || words[at]!.length >= reachOf(words[at]!);
+  const shows = (at: number, letters: number) =>
+    (at > 0 && at < words.length - 1) || words[at]!.length >= letters || !isSpelled(words[at]!);
   const keys = new Set<number>();
   for (let right = 1; right < words.length; right++) {
     const lefts = right > 1 && edges[right - 1]!.bridged ? [right - 1, right - 2] : [right - 1];
     for (const left of lefts) {
-      if (isWhole(left, 0)) keys.add(edges[left]!.longTail ^ edges[right]!.shortHead);
-      if (isWhole(right, words.length - 1))
-        keys.add(edges[left]!.shortTail ^ edges[right]!.longHead);
+      const { shortTail, longTail } = edges[left]!;
+      const { shortHead, longHead } = edges[right]!;
+      if (shows(left, LONG_EDGE) && shows(right, SHORT_EDGE)) keys.add(longTail ^ shortHead);
+      if (shows(left, SHORT_EDGE) && shows(right, LONG_EDGE)) keys.add(shortTail ^ longHead);
     }
   }
   return Array.from(keys);
