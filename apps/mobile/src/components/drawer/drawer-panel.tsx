@@ -19,7 +19,7 @@ import { useSavedFilters } from "@/hooks/use-views";
 import { useSession } from "@/state/session";
 
 import { DrawerEntry } from "./drawer-entry";
-import { drawerGroups, findEntries } from "./entries";
+import { drawerEntries } from "./entries";
 
 /** The drawer's slide, with a little to spare. */
 const SLIDE_MS = 400;
@@ -55,22 +55,14 @@ export function DrawerPanel({ onClose }: { onClose: () => void }) {
   );
 }
 
-/** A hook of its own, so that the compiler keeps its result while the search changes. */
-function useGroups() {
+function Entries({ onClose }: { onClose: () => void }) {
   const { settings } = useSession();
+  const [search, setSearch] = useState("");
   const saved = useSavedFilters();
   const repositories = useCacheValue((cache) => cache.repositories());
   const excluded = new Set(useSelector(() => settings.value$.get().excludedRepoIds));
-  return drawerGroups(
-    saved,
-    repositories.filter(({ id }) => !excluded.has(id)),
-  );
-}
-
-function Entries({ onClose }: { onClose: () => void }) {
-  const [search, setSearch] = useState("");
-  const groups = useGroups();
-  const entries = useGradually(findEntries(groups, useDeferredValue(search)), 4);
+  const included = repositories.filter(({ id }) => !excluded.has(id));
+  const entries = useGradually(drawerEntries(saved, included, useDeferredValue(search)), 4);
 
   return (
     <>
