@@ -82,3 +82,22 @@ test("a first sync that cannot start says why, and Retry goes on", async ({ page
   await retry.click();
   await expect(page.getByTestId("issue-row")).toHaveCount(2);
 });
+
+test("a second tab takes the cache over only once it signs in", async ({
+  page,
+  context,
+  launch,
+}) => {
+  const app = await launch(world);
+  const second = await context.newPage();
+  await second.goto(app.url);
+  await second.getByRole("button", { name: "Sign in" }).click();
+  await second.getByTestId("user-code").waitFor();
+  await expect(page.getByTestId("issue-row")).toHaveCount(2);
+
+  app.github.approve();
+  await expect(second.getByTestId("issue-row")).toHaveCount(2);
+  await expect(page.getByRole("button", { name: "Sign in" })).toBeVisible();
+  await second.reload();
+  await expect(second.getByTestId("issue-row")).toHaveCount(2);
+});
