@@ -108,7 +108,10 @@ export interface IssueCache {
 
   /** Sync's place in a repository. The cache forgets it whenever it loses data of that repository. */
   checkpoint(repoId: number): string | undefined;
-  /** Call it in the same tick as reading the checkpoint that it builds on, so that it hides no loss. */
+  /**
+   * It does not wait for other writes. Call it in the same tick as reading the checkpoint that it
+   * builds on, so that it hides no loss.
+   */
   putCheckpoint(repoId: number, checkpoint: string): Promise<void>;
 
   /** A copy older than the cached one is ignored. */

@@ -1,4 +1,4 @@
-import type { IssueRef } from "../contract/issue";
+import { issueKey, type IssueRef } from "../contract/issue";
 import { buildSegment, entriesOf, type Entry } from "../search/build-segment";
 import type { Pace, Work } from "../search/pacer";
 import type { Segment } from "../search/segment";
@@ -20,9 +20,14 @@ interface Current {
   json?: string;
 }
 
-/** Applies changes, at most one for each issue. Those that change nothing cost no write. */
+/** Applies changes, those of one issue in their order. Those that change nothing cost no write. */
 export async function update(stores: Stores, changes: Change[], pace: Pace): Promise<void> {
-  for (const batch of inBatches(changes)) {
+  const listed = changes.filter(({ ref }) => stores.repositories.get(ref.repoId));
+  const joined = Array.from(groupBy(listed, ({ ref }) => issueKey(ref)).values(), (group) => ({
+    ref: group[0]!.ref,
+    apply: (record: IssueRecord) => group.reduce((next, { apply }) => apply(next), record),
+  }));
+  for (const batch of inBatches(joined)) {
     const refs = batch.map(({ ref }) => ref);
     const current = await readCurrent(stores, refs, pace);
     const { writes, entries } = await pace.run(prepare(batch, current));

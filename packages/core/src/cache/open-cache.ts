@@ -1,14 +1,14 @@
 import { observable } from "@legendapp/state";
 
 import type { Clock } from "../clock";
-import { issueKey, type IssueRef } from "../contract/issue";
+import { type IssueRef } from "../contract/issue";
 import { foldText } from "../search/fold";
 import { createPacer, type Pace } from "../search/pacer";
 import { count, search, type Searchable, type TextRequest } from "../search/search";
 import { SegmentSet, type ReadPairs } from "../search/segment-set";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
 import type { IssueCache } from "./cache";
-import { readCurrent, remove, update, type Change } from "./commit";
+import { readCurrent, remove } from "./commit";
 import { forgetFirstScreen } from "./first-screen";
 import { groupBy } from "./group-by";
 import { openIndexStore } from "./index-store";
@@ -67,18 +67,6 @@ export function openCache(options: CacheOptions): IssueCache {
     return place && holdsIssue(place) && repositories.get(ref.repoId) ? place : undefined;
   }
 
-  /** Changes of the same issue are applied in their order. */
-  function change(changes: Change[]): Promise<void> {
-    return queue.enqueue((pace) => {
-      const listed = changes.filter(({ ref }) => repositories.get(ref.repoId));
-      const joined = Array.from(groupBy(listed, ({ ref }) => issueKey(ref)).values(), (group) => ({
-        ref: group[0]!.ref,
-        apply: (record: IssueRecord) => group.reduce((next, { apply }) => apply(next), record),
-      }));
-      return update(stores, joined, pace);
-    });
-  }
-
   async function readRecord(ref: IssueRef): Promise<IssueRecord | undefined> {
     if (queue.isClosed() || !segments.find(ref)) return undefined;
     const record = parseStored<IssueRecord>((await shards.readRecords([ref], pacer.begin()))[0]);
@@ -130,14 +118,20 @@ export function openCache(options: CacheOptions): IssueCache {
     issueCounts: (repoId) => segments.counts(repoId),
 
     checkpoint: repositories.checkpoint,
-    putCheckpoint: (repoId, checkpoint) =>
-      queue.enqueue(repositories.prepareCheckpoint(repoId, checkpoint)),
+    async putCheckpoint(repoId, checkpoint) {
+      // Not queued, or every walk would wait for the others' pages before it asked for its next.
+      const write = repositories.prepareCheckpoint(repoId, checkpoint);
+      await queue.ready;
+      if (!queue.isClosed()) write();
+    },
 
     putIssues: (issues) =>
-      change(issues.map((issue) => ({ ref: issue, apply: (record) => withIssue(record, issue) }))),
+      queue.change(
+        issues.map((issue) => ({ ref: issue, apply: (record) => withIssue(record, issue) })),
+      ),
     removeIssues: (refs) => queue.enqueue((pace) => remove(stores, refs, pace)),
     putComments: (repoId, comments) =>
-      change(
+      queue.change(
         Array.from(
           groupBy(comments, (comment) => comment.issueNumber),
           ([number, added]) => ({
@@ -147,14 +141,14 @@ export function openCache(options: CacheOptions): IssueCache {
         ),
       ),
     replaceComments: (ref, replace) =>
-      change([
+      queue.change([
         {
           ref,
           apply: (record) => withComments({ ...record, comments: [] }, replace(record.comments)),
         },
       ]),
     putFacts: (entries, time) =>
-      change(
+      queue.change(
         entries.map((entry) => ({
           ref: entry.ref,
           apply: (record) => withFacts(record, entry, time),

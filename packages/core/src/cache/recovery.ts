@@ -19,7 +19,7 @@ export interface Stores {
 }
 
 /** How many issues are read, indexed and committed together. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 400;
 
 export function inBatches<Item>(items: Item[]): Item[][] {
   return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batch) =>

@@ -1,6 +1,6 @@
 import { AbortedError, type Pace, type Pacer } from "../search/pacer";
 import type { SmallStore } from "../storage/storage";
-import { remove } from "./commit";
+import { remove, update, type Change } from "./commit";
 import { load, repairShard, type Stores } from "./recovery";
 
 /** Opening a shard reads all of it, so each launch checks only this many, in rotation. */
@@ -17,6 +17,8 @@ export function openWriteQueue(
   const { repositories, segments, shards, index } = stores;
   const closing = { aborted: false };
   let loaded = false;
+  /** The last write in the queue, if it is of changes and has not begun. */
+  let waiting: { changes: Change[]; done: Promise<void> } | undefined;
   let merging: Promise<void> | undefined;
 
   const loading = load(stores, pacer.begin(closing)).then((unsaved) => {
@@ -28,6 +30,7 @@ export function openWriteQueue(
 
   function enqueue(write: (pace: Pace) => Promise<void> | void): Promise<void> {
     if (closing.aborted) return Promise.resolve();
+    waiting = undefined;
     const done = last.then(async () => {
       await ready;
       if (!loaded) return;
@@ -40,6 +43,21 @@ export function openWriteQueue(
     });
     last = done.catch(ignoreRefusal);
     return done;
+  }
+
+  /** Changes that wait together are committed together, which costs far less than one by one. */
+  function change(changes: Change[]): Promise<void> {
+    if (closing.aborted) return Promise.resolve();
+    if (!waiting) {
+      const group = { changes: [], done: Promise.resolve() };
+      group.done = enqueue((pace) => {
+        if (waiting === group) waiting = undefined;
+        return update(stores, group.changes, pace);
+      });
+      waiting = group;
+    }
+    waiting.changes = waiting.changes.concat(changes);
+    return waiting.done;
   }
 
   /** Beside the queue, since a large merge would hold a write up for a second. */
@@ -90,6 +108,7 @@ export function openWriteQueue(
   return {
     ready,
     enqueue,
+    change,
     removeIssuesOf,
     isClosed: () => closing.aborted,
     async close() {

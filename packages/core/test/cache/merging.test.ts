@@ -45,3 +45,18 @@ test("merges go on after one read of the pair filters has failed", async () => {
   await drained();
   expect(memory.values().filter(({ key }) => key.endsWith(".numbers")).length).toBeLessThan(5);
 });
+
+test("writes that wait together make one commit, but never pass a removal between them", async () => {
+  const { cache, storage } = await cacheOf([]);
+  await drained();
+  const before = storage.writeCount;
+  await Promise.all(range(20).map((number) => cache.putIssues([issue(number)])));
+  expect(storage.writeCount - before).toBeLessThan(20 * 3);
+
+  await Promise.all([
+    cache.putIssues([issue(21), issue(22)]),
+    cache.removeIssues([issue(21), issue(22)]),
+    cache.putIssues([issue(22)]),
+  ]);
+  expect([cache.row(issue(21)), cache.row(issue(22))?.number]).toEqual([undefined, 22]);
+});
