@@ -36,7 +36,7 @@ function plainForm(letter: string): string {
 }
 
 /** `foldText` with white space left as it is. */
-export function foldLetters(text: string): string {
+function foldLetters(text: string): string {
   return text.toLowerCase().replace(VARIANTS, plainForm);
 }
 

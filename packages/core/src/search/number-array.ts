@@ -5,7 +5,7 @@ export const ARRAY_TYPES = [Uint8Array, Uint16Array, Uint32Array, Float64Array];
 export type NumberArray = Uint8Array | Uint16Array | Uint32Array | Float64Array;
 
 /** The smallest array that can hold whole numbers from 0 to `max`. */
-export function arrayFor(length: number, max: number): NumberArray {
+function arrayFor(length: number, max: number): NumberArray {
   return new (max < 1 << 8 ? Uint8Array : max < 1 << 16 ? Uint16Array : Uint32Array)(length);
 }
 

@@ -1,12 +1,13 @@
 import type { TextScope } from "../query/filter";
 import { allBits, both, clearBit, countBits, noBits, setBit, type Bits } from "./bits";
+import { termsWithPiece } from "./find-piece";
 import { foldTerm } from "./fold";
 import { segmentMemo } from "./memo";
 import type { Work } from "./pacer";
 import { pairKeysOf, sieve, type PairFilters } from "./pairs";
 import type { Segment } from "./segment";
-import { addDocs, ANY_SCOPE, findTerms, SCOPE_BITS, type TermTable } from "./term-table";
-import { NON_ASCII_SECTION, piecesOf, wordsOf, type Piece } from "./words";
+import { addDocs, ANY_SCOPE, SCOPE_BITS } from "./term-table";
+import { piecesOf, wordsOf, type Piece } from "./words";
 
 export interface Term {
   key: string;
@@ -32,24 +33,11 @@ export interface TextMatch {
   unsieved: boolean;
 }
 
-/** A walk through the sections of the dictionary that may hold a piece. */
-interface Finding {
-  terms: number[];
-  section: number;
-  cost: number;
-  /** Another piece has narrowed the search already, so even a walk that finds little may be too dear. */
-  optional: boolean;
-}
-
 /** More than this many rule out little more. */
 const MAX_PIECES = 10;
 const MAX_PAIR_KEYS = 32;
-/** What finding a term and reading a text cost, counted in postings. */
-const TERM_COST = 12;
+/** What reading a text costs, counted in postings. */
 const READ_COST = 300;
-/** This many characters of the dictionary are searched in the time of one posting. */
-const CHARACTERS_PER_POSTING = 30;
-const SECTIONS_IN_A_STEP = 128;
 
 export function termOf(text: string, scopes: TextScope[]): Term {
   const folded = foldTerm(text);
@@ -113,63 +101,16 @@ export function sieveMatch(match: TextMatch, filters: PairFilters): void {
 
 /** Gives up, and returns false, if it would cost more than `budget`. */
 function* lookUp({ words, size }: Segment, match: TextMatch, piece: Piece, budget: number) {
-  const optional = match.deferred.length < match.term.pieces.length;
-  const finding: Finding = { terms: [], section: piece.section, cost: 0, optional };
-  while (findMore(words, piece, finding, budget)) yield;
-  if (finding.cost > budget) return false;
+  const narrowed = match.deferred.length < match.term.pieces.length;
+  const terms = yield* termsWithPiece(words, piece, budget, narrowed);
+  if (!terms) return false;
 
   const docs = noBits(size);
-  yield* addDocs(words, finding.terms, match.term.scopes, docs);
+  yield* addDocs(words, terms, match.term.scopes, docs);
   match.deferred = match.deferred.filter((other) => other !== piece);
   if (match.term.pieces.length === 1) match.sure = match.maybe = docs;
   else match.maybe = both(match.maybe, docs);
   return true;
-}
-
-/** Goes on through the piece's sections for one step. Returns whether there is more to do. */
-function findMore(
-  table: TermTable,
-  { needle, section: own, spreads }: Piece,
-  finding: Finding,
-  budget: number,
-): boolean {
-  const { sections } = table;
-  const end = spreads ? NON_ASCII_SECTION : own + 1;
-  let { section } = finding;
-  let characters = 0;
-  for (let left = SECTIONS_IN_A_STEP; left > 0 && section < end; left--) {
-    const text = sections[section]!;
-    if (text !== "") {
-      characters += text.length;
-      if (text.includes(needle) && !takeTerms(table, section, needle, finding, budget))
-        return false;
-    }
-    section = (section + 1) | own;
-  }
-  if (finding.optional) finding.cost += characters / CHARACTERS_PER_POSTING;
-  finding.section = section;
-  return section < end && finding.cost <= budget;
-}
-
-/** Returns whether the cost is still within the budget. */
-function takeTerms(
-  table: TermTable,
-  section: number,
-  needle: string,
-  finding: Finding,
-  budget: number,
-) {
-  const { postingStarts } = table;
-  const { terms } = finding;
-  let { cost } = finding;
-  let counted = terms.length;
-  findTerms(table, section, needle, terms, budget / TERM_COST + 1);
-  for (; counted < terms.length; counted++) {
-    const term = terms[counted]!;
-    cost += TERM_COST + postingStarts[term + 1]! - postingStarts[term]!;
-  }
-  finding.cost = cost;
-  return cost <= budget;
 }
 
 /** Settles one document from its folded title, body and comments, given a line each. */
