@@ -44,6 +44,8 @@ const checkpointSchema = z.object({
   feedReadAt: z.number().nullable(),
   feedWalk: z.object({ startedAt: z.number(), spans: z.array(spanSchema) }).nullable(),
 
+  /** Numbers of issues that came from elsewhere, with comments that the feed may have passed. */
+  movedIn: z.array(z.number()).default([]),
   countsDue: z.boolean(),
   /** By issue number, the count mismatches that fetching the thread did not resolve. */
   mismatches: z.record(z.string(), z.string()),
@@ -62,6 +64,7 @@ const UNVISITED: Checkpoint = {
   feedEtag: null,
   feedReadAt: null,
   feedWalk: null,
+  movedIn: [],
   countsDue: false,
   mismatches: {},
 };

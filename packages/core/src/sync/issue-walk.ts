@@ -40,6 +40,7 @@ export async function walkIssues(
 
     const first = progress === null;
     if (first) cache.readMarks.setBaseline(repoId, serverTime);
+    await noteMovedIn(context, start, data.items);
     await cache.putIssues(data.items);
 
     const times = data.items.map((issue) => Date.parse(issue.updatedAt));
@@ -62,6 +63,19 @@ export async function walkIssues(
     page = data.next ?? undefined;
     onPage();
   } while (page);
+}
+
+/** Comes before the issues are stored, since nothing tells them from the others afterwards. */
+async function noteMovedIn(context: VisitContext, start: Checkpoint, issues: Issue[]) {
+  const { repoId, cache, checkpoints } = context;
+  const feedTime = start.feedWalk?.startedAt ?? start.feedCursor;
+  if (start.listedAt === null || feedTime === null) return;
+  const numbers = issues
+    .filter((issue) => issue.commentCount > 0 && Date.parse(issue.createdAt) < feedTime)
+    .filter((issue) => !cache.digest(issue))
+    .map((issue) => issue.number);
+  if (numbers.length === 0) return;
+  await checkpoints.update(repoId, ({ movedIn }) => ({ movedIn: [...movedIn, ...numbers] }));
 }
 
 function mayHaveComments({ items, next }: Page<Issue>): boolean {

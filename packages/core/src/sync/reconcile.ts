@@ -34,9 +34,13 @@ function lookUpMissing(context: VisitContext): Promise<void> {
 /** GitHub's count is wrong for good on some issues, so each distinct mismatch is tried once. */
 async function resolveMismatches(context: VisitContext): Promise<void> {
   const { repoId, cache, checkpoints, commentsApi } = context;
-  const known = checkpoints.get(repoId).mismatches;
+  const { mismatches: known, movedIn } = checkpoints.get(repoId);
+  // Their counts prove nothing: a deleted comment can make up for one that the feed passed.
+  const unproven = new Set(movedIn);
   const suspects = (await cache.digests(repoId)).filter(
-    (digest) => mismatchOf(digest, digest.cachedCommentCount) !== known[digest.number],
+    (digest) =>
+      unproven.has(digest.number) ||
+      mismatchOf(digest, digest.cachedCommentCount) !== known[digest.number],
   );
 
   return eachLimited(suspects, MAX_IN_FLIGHT, async (digest) => {
@@ -48,9 +52,13 @@ async function resolveMismatches(context: VisitContext): Promise<void> {
       throw error;
     });
     const left = mismatchOf(digest, count);
-    await checkpoints.update(repoId, ({ mismatches: { [number]: _tried, ...others } }) => ({
-      mismatches: left === undefined ? others : { ...others, [number]: left },
-    }));
+    await checkpoints.update(repoId, (current) => {
+      const { [number]: _tried, ...others } = current.mismatches;
+      return {
+        mismatches: left === undefined ? others : { ...others, [number]: left },
+        movedIn: current.movedIn.filter((other) => other !== number),
+      };
+    });
   });
 }
 

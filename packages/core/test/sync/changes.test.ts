@@ -165,6 +165,22 @@ describe("a comment count that differs from the cache's", () => {
     expect(await inCache(app, [1])).toEqual(onGitHub(app, [1]));
   });
 
+  test("brings them also when a deleted comment makes the counts agree", async () => {
+    const app = await idle({
+      repos: [repository("acme/a", { comments: 10 }), repository("acme/b", { comments: 2 })],
+    });
+    const [{ id }] = app.github.issue(2, 1).comments;
+    app.github.editComment(2, id, "Recent enough for the feed");
+    app.github.addComment(1, 1, "A reason to read the feed");
+    app.github.before({ match: "issues/comments", times: 1 }, () =>
+      app.github.transferIssue(2, 1, 1),
+    );
+    await app.sync();
+    app.github.deleteComment(1, id);
+    await app.sync();
+    expect(await inCache(app, [1])).toEqual(onGitHub(app, [1]));
+  });
+
   test("is tried only once when it never resolves", async () => {
     const app = await idle({
       repos: [{ name: "acme/a", issues: [{ comments: ["One"], commentCount: 2 }] }],
