@@ -3,7 +3,7 @@ import { tokenize } from "./tokens";
 
 /** A list or search page of the website, or the end of its address. */
 const SEARCH_PAGE =
-  /^(?:https?:\/\/)?(?:(?:www\.)?github\.com)?(?:\/(?:issues|pulls)(?:\/\w+)?|\/search|\/([\w.-]+\/[\w.-]+)\/(?:issues|pulls|search))?\/?\?(\S+)$/i;
+  /^(?:https?:\/\/)?(?:(?:www\.)?github\.com)?(?:\/(?:issues|pulls)(?:\/[\w-]+)?|\/search|\/([\w.-]+\/[\w.-]+)\/(?:issues|pulls|search))?\/?\?(\S+)$/i;
 /** `is%3Aopen` or `is:open+label:bug`, as they stand after `q=`. */
 const ENCODED = /^(?:q=)?[a-z-]+(?:%3A|:[^"“]*\+-?[a-z-]+:)/i;
 
@@ -27,10 +27,12 @@ function searchOfPage(address: string): string | undefined {
   const [, repoName, parameters = ""] = SEARCH_PAGE.exec(address) ?? [];
   const query = parameter(parameters, "q");
   if (!query) return undefined;
+  const state = parameter(parameters, "state");
   const sort = parameter(parameters, "s");
   return [
     repoName && `repo:${repoName}`,
     parameter(parameters, "type") === "pullrequests" && "is:pr",
+    state && `state:${state}`,
     holds(query, "or") ? `(${query})` : query,
     sort && `sort:${sort}-${parameter(parameters, "o") || "desc"}`,
   ]

@@ -50,16 +50,23 @@ function refuseTooLong({ length }: string): void {
  * GitHub has read a space between places as OR and as AND. Only OR is of use in `org:a repo:b/c`,
  * and only AND in `org:a repo:a/b`.
  */
-function joinFamily(members: Filter[]): Filter {
+function joinFamily(members: Filter[], notify: (notice: string) => void): Filter {
   const either = anyOf(members);
   if (members.length < 2 || either.kind !== "or") return either;
-  const names = either.items.filter((it) => it.kind === "name");
-  const owners = names.filter(({ field }) => field === "owner");
-  const repositories = names.filter(({ field }) => field === "repo");
-  const overlap = repositories.some((repository) =>
-    owners.some(({ name }) => foldTerm(repository.name).startsWith(`${foldTerm(name)}/`)),
+  const places = either.items.filter((it) => it.kind === "name");
+  const owners = places.filter(({ field }) => field === "owner");
+  const repositories = places.filter(({ field }) => field === "repo");
+  const paired = repositories.flatMap((repository) =>
+    owners.flatMap((owner) =>
+      foldTerm(repository.name).startsWith(`${foldTerm(owner.name)}/`) ? [owner, repository] : [],
+    ),
   );
-  return overlap ? allOf([anyOf(owners), anyOf(repositories)]) : either;
+  if (paired.length === 0) return either;
+  const unpaired = places.find((place) => !paired.includes(place));
+  if (unpaired) {
+    notify(`“${unpaired.name}” is left out, as owner and repository must both match. OR adds it.`);
+  }
+  return allOf([anyOf(owners), anyOf(repositories)]);
 }
 
 const isPresent = <Item>(item: Item | null): item is Item => item !== null;
@@ -125,7 +132,8 @@ class Parser {
       alternatives.push(filter);
       if (family) families.set(family, alternatives);
     }
-    return required.length > 0 ? allOf(required.map(joinFamily)) : null;
+    const joined = required.map((members) => joinFamily(members, (notice) => this.notify(notice)));
+    return joined.length > 0 ? allOf(joined) : null;
   }
 
   private term({ body, negated }: Term, scopes: TextScope[]): Filter | null {

@@ -15,6 +15,8 @@ test.each([
     "https://github.com/search?q=%E5%B4%A9%E6%BA%83&type=pullrequests&s=created&o=asc",
     "is:pr 崩溃 sort:created-asc",
   ],
+  ["github.com/pulls/review-requested?q=is%3Aopen", "is:open"],
+  ["https://github.com/search?q=crash&state=closed", "state:closed crash"],
   ["/issues?q=state:open+is:issue", "state:open is:issue"],
   ["-label%3Abug+is%3Aopen", "-label:bug is:open"],
   ["label:bug,bugfix+-is:open", "label:bug,bugfix -is:open"],

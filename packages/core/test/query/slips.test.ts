@@ -17,6 +17,8 @@ test.each([
   ["crash not is:open", "“not” is searched as text"],
   ["label:bug, bugfix", "A list has no space"],
   ["comments:>1,500", "Write a number without commas"],
+  ["org:acme repo:acme/tool repo:zed/tool", "“zed/tool” is left out"],
+  ["org:acme org:zed repo:acme/tool", "“zed” is left out"],
   ["label: bug lable:bug", /“label:” is left out.*“lable:” is not/],
 ])("%s is not misread in silence", (query, notice) => {
   expect(parse(query).notice).toMatch(notice);
@@ -27,6 +29,7 @@ test.each([
   "is:open does not start or stop",
   "search and replace is:open",
   'is:open, label:bug "lable:bug"',
+  "org:acme repo:acme/tool",
   "number:1,500 comments:1,2",
 ])("%s draws no remark", (query) => {
   expect(parse(query).notice).toBe("");
