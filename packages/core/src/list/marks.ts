@@ -5,7 +5,7 @@ import type { Criteria } from "../views/list-view";
 import { resolveView } from "../views/resolve";
 import { firstRefs } from "./order";
 
-const MARKS_AT_ONCE = 2000;
+const MARKS_AT_ONCE = 1000;
 
 /** Marks every match of a view, and resolves to how many of them changed. */
 export async function markAll(
@@ -15,8 +15,10 @@ export async function markAll(
 ): Promise<number> {
   const { cache, clock } = session;
   await cache.ready;
+  const { filter } = resolveView(view, session);
   const unmarked = mark === "read" ? flag("unread") : not(flag("unread"));
-  const filter = allOf([resolveView(view, session).filter, unmarked]);
+  const changed = await cache.count(allOf([filter, unmarked]));
+  // Read ones too, since a change that they show would make them unread when its facts arrive.
   const results = await cache.search(filter, DEFAULT_SORT);
   await results.finish();
 
@@ -27,5 +29,5 @@ export async function markAll(
     if (mark === "read") cache.readMarks.markRead(slice);
     else cache.readMarks.markUnread(slice);
   }
-  return refs.length;
+  return changed;
 }

@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 
 import { MINUTE } from "../../src/clock";
+import { markAll } from "../../src/list/marks";
+import { viewOfScope } from "../../src/views/list-view";
 import { syncedHarness } from "../support/harness";
 
 const ISSUE = { repoId: 1, number: 1 };
@@ -66,6 +68,16 @@ test("a change that was read before its facts came stays read, and the next one 
 
   await edit(ISSUE, { state: "open" }, "ana");
   expect(unread()).toBe(true);
+});
+
+test("marking all read covers the changes that wait for their facts", async () => {
+  const { app, edit, unread } = await synced();
+  const recover = app.github.fail({ match: "/graphql", status: 502, times: Infinity });
+  await edit(ISSUE, { state: "closed" }, "ana");
+  expect(await markAll(app.session, viewOfScope("all"), "read")).toBe(0);
+  recover();
+  await app.sync();
+  expect([app.cache.missingFactsCount(), unread()]).toEqual([0, false]);
 });
 
 test("reading an issue does not cover a comment that has yet to arrive", async () => {
