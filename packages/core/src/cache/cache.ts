@@ -43,6 +43,8 @@ export interface IssueDigest extends IssueRef {
   cachedCommentCount: number;
   /** When the item's facts were stored; null if never, or if the item changed since. */
   factsAt: number | null;
+  /** Those facts include its projects. */
+  hasProjects: boolean;
 }
 
 /** The matches of one search, in the order they had when it ran. Later writes never reorder them. */
@@ -51,8 +53,6 @@ export interface SearchResults {
   readonly length: number;
   readonly complete: boolean;
   refAt(position: number): IssueRef;
-  /** -1 when the issue is not among the matches known so far. */
-  positionOf(ref: IssueRef): number;
   /** Resolves once `length` is exact, working in slices that never block a frame. */
   finish(): Promise<void>;
 }
@@ -87,6 +87,8 @@ export interface IssueCache {
   readonly revision$: ObservableReadable<number>;
   /** Resolves when rows and index are loaded. The synchronous reads of issues need it. */
   readonly ready: Promise<void>;
+  /** While `ready` waits for a lost or outdated index to be rebuilt, the share that is done. */
+  readonly rebuilt$: ObservableReadable<number | null>;
   readonly readMarks: ReadMarks;
   /** Small re-fetchable values that go with the cache: emoji, labels, the first screen. */
   readonly extras: SmallStore;
@@ -127,8 +129,8 @@ export interface IssueCache {
   digest(ref: IssueRef): IssueDigest | undefined;
   digests(repoId: number): Promise<IssueDigest[]>;
   thread(ref: IssueRef): Promise<Thread | undefined>;
-  /** How many searchable items have never had their facts stored. */
-  missingFactsCount(): number;
+  /** How many searchable items have no facts, or have changed since they were fetched. */
+  missingFactsCount(withProjects?: boolean): number;
 
   /** Resolves once the first 30 matches are known. An aborted search rejects, as does its `finish`. */
   search(filter: Filter, sort: Sort, signal?: AbortSignal): Promise<SearchResults>;

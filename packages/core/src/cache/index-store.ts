@@ -7,7 +7,7 @@ import type { BulkStore } from "../storage/storage";
 import { parseStored } from "./stored-json";
 
 /** An index of any other format is rebuilt, so raise this when segments or folding change. */
-const FORMAT = 4;
+const FORMAT = 5;
 const MANIFEST = "manifest";
 const JOURNAL = "journal";
 /** Segments are spread over instances, since one that grows is rewritten whole. */
@@ -16,6 +16,8 @@ const INSTANCE_COUNT = 16;
 interface Manifest {
   format: number;
   members: { id: number; live: number[] }[];
+  /** The shards that a rebuild has yet to reach. */
+  unindexed: number[];
 }
 
 export type IndexStore = ReturnType<typeof openIndexStore>;
@@ -39,8 +41,8 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
   }
 
   return {
-    /** Returns the journal's issues, or undefined when there is no whole index to load. */
-    async load(pace: Pace): Promise<IssueRef[] | undefined> {
+    /** Returns what is still to be indexed, or undefined when there is no sound index to load. */
+    async load(pace: Pace): Promise<{ journal: IssueRef[]; unindexed: number[] } | undefined> {
       const [storedManifest, storedJournal = "[]"] = await index.read([MANIFEST, JOURNAL]);
       const manifest = parseStored<Manifest>(storedManifest);
       const refs = parseStored<IssueRef[]>(storedJournal);
@@ -59,7 +61,7 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
         storedIds.add(id);
       }
       remember(refs);
-      return refs;
+      return { journal: refs, unindexed: manifest.unindexed };
     },
 
     async readPairs({ id, segment }: Member) {
@@ -77,7 +79,7 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
     },
 
     /** The segments must agree with the records when this is called. */
-    async save(pace: Pace) {
+    async save(pace: Pace, unindexed: number[] = []) {
       const members = segments.members.map(({ id, segment, live }) => ({ id, segment, live }));
       for (const { id, segment } of members) {
         if (storedIds.has(id)) continue;
@@ -93,6 +95,7 @@ export function openIndexStore(bulk: (name: string) => BulkStore, segments: Segm
       const manifest: Manifest = {
         format: FORMAT,
         members: members.map(({ id, live }) => ({ id, live: Array.from(live) })),
+        unindexed,
       };
       await index.write([
         [MANIFEST, JSON.stringify(manifest)],

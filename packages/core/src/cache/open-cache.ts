@@ -5,7 +5,7 @@ import { type IssueRef } from "../contract/issue";
 import { foldText } from "../search/fold";
 import { createPacer, type Pace } from "../search/pacer";
 import { count, search, type Searchable, type TextRequest } from "../search/search";
-import { SegmentSet, type ReadPairs } from "../search/segment-set";
+import { SegmentSet } from "../search/segment-set";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
 import type { IssueCache } from "./cache";
 import { readCurrent, remove } from "./commit";
@@ -36,13 +36,16 @@ export interface CacheOptions {
 /** Returns at once; rows and index load in the background, until `ready`. */
 export function openCache(options: CacheOptions): IssueCache {
   const { storage, prefix, userStore, viewerLogin, clock } = options;
-  const bulk = (name: string) => storage.bulk(prefix + name);
-  const catalog = storage.small(`${prefix}catalog`);
+  // Unlike `queue.isClosed`, this lets the last write through.
+  let released = false;
+  const bulk = (name: string) => bulkWhileOpen(storage.bulk(prefix + name), () => released);
+  const catalog = whileOpen(storage.small(`${prefix}catalog`), () => released);
   const repositories = openRepositoryList(catalog);
   const shards = openShards(bulk, catalog);
   const segments = new SegmentSet();
   const index = openIndexStore(bulk, segments);
-  const stores: Stores = { repositories, shards, segments, index, viewerLogin };
+  const rebuilt$ = observable<number | null>(null);
+  const stores: Stores = { repositories, shards, segments, index, viewerLogin, rebuilt$ };
 
   const revision$ = observable(0);
   let lateCounts = 0;
@@ -57,8 +60,7 @@ export function openCache(options: CacheOptions): IssueCache {
     );
   };
   const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, publish);
-  const readPairs: ReadPairs = async (member) =>
-    queue.isClosed() ? undefined : index.readPairs(member);
+  const { readPairs } = index;
   const source: Searchable = { repositories, marks, segments, pacer, readTexts, readPairs };
   const extras = whileOpen(storage.small(`${prefix}extras`), queue.isClosed);
 
@@ -78,7 +80,7 @@ export function openCache(options: CacheOptions): IssueCache {
   }
 
   async function readTexts(requests: TextRequest[], pace: Pace) {
-    const texts = queue.isClosed() ? [] : await shards.readTexts(requests, pace);
+    const texts = await shards.readTexts(requests, pace);
     for (let at = 0; at < requests.length; at++) {
       if (texts[at] !== undefined) continue;
       const record = await readRecord(requests[at]!);
@@ -90,9 +92,10 @@ export function openCache(options: CacheOptions): IssueCache {
   return {
     revision$,
     ready: queue.ready,
+    rebuilt$,
     readMarks: marks.readMarks,
     extras,
-    documents: bulkWhileOpen(() => bulk("documents"), queue.isClosed),
+    documents: bulkWhileOpen(bulk("documents"), queue.isClosed),
 
     repositories: repositories.all,
     repository: repositories.get,
@@ -180,6 +183,6 @@ export function openCache(options: CacheOptions): IssueCache {
       publish();
     }),
 
-    close: queue.close,
+    close: () => queue.close().finally(() => (released = true)),
   };
 }

@@ -55,7 +55,14 @@ export function withComments(record: IssueRecord, comments: Comment[]): IssueRec
 export function withFacts(record: IssueRecord, entry: FactsEntry, time: number): IssueRecord {
   if (!record.issue) return record;
   const { facts, askedAt = record.issue.updatedAt } = entry;
-  return { ...record, facts, factsAt: time, factsStale: askedAt !== record.issue.updatedAt };
+  const factsStale = askedAt !== record.issue.updatedAt;
+  // Most refreshes find nothing new, and a write would index all of the issue's text again.
+  const isKnown = hasCurrentFacts(record) && JSON.stringify(facts) === JSON.stringify(record.facts);
+  return isKnown ? record : { ...record, facts, factsAt: time, factsStale };
+}
+
+export function hasCurrentFacts({ factsAt, factsStale }: IssueRecord): boolean {
+  return factsAt !== null && !factsStale;
 }
 
 /** The title, the body, then each comment. */

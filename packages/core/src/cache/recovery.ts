@@ -1,7 +1,10 @@
+import type { Observable } from "@legendapp/state";
+
 import { issueKey, type IssueRef } from "../contract/issue";
 import { buildSegment, entriesOf } from "../search/build-segment";
 import type { Pace, Work } from "../search/pacer";
 import type { SegmentSet } from "../search/segment-set";
+import { StorageFullError } from "../storage/storage";
 import { groupBy } from "./group-by";
 import type { IndexStore } from "./index-store";
 import type { IssueRecord } from "./record";
@@ -16,6 +19,7 @@ export interface Stores {
   segments: SegmentSet;
   index: IndexStore;
   viewerLogin: string;
+  rebuilt$: Observable<number | null>;
 }
 
 /** How many issues are read, indexed and committed together. */
@@ -30,28 +34,33 @@ export function inBatches<Item>(items: Item[]): Item[][] {
 /** Fills the segments from what is stored. Returns whether the stored index needs saving. */
 export async function load(stores: Stores, pace: Pace): Promise<boolean> {
   const { index, shards } = stores;
-  const journal = await index.load(pace);
-  if (!journal) return rebuild(stores, pace);
+  const stored = await index.load(pace);
+  if (!stored) await index.abandon();
+  const { journal, unindexed } = stored ?? { journal: [], unindexed: shards.inUse() };
 
   for (const shard of new Set(journal.map(shardOf))) {
     // Else a record that went with its shard would pass for one that was being removed.
     if (!(await shards.isSealed(shard))) await dropMissing(stores, shard, pace);
   }
   await reindex(stores, journal, pace);
-  return journal.length > 0;
+  await rebuild(stores, unindexed, pace).finally(() => stores.rebuilt$.set(null));
+  return journal.length + unindexed.length > 0;
 }
 
-async function rebuild(stores: Stores, pace: Pace): Promise<boolean> {
-  const { index, shards, segments, repositories } = stores;
-  await index.abandon();
-  for (const shard of shards.inUse()) {
+/** It takes minutes in a large cache, so each shard is saved, and the next launch goes on from there. */
+async function rebuild(stores: Stores, unindexed: number[], pace: Pace): Promise<void> {
+  const { index, shards, repositories, rebuilt$ } = stores;
+  for (const [at, shard] of unindexed.entries()) {
+    rebuilt$.set(1 - (unindexed.length - at) / Math.max(shards.inUse().length, unindexed.length));
     if (!(await shards.isSealed(shard))) {
       // Only the index could have told whose issues the shard held.
       for (const { id } of repositories.all()) repositories.forgetCheckpoint(id);
     }
     await reindex(stores, await shards.refsIn(shard), pace);
+    await index.save(pace, unindexed.slice(at + 1)).catch((error) => {
+      if (!(error instanceof StorageFullError)) throw error;
+    });
   }
-  return segments.members.length > 0;
 }
 
 /** Makes the segments agree with the stored records of these issues. */

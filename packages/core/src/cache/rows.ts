@@ -44,6 +44,7 @@ export function digestAt({ member: { segment }, doc }: Place): IssueDigest {
     commentCount: columns.comments[doc]!,
     cachedCommentCount: columns.cachedComments[doc]!,
     factsAt: Number.isNaN(columns.factsAt[doc]) ? null : columns.factsAt[doc]!,
+    hasProjects: hasFlag(segment, doc, "hasProjects"),
   };
 }
 

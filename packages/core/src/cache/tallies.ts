@@ -90,10 +90,10 @@ export function openTallies(
       if (fields?.entries !== entries) fields = { entries, names: fieldNamesOf(entries) };
       return fields.names;
     },
-    missingFactsCount() {
-      const hadFacts = byFlag("hadFacts");
+    missingFactsCount(withProjects) {
+      const known = byFlag(withProjects ? "hasProjects" : "hasFacts");
       return segments.members.reduce((sum, member) => {
-        const docs = without(runAtOnce(searchable(member)), runAtOnce(hadFacts(member.segment)));
+        const docs = without(runAtOnce(searchable(member)), runAtOnce(known(member.segment)));
         return sum + countBits(docs);
       }, 0);
     },

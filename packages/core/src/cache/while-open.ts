@@ -10,10 +10,10 @@ export function whileOpen(store: SmallStore, isClosed: () => boolean): SmallStor
   };
 }
 
-export function bulkWhileOpen(open: () => BulkStore, isClosed: () => boolean): BulkStore {
+export function bulkWhileOpen(store: BulkStore, isClosed: () => boolean): BulkStore {
   return {
-    read: async (keys) => (isClosed() ? keys.map(() => undefined) : open().read(keys)),
-    keys: async () => (isClosed() ? [] : open().keys()),
-    write: async (entries) => (isClosed() ? undefined : open().write(entries)),
+    read: async (keys) => (isClosed() ? keys.map(() => undefined) : store.read(keys)),
+    keys: async () => (isClosed() ? [] : store.keys()),
+    write: async (entries) => (isClosed() ? undefined : store.write(entries)),
   };
 }

@@ -1,4 +1,4 @@
-import { textParts, type IssueRecord } from "../cache/record";
+import { hasCurrentFacts, textParts, type IssueRecord } from "../cache/record";
 import {
   activityByOthers,
   ISSUE_FLAGS,
@@ -57,13 +57,16 @@ export function* buildSegment(entries: Entry[], viewerLogin: string): Work<Segme
 
 function addRow(draft: RowsDraft, doc: number, record: FullRecord, viewerLogin: string) {
   const { issue } = record;
-  let flags = FLAG_BITS.hasIssue | (record.factsAt === null ? 0 : FLAG_BITS.hadFacts);
+  const hasFacts = hasCurrentFacts(record);
+  let flags = FLAG_BITS.hasIssue;
+  if (hasFacts) flags |= FLAG_BITS.hasFacts;
+  if (hasFacts && record.facts?.projects !== null) flags |= FLAG_BITS.hasProjects;
   for (const flag of Object.keys(ISSUE_FLAGS) as IssueFlag[]) {
     if (ISSUE_FLAGS[flag](record)) flags |= FLAG_BITS[flag];
   }
   const values: Record<Exclude<ColumnName, "repoId">, number> = Object.assign(numbersOf(issue), {
     activity: activityByOthers(record, viewerLogin),
-    factsAt: record.factsStale ? NaN : (record.factsAt ?? NaN),
+    factsAt: hasFacts ? record.factsAt! : NaN,
     cachedComments: record.comments.length,
     textVersion: record.textVersion,
     flags,

@@ -84,11 +84,6 @@ export async function search(
       return ranking.done;
     },
     refAt: (position) => ({ repoId: repoIds[position]!, number: numbers[position]! }),
-    positionOf({ repoId, number }) {
-      let at = numbers.indexOf(number);
-      while (at >= 0 && repoIds[at] !== repoId) at = numbers.indexOf(number, at + 1);
-      return at;
-    },
     finish: () => (finished ??= ranking.done ? Promise.resolve() : findTheRest()),
   };
 }

@@ -39,11 +39,15 @@ export type ColumnName = (typeof WIDE_COLUMNS)[number] | (typeof NARROW_COLUMNS)
 export type StringColumn = (typeof STRING_COLUMNS)[number];
 export type Columns = Record<ColumnName, NumberArray>;
 
-/** A document without `hasIssue` holds only comments that wait for their issue. */
-export type StoredFlag = IssueFlag | "hasIssue" | "hadFacts";
+/**
+ * A document without `hasIssue` holds only comments that wait for their issue. `hasFacts` means
+ * current ones, and `hasProjects` that the token could read projects when they were fetched.
+ */
+const CACHE_FLAGS = ["hasIssue", "hasFacts", "hasProjects"] as const;
+export type StoredFlag = IssueFlag | (typeof CACHE_FLAGS)[number];
 
 export const FLAG_BITS = Object.fromEntries(
-  ["hasIssue", "hadFacts", ...Object.keys(ISSUE_FLAGS)].map((flag, at) => [flag, 1 << at]),
+  [...CACHE_FLAGS, ...Object.keys(ISSUE_FLAGS)].map((flag, at) => [flag, 1 << at]),
 ) as Record<StoredFlag, number>;
 
 /** The sections of a segment's names, in order. */

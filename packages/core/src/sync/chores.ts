@@ -1,4 +1,5 @@
 import { hasErrorCode } from "../api/error";
+import { mayReadProjects } from "../contract/facts";
 import { syncFacts } from "./facts";
 import { Abandoned, includedRepositories, requireIncluded, type SyncParts } from "./sync-parts";
 import { isRelistDue, relistRepository } from "./visit";
@@ -47,7 +48,9 @@ export async function doChores(parts: SyncParts, isClosed: () => boolean): Promi
   }
 
   const { serverNow } = monitor;
-  const facts = () => syncFacts({ api: apis.chores, cache, repoIds, scopes, serverNow, proceed });
+  const withProjects = mayReadProjects(scopes);
+  const facts = () =>
+    syncFacts({ api: apis.chores, cache, withProjects, serverNow, proceed }, repoIds);
 
   // What fails here is tried again after the next sync, which also reports any lasting cause.
   for (const chore of [refreshDirectory, relist, facts]) await chore().catch(() => {});

@@ -25,10 +25,11 @@ const MAX_NOTICES = 3;
 
 function factsNotice(filter: Filter, { account, cache }: QuerySession): string | null {
   const used = factsUsed(filter);
-  if (!mayReadProjects(account.scopes) && used.some(({ fact }) => fact === "project")) {
+  const usesProjects = used.some(({ fact }) => fact === "project");
+  if (usesProjects && !mayReadProjects(account.scopes)) {
     return "Projects are unknown, because read:project was not granted. Sign in again to grant it.";
   }
-  const missing = used[0] ? cache.missingFactsCount() : 0;
+  const missing = used[0] ? cache.missingFactsCount(usesProjects) : 0;
   if (missing === 0) return null;
   const items = missing === 1 ? "1 item" : `${missing} items`;
   return `${used[0]?.subject} are not synced yet for ${items}, so these results may change.`;

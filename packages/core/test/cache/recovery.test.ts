@@ -21,6 +21,36 @@ test.each(["manifest", "1.numbers"])("losing %s costs no download", async (key) 
   expect(checkpoints(cache)).toEqual(["one", "two"]);
 });
 
+test("a rebuild tells its progress, and goes on after a kill from where it was", async () => {
+  const made = await cacheOf([1, 257, 513, 769].map((number) => issue(number)));
+  made.storage.discard("cache.index");
+  function launch(storage, killAt) {
+    const cache = open(storage);
+    const shares = [];
+    cache.rebuilt$.onChange(({ value }) => {
+      shares.push(value);
+      if (value === killAt) storage.killAfter(0);
+    });
+    return { storage, cache, shares };
+  }
+
+  const killed = launch(made.storage.restart(), 0.5);
+  await expect(killed.cache.ready).rejects.toThrow("killed");
+  const { cache, shares } = launch(killed.storage.restart());
+  expect(await numbers(cache, text("issue"))).toEqual([769, 513, 257, 1]);
+  expect([killed.shares, shares]).toEqual([
+    [0, 0.25, 0.5, null],
+    [0.5, 0.75, null],
+  ]);
+});
+
+test("an index is rebuilt on a full disk too", async () => {
+  const storage = (await twoRepositories()).storage.restart();
+  storage.discard("cache.index");
+  storage.fillAfter(0);
+  expect(await numbers(open(storage), text("of mem"))).toEqual([1]);
+});
+
 test("a discarded shard is noticed at launch, and costs only its own repositories", async () => {
   const { storage, instanceOf } = await twoRepositories();
   storage.discard(instanceOf("1-1"));

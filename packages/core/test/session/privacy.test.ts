@@ -13,6 +13,25 @@ const stored = (app) => app.device.storage.values();
 const asText = (value) =>
   typeof value === "string" ? value : Buffer.from(value).toString("latin1");
 
+/** On a phone, even a read puts the instance's name, and so the user's id, back on the disk. */
+function readsAfterWipe(app) {
+  const { storage } = app.device;
+  const reads = [];
+  let wiped = null;
+  const watched = (open) => (name) =>
+    new Proxy(open(name), {
+      get(store, method) {
+        if (wiped && name.startsWith(wiped)) reads.push(`${method} ${name}`);
+        return store[method];
+      },
+    });
+  const { small, bulk, destroy } = storage;
+  storage.small = watched(small);
+  storage.bulk = watched(bulk);
+  storage.destroy = (prefix) => destroy((wiped = prefix));
+  return reads;
+}
+
 async function inUse() {
   const app = await syncedHarness({ repos: repositories(3) });
   draftsOf(app.session).edit(TARGET, { body: "Unsent" });
@@ -66,11 +85,12 @@ describe("signing out", () => {
   test("leaves nothing at whichever request of a first sync it happens", async () => {
     for (let skip = 0; skip < 17; skip++) {
       const app = createHarness({ repos: repositories(2, { issues: 120 }), latency: 50 });
+      const reads = readsAfterWipe(app);
       await app.signIn();
       app.github.before({ skip, times: 1 }, () => void app.client.signOut());
       await app.sync();
       await app.clock.advance(HOUR);
-      expect([skip, app.device.secret, stored(app)]).toEqual([skip, null, []]);
+      expect([skip, app.device.secret, stored(app), reads]).toEqual([skip, null, [], []]);
     }
   });
 

@@ -1,5 +1,7 @@
+import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import CirclePause from "lucide-react-native/icons/circle-pause";
+import DatabaseZap from "lucide-react-native/icons/database-zap";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,6 +16,7 @@ import { useSession } from "@/state/session";
 /** What keeps the cache from being current. */
 export function ListNotices() {
   const { cache, sync } = useSession();
+  const rebuilt = useSelector(() => cache.rebuilt$.get());
   const offline = useSyncState((state) => state.offline);
   const pausedUntil = useSyncState((state) => state.pausedUntil);
   const error = useSyncState((state) => state.error);
@@ -26,6 +29,12 @@ export function ListNotices() {
   return (
     <View style={styles.notices}>
       <StatusBanner />
+      {rebuilt !== null && (
+        <Notice
+          glyph={DatabaseZap}
+          message={`Rebuilding the index: ${Math.floor(rebuilt * 100)}%. Search and threads wait for it.`}
+        />
+      )}
       {offline && <OfflineNotice />}
       {pausedUntil !== null && <Notice glyph={CirclePause} message={pausedMessage(pausedUntil)} />}
       {error !== null && !offline && (
