@@ -5,8 +5,8 @@ import { finishAll } from "../concurrency";
 import type { Checkpoint, Span } from "./checkpoint";
 import { asWalk, OVERLAP, type VisitContext } from "./visit-context";
 
-/** One more than may be in flight, so that no slot is idle while a page is being stored. */
-export const BUSY_WALKS = MAX_IN_FLIGHT + 1;
+/** Storing a page takes about as long as fetching it, so it takes two walks to keep a slot busy. */
+export const BUSY_WALKS = MAX_IN_FLIGHT * 2;
 /** Each split wastes up to one request, so it has to save several rounds of waiting. */
 const MIN_PAGES_PER_SPAN = 4;
 /** Up to this many new comments are read again next time, which keeps the address and its ETag. */

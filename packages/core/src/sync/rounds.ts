@@ -15,6 +15,8 @@ export type Scope = "all" | "timed" | "owed";
 
 /** A repository this large can be browsed long before its last issue is stored. */
 const BROWSABLE_ISSUES = 1000;
+/** When more repositories than this in a row are silent, the connection is taken as lost. */
+const MOST_UNANSWERED = 5;
 
 export type Rounds = ReturnType<typeof createRounds>;
 
@@ -103,7 +105,7 @@ export function createRounds(parts: SyncParts, status: SyncStatus) {
         if (stopsEverything(error)) throw error;
         if (error instanceof Abandoned) failures.delete(repoId);
         else failures.set(repoId, error);
-        if (isUnanswered(error) && ++unansweredInARow > BUSY_WALKS) throw error;
+        if (isUnanswered(error) && ++unansweredInARow > MOST_UNANSWERED) throw error;
       } finally {
         visiting.splice(visiting.indexOf(repoId), 1);
       }
