@@ -54,6 +54,14 @@ test("pulling down syncs", async () => {
   expect(await screen.findByText("5 results")).toBeOnTheScreen();
 });
 
+test("a rebuild of the index shows its progress, and only while it runs", async () => {
+  const { session } = await openList();
+  await act(async () => session.cache.rebuilt$.set(0.25));
+  expect(screen.getByText(/^Rebuilding the index: 25%/)).toBeOnTheScreen();
+  await act(async () => session.cache.rebuilt$.set(null));
+  expect(screen.queryByText(/^Rebuilding/)).toBeNull();
+});
+
 test("the same query can be asked for twice", async () => {
   await openList("/?q=label:bug");
   for (let turn = 0; turn < 2; turn++) {
