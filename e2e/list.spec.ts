@@ -75,6 +75,16 @@ test("acceptance check 2: offline, a word from an issue's body finds it", async 
   await expect(rows(page)).toHaveText([/Slow export.*Seen with a marmalade file/]);
 });
 
+test("a half-typed search keeps its rows when one is opened", async ({ page, launch }) => {
+  await launch(small);
+  await field(page).pressSequentially("label:bu");
+  await expect(count(page)).toHaveText("1 result");
+  await row(page, "Crash on launch").click({ delay: 200 });
+  await expect(page.getByTestId("issue-body")).toContainText("cold start");
+  await button(page, "Back").click();
+  await expect(rows(page)).toHaveText([/Crash on launch/]);
+});
+
 test("searching, filtering and sorting make no request", async ({ page, launch }) => {
   await launch(small);
   // Sync's chores come after "Synced".

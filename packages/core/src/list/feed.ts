@@ -8,7 +8,7 @@ import { issueKey, type IssueRef } from "../contract/issue";
 import { AbortedError } from "../search/pacer";
 import type { Session } from "../session/client";
 import { criteriaOf } from "../views/list-view";
-import { resolveView, type ResolvedView } from "../views/resolve";
+import { resolveView } from "../views/resolve";
 import { viewsOf } from "../views/views";
 import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
 import { blankPage, describeView, type Page } from "./page";
@@ -28,8 +28,6 @@ export interface Feed {
   /** The same object for as long as the row is unchanged. */
   row(ref: IssueRef): IssueRow | undefined;
   setAttention(attention: Attention): void;
-  /** The search field's caret, while it has the focus. */
-  setCaret(caret: number | undefined): void;
   /** Holds a row in the list until the next `restart`, even if it stops matching. */
   keep(ref: IssueRef): void;
   loadMore(): void;
@@ -52,8 +50,7 @@ interface Run {
   size: number;
   /** The search whose order is shown. */
   results: SearchResults | null;
-  /** What the last search looked for, and the cache's revision when it began. */
-  resolved: ResolvedView | null;
+  /** The cache's revision when the last search began. */
   revision: number;
   /** A search is under way, or waits for its turn. */
   busy: boolean;
@@ -65,14 +62,10 @@ function newRun(): Run {
     kept: new Set(),
     size: FIRST_ROWS,
     results: null,
-    resolved: null,
     revision: -1,
     busy: false,
   };
 }
-
-const meaningOf = ({ filter, sort, error, notice }: ResolvedView) =>
-  JSON.stringify([filter, sort, error, notice]);
 
 function openFeed(session: Session): Feed {
   const { cache, clock } = session;
@@ -81,7 +74,6 @@ function openFeed(session: Session): Feed {
   const cachedRow = stableRows(cache);
   let page = blankPage(views.current().sort);
   let attention: Attention = "top";
-  let caret: number | undefined;
   let run: Run | undefined;
 
   function publish(changes: Partial<Page>) {
@@ -90,7 +82,6 @@ function openFeed(session: Session): Feed {
   }
 
   const viewKey = () => JSON.stringify(criteriaOf(views.current()));
-  const resolve = () => resolveView(views.current(), session, caret);
 
   /** Rejects once the run is over, so that nothing of it is published. */
   async function during<Value>({ stop }: Run, work: Promise<Value>): Promise<Value> {
@@ -101,8 +92,6 @@ function openFeed(session: Session): Feed {
 
   function reportFailure({ stop }: Run, error: unknown) {
     if (stop.signal.aborted) return;
-    // The cache was closed, and the next session has a feed of its own.
-    if (error instanceof AbortedError) return unsubscribe();
     publish({ ...NO_ROWS, refs: [], count: 0, error: `The search failed. ${messageOf(error)}` });
   }
 
@@ -118,9 +107,8 @@ function openFeed(session: Session): Feed {
   }
 
   async function ask(current: Run) {
-    const resolved = resolve();
+    const resolved = resolveView(views.current(), session);
     const { signal } = current.stop;
-    current.resolved = resolved;
     current.revision = cache.revision$.peek();
     const results = await during(current, cache.search(resolved.filter, resolved.sort, signal));
     const countAll = async () =>
@@ -212,7 +200,7 @@ function openFeed(session: Session): Feed {
     publish(rowsOf(current, current.results));
   }
 
-  const unsubscribe = views.current$.onChange(restart);
+  views.current$.onChange(restart);
   cache.revision$.onChange(catchUp);
   restart();
 
@@ -224,11 +212,6 @@ function openFeed(session: Session): Feed {
     setAttention(next) {
       attention = next;
       catchUp();
-    },
-    setCaret(next) {
-      if (next === caret) return;
-      caret = next;
-      if (run?.resolved && meaningOf(run.resolved) !== meaningOf(resolve())) restart();
     },
     keep: (ref) => void run?.kept.add(issueKey(ref)),
     loadMore() {

@@ -38,6 +38,8 @@ export const criteriaSchema = z.object({
   root: conditionGroupSchema,
   /** The search field. */
   text: z.string(),
+  /** Where in the text the typing stopped. A value that ends there may be half typed. */
+  typedTo: z.number().optional(),
   chips: z.array(chipSchema),
   /** A `sort:` in the text comes before it. */
   sort: z.object({
@@ -60,11 +62,17 @@ export function viewOfScope(scope: Scope): ListView {
   return { scope, chips, root: NO_CONDITIONS, text: "", sort: DEFAULT_SORT, savedId: null };
 }
 
-export function criteriaOf({ scope, root, text, chips, sort }: Criteria): Criteria {
-  return { scope, root, text, chips, sort };
+export function criteriaOf({ scope, root, text, typedTo, chips, sort }: Criteria): Criteria {
+  return { scope, root, text, typedTo, chips, sort };
+}
+
+/** For text that a menu wrote. A half-typed value keeps its reading, unless it has moved. */
+export function withText(view: ListView, text: string): ListView {
+  const inPlace = text.startsWith(view.text.slice(0, view.typedTo));
+  return { ...view, text, typedTo: inPlace ? view.typedTo : undefined };
 }
 
 /** Also takes any `sort:` out of the search text, which would override it. */
 export function withSort(view: ListView, sort: Sort): ListView {
-  return { ...view, sort, text: withoutSort(view.text) };
+  return { ...withText(view, withoutSort(view.text)), sort };
 }

@@ -35,13 +35,10 @@ function factsNotice(filter: Filter, { account, cache }: QuerySession): string |
   return `${used[0]?.subject} are not synced yet for ${items}, so these results may change.`;
 }
 
-/**
- * Needs `session.cache.ready`. Pass the search field's `caret` while it has the focus, so that a
- * half-typed value keeps useful results.
- */
-export function resolveView(view: Criteria, session: QuerySession, caret?: number): ResolvedView {
+/** Needs `session.cache.ready`. */
+export function resolveView(view: Criteria, session: QuerySession): ResolvedView {
   const context = queryContext(session);
-  const typed = parseQuery(view.text, context, caret);
+  const typed = parseQuery(view.text, context, view.typedTo);
   const sort = typed.sort ?? view.sort;
   const refused = (error: string) => ({
     filter: NOTHING,

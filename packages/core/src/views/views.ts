@@ -6,7 +6,7 @@ import { StorageFullError, type SmallStore } from "../storage/storage";
 import { persisted } from "../user/persisted";
 import { NO_CONDITIONS } from "./conditions";
 import { describeGroup } from "./describe";
-import { criteriaOf, listViewSchema, viewOfScope, withSort } from "./list-view";
+import { criteriaOf, listViewSchema, viewOfScope, withSort, withText } from "./list-view";
 import type { ChipId, ListView, Scope } from "./list-view";
 import { openRecentSearches, type RecentSearches } from "./recent-searches";
 import { openSavedFilters, type SavedFilter, type SavedFilters } from "./saved-filters";
@@ -17,7 +17,8 @@ export interface Views {
   current(): ListView;
   readonly saved: SavedFilters;
   readonly recent: RecentSearches;
-  setText(text: string): void;
+  /** Give `typedTo` for text from the keyboard. */
+  setText(text: string, typedTo?: number): void;
   toggleChip(chip: ChipId): void;
   setSort(sort: Sort): void;
   /** Shows an edited copy of the current view. With other conditions, it is no longer the saved filter. */
@@ -65,7 +66,10 @@ export function openViews(userStore: SmallStore): Views {
     current: view.get,
     saved,
     recent: openRecentSearches(evenWhenFull(userStore)),
-    setText: (text) => change({ text }),
+    setText(text, typedTo) {
+      if (typedTo === undefined) view.set(withText(view.get(), text));
+      else change({ text, typedTo });
+    },
     toggleChip(chip) {
       const { chips } = view.get();
       change({

@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import { useViewPart, useViews } from "@/hooks/use-views";
-import { useFeed } from "@/state/list-feed";
 
 /** Where an edit ended. Platforms report the caret before, after or long after the text. */
 export function caretAfterEdit(before: string, after: string): number {
@@ -13,10 +12,9 @@ export function caretAfterEdit(before: string, after: string): number {
   return after.length - tail;
 }
 
-/** The search text, with the caret that suggestions and half-typed values depend on. */
+/** The search text, with the caret that suggestions depend on. */
 export function useSearchField() {
   const views = useViews();
-  const feed = useFeed();
   const text = useViewPart((view) => view.text);
   /** Undefined while the field lacks the focus. */
   const [caret, setCaret] = useState<number>();
@@ -26,11 +24,10 @@ export function useSearchField() {
   function moveCaret(to: number | undefined) {
     setCaret(to);
     setSelection(undefined);
-    feed.setCaret(to);
   }
 
   function edit(next: string, at: number) {
-    views.setText(next);
+    views.setText(next, at);
     moveCaret(caret === undefined ? undefined : at);
   }
 
