@@ -5,6 +5,8 @@ export interface Excerpt {
   /** One line, with "…" where it was cut. */
   text: string;
   matches: MatchRange[];
+  /** Null when the excerpt is from the issue's body. */
+  commentId: number | null;
 }
 
 /** Short enough that the match is still in view on a narrow phone. */
@@ -13,11 +15,12 @@ const LENGTH = 160;
 
 /** The words around the first match in the body or, failing that, in the comments. */
 export function excerpt(thread: Thread, terms: readonly string[]): Excerpt | undefined {
-  for (const { body } of [thread.issue, ...thread.comments]) {
+  const parts = [{ id: null, body: thread.issue.body }, ...thread.comments];
+  for (const { id, body } of parts) {
     const [first] = findMatches(body, terms, 1);
     if (!first) continue;
     const text = lineAround(body, first);
-    return { text, matches: findMatches(text, terms) };
+    return { text, matches: findMatches(text, terms), commentId: id };
   }
   return undefined;
 }

@@ -48,12 +48,13 @@ test("every marked range holds its term", async () => {
   );
 });
 
-test("an excerpt is one line around the first match", () => {
+test("an excerpt is one line around the first match, and names its comment", () => {
   const body = `${"filler ".repeat(20)}the wallet\r\nCRASHES on start${" more".repeat(60)}`;
   const thread = { issue: { body: "nothing" }, comments: [{ id: 7, body }] };
-  const { text, matches } = excerpt(thread, ["crashes"]);
+  const { text, matches, commentId } = excerpt(thread, ["crashes"]);
   expect(text).toMatch(/^…filler the wallet CRASHES on start more.*…$/);
   expect(matches.map((m) => text.slice(m.start, m.end))).toEqual(["CRASHES"]);
-  expect(excerpt(thread, ["nothing"])).toMatchObject({ text: "nothing" });
+  expect(commentId).toBe(7);
+  expect(excerpt(thread, ["nothing"])).toMatchObject({ text: "nothing", commentId: null });
   expect(excerpt(thread, ["absent"])).toBeUndefined();
 });
