@@ -85,6 +85,32 @@ test("a half-typed search keeps its rows when one is opened", async ({ page, lau
   await expect(rows(page)).toHaveText([/Crash on launch/]);
 });
 
+test("chips that are on stay in view beside recent searches", async ({ page, launch }) => {
+  await launch(small);
+  const chip = page.getByRole("checkbox", { name: "Open" });
+  await chip.click();
+  for (const query of ["a long search for a cold start", "another one for the kumquat switch"]) {
+    await field(page).fill(query);
+    await field(page).press("Enter");
+  }
+  await field(page).fill("");
+  await expect(button(page, /^Recent search/)).toHaveCount(2);
+  await expect(chip).toBeInViewport();
+});
+
+test("Escape closes the top sheet alone", async ({ page, launch }) => {
+  await launch(small);
+  const sheets = page.locator("[role=dialog]");
+  await button(page, /^Filter$/).click();
+  await button(page, "Add condition").click();
+  await expect(sheets).toHaveCount(2);
+  await page.keyboard.press("Escape");
+  await expect(sheets).toHaveCount(1);
+  await expect(button(page, "Add condition")).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(sheets).toHaveCount(0);
+});
+
 test("searching, filtering and sorting make no request", async ({ page, launch }) => {
   await launch(small);
   // Sync's chores come after "Synced".

@@ -142,6 +142,17 @@ test("one's own reply leaves the thread read", async ({ page, launch }) => {
   await expect(page.getByTestId("unread-divider")).toHaveCount(0);
 });
 
+test("a match that Markdown hides is explained", async ({ page, launch }) => {
+  await launch(one({ body: "<!-- Attach your quasar log. -->\nIt crashes." }));
+  await page.getByTestId("search-input").fill("quasar");
+  await expect(page.getByTestId("issue-row")).toContainText("quasar");
+  await open(page);
+  const note = page.getByText("The match is in hidden text");
+  await expect(note).toBeVisible();
+  await page.getByRole("textbox", { name: "Text to find" }).fill("absent");
+  await expect(note).toBeHidden();
+});
+
 test("opened from a search it shows the match, and find steps through the rest", async ({
   page,
   launch,

@@ -1,3 +1,5 @@
+import { viewOfScope } from "@issue-client/core/views/list-view";
+import { viewsOf } from "@issue-client/core/views/views";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { caretAfterEdit } from "@/components/issue-list/use-search-field";
@@ -33,6 +35,25 @@ test("rows say all that they show, and a search marks its match in an excerpt", 
   await fireEvent.changeText(screen.getByTestId("search-input"), "KUMQUAT");
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
   expect(await screen.findByTestId("match")).toHaveTextContent("kumquat");
+});
+
+test("rows tell merged from completed, colour their labels, and mark a title's match", async () => {
+  const labels = [
+    { name: "light", color: "a2eeef" },
+    { name: "dark", color: "000000" },
+  ];
+  const closed = [
+    { title: "Café menu", state: "closed", labels: ["light", "dark"] },
+    { title: "Landed", state: "closed", isPullRequest: true, mergedAt: "2026-01-01T00:00:00Z" },
+  ];
+  await launch({ repos: [{ name: REPO, labels, issues: closed }] }, "/?q=cafe OR is:pr");
+  await screen.findByText("2 results");
+  await layOutLists();
+  await button(/Issue, Closed as completed/);
+  await button(/^Landed Pull request, Merged/);
+  expect(screen.getByTestId("match")).toHaveTextContent("Café");
+  expect(screen.getByText("light")).toHaveStyle({ color: "#a2eeef" });
+  expect(screen.getByText("dark")).toHaveStyle({ color: "#b1b1b1" });
 });
 
 test("a screen reader marks a row unread with an action", async () => {
@@ -81,6 +102,22 @@ test("the drawer counts its views, and shows the chosen one", async () => {
   await button("acme/tool 4 items");
   await fireEvent.press(await button("Assigned to me 1 item"));
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
+});
+
+test("the drawer has saved filters between views and repositories, with live counts", async () => {
+  const { session } = await signIn(world);
+  viewsOf(session).saved.save("Triage", { ...viewOfScope("all"), text: "is:open is:issue" });
+  await renderApp();
+  await fireEvent.press(await button("Open menu"));
+  await screen.findByTestId("drawer");
+  await layOutLists();
+  await button("Triage 2 items");
+  await button("acme/tool 4 items");
+  expect(screen.getByTestId("drawer")).toHaveTextContent(/Created by me.*Triage.*acme\/tool/);
+
+  await act(async () => session.cache.readMarks.markUnread([{ repoId: 1, number: 2 }]));
+  await fireEvent.press(await button(/^Triage.*1 unread/));
+  expect(await screen.findByText("2 results")).toBeOnTheScreen();
 });
 
 test("a repository that fails is named, and the list is not called synced", async () => {

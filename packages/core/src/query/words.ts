@@ -3,9 +3,11 @@ import type { QueryContext } from "./context";
 import { ALL_SCOPES, type Filter, type TextScope } from "./filter";
 import { exactly } from "./ranges";
 import type { TextToken } from "./tokens";
+import { nameInAddress } from "./values";
 
 /** `#000` is a colour. */
 const ISSUE_NUMBER = /^([\w./-]*)#([1-9]\d{0,14})$/;
+const GITHUB_ADDRESS = /^https?:\/\/(?:www\.)?github\.com\//i;
 const COMMIT_ID = /^[\da-f]{7,40}$/i;
 
 export function textFilter(text: string, scopes: TextScope[]): Filter {
@@ -38,5 +40,9 @@ export function wordFilter(
   if (COMMIT_ID.test(text) && scopes.length === ALL_SCOPES.length) {
     return anyOf([asText, named("commit", text, "prefix")]);
   }
-  return itemFilter(text, context) ?? asText;
+  const reference = GITHUB_ADDRESS.test(text) ? nameInAddress(text) : text;
+  const item = itemFilter(reference, context);
+  if (!item) return asText;
+  // An address is also how other issues refer to the item.
+  return reference === text ? item : anyOf([item, asText]);
 }

@@ -42,6 +42,14 @@ test("the search says how it read the address, and guesses at no value", () => {
   expect(notice).toContain("The address is read as “label:bu”.");
 });
 
+test("a cached item's address finds it, and those that quote it", () => {
+  const address = "https://github.com/acme/tool/pull/12";
+  expect(show(typed(address).filter)).toBe(`or(and(repo=acme/tool number[12,12]) <${address}>)`);
+  for (const other of [address.replace("github", "example"), address.replace("acme", "other")]) {
+    expect(show(typed(other).filter)).toBe(`<${other}>`);
+  }
+});
+
 test("a name that looks like an address is quoted", () => {
   expect(show(typed(qualifierText("label", "c+type:bug")).filter)).toBe("label=c+type:bug");
 });

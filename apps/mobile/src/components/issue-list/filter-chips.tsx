@@ -7,14 +7,15 @@ import { StyleSheet } from "react-native-unistyles";
 import { Chip } from "@/components/ui/chip";
 import { useSavedFilters, useViewPart, useViews } from "@/hooks/use-views";
 
-export function FilterChips() {
+export function FilterChips({ only }: { only?: "on" | "off" }) {
   const views = useViews();
   const saved = useSavedFilters();
   const active = useViewPart((view) => filterLabel(view, saved));
   const chips = useViewPart((view) => view.chips);
+  const shown = CHIP_IDS.filter((id) => only !== (chips.includes(id) ? "off" : "on"));
   return (
     <>
-      {active !== null && (
+      {active !== null && only !== "off" && (
         <Chip
           testID="active-filter"
           role="button"
@@ -28,7 +29,7 @@ export function FilterChips() {
           onPress={views.dropFilter}
         />
       )}
-      {CHIP_IDS.map((id) => (
+      {shown.map((id) => (
         <Chip
           key={id}
           label={CHIPS[id].label}

@@ -10,6 +10,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { stateLook } from "@/components/ui/issue-state";
+import { markedText } from "@/components/ui/marked-text";
 import { LabelPill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -17,7 +18,6 @@ import { useNow } from "@/hooks/use-now";
 import { plural, shortAge, timeAgo } from "@/lib/format";
 import { useRow } from "@/state/list-feed";
 
-import { MarkedText } from "./marked-text";
 import { RowExcerpt } from "./row-excerpt";
 import { toggleReadLabel, type RowActions } from "./use-row-actions";
 
@@ -40,6 +40,9 @@ export function IssueListRow({ slot, actions, onMenu }: IssueListRowProps) {
   const { terms } = slot;
   const { glyph, tone, text } = stateLook(row);
   const excerptTerms = termsBeyondTitle(row.title, terms);
+  const matches = findMatches(row.title, terms.title);
+  // A cut could hide the match.
+  const titleLines = matches.length > 0 ? undefined : 2;
 
   return (
     <Touchable
@@ -54,8 +57,8 @@ export function IssueListRow({ slot, actions, onMenu }: IssueListRowProps) {
       style={styles.row}
     >
       {row.unread && <View testID="unread-dot" aria-label="Unread" style={styles.dot} />}
-      <Text variant="label" numberOfLines={2} style={!row.unread && styles.readTitle}>
-        <MarkedText text={row.title} matches={findMatches(row.title, terms.title)} />
+      <Text variant="label" numberOfLines={titleLines} style={!row.unread && styles.readTitle}>
+        {markedText(row.title, 0, { matches })}
       </Text>
       <View
         aria-label={`${row.isPullRequest ? "Pull request" : "Issue"}, ${text}`}

@@ -4,10 +4,9 @@ import { excerptReaderOf } from "@issue-client/core/list/excerpts";
 import type { Excerpt } from "@issue-client/core/search/excerpt";
 import { useEffect, useState } from "react";
 
+import { markedText } from "@/components/ui/marked-text";
 import { Text } from "@/components/ui/text";
 import { useSession } from "@/state/session";
-
-import { MarkedText } from "./marked-text";
 
 const BLANK_LINE = "\u00a0";
 
@@ -25,7 +24,7 @@ export function RowExcerpt({ row, terms }: { row: IssueRow; terms: string[] }) {
   if (excerpt === null) return null;
   return (
     <Text testID="row-excerpt" variant="small" tone="secondary" numberOfLines={1}>
-      {excerpt ? <MarkedText text={excerpt.text} matches={excerpt.matches} /> : BLANK_LINE}
+      {excerpt ? markedText(excerpt.text, 0, excerpt) : BLANK_LINE}
     </Text>
   );
 }

@@ -14,6 +14,8 @@ import { useSearchField } from "./use-search-field";
 
 export function SearchBar() {
   const { text, caret, selection, moveCaret, type, replace, remember } = useSearchField();
+  // Else recent searches would hide why an empty field shows only some of the issues.
+  const activeFirst = caret !== undefined && text === "";
   return (
     <View>
       <View style={styles.line}>
@@ -42,8 +44,9 @@ export function SearchBar() {
         showsHorizontalScrollIndicator={false}
       >
         <View {...KEEPS_FOCUS} style={styles.strip}>
+          {activeFirst && <FilterChips only="on" />}
           {caret !== undefined && <Suggestions text={text} caret={caret} onTake={replace} />}
-          <FilterChips />
+          <FilterChips only={activeFirst ? "off" : undefined} />
         </View>
       </ScrollView>
     </View>

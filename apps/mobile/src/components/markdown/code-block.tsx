@@ -7,15 +7,15 @@ import { Text, useWindowDimensions, View, type StyleProp, type ViewStyle } from 
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
+import { markedText, type Matches } from "@/components/ui/marked-text";
 import { Text as Caption } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { copyText } from "@/lib/clipboard";
 import { plural } from "@/lib/format";
 import { useSession } from "@/state/session";
 
-import { markedText } from "./marked-text";
 import { PieceFrame } from "./piece-frame";
-import { MatchContext, type Matches } from "./scope";
+import { MatchContext } from "./scope";
 import { Sideways } from "./sideways";
 
 type Code = NodeOf<"code">;

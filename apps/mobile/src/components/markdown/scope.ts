@@ -1,7 +1,7 @@
 import type { Place, ReadmeLocation } from "@issue-client/core/markdown/place";
-import type { MatchRange } from "@issue-client/core/search/fold";
 import { createContext, use } from "react";
 
+import type { Matches } from "@/components/ui/marked-text";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useSession } from "@/state/session";
 
@@ -20,11 +20,6 @@ export interface MarkdownScope {
 export const ScopeContext = createContext<MarkdownScope>({ repoId: 0 });
 
 /** The matches within the block being rendered, and which of them is the current one. */
-export interface Matches {
-  matches: MatchRange[];
-  current?: number;
-}
-
 export const MatchContext = createContext<Matches>({ matches: [] });
 
 export function textId({ repoId, issueNumber, commentId }: MarkdownScope): string {

@@ -3,11 +3,12 @@ import { Fragment, use, type ReactNode } from "react";
 import { Text, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { markedText, type Matches } from "@/components/ui/marked-text";
+
 import { Emoji } from "./emoji";
 import { BareUrl, Link, Mention, Reference } from "./links";
-import { markedText } from "./marked-text";
 import { InlinePicture } from "./picture";
-import { MatchContext, type Matches } from "./scope";
+import { MatchContext } from "./scope";
 
 /** A longer `<sub>` is small print, which has to wrap and so stays on the line. */
 const SHIFTED_LENGTH = 8;

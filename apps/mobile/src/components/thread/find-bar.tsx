@@ -11,6 +11,19 @@ import { Text } from "@/components/ui/text";
 import type { Find } from "./use-find";
 
 export function FindBar({ find }: { find: Find }) {
+  return (
+    <>
+      <FindControls find={find} />
+      {find.onlyHidden && (
+        <Text variant="small" tone="secondary" style={styles.note}>
+          The match is in hidden text, such as an HTML comment or a link’s address.
+        </Text>
+      )}
+    </>
+  );
+}
+
+function FindControls({ find }: { find: Find }) {
   const { text, count, position } = find;
   return (
     <View style={styles.bar}>
@@ -66,6 +79,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: theme.space.gutter - 3,
     paddingBottom: theme.space.sm,
   },
+  note: { paddingHorizontal: theme.space.gutter, paddingBottom: theme.space.sm },
   field: { flex: 1 },
   count: { paddingRight: 12 },
 }));

@@ -12,6 +12,8 @@ export interface Find {
   terms: string[];
   /** Null until the thread has been searched. */
   count: number | null;
+  /** The search that opened the thread matched only what Markdown does not show. */
+  onlyHidden: boolean;
   position: number;
   setText(text: string | null): void;
   step(by: 1 | -1): void;
@@ -32,6 +34,7 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
     text: initial.terms.length > 0 ? initial.terms.join(" ") : null,
     terms: initial.terms,
     from: initial.postKey,
+    fromSearch: true,
   });
   const [found, setFound] = useState({
     terms: initial.terms,
@@ -73,10 +76,11 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
     text: query.text,
     terms: found.terms,
     count: found.done ? count : null,
+    onlyHidden: found.done && count === 0 && query.fromSearch,
     position: found.position,
     setText(text) {
       const term = text?.trim();
-      setQuery({ text, terms: term ? [term] : NO_TERMS, from: undefined });
+      setQuery({ text, terms: term ? [term] : NO_TERMS, from: undefined, fromSearch: false });
       if (term) return;
       setFound({ terms: NO_TERMS, spots: [], position: -1, done: false });
       onSpot(undefined);

@@ -1,6 +1,6 @@
 import { observable } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
-import { useEffect, useId, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useId, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 
 /** The ids of the open sheets, from the lowest. */
@@ -12,13 +12,23 @@ function outOfReach(covered: boolean) {
 }
 
 /** Enters a sheet in the stack while it is open, and gives the props for its frame. */
-export function useSheetLayer(open: boolean) {
+export function useSheetLayer(open: boolean, onEscape: () => void) {
   const id = useId();
   useEffect(() => {
     if (!open) return;
     stack$.set((ids) => [...ids, id]);
     return () => void stack$.set((ids) => ids.filter((other) => other !== id));
   }, [id, open]);
+
+  const onKey = useEffectEvent(({ key }: KeyboardEvent) => {
+    if (key === "Escape" && stack$.peek().at(-1) === id) onEscape();
+  });
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    // Captured, since a text input stops its keys from bubbling.
+    document.addEventListener("keydown", onKey, true);
+    return () => document.removeEventListener("keydown", onKey, true);
+  }, []);
   return outOfReach(useSelector(() => stack$.get().slice(0, -1).includes(id)));
 }
 

@@ -49,7 +49,7 @@ function OpenSheet({
   children,
 }: SheetProps & { onGone: () => void }) {
   const modal = useRef<BottomSheetModal>(null);
-  const layer = useSheetLayer(visible);
+  const layer = useSheetLayer(visible, onClose);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 

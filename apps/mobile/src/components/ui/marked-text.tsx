@@ -1,9 +1,13 @@
 import { markedParts } from "@issue-client/core/markdown/marks";
+import type { MatchRange } from "@issue-client/core/search/fold";
 import type { ReactNode } from "react";
 import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import type { Matches } from "./scope";
+export interface Matches {
+  matches: MatchRange[];
+  current?: number;
+}
 
 /** A text that lies at `offset` in its block, with the block's matches marked. */
 export function markedText(text: string, offset: number, { matches, current }: Matches): ReactNode {
