@@ -8,7 +8,7 @@ import { ApiError } from "./error";
 // Zod would compile its checks with `new Function`, which the web build's security policy forbids.
 z.config({ jitless: true });
 
-export const TIMEOUT = 15 * SECOND;
+const TIMEOUT = 15 * SECOND;
 
 /** GitHub counts REST and GraphQL requests apart. */
 export type Resource = "core" | "graphql";
@@ -76,7 +76,7 @@ export function createHttpTransport({ baseUrl, fetch, clock }: Connection): Tran
     });
 }
 
-export function unreachable(): ApiError {
+function unreachable(): ApiError {
   return new ApiError({ code: "unreachable", message: "The server could not be reached." });
 }
 

@@ -30,7 +30,7 @@ export type PollResult = z.infer<typeof pollResultSchema>;
 export const pollRequestSchema = z.object({ deviceCode: z.string().min(1).max(200) });
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(500) });
 
-export const modeSchema = z.enum(["demo", "github"]);
+const modeSchema = z.enum(["demo", "github"]);
 export type Mode = z.infer<typeof modeSchema>;
 
 export const healthSchema = z.object({ mode: modeSchema });

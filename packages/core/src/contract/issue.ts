@@ -23,7 +23,7 @@ export const REACTION_KINDS = [
 export type ReactionKind = (typeof REACTION_KINDS)[number];
 
 /** Kinds that nobody used are left out. */
-export const reactionsSchema = z.partialRecord(z.enum(REACTION_KINDS), z.number());
+const reactionsSchema = z.partialRecord(z.enum(REACTION_KINDS), z.number());
 export type Reactions = z.infer<typeof reactionsSchema>;
 
 /** An issue in any repository, cached or not. */

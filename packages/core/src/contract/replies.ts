@@ -29,7 +29,7 @@ export type IssueLookup = z.infer<typeof issueLookupSchema>;
 export const attachmentsSchema = z.array(z.object({ id: z.string(), signedUrl: z.string() }));
 export type Attachments = z.infer<typeof attachmentsSchema>;
 
-export const API_ERROR_CODES = [
+const API_ERROR_CODES = [
   "unauthorized",
   "forbidden",
   "sso_required",

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const TITLE_LIMIT = 256;
+const TITLE_LIMIT = 256;
 export const BODY_LIMIT = 65_536;
 
 const hasText = (text: string) => text.trim() !== "";

@@ -20,7 +20,7 @@ import {
 } from "./draft-store";
 import { sendDraft, type SendOutcome } from "./send";
 
-export const INTERRUPTED = "Sending was interrupted – saved as draft";
+const INTERRUPTED = "Sending was interrupted – saved as draft";
 
 /**
  * One draft for each target. A change is stored when its call returns, and throws on a full disk.

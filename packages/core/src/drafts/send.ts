@@ -7,10 +7,10 @@ import { hasText, type Attempt, type Draft } from "./draft";
 import { deleteDraft, readDraft, writeDraft } from "./draft-store";
 import { cachePost, createPost, describeDropped, isIssue, type Post } from "./posts";
 
-export const SAVED_OFFLINE = "Offline – saved as draft";
-export const EARLIER_TEXT_POSTED =
+const SAVED_OFFLINE = "Offline – saved as draft";
+const EARLIER_TEXT_POSTED =
   "The text from before your edit had already been posted. Submit to post this as well.";
-export const EARLIER_SEND_UNKNOWN =
+const EARLIER_SEND_UNKNOWN =
   "This may already be posted in the repository that you can no longer read. Submit to post it here.";
 
 export type SendOutcome =

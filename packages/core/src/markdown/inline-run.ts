@@ -9,7 +9,7 @@ interface OpenTag {
 
 const SPACES = /[ \t\n\f]{2,}|[\t\n\f]/g;
 
-export const isLiteral = (formats: readonly Format[]) =>
+const isLiteral = (formats: readonly Format[]) =>
   formats.includes("code") || formats.includes("key") || formats.includes("verbatim");
 
 /** Collects the inline content between two block boundaries as flat spans. */

@@ -25,7 +25,7 @@ export const BLOCK_TAGS: ReadonlySet<string> = new Set([
   ...names("table caption colgroup thead tbody tfoot tr th td"),
 ]);
 
-export const VOID_TAGS: ReadonlySet<string> = new Set(names("br hr img wbr col"));
+const VOID_TAGS: ReadonlySet<string> = new Set(names("br hr img wbr col"));
 
 export const isAllowedTag = (name: string) =>
   INLINE_TAGS.has(name) || BLOCK_TAGS.has(name) || VOID_TAGS.has(name);

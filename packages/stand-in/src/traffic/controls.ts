@@ -16,7 +16,7 @@ interface QuotaOptions {
   login?: string;
 }
 
-export const networkError = () => new TypeError("fetch failed");
+const networkError = () => new TypeError("fetch failed");
 
 /** Each fault returns the function that clears it. */
 export function trafficControls({ limits, world }: State, traffic: Traffic) {

@@ -4,7 +4,7 @@ import type { Repo } from "./repo";
 import type { CommentSpec, EventSpec, IssueSpec } from "./spec";
 
 /** Who writes whatever names no author. It is never the viewer, so that their writing is news. */
-export const SOMEONE = "sam-reporter";
+const SOMEONE = "sam-reporter";
 
 const authorOf = (author: string | null | undefined) => (author === undefined ? SOMEONE : author);
 
