@@ -151,6 +151,13 @@ test("a match that Markdown hides is explained", async ({ page, launch }) => {
   await expect(note).toBeVisible();
   await page.getByRole("textbox", { name: "Text to find" }).fill("absent");
   await expect(note).toBeHidden();
+
+  await button(page, "Back").click();
+  await page.getByTestId("search-input").fill("absent OR is:open");
+  await expect(page.getByTestId("issue-row")).not.toContainText("quasar");
+  await open(page);
+  await expect(page.getByTestId("find-count")).toHaveText("None");
+  await expect(note).toBeHidden();
 });
 
 test("opened from a search it shows the match, and find steps through the rest", async ({

@@ -34,7 +34,6 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
     text: initial.terms.length > 0 ? initial.terms.join(" ") : null,
     terms: initial.terms,
     from: initial.postKey,
-    fromSearch: true,
   });
   const [found, setFound] = useState({
     terms: initial.terms,
@@ -76,11 +75,11 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
     text: query.text,
     terms: found.terms,
     count: found.done ? count : null,
-    onlyHidden: found.done && count === 0 && query.fromSearch,
+    onlyHidden: found.done && count === 0 && query.from !== undefined,
     position: found.position,
     setText(text) {
       const term = text?.trim();
-      setQuery({ text, terms: term ? [term] : NO_TERMS, from: undefined, fromSearch: false });
+      setQuery({ text, terms: term ? [term] : NO_TERMS, from: undefined });
       if (term) return;
       setFound({ terms: NO_TERMS, spots: [], position: -1, done: false });
       onSpot(undefined);
