@@ -1,4 +1,5 @@
 import type { Api } from "../api/api";
+import { PAGE_SIZE } from "../api/page-size";
 import { readAll } from "../api/pages";
 import type { IssueCache } from "../cache/cache";
 import type { Comment, IssueRef } from "../contract/issue";
@@ -23,7 +24,7 @@ export async function refreshIssue(
 /** Replaces an issue's comments with GitHub's, and returns how many those were. */
 export async function refreshComments(api: Api, cache: IssueCache, ref: IssueRef): Promise<number> {
   const before = byId((await cache.thread(ref))?.comments ?? []);
-  const answer = byId(await readAll((options) => api.comments(ref, options)));
+  const answer = await fetchComments(api, ref, before);
 
   await cache.replaceComments(ref, (cached) => {
     const comments = new Map(answer);
@@ -37,6 +38,17 @@ export async function refreshComments(api: Api, cache: IssueCache, ref: IssueRef
     return [...comments.values()];
   });
   return answer.size;
+}
+
+/**
+ * A deletion between two pages shifts another comment out of both, so an answer of several pages
+ * that differs from the cache is read again. What either reading has is kept.
+ */
+async function fetchComments(api: Api, ref: IssueRef, cached: Map<number, Comment>) {
+  const read = () => readAll((options) => api.comments(ref, options));
+  const first = await read();
+  const agrees = first.length === cached.size && first.every(({ id }) => cached.has(id));
+  return byId(agrees || first.length < PAGE_SIZE ? first : [...first, ...(await read())]);
 }
 
 export async function refreshThread(
