@@ -1,7 +1,8 @@
 import { SECOND, sleep } from "../clock";
 import type { Session } from "../session/client";
+import { isComment, type Post } from "../thread/posts";
 import type { Attempt, Draft } from "./draft";
-import { cachedPosts, CLOCK_SLACK, fetchPosts, isIssue, postId, type Post } from "./posts";
+import { cachedPosts, CLOCK_SLACK, fetchPosts, postId } from "./posts";
 
 /** The app's 15 s timeout, and as long again for a request that the backend is still forwarding. */
 export const SETTLE_TIME = 30 * SECOND;
@@ -45,7 +46,7 @@ async function lookFor(session: Session, attempt: Attempt) {
     Date.parse(post.createdAt) >= attempt.since &&
     !attempt.known.includes(postId(post)) &&
     readsAlike(post.body, attempt.body) &&
-    (!isIssue(post) || readsAlike(post.title, attempt.title));
+    (isComment(post) || readsAlike(post.title, attempt.title));
   let reply = await fetchPosts(session, attempt, attempt.since);
   const { serverTime } = reply;
   while (reply.next && !reply.posts.some(isOurs)) {

@@ -1,15 +1,10 @@
 import { MINUTE, toSince } from "../clock";
-import type { Comment, Issue } from "../contract/issue";
 import type { Session } from "../session/client";
+import { isComment, type Post } from "../thread/posts";
 import type { DraftContent, DraftTarget } from "./draft";
 
-/** What a draft becomes on GitHub. */
-export type Post = Issue | Comment;
-
-export const isIssue = (post: Post): post is Issue => "title" in post;
-
 /** Tells the posts of one target apart. */
-export const postId = (post: Post): number => (isIssue(post) ? post.number : post.id);
+export const postId = (post: Post): number => (isComment(post) ? post.id : post.number);
 
 /** How far GitHub's machines may disagree on the time. */
 export const CLOCK_SLACK = MINUTE;
@@ -58,7 +53,7 @@ export async function cachedPosts(
 }
 
 export async function cachePost({ cache }: Session, repoId: number, post: Post): Promise<void> {
-  if (isIssue(post)) return cache.putIssues([post]);
+  if (!isComment(post)) return cache.putIssues([post]);
   await cache.putComments(repoId, [post]);
   const thread = await cache.thread({ repoId, number: post.issueNumber });
   if (thread && thread.issue.commentCount < thread.comments.length) {
@@ -68,7 +63,7 @@ export async function cachePost({ cache }: Session, repoId: number, post: Post):
 
 /** GitHub drops labels and assignees that it does not accept, and reports no error. */
 export function describeDropped(wanted: DraftContent, post: Post): string | null {
-  if (!isIssue(post)) return null;
+  if (isComment(post)) return null;
   const missing = (names: string[], kept: string[]) =>
     names.filter((name) => !kept.some((other) => other.toLowerCase() === name.toLowerCase()));
   const labels = post.labels.map(({ name }) => name);

@@ -2,10 +2,11 @@ import { isRefusal } from "../api/error";
 import { describeWriteFailure, wasRefused } from "../actions/write-failure";
 import type { IssueRef } from "../contract/issue";
 import type { Session } from "../session/client";
+import { isComment, type Post } from "../thread/posts";
 import { findPosted, prepareAttempt, SETTLE_TIME } from "./attempts";
 import { hasText, type Attempt, type Draft } from "./draft";
 import { deleteDraft, readDraft, writeDraft } from "./draft-store";
-import { cachePost, createPost, describeDropped, isIssue, type Post } from "./posts";
+import { cachePost, createPost, describeDropped } from "./posts";
 
 const SAVED_OFFLINE = "Offline – saved as draft";
 const EARLIER_TEXT_POSTED =
@@ -76,7 +77,7 @@ export async function sendDraft(
     const draftKept = stored !== undefined && hasText(stored) && !holdsTextOf(stored, attempt);
     if (draftKept) update({ status: "editing", error: EARLIER_TEXT_POSTED, attempt: null });
     else if (stored) deleteDraft(userStore, stored);
-    const number = isIssue(posted) ? posted.number : posted.issueNumber;
+    const number = isComment(posted) ? posted.issueNumber : posted.number;
     const ref = { repoId: attempt.repoId, number };
     return { status: "posted", ref, notice: describeDropped(draft, posted), draftKept };
   }
