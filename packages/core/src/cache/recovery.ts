@@ -4,7 +4,7 @@ import { issueKey, type IssueRef } from "../contract/issue";
 import { buildSegment, entriesOf } from "../search/build-segment";
 import type { Pace, Work } from "../search/pacer";
 import type { SegmentSet } from "../search/segment-set";
-import { StorageFullError } from "../storage/storage";
+import { ignoreFullDisk } from "../storage/storage";
 import { groupBy } from "./group-by";
 import type { IndexStore } from "./index-store";
 import type { IssueRecord } from "./record";
@@ -57,9 +57,7 @@ async function rebuild(stores: Stores, unindexed: number[], pace: Pace): Promise
       for (const { id } of repositories.all()) repositories.forgetCheckpoint(id);
     }
     await reindex(stores, await shards.refsIn(shard), pace);
-    await index.save(pace, unindexed.slice(at + 1)).catch((error) => {
-      if (!(error instanceof StorageFullError)) throw error;
-    });
+    await index.save(pace, unindexed.slice(at + 1)).catch(ignoreFullDisk);
   }
 }
 

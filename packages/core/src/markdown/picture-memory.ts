@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { perSession } from "../actions/per-session";
 import { parseJson } from "../json";
-import { StorageFullError } from "../storage/storage";
+import { ignoreFullDisk } from "../storage/storage";
 
 const sizeSchema = z.object({ width: z.number(), height: z.number() });
 const sizesSchema = z.array(z.tuple([z.string(), sizeSchema]));
@@ -34,7 +34,7 @@ export const pictureMemoryOf = perSession(({ cache }) => {
       try {
         cache.extras.set(KEY, JSON.stringify(Array.from(sizes)));
       } catch (error) {
-        if (!(error instanceof StorageFullError)) throw error;
+        ignoreFullDisk(error);
       }
     },
 

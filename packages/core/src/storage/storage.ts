@@ -39,3 +39,8 @@ export class StorageFullError extends Error {
     this.name = "StorageFullError";
   }
 }
+
+/** For the failure of a write that the app can do without. */
+export function ignoreFullDisk(error: unknown): void {
+  if (!(error instanceof StorageFullError)) throw error;
+}

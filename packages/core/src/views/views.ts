@@ -2,7 +2,7 @@ import type { ObservableReadable } from "@legendapp/state";
 
 import { perSession } from "../actions/per-session";
 import type { Sort } from "../query/filter";
-import { StorageFullError, type SmallStore } from "../storage/storage";
+import { ignoreFullDisk, type SmallStore } from "../storage/storage";
 import { persisted } from "../user/persisted";
 import { NO_CONDITIONS } from "./conditions";
 import { describeGroup } from "./describe";
@@ -48,7 +48,7 @@ function evenWhenFull(store: SmallStore): SmallStore {
       try {
         store.set(key, value);
       } catch (error) {
-        if (!(error instanceof StorageFullError)) throw error;
+        ignoreFullDisk(error);
       }
     },
   };
