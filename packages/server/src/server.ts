@@ -6,7 +6,6 @@ import { getRequestListener } from "@hono/node-server";
 import { ASSETS_PATH, WEB_PATH } from "@issue-client/stand-in/paths";
 import type { StandIn } from "@issue-client/stand-in/stand-in";
 import { Hono, type Context } from "hono";
-import { compress } from "hono/compress";
 
 import { createApi, limitBody } from "./api";
 import { demoGitHub } from "./demo";
@@ -14,6 +13,7 @@ import { realGitHub, type OAuthApp } from "./github/settings";
 import { UPSTREAM_TIMEOUT_MS } from "./github/upstream";
 import { developmentCors, securityHeaders } from "./http/browser-policy";
 import { clientOrigin } from "./http/client";
+import { compressed } from "./http/compressed";
 import { signInLimit } from "./http/sign-in-limit";
 import { webApp } from "./http/web-app";
 import { errorReply } from "./routes/errors";
@@ -40,7 +40,7 @@ export const FULL_GRACE_MS = UPSTREAM_TIMEOUT_MS + 1000;
 function createApp(options: ServerOptions): Hono {
   const { webRoot, proxies = 0 } = options;
   const app = new Hono().onError(errorReply);
-  app.use(securityHeaders, compress());
+  app.use(securityHeaders);
   app.use("/api/*", developmentCors);
   app.post("/api/auth/*", signInLimit(proxies));
 
@@ -71,7 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   // Tests run this in their own process, whose Request and Response must stay the real ones.
   const listener = getRequestListener(createApp(options).fetch, { overrideGlobalObjects: false });
   // A load balancer reuses connections for a minute, and fails on one that we closed meanwhile.
-  const server = createServer({ keepAliveTimeout: 65_000 }, listener);
+  const server = createServer({ keepAliveTimeout: 65_000 }, compressed(listener));
   await once(server.listen(port, host), "listening");
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,

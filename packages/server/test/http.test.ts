@@ -13,9 +13,12 @@ import { githubIssue, json, scriptedFetch } from "./support/scripted-github";
 const folder = mkdtempSync(join(tmpdir(), "web-"));
 const webRoot = join(folder, "dist");
 const BUNDLE = "/_expo/static/js/web/entry-0123abcd.js";
+const FONT = "/mono.ttf";
 mkdirSync(join(webRoot, "_expo/static/js/web"), { recursive: true });
 writeFileSync(join(webRoot, "index.html"), "<title>App</title>");
 writeFileSync(join(webRoot, BUNDLE), "run();".repeat(1000));
+writeFileSync(join(webRoot, FONT), "glyph".repeat(1000));
+writeFileSync(join(webRoot, "notes.txt"), "0123456789".repeat(1000));
 writeFileSync(join(folder, "outside.txt"), "outside");
 precompress(webRoot);
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -58,6 +61,19 @@ describe("the web app", () => {
     const missing = await get("/_expo/static/js/web/entry-old.js");
     expect([missing.status, missing.headers.get("cache-control")]).toEqual([404, "no-cache"]);
   });
+
+  test("has its fonts compressed", async () => {
+    const font = await (await serve())(FONT, { headers: { "accept-encoding": "br" } });
+    expect(font.headers.get("content-encoding")).toBe("br");
+    expect(await font.text()).toBe("glyph".repeat(1000));
+  });
+
+  test("sends a range of a file as the bytes that it names", async () => {
+    const headers = { range: "bytes=0-4999", "accept-encoding": "br" };
+    const part = await (await serve())("/notes.txt", { headers });
+    expect([part.status, part.headers.get("content-encoding")]).toEqual([206, null]);
+    expect(await part.text()).toBe("0123456789".repeat(500));
+  });
 });
 
 test.each(["/demo/web/login/device", "/demo/api/user", "/demo/assets/a.png"])(
@@ -67,10 +83,16 @@ test.each(["/demo/web/login/device", "/demo/api/user", "/demo/assets/a.png"])(
   },
 );
 
-test("lists are compressed", async () => {
+test.each([
+  ["zstd, br, gzip", "br"],
+  ["gzip, deflate, br", "br"],
+  ["gzip, deflate", "gzip"],
+  ["identity", null],
+])("a list is compressed for a client that accepts %s", async (accepted, encoding) => {
   const get = await serve(json(Array(100).fill(githubIssue())));
-  const reply = await get("/api/repos/1/issues", as("t"));
-  expect(reply.headers.get("content-encoding")).toBe("gzip");
+  const headers = { ...as("t").headers, "accept-encoding": accepted };
+  const reply = await get("/api/repos/1/issues", { headers });
+  expect(reply.headers.get("content-encoding")).toBe(encoding);
   expect((await reply.json()).items).toHaveLength(100);
 });
 
