@@ -1,4 +1,4 @@
-/** FNV-1a: a stable number for a text, from which ids, colours and ETags are made. */
+/** FNV-1a: a stable number for a text, from which ids and colours are made. */
 export function hash(text: string, seed = 0x811c9dc5): number {
   let value = seed;
   for (let index = 0; index < text.length; index++) {

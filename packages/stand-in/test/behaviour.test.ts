@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { describe, expect, it } from "vitest";
 
 import { attachmentUrl } from "../src/assets/attachments";
@@ -90,6 +92,23 @@ describe("traffic", () => {
     expect([refused.status, refused.headers.get("x-ratelimit-remaining")]).toEqual([403, "0"]);
     clock.advance(3_600_000);
     expect(await status(ISSUE)).toBe(200);
+  });
+
+  it("takes a call halfway through its latency, and replies at the end", async () => {
+    const { call, clock, controls } = world({}, { latency: 100 });
+    let status = null;
+    void call(`${ISSUE}/comments`, { json: { body: "ok" } }).then(
+      (reply) => (status = reply.status),
+    );
+    async function after(ms) {
+      clock.advance(ms);
+      await setImmediate();
+      return [controls.comments(1).length, status];
+    }
+    expect(await after(49)).toEqual([1, null]);
+    expect(await after(1)).toEqual([2, null]);
+    expect(await after(49)).toEqual([2, null]);
+    expect(await after(1)).toEqual([2, 201]);
   });
 
   it("can lose a reply after the write took effect", async () => {

@@ -1,7 +1,8 @@
+import { createHash } from "node:crypto";
+
 import type { Context, MiddlewareHandler } from "hono";
 
 import type { Grant } from "../auth/tokens";
-import { hexDigest } from "../hash";
 import { API_PATH } from "../paths";
 import type { State } from "../state";
 import { refusal } from "./refusal";
@@ -22,8 +23,8 @@ export function grantOf(c: ApiContext): Grant {
 
 /** A 200 with an ETag, or a 304 when the caller already holds this very body. */
 export function conditional(c: ApiContext, data: unknown, type = "application/json"): Response {
-  const body = type === "application/json" ? JSON.stringify(data) : String(data);
-  const tag = `"${hexDigest(body, 8)}${body.length.toString(16)}"`;
+  const body = Buffer.from(type === "application/json" ? JSON.stringify(data) : String(data));
+  const tag = `"${createHash("sha256").update(body).digest("hex")}"`;
   c.header("etag", `W/${tag}`);
   if (c.req.header("if-none-match")?.includes(tag)) return c.body(null, 304);
   return c.body(body, 200, { "content-type": `${type}; charset=utf-8` });

@@ -100,15 +100,23 @@ export class Traffic {
     }
   }
 
-  private async deliver(call: Call, signal: AbortSignal, answer: () => Promise<Response>) {
-    const { clock, settings } = this.state;
+  private deliver(call: Call, signal: AbortSignal, answer: () => Promise<Response>) {
     const fault = this.faultFor(call);
-    if (settings.latency > 0)
-      await new Promise<void>((done) => clock.after(settings.latency, done));
-    if (!fault) return answer();
+    if (!fault) return this.delayed(answer);
     // A held call that its sender gave up on must not take effect once it is released.
     const proceed = () => (signal.aborted ? Promise.reject(signal.reason) : answer());
-    return fault.interceptor(proceed, { call, cleared: fault.cleared });
+    return this.delayed(() => fault.interceptor(proceed, { call, cleared: fault.cleared }));
+  }
+
+  /** The call arrives halfway, so the work of answering it is part of the latency and not on top. */
+  private async delayed(answer: () => Promise<Response>): Promise<Response> {
+    const { clock, settings } = this.state;
+    if (settings.latency === 0) return answer();
+    const wait = (ms: number) => new Promise<void>((done) => clock.after(ms, done));
+    const replyDue = wait(settings.latency);
+    return wait(settings.latency / 2)
+      .then(answer)
+      .finally(() => replyDue);
   }
 
   private faultFor(call: Call): Fault | undefined {
