@@ -1,6 +1,7 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { EVERYTHING } from "../../src/query/filter";
+import { WordIndexer } from "../../src/search/word-indexer";
 import { cacheOf, drained, issue, numbers, open, text } from "./fixtures";
 
 async function twoRepositories() {
@@ -49,6 +50,15 @@ test("an index is rebuilt on a full disk too", async () => {
   storage.discard("cache.index");
   storage.fillAfter(0);
   expect(await numbers(open(storage), text("of mem"))).toEqual([1]);
+});
+
+test("an issue that failed to be indexed is found once it is stored again", async () => {
+  const { cache } = await twoRepositories();
+  const edited = [issue(1, { body: "segmentation fault" })];
+  vi.spyOn(WordIndexer.prototype, "pack").mockThrowOnce(new RangeError("Allocation failed"));
+  await expect(cache.putIssues(edited)).rejects.toThrow("Allocation failed");
+  await cache.putIssues(edited);
+  expect(await numbers(cache, text("segmentation"))).toEqual([1]);
 });
 
 test("a discarded shard is noticed at launch, and costs only its own repositories", async () => {
