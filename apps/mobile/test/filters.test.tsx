@@ -1,4 +1,4 @@
-import { viewsOf } from "@issue-client/core/views/views";
+import { viewsOf } from "@issue-client/core/list-criteria/views";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { renderApp, signIn } from "./support/app";

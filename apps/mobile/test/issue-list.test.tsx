@@ -1,5 +1,5 @@
-import { viewOfScope } from "@issue-client/core/views/list-view";
-import { viewsOf } from "@issue-client/core/views/views";
+import { viewOfScope } from "@issue-client/core/list-criteria/list-view";
+import { viewsOf } from "@issue-client/core/list-criteria/views";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { caretAfterEdit } from "@/components/issue-list/use-search-field";

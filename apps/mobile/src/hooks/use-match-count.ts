@@ -1,5 +1,5 @@
-import { watchCount, type MatchCount } from "@issue-client/core/list/counts";
-import type { Criteria } from "@issue-client/core/views/list-view";
+import { watchCount, type MatchCount } from "@issue-client/core/list-results/counts";
+import type { Criteria } from "@issue-client/core/list-criteria/list-view";
 import { useEffect, useState } from "react";
 
 import { useSession } from "@/state/session";

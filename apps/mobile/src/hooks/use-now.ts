@@ -1,4 +1,4 @@
-import { MINUTE } from "@issue-client/core/clock";
+import { MINUTE } from "@issue-client/core/scheduling/clock";
 import { useSyncExternalStore } from "react";
 
 const listeners = new Set<() => void>();

@@ -1,6 +1,6 @@
-import type { ListView } from "@issue-client/core/views/list-view";
-import type { SavedFilter } from "@issue-client/core/views/saved-filters";
-import { viewsOf, type Views } from "@issue-client/core/views/views";
+import type { ListView } from "@issue-client/core/list-criteria/list-view";
+import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
+import { viewsOf, type Views } from "@issue-client/core/list-criteria/views";
 import { useSyncExternalStore } from "react";
 
 import { useSession } from "@/state/session";

@@ -1,1 +1,1 @@
-export { systemClock as deviceClock } from "@issue-client/core/clock";
+export { systemClock as deviceClock } from "@issue-client/core/scheduling/clock";

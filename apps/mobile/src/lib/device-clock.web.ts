@@ -1,4 +1,4 @@
-import { systemClock, type Clock } from "@issue-client/core/clock";
+import { systemClock, type Clock } from "@issue-client/core/scheduling/clock";
 
 const waiting: (() => void)[] = [];
 const channel = new MessageChannel();

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "@issue-client/core/clock";
+import { DAY, HOUR, MINUTE } from "@issue-client/core/scheduling/clock";
 import type { IssueLink } from "@issue-client/core/contract/issue";
 
 const UNITS = [

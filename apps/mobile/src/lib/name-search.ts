@@ -1,4 +1,4 @@
-import { foldTerm, foldText } from "@issue-client/core/search/fold";
+import { foldTerm, foldText } from "@issue-client/core/text/fold";
 
 /** Tells which names hold the typed text, whatever their case and accents. */
 export function nameSearch(typed: string): (name: string) => boolean {

@@ -1,7 +1,7 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import type { IssueRef } from "@issue-client/core/contract/issue";
-import { feedOf, type Feed } from "@issue-client/core/list/feed";
-import type { Page } from "@issue-client/core/list/page";
+import { feedOf, type Feed } from "@issue-client/core/list-results/feed";
+import type { Page } from "@issue-client/core/list-results/page";
 import { useSyncExternalStore } from "react";
 
 import { useSession } from "./session";

@@ -1,5 +1,5 @@
 import type { IssueRef } from "@issue-client/core/contract/issue";
-import { sameIssue } from "@issue-client/core/list/order";
+import { sameIssue } from "@issue-client/core/list-results/order";
 import { useEffect } from "react";
 
 import { useFeed, usePage } from "./list-feed";

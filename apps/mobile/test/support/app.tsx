@@ -1,4 +1,4 @@
-import { systemClock } from "@issue-client/core/clock";
+import { systemClock } from "@issue-client/core/scheduling/clock";
 import { createClient } from "@issue-client/core/session/create-client";
 import { createInMemoryBackend } from "@issue-client/server/in-memory";
 import { cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";

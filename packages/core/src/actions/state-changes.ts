@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 
 import { issueKey, type Issue, type IssueRef } from "../contract/issue";
-import { perSession } from "./per-session";
+import { perSession } from "../session/per-session";
 import { describeWriteFailure, wasRefused } from "./write-failure";
 
 type State = Issue["state"];

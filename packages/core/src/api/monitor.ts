@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND, type Clock } from "../clock";
+import { HOUR, MINUTE, SECOND, type Clock } from "../scheduling/clock";
 import { ApiError, isUnanswered } from "./error";
 import { errorOf, type Quota, type Reply, type Resource, type Transport } from "./transport";
 

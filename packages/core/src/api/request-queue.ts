@@ -1,4 +1,4 @@
-import { MINUTE, type Clock } from "../clock";
+import { MINUTE, type Clock } from "../scheduling/clock";
 import { ApiError } from "./error";
 import type { Transport } from "./transport";
 

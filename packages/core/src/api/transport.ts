@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { SECOND, type Clock } from "../clock";
+import { SECOND, type Clock } from "../scheduling/clock";
 import { errorReplySchema, REPLY_HEADERS } from "../contract/replies";
 import { tryJson } from "../json";
 import { ApiError } from "./error";

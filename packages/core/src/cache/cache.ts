@@ -1,9 +1,11 @@
 import type { ObservableReadable } from "@legendapp/state";
 
-import type { IssueFacts } from "../contract/facts";
 import type { Comment, Issue, IssueRef } from "../contract/issue";
 import type { Repository } from "../contract/repository";
-import type { Filter, NameField, Sort } from "../query/filter";
+import type { Filter, NameField, Sort } from "../filter/filter";
+import type { FactsEntry, Thread } from "../records/record";
+import type { NameCount } from "../search-index/names";
+import type { SearchResults } from "../search-index/search";
 import type { BulkStore, SmallStore } from "../storage/storage";
 
 /** What a list shows of an issue. */
@@ -28,12 +30,6 @@ export interface IssueRow extends Pick<
   updatedAt: number;
 }
 
-export interface Thread {
-  issue: Issue;
-  /** Oldest first. */
-  comments: Comment[];
-}
-
 /** What sync needs to know of every issue without reading its text. */
 export interface IssueDigest extends IssueRef {
   open: boolean;
@@ -45,31 +41,6 @@ export interface IssueDigest extends IssueRef {
   factsAt: number | null;
   /** Those facts include its projects. */
   hasProjects: boolean;
-}
-
-/** The matches of one search, in the order they had when it ran. Later writes never reorder them. */
-export interface SearchResults {
-  /** Matches known so far. More are only ever added at the end. */
-  readonly length: number;
-  readonly complete: boolean;
-  refAt(position: number): IssueRef;
-  /** Resolves once `length` is exact, working in slices that never block a frame. */
-  finish(): Promise<void>;
-}
-
-export interface FactsEntry {
-  ref: IssueRef;
-  /** Null records that GitHub had none to give. */
-  facts: IssueFacts | null;
-  /** The issue's update time when they were asked for. If it has moved since, they stay due. */
-  askedAt?: string;
-}
-
-export interface NameCount {
-  name: string;
-  /** As names are compared: after `foldTerm`. */
-  folded: string;
-  count: number;
 }
 
 export interface ReadMarks {

@@ -1,12 +1,12 @@
 import { issueKey, type IssueRef } from "../contract/issue";
-import { buildSegment, entriesOf, type Entry } from "../search/build-segment";
-import type { Pace, Work } from "../search/pacer";
-import type { Segment } from "../search/segment";
-import { groupBy } from "./group-by";
-import { emptyRecord, textParts, type IssueRecord } from "./record";
+import { buildSegment, entriesOf, type Entry } from "../search-index/build-segment";
+import type { Pace, Work } from "../scheduling/pacer";
+import type { Segment } from "../search-index/segment";
+import { groupBy } from "../group-by";
+import { emptyRecord, textParts, type IssueRecord } from "../records/record";
 import { dropDamaged, inBatches, reindex, type Stores } from "./recovery";
 import { shardOf, type RecordWrite } from "./shards";
-import { parseStored } from "./stored-json";
+import { parseStored } from "../storage/stored-json";
 
 export interface Change {
   ref: IssueRef;

@@ -1,5 +1,5 @@
 import type { IssueCache, IssueRow } from "./cache";
-import { parseStored } from "./stored-json";
+import { parseStored } from "../storage/stored-json";
 
 export interface FirstScreen {
   rows: IssueRow[];

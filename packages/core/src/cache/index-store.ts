@@ -1,10 +1,10 @@
 import { issueKey, type IssueRef } from "../contract/issue";
-import type { Pace } from "../search/pacer";
-import { decodeFilters } from "../search/pairs";
-import { decodeSegment, encodeSegment, SEGMENT_PARTS } from "../search/segment-codec";
-import type { Member, SegmentSet } from "../search/segment-set";
+import type { Pace } from "../scheduling/pacer";
+import { decodeFilters } from "../search-index/pairs";
+import { decodeSegment, encodeSegment, SEGMENT_PARTS } from "../search-index/segment-codec";
+import type { Member, SegmentSet } from "../search-index/segment-set";
 import type { BulkStore } from "../storage/storage";
-import { parseStored } from "./stored-json";
+import { parseStored } from "../storage/stored-json";
 
 /** An index of any other format is rebuilt, so raise this when segments or folding change. */
 const FORMAT = 5;

@@ -1,8 +1,8 @@
 import type { IssueRef } from "../contract/issue";
 import type { SmallStore } from "../storage/storage";
 import type { IssueDigest, ReadMarks } from "./cache";
-import { groupBy } from "./group-by";
-import { parseStored } from "./stored-json";
+import { groupBy } from "../group-by";
+import { parseStored } from "../storage/stored-json";
 
 const BASELINE = "readBaseline.";
 const MARKS = "readMarks.";

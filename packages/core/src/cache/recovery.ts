@@ -1,16 +1,16 @@
 import type { Observable } from "@legendapp/state";
 
 import { issueKey, type IssueRef } from "../contract/issue";
-import { buildSegment, entriesOf } from "../search/build-segment";
-import type { Pace, Work } from "../search/pacer";
-import type { SegmentSet } from "../search/segment-set";
+import { buildSegment, entriesOf } from "../search-index/build-segment";
+import type { Pace, Work } from "../scheduling/pacer";
+import type { SegmentSet } from "../search-index/segment-set";
 import { ignoreFullDisk } from "../storage/storage";
-import { groupBy } from "./group-by";
+import { groupBy } from "../group-by";
 import type { IndexStore } from "./index-store";
-import type { IssueRecord } from "./record";
+import type { IssueRecord } from "../records/record";
 import type { RepositoryList } from "./repository-list";
 import { shardOf, type Shards } from "./shards";
-import { parseStored } from "./stored-json";
+import { parseStored } from "../storage/stored-json";
 
 /** The parts of a cache that must be kept in agreement. */
 export interface Stores {

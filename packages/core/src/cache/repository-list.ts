@@ -1,6 +1,6 @@
 import type { Repository } from "../contract/repository";
 import type { SmallStore } from "../storage/storage";
-import { parseStored } from "./stored-json";
+import { parseStored } from "../storage/stored-json";
 
 const REPOSITORY = "repository.";
 const CHECKPOINT = "checkpoint.";

@@ -1,8 +1,8 @@
 import type { Issue } from "../contract/issue";
-import type { Surroundings } from "../search/conditions";
-import type { Work } from "../search/pacer";
-import { FLAG_BITS, hasFlag, stringAt } from "../search/segment";
-import type { Place, SegmentSet } from "../search/segment-set";
+import type { Surroundings } from "../search-index/conditions";
+import type { Work } from "../scheduling/pacer";
+import { FLAG_BITS, hasFlag, stringAt } from "../search-index/segment";
+import type { Place, SegmentSet } from "../search-index/segment-set";
 import type { IssueDigest, IssueRow } from "./cache";
 
 export function rowAt({ member, doc }: Place, { repositories, marks }: Surroundings): IssueRow {

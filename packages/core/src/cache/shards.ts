@@ -1,8 +1,8 @@
 import { issueKey, type IssueRef } from "../contract/issue";
-import type { Pace, Work } from "../search/pacer";
-import type { TextRequest } from "../search/search";
+import type { Pace, Work } from "../scheduling/pacer";
+import type { TextRequest } from "../search-index/search";
 import type { BulkStore, BulkValue, SmallStore } from "../storage/storage";
-import { groupBy } from "./group-by";
+import { groupBy } from "../group-by";
 
 const SHARD_COUNT = 64;
 /** Issues with neighbouring numbers share a shard, so that a page of them is one write. */

@@ -1,18 +1,19 @@
-import type { NameField } from "../query/filter";
-import { both, countBits, without } from "../search/bits";
-import { byFlag, byRepository } from "../search/conditions";
+import type { NameField } from "../filter/filter";
+import { both, countBits, without } from "../search-index/bits";
+import { byFlag, byRepository } from "../search-index/conditions";
 import {
   FIELD_SEPARATOR,
   isRepositoryField,
   REPOSITORY_NAMES,
   type IssueField,
-} from "../search/fields";
-import { foldTerm } from "../search/fold";
-import { addName, mostUsedFirst, tallyNames, type NameTally } from "../search/names";
-import { runAtOnce, type Work } from "../search/pacer";
-import type { Searchable } from "../search/search";
-import { searchableDocs } from "../search/selection";
-import type { IssueCache, NameCount } from "./cache";
+} from "../search-index/fields";
+import { foldTerm } from "../text/fold";
+import { addName, mostUsedFirst, tallyNames, type NameTally } from "../search-index/names";
+import { runAtOnce, type Work } from "../scheduling/pacer";
+import type { Searchable } from "../search-index/search";
+import { searchableDocs } from "../search-index/selection";
+import type { IssueCache } from "./cache";
+import type { NameCount } from "../search-index/names";
 import type { Stores } from "./recovery";
 
 interface NameList {

@@ -1,4 +1,4 @@
-import { AbortedError, type Pace, type Pacer } from "../search/pacer";
+import { AbortedError, type Pace, type Pacer } from "../scheduling/pacer";
 import type { SmallStore } from "../storage/storage";
 import { remove, update, type Change } from "./commit";
 import { load, repairShard, type Stores } from "./recovery";

@@ -1,4 +1,4 @@
-import { SECOND, sleep } from "../clock";
+import { SECOND, sleep } from "../scheduling/clock";
 import type { Session } from "../session/client";
 import { isComment, type Post } from "../thread/posts";
 import type { Attempt, Draft } from "./draft";

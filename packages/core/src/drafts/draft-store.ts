@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 
 import type { SmallStore } from "../storage/storage";
-import { readJson } from "../user/persisted";
+import { readJson } from "../storage/persisted";
 import { draftSchema, type Draft, type DraftTarget } from "./draft";
 
 const PREFIX = "draft:";

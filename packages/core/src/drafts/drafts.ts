@@ -1,6 +1,6 @@
 import { v4 as uuid } from "uuid";
 
-import { perSession } from "../actions/per-session";
+import { perSession } from "../session/per-session";
 import {
   draftProblems,
   hasText,

@@ -1,4 +1,4 @@
-import { MINUTE, toSince } from "../clock";
+import { MINUTE, toSince } from "../scheduling/clock";
 import type { Session } from "../session/client";
 import { isComment, type Post } from "../thread/posts";
 import type { DraftContent, DraftTarget } from "./draft";

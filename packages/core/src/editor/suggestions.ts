@@ -1,5 +1,5 @@
 import { GHOST_LOGIN } from "../contract/issue";
-import type { Filter } from "../query/filter";
+import type { Filter } from "../filter/filter";
 import type { Session } from "../session/client";
 import { splice, type EditorState } from "./edits";
 

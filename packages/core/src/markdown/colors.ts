@@ -1,4 +1,4 @@
-import type { Clock } from "../clock";
+import type { Clock } from "../scheduling/clock";
 import type { Listing } from "./ast";
 import { GRAMMARS } from "./grammars";
 import type { ColorRun, lineColorer } from "./shiki";

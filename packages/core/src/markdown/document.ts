@@ -1,4 +1,4 @@
-import { systemClock } from "../clock";
+import { systemClock } from "../scheduling/clock";
 import { type Block, createNode, type Flavor } from "./ast";
 import { toBlock } from "./blocks";
 import { cutIntoParts, cutPoint } from "./cut";

@@ -1,4 +1,4 @@
-import type { MatchRange } from "../search/fold";
+import type { MatchRange } from "../text/fold";
 
 export interface MarkedPart {
   text: string;

@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 import { z } from "zod";
 
-import { perSession } from "../actions/per-session";
+import { perSession } from "../session/per-session";
 import { parseJson } from "../json";
 import { ignoreFullDisk } from "../storage/storage";
 

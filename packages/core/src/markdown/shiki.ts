@@ -6,7 +6,7 @@ import {
 import theme from "shiki/themes/github-dark-default.mjs";
 import { EncodedTokenMetadata, INITIAL, type StateStack } from "shiki/textmate";
 
-import type { Clock } from "../clock";
+import type { Clock } from "../scheduling/clock";
 import type { Grammar } from "./grammars";
 
 /** From `start` up to the next run, text has this colour. */

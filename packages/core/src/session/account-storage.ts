@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { viewerSchema, type Viewer } from "../contract/auth";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
-import { readJson } from "../user/persisted";
+import { readJson } from "../storage/persisted";
 import type { Account } from "./client";
 
 const accountSchema = viewerSchema.extend({ scopes: z.array(z.string()) });

@@ -3,11 +3,11 @@ import type { ObservableReadable } from "@legendapp/state";
 import type { Api } from "../api/api";
 import type { Connection } from "../api/transport";
 import type { IssueCache } from "../cache/cache";
-import type { Clock } from "../clock";
+import type { Clock } from "../scheduling/clock";
 import type { Viewer } from "../contract/auth";
 import type { DeviceStorage, SecretStore, SmallStore } from "../storage/storage";
 import type { Directory, Sync } from "../sync/sync";
-import type { Persisted } from "../user/persisted";
+import type { Persisted } from "../storage/persisted";
 import type { Settings } from "../user/settings";
 
 /** All that the core takes from the device. */

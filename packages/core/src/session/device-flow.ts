@@ -1,6 +1,6 @@
 import type { Api } from "../api/api";
 import { hasErrorCode } from "../api/error";
-import { SECOND, sleep, type Clock } from "../clock";
+import { SECOND, sleep, type Clock } from "../scheduling/clock";
 import type { DeviceCode, Grant, PollResult } from "../contract/auth";
 
 const DENIED = "The request was denied on GitHub.";

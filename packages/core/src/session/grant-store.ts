@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { takeTurns } from "../concurrency";
+import { takeTurns } from "../scheduling/concurrency";
 import { grantSchema, type Grant } from "../contract/auth";
 import { parseJson } from "../json";
 import type { SecretStore } from "../storage/storage";

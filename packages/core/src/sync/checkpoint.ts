@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { IssueCache } from "../cache/cache";
-import { takeTurns } from "../concurrency";
+import { takeTurns } from "../scheduling/concurrency";
 import { parseJson } from "../json";
 
 // Every time here is GitHub's, in epoch milliseconds.

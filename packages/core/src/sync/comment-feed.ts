@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from "../api/page-size";
 import { MAX_IN_FLIGHT } from "../api/request-queue";
-import { HOUR, SECOND, toSince } from "../clock";
-import { finishAll } from "../concurrency";
+import { HOUR, SECOND, toSince } from "../scheduling/clock";
+import { finishAll } from "../scheduling/concurrency";
 import type { Checkpoint, Span } from "./checkpoint";
 import { asWalk, OVERLAP, type VisitContext } from "./visit-context";
 

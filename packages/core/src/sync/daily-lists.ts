@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { isRefusal } from "../api/error";
 import { itemsOf, knownPagesSchema, readPages, type FetchPage, type KnownPage } from "../api/pages";
-import { DAY } from "../clock";
+import { DAY } from "../scheduling/clock";
 import { pageSchema, type Page } from "../contract/replies";
 import type { BulkStore } from "../storage/storage";
 import { parseJson } from "../json";

@@ -1,9 +1,9 @@
 import { z } from "zod";
 
 import type { IssueDigest } from "../cache/cache";
-import { HOUR } from "../clock";
+import { HOUR } from "../scheduling/clock";
 import { issueKey, type IssueRef } from "../contract/issue";
-import { persisted } from "../user/persisted";
+import { persisted } from "../storage/persisted";
 import { storeFactsOf, type FactsJob } from "./fact-batches";
 
 /** Checks, reviews and project membership change without moving an item's update time. */

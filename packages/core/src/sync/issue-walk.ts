@@ -2,7 +2,7 @@ import { hasErrorCode } from "../api/error";
 import type { IssueDigest } from "../cache/cache";
 import type { Issue } from "../contract/issue";
 import type { Page } from "../contract/replies";
-import { toSince } from "../clock";
+import { toSince } from "../scheduling/clock";
 import type { Checkpoint, IssueWalk } from "./checkpoint";
 import { OVERLAP, type VisitContext } from "./visit-context";
 

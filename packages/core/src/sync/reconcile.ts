@@ -1,7 +1,7 @@
 import { hasErrorCode } from "../api/error";
 import { MAX_IN_FLIGHT } from "../api/request-queue";
 import type { IssueDigest } from "../cache/cache";
-import { eachLimited } from "../concurrency";
+import { eachLimited } from "../scheduling/concurrency";
 import { refreshComments, refreshIssue } from "./threads";
 import type { VisitContext } from "./visit-context";
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { itemsOf, knownPagesSchema, readPages } from "../api/pages";
 import { pageSchema } from "../contract/replies";
-import { readJson } from "../user/persisted";
+import { readJson } from "../storage/persisted";
 import type { SyncParts } from "./sync-parts";
 
 const KEY = "sync.repositoryPages";

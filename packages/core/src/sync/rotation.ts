@@ -1,5 +1,5 @@
 import type { IssueCache } from "../cache/cache";
-import { DAY, HOUR } from "../clock";
+import { DAY, HOUR } from "../scheduling/clock";
 import type { Checkpoints } from "./checkpoint";
 
 const QUIET_AFTER = 30 * DAY;

@@ -1,6 +1,6 @@
 import { hasErrorCode, isRefusal, isUnanswered, messageOf } from "../api/error";
-import { MINUTE } from "../clock";
-import { eachLimited } from "../concurrency";
+import { MINUTE } from "../scheduling/clock";
+import { eachLimited } from "../scheduling/concurrency";
 import { StorageFullError } from "../storage/storage";
 import { isSettled } from "./checkpoint";
 import { BUSY_WALKS } from "./comment-feed";

@@ -2,9 +2,9 @@ import { observable } from "@legendapp/state";
 import { z } from "zod";
 
 import { messageOf } from "../api/error";
-import type { Clock } from "../clock";
+import type { Clock } from "../scheduling/clock";
 import type { SmallStore } from "../storage/storage";
-import { readJson } from "../user/persisted";
+import { readJson } from "../storage/persisted";
 import type { SyncState } from "./sync";
 
 const KEY = "sync.status";

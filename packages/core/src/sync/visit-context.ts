@@ -1,7 +1,7 @@
 import type { Api } from "../api/api";
 import type { Monitor } from "../api/monitor";
 import type { IssueCache } from "../cache/cache";
-import { MINUTE } from "../clock";
+import { MINUTE } from "../scheduling/clock";
 import type { Checkpoints } from "./checkpoint";
 
 /** GitHub stamps some changes a few seconds late, so every request starts before its cursor. */

@@ -1,4 +1,4 @@
-import { DAY } from "../clock";
+import { DAY } from "../scheduling/clock";
 import { CheckpointLostError, isSettled, type Checkpoint } from "./checkpoint";
 import { isFeedDue, readCommentFeed } from "./comment-feed";
 import { walkIssues } from "./issue-walk";

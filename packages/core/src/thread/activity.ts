@@ -1,6 +1,6 @@
 import type { Api } from "../api/api";
 import { readAll } from "../api/pages";
-import { MINUTE } from "../clock";
+import { MINUTE } from "../scheduling/clock";
 import type { IssueEvent, IssueRef } from "../contract/issue";
 
 /** Events of one kind that one person caused in one go, such as adding three labels. */

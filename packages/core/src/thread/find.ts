@@ -1,9 +1,9 @@
-import type { Clock } from "../clock";
+import type { Clock } from "../scheduling/clock";
 import { anchorTarget } from "../markdown/anchors";
 import type { Block } from "../markdown/ast";
 import { openDocument } from "../markdown/document";
-import { findMatches } from "../search/fold";
-import { createPacer } from "../search/pacer";
+import { findMatches } from "../text/fold";
+import { createPacer } from "../scheduling/pacer";
 import { postKey, type Post } from "./posts";
 
 /** A place in a thread to bring into view. */

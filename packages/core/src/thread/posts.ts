@@ -1,4 +1,4 @@
-import type { Thread } from "../cache/cache";
+import type { Thread } from "../records/record";
 import type { Comment, Issue } from "../contract/issue";
 
 /** The issue's own text, or a comment. */

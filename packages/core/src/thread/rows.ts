@@ -1,4 +1,4 @@
-import type { Thread } from "../cache/cache";
+import type { Thread } from "../records/record";
 import type { IssueEvent } from "../contract/issue";
 import type { Block } from "../markdown/ast";
 import { leadingBlocks } from "../markdown/blocks";

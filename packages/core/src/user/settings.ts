@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { SmallStore } from "../storage/storage";
-import { persisted, type Persisted } from "./persisted";
+import { persisted, type Persisted } from "../storage/persisted";
 
 export const SYNC_MINUTES = [5, 15, 30] as const;
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { createRequestQueue } from "../../src/api/request-queue";
-import { MINUTE, sleep } from "../../src/clock";
+import { MINUTE, sleep } from "../../src/scheduling/clock";
 import { createManualClock } from "../support/manual-clock";
 
 function setUp(latency = 10) {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { ISSUE_FLAGS, ISSUE_NAMES, REPOSITORY_NAMES } from "../../src/search/fields";
+import { ISSUE_FLAGS, ISSUE_NAMES, REPOSITORY_NAMES } from "../../src/search-index/fields";
 import { at, comment, facts, issue, labels, VIEWER } from "./fixtures";
 
 /** Few enough that random terms match, and awkward enough to reach every kind of word. */

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { readFirstScreen, saveFirstScreen } from "../../src/cache/first-screen";
-import { DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
+import { DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
 import { createMemoryStorage } from "../../src/storage/memory-storage";
 import {
   at,

@@ -1,5 +1,5 @@
 import { openCache } from "../../src/cache/open-cache";
-import { DEFAULT_SORT, ALL_SCOPES } from "../../src/query/filter";
+import { DEFAULT_SORT, ALL_SCOPES } from "../../src/filter/filter";
 import { createMemoryStorage } from "../../src/storage/memory-storage";
 
 export const VIEWER = "Viewer";

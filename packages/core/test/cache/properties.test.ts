@@ -1,12 +1,12 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { emptyRecord, withComments, withFacts, withIssue } from "../../src/cache/record";
+import { emptyRecord, withComments, withFacts, withIssue } from "../../src/records/record";
 import { issueKey } from "../../src/contract/issue";
-import { DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
-import { activityByOthers, numbersOf } from "../../src/search/fields";
-import { foldTerm } from "../../src/search/fold";
-import { scan } from "../../src/search/scan";
+import { DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
+import { activityByOthers, numbersOf } from "../../src/search-index/fields";
+import { foldTerm } from "../../src/text/fold";
+import { scan } from "../../src/search-index/scan";
 import { createMemoryStorage, KilledError } from "../../src/storage/memory-storage";
 import { StorageFullError } from "../../src/storage/storage";
 import * as any from "./arbitraries";

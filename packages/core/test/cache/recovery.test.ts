@@ -1,7 +1,7 @@
 import { expect, test, vi } from "vitest";
 
-import { EVERYTHING } from "../../src/query/filter";
-import { WordIndexer } from "../../src/search/word-indexer";
+import { EVERYTHING } from "../../src/filter/filter";
+import { WordIndexer } from "../../src/search-index/word-indexer";
 import { cacheOf, drained, issue, numbers, open, text } from "./fixtures";
 
 async function twoRepositories() {

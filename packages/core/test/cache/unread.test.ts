@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { MINUTE } from "../../src/clock";
-import { markAll } from "../../src/list/marks";
-import { viewOfScope } from "../../src/views/list-view";
+import { MINUTE } from "../../src/scheduling/clock";
+import { markAll } from "../../src/list-results/marks";
+import { viewOfScope } from "../../src/list-criteria/list-view";
 import { syncedHarness } from "../support/harness";
 
 const ISSUE = { repoId: 1, number: 1 };

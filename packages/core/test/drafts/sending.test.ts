@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { DAY, SECOND } from "../../src/clock";
+import { DAY, SECOND } from "../../src/scheduling/clock";
 import { NEW_ISSUE, ON_4, POSTS, writer } from "./support";
 
 const ME = "demo-maintainer";

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { systemClock } from "../../src/clock";
+import { systemClock } from "../../src/scheduling/clock";
 import { colorsOf } from "../../src/markdown/colors";
 import { GRAMMARS } from "../../src/markdown/grammars";
 

@@ -1,8 +1,8 @@
 import { describe, expect, test, vi } from "vitest";
 
-import { HOUR } from "../../src/clock";
+import { HOUR } from "../../src/scheduling/clock";
 import { draftsOf } from "../../src/drafts/drafts";
-import { EVERYTHING } from "../../src/query/filter";
+import { EVERYTHING } from "../../src/filter/filter";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";

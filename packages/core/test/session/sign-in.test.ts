@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { MINUTE, SECOND } from "../../src/clock";
+import { MINUTE, SECOND } from "../../src/scheduling/clock";
 import { createHarness } from "../support/harness";
 
 const POLL = "/login/oauth/access_token";

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../../src/clock";
+import { DAY, MINUTE } from "../../src/scheduling/clock";
 
 export const WORDS = ["amber", "birch", "cedar", "delta"];
 

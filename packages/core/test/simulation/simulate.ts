@@ -1,11 +1,11 @@
 import { deepStrictEqual } from "node:assert";
 
 import { PAGE_SIZE } from "../../src/api/page-size";
-import { DAY, HOUR, MINUTE, SECOND } from "../../src/clock";
+import { DAY, HOUR, MINUTE, SECOND } from "../../src/scheduling/clock";
 import { draftsOf } from "../../src/drafts/drafts";
-import { ALL_SCOPES, DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
-import { numbersOf } from "../../src/search/fields";
-import { scan } from "../../src/search/scan";
+import { ALL_SCOPES, DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
+import { numbersOf } from "../../src/search-index/fields";
+import { scan } from "../../src/search-index/scan";
 import { createHarness } from "../support/harness";
 import { repository } from "../support/repositories";
 import { cachedThreads, inCache, onGitHub } from "../support/truth";

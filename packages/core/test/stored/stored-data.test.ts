@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import { draftsOf } from "../../src/drafts/drafts";
-import { ALL_SCOPES } from "../../src/query/filter";
+import { ALL_SCOPES } from "../../src/filter/filter";
 import { migrateUserStore } from "../../src/user/migrations";
-import { openViews } from "../../src/views/views";
+import { openViews } from "../../src/list-criteria/views";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";

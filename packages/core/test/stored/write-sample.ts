@@ -4,7 +4,7 @@
 import { writeFileSync } from "node:fs";
 
 import { draftsOf } from "../../src/drafts/drafts";
-import { openViews } from "../../src/views/views";
+import { openViews } from "../../src/list-criteria/views";
 import { syncedHarness } from "../support/harness";
 import { repositories } from "../support/repositories";
 

@@ -3,7 +3,7 @@ import type { StandInOptions } from "@issue-client/stand-in/stand-in";
 
 import { createHttpApi } from "../../src/api/http-api";
 import { createHttpTransport } from "../../src/api/transport";
-import type { Clock } from "../../src/clock";
+import type { Clock } from "../../src/scheduling/clock";
 import type { Platform, Session } from "../../src/session/client";
 import { createClient } from "../../src/session/create-client";
 import { withToken } from "../../src/session/credentials";

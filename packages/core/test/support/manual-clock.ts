@@ -1,4 +1,4 @@
-import type { Clock } from "../../src/clock";
+import type { Clock } from "../../src/scheduling/clock";
 
 export const START = Date.parse("2027-01-06T09:00:00Z");
 

@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from "../../src/clock";
+import { DAY, MINUTE } from "../../src/scheduling/clock";
 import { START } from "./manual-clock";
 
 /** A repository whose issues were each last touched a minute apart, the newest `age` ago. */

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { DAY, HOUR, MINUTE, SECOND } from "../../src/clock";
+import { DAY, HOUR, MINUTE, SECOND } from "../../src/scheduling/clock";
 import { createHarness, syncedHarness } from "../support/harness";
 import { START } from "../support/manual-clock";
 import { repositories, repository } from "../support/repositories";

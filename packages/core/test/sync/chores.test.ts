@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { DAY } from "../../src/clock";
+import { DAY } from "../../src/scheduling/clock";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories, repository } from "../support/repositories";
 

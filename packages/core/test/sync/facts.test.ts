@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 
-import { HOUR, MINUTE } from "../../src/clock";
-import { viewOfScope } from "../../src/views/list-view";
-import { resolveView } from "../../src/views/resolve";
+import { HOUR, MINUTE } from "../../src/scheduling/clock";
+import { viewOfScope } from "../../src/list-criteria/list-view";
+import { resolveView } from "../../src/list-criteria/resolve";
 import { createHarness, syncedHarness } from "../support/harness";
 import { cachedThreads } from "../support/truth";
 

@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 import { readDump } from "@issue-client/stand-in/dump/read";
 import { describe, expect, test } from "vitest";
 
-import { HOUR, MINUTE } from "../../src/clock";
+import { HOUR, MINUTE } from "../../src/scheduling/clock";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories, repository } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { DAY, HOUR, MINUTE } from "../../src/clock";
-import { DEFAULT_SORT, EVERYTHING } from "../../src/query/filter";
+import { DAY, HOUR, MINUTE } from "../../src/scheduling/clock";
+import { DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories, repository } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";

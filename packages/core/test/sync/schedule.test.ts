@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { HOUR, MINUTE, SECOND } from "../../src/clock";
-import { EVERYTHING } from "../../src/query/filter";
+import { HOUR, MINUTE, SECOND } from "../../src/scheduling/clock";
+import { EVERYTHING } from "../../src/filter/filter";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { systemClock } from "../../src/clock";
+import { systemClock } from "../../src/scheduling/clock";
 import { parseMarkdown } from "../../src/markdown/document";
 import { fetchEvents } from "../../src/thread/activity";
 import { anchorSpot, findInPosts } from "../../src/thread/find";

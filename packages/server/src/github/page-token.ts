@@ -1,4 +1,4 @@
-import { toSince } from "@issue-client/core/clock";
+import { toSince } from "@issue-client/core/scheduling/clock";
 import { decodeBase64Url, encodeBase64Url } from "hono/utils/encode";
 import { z } from "zod";
 

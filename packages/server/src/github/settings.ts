@@ -1,4 +1,4 @@
-import { systemClock, type Clock } from "@issue-client/core/clock";
+import { systemClock, type Clock } from "@issue-client/core/scheduling/clock";
 import type { Mode } from "@issue-client/core/contract/auth";
 
 /** Which GitHub the backend talks to. No address ends in a slash. */

@@ -1,4 +1,4 @@
-import { systemClock } from "@issue-client/core/clock";
+import { systemClock } from "@issue-client/core/scheduling/clock";
 import { createHttpApi } from "@issue-client/core/api/http-api";
 import { createHttpTransport } from "@issue-client/core/api/transport";
 

@@ -1,5 +1,9 @@
 import type { Repository } from "@issue-client/core/contract/repository";
-import { viewOfScope, type BuiltInId, type Criteria } from "@issue-client/core/views/list-view";
+import {
+  viewOfScope,
+  type BuiltInId,
+  type Criteria,
+} from "@issue-client/core/list-criteria/list-view";
 import { router } from "expo-router";
 import AtSign from "lucide-react-native/icons/at-sign";
 import BookMarked from "lucide-react-native/icons/book-marked";

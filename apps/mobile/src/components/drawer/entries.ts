@@ -1,6 +1,10 @@
 import type { Repository } from "@issue-client/core/contract/repository";
-import { BUILT_IN_IDS, BUILT_IN_VIEWS, type BuiltInId } from "@issue-client/core/views/list-view";
-import type { SavedFilter } from "@issue-client/core/views/saved-filters";
+import {
+  BUILT_IN_IDS,
+  BUILT_IN_VIEWS,
+  type BuiltInId,
+} from "@issue-client/core/list-criteria/list-view";
+import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
 
 import { nameSearch } from "@/lib/name-search";
 

@@ -1,6 +1,10 @@
-import { problemOf } from "@issue-client/core/views/condition-filter";
-import { FIELD_RULES, type Condition } from "@issue-client/core/views/conditions";
-import { describeCondition, operatorLabel, valueLabel } from "@issue-client/core/views/describe";
+import { problemOf } from "@issue-client/core/list-criteria/condition-filter";
+import { FIELD_RULES, type Condition } from "@issue-client/core/list-criteria/conditions";
+import {
+  describeCondition,
+  operatorLabel,
+  valueLabel,
+} from "@issue-client/core/list-criteria/describe";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,6 +1,10 @@
-import { CONDITION_FIELDS, FIELD_RULES, type Condition } from "@issue-client/core/views/conditions";
-import { operatorLabel } from "@issue-client/core/views/describe";
-import { newCondition } from "@issue-client/core/views/edit-conditions";
+import {
+  CONDITION_FIELDS,
+  FIELD_RULES,
+  type Condition,
+} from "@issue-client/core/list-criteria/conditions";
+import { operatorLabel } from "@issue-client/core/list-criteria/describe";
+import { newCondition } from "@issue-client/core/list-criteria/edit-conditions";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useState } from "react";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-import type { ConditionField } from "@issue-client/core/views/conditions";
+import type { ConditionField } from "@issue-client/core/list-criteria/conditions";
 import BookMarked from "lucide-react-native/icons/book-marked";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CircleDot from "lucide-react-native/icons/circle-dot";

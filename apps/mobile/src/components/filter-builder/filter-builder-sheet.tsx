@@ -1,13 +1,13 @@
-import { sortLabel } from "@issue-client/core/query/sorts";
-import { problemOf } from "@issue-client/core/views/condition-filter";
+import { sortLabel } from "@issue-client/core/query-syntax/sorts";
+import { problemOf } from "@issue-client/core/list-criteria/condition-filter";
 import {
   conditionsOf,
   isGroup,
   MAX_CONDITIONS,
   NO_CONDITIONS,
-} from "@issue-client/core/views/conditions";
-import { describeCriteria } from "@issue-client/core/views/describe";
-import { itemAt, withItem, type ItemPath } from "@issue-client/core/views/edit-conditions";
+} from "@issue-client/core/list-criteria/conditions";
+import { describeCriteria } from "@issue-client/core/list-criteria/describe";
+import { itemAt, withItem, type ItemPath } from "@issue-client/core/list-criteria/edit-conditions";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { useState } from "react";

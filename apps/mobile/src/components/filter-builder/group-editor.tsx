@@ -1,5 +1,9 @@
-import { isGroup, type Condition, type ConditionGroup } from "@issue-client/core/views/conditions";
-import type { ItemPath } from "@issue-client/core/views/edit-conditions";
+import {
+  isGroup,
+  type Condition,
+  type ConditionGroup,
+} from "@issue-client/core/list-criteria/conditions";
+import type { ItemPath } from "@issue-client/core/list-criteria/edit-conditions";
 import Parentheses from "lucide-react-native/icons/parentheses";
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment } from "react";

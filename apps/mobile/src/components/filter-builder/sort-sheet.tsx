@@ -1,5 +1,9 @@
-import type { Sort } from "@issue-client/core/query/filter";
-import { REACTION_SORT_FIELDS, SORT_FIELDS, type SortField } from "@issue-client/core/query/sorts";
+import type { Sort } from "@issue-client/core/filter/filter";
+import {
+  REACTION_SORT_FIELDS,
+  SORT_FIELDS,
+  type SortField,
+} from "@issue-client/core/query-syntax/sorts";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 

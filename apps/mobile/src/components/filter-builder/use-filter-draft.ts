@@ -1,6 +1,6 @@
-import type { Sort } from "@issue-client/core/query/filter";
-import type { ConditionGroup } from "@issue-client/core/views/conditions";
-import { withSort, type ListView } from "@issue-client/core/views/list-view";
+import type { Sort } from "@issue-client/core/filter/filter";
+import type { ConditionGroup } from "@issue-client/core/list-criteria/conditions";
+import { withSort, type ListView } from "@issue-client/core/list-criteria/list-view";
 import { useState } from "react";
 
 import { useListView } from "@/hooks/use-views";

@@ -1,5 +1,5 @@
-import type { NameCount } from "@issue-client/core/cache/cache";
-import type { NameField } from "@issue-client/core/query/filter";
+import type { NameCount } from "@issue-client/core/search-index/names";
+import type { NameField } from "@issue-client/core/filter/filter";
 import { useEffect, useState } from "react";
 
 import { useSession } from "@/state/session";

@@ -1,6 +1,10 @@
-import { problemOf } from "@issue-client/core/views/condition-filter";
-import { FIELD_RULES, type Condition, type FieldRules } from "@issue-client/core/views/conditions";
-import { valueOptions } from "@issue-client/core/views/value-options";
+import { problemOf } from "@issue-client/core/list-criteria/condition-filter";
+import {
+  FIELD_RULES,
+  type Condition,
+  type FieldRules,
+} from "@issue-client/core/list-criteria/conditions";
+import { valueOptions } from "@issue-client/core/list-criteria/value-options";
 import Check from "lucide-react-native/icons/check";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";

@@ -1,5 +1,5 @@
-import { CHIP_IDS, CHIPS } from "@issue-client/core/views/list-view";
-import { filterLabel } from "@issue-client/core/views/views";
+import { CHIP_IDS, CHIPS } from "@issue-client/core/list-criteria/list-view";
+import { filterLabel } from "@issue-client/core/list-criteria/views";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import X from "lucide-react-native/icons/x";
 import { StyleSheet } from "react-native-unistyles";

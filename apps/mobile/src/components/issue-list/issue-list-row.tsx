@@ -1,8 +1,8 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import type { Label } from "@issue-client/core/contract/issue";
-import { termsBeyondTitle } from "@issue-client/core/list/excerpts";
-import type { Slot } from "@issue-client/core/list/sweep";
-import { findMatches } from "@issue-client/core/search/fold";
+import { termsBeyondTitle } from "@issue-client/core/list-results/excerpts";
+import type { Slot } from "@issue-client/core/list-results/sweep";
+import { findMatches } from "@issue-client/core/text/fold";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,7 +1,7 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { sleep } from "@issue-client/core/clock";
+import { sleep } from "@issue-client/core/scheduling/clock";
 import { issueKey } from "@issue-client/core/contract/issue";
-import { sameSlot } from "@issue-client/core/list/sweep";
+import { sameSlot } from "@issue-client/core/list-results/sweep";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";

@@ -1,4 +1,4 @@
-import { BUILT_IN_VIEWS } from "@issue-client/core/views/list-view";
+import { BUILT_IN_VIEWS } from "@issue-client/core/list-criteria/list-view";
 import { useNavigation } from "expo-router";
 import type { DrawerNavigationProp } from "expo-router/drawer";
 import Menu from "lucide-react-native/icons/menu";

@@ -1,5 +1,5 @@
 import { messageOf } from "@issue-client/core/api/error";
-import { markAll } from "@issue-client/core/list/marks";
+import { markAll } from "@issue-client/core/list-results/marks";
 import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";
 

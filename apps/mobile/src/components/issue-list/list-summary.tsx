@@ -1,5 +1,5 @@
-import { countLine } from "@issue-client/core/list/page";
-import { sortLabel } from "@issue-client/core/query/sorts";
+import { countLine } from "@issue-client/core/list-results/page";
+import { sortLabel } from "@issue-client/core/query-syntax/sorts";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState } from "react";

@@ -1,7 +1,7 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import { issueKey } from "@issue-client/core/contract/issue";
-import { excerptReaderOf } from "@issue-client/core/list/excerpts";
-import type { Excerpt } from "@issue-client/core/search/excerpt";
+import { excerptReaderOf } from "@issue-client/core/list-results/excerpts";
+import type { Excerpt } from "@issue-client/core/list-results/excerpt";
 import { useEffect, useState } from "react";
 
 import { markedText } from "@/components/ui/marked-text";

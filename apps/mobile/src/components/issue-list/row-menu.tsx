@@ -1,5 +1,5 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { narrowQuery, qualifierText } from "@issue-client/core/query/edit";
+import { narrowQuery, qualifierText } from "@issue-client/core/query-syntax/edit";
 import BookMarked from "lucide-react-native/icons/book-marked";
 import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";

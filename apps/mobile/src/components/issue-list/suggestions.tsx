@@ -1,5 +1,5 @@
-import { queryContext } from "@issue-client/core/query/context";
-import { suggest } from "@issue-client/core/query/suggest";
+import { queryContext } from "@issue-client/core/query-syntax/context";
+import { suggest } from "@issue-client/core/query-syntax/suggest";
 import History from "lucide-react-native/icons/history";
 import { useSyncExternalStore } from "react";
 import { View } from "react-native";

@@ -1,6 +1,6 @@
 import { messageOf } from "@issue-client/core/api/error";
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { termsBeyondTitle } from "@issue-client/core/list/excerpts";
+import { termsBeyondTitle } from "@issue-client/core/list-results/excerpts";
 import { Keyboard } from "react-native";
 
 import { useViews } from "@/hooks/use-views";

@@ -1,5 +1,5 @@
-import type { Page } from "@issue-client/core/list/page";
-import { slotsOf, sweep } from "@issue-client/core/list/sweep";
+import type { Page } from "@issue-client/core/list-results/page";
+import { slotsOf, sweep } from "@issue-client/core/list-results/sweep";
 import { useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 

@@ -1,5 +1,5 @@
 import type { Block, Fold } from "@issue-client/core/markdown/ast";
-import { findMatches } from "@issue-client/core/search/fold";
+import { findMatches } from "@issue-client/core/text/fold";
 import { observable } from "@legendapp/state";
 import { useSyncExternalStore } from "react";
 

@@ -1,7 +1,7 @@
 import type { IssueCache } from "@issue-client/core/cache/cache";
 import type { IssueLink } from "@issue-client/core/contract/issue";
 import { classifyLink, shortLabel } from "@issue-client/core/markdown/links";
-import { qualifierText } from "@issue-client/core/query/edit";
+import { qualifierText } from "@issue-client/core/query-syntax/edit";
 import { use, type ReactNode } from "react";
 import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,5 +1,5 @@
 import type { Block } from "@issue-client/core/markdown/ast";
-import { findMatches } from "@issue-client/core/search/fold";
+import { findMatches } from "@issue-client/core/text/fold";
 import { memo } from "react";
 
 import { renderNode } from "./rules";

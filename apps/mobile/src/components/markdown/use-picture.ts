@@ -1,5 +1,5 @@
 import type { Picture } from "@issue-client/core/markdown/ast";
-import { MINUTE } from "@issue-client/core/clock";
+import { MINUTE } from "@issue-client/core/scheduling/clock";
 import { pictureMemoryOf } from "@issue-client/core/markdown/picture-memory";
 import { pictureFrame, pictureSource } from "@issue-client/core/markdown/pictures";
 import { issueUrl } from "@issue-client/core/thread/posts";

@@ -1,4 +1,4 @@
-import type { ListView } from "@issue-client/core/views/list-view";
+import type { ListView } from "@issue-client/core/list-criteria/list-view";
 
 import { Sheet } from "@/components/ui/sheet";
 import { useSavedFilters, useViews } from "@/hooks/use-views";

@@ -1,4 +1,4 @@
-import type { SavedFilter } from "@issue-client/core/views/saved-filters";
+import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";

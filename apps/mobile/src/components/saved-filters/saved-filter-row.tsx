@@ -1,6 +1,6 @@
-import { sortLabel } from "@issue-client/core/query/sorts";
-import { describeCriteria } from "@issue-client/core/views/describe";
-import type { SavedFilter } from "@issue-client/core/views/saved-filters";
+import { sortLabel } from "@issue-client/core/query-syntax/sorts";
+import { describeCriteria } from "@issue-client/core/list-criteria/describe";
+import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

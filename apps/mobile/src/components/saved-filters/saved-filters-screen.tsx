@@ -1,4 +1,4 @@
-import type { SavedFilter } from "@issue-client/core/views/saved-filters";
+import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
 import { router } from "expo-router";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";

@@ -1,4 +1,4 @@
-import { MINUTE } from "@issue-client/core/clock";
+import { MINUTE } from "@issue-client/core/scheduling/clock";
 
 import { useCachedQuery } from "@/hooks/use-cached-query";
 import { useSession } from "@/state/session";

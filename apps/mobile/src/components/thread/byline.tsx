@@ -1,5 +1,5 @@
 import { GHOST_LOGIN } from "@issue-client/core/contract/issue";
-import { qualifierText } from "@issue-client/core/query/edit";
+import { qualifierText } from "@issue-client/core/query-syntax/edit";
 import { isComment, wasEdited, type Post } from "@issue-client/core/thread/posts";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { View } from "react-native";

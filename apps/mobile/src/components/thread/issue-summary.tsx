@@ -1,5 +1,5 @@
 import type { Issue } from "@issue-client/core/contract/issue";
-import { qualifierText } from "@issue-client/core/query/edit";
+import { qualifierText } from "@issue-client/core/query-syntax/edit";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Lock from "lucide-react-native/icons/lock";

@@ -1,5 +1,5 @@
 import type { Issue } from "@issue-client/core/contract/issue";
-import { findMatches } from "@issue-client/core/search/fold";
+import { findMatches } from "@issue-client/core/text/fold";
 import { isComment, postKey, type Post } from "@issue-client/core/thread/posts";
 
 import type { MarkdownScope } from "@/components/markdown/scope";

@@ -1,8 +1,8 @@
 import { withPendingState, stateChangesOf } from "@issue-client/core/actions/state-changes";
-import type { Thread } from "@issue-client/core/cache/cache";
+import type { Thread } from "@issue-client/core/records/record";
 import type { IssueEvent } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
-import { excerpt } from "@issue-client/core/search/excerpt";
+import { excerpt } from "@issue-client/core/list-results/excerpt";
 import { anchorSpot, type Spot } from "@issue-client/core/thread/find";
 import { BODY_KEY, commentKey, postKey, type Post } from "@issue-client/core/thread/posts";
 import { threadRows } from "@issue-client/core/thread/rows";

@@ -1,4 +1,4 @@
-import type { Thread } from "@issue-client/core/cache/cache";
+import type { Thread } from "@issue-client/core/records/record";
 import { findInPosts, type Spot } from "@issue-client/core/thread/find";
 import { postsOf } from "@issue-client/core/thread/posts";
 import { useEffect, useEffectEvent, useState } from "react";

@@ -1,4 +1,4 @@
-import type { Thread } from "@issue-client/core/cache/cache";
+import type { Thread } from "@issue-client/core/records/record";
 import type { Block } from "@issue-client/core/markdown/ast";
 import { openDocument } from "@issue-client/core/markdown/document";
 import { postsOf } from "@issue-client/core/thread/posts";

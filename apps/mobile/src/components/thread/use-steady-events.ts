@@ -1,4 +1,4 @@
-import { SECOND } from "@issue-client/core/clock";
+import { SECOND } from "@issue-client/core/scheduling/clock";
 import type { IssueEvent } from "@issue-client/core/contract/issue";
 import type { ThreadRow } from "@issue-client/core/thread/rows";
 import { steadyEvents } from "@issue-client/core/thread/steady-events";

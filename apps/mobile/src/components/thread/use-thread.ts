@@ -1,5 +1,5 @@
-import type { Thread } from "@issue-client/core/cache/cache";
-import { sleep } from "@issue-client/core/clock";
+import type { Thread } from "@issue-client/core/records/record";
+import { sleep } from "@issue-client/core/scheduling/clock";
 import { issueKey, type IssueRef } from "@issue-client/core/contract/issue";
 import type { ThreadRefresh } from "@issue-client/core/sync/sync";
 import { replaceEqualDeep, useQuery, type UseQueryResult } from "@tanstack/react-query";

@@ -1,4 +1,4 @@
-import type { Thread } from "@issue-client/core/cache/cache";
+import type { Thread } from "@issue-client/core/records/record";
 import type { Comment } from "@issue-client/core/contract/issue";
 import { unreadComments } from "@issue-client/core/thread/posts";
 import { useIsFocused } from "expo-router";

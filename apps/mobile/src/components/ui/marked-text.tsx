@@ -1,5 +1,5 @@
 import { markedParts } from "@issue-client/core/markdown/marks";
-import type { MatchRange } from "@issue-client/core/search/fold";
+import type { MatchRange } from "@issue-client/core/text/fold";
 import type { ReactNode } from "react";
 import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,4 +1,4 @@
-import { finishAll } from "@issue-client/core/concurrency";
+import { finishAll } from "@issue-client/core/scheduling/concurrency";
 import type { DeviceStorage } from "@issue-client/core/storage/storage";
 
 import { bulkStore, destroyBulkStores } from "./bulk";

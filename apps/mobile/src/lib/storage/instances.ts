@@ -1,4 +1,4 @@
-import { finishAll } from "@issue-client/core/concurrency";
+import { finishAll } from "@issue-client/core/scheduling/concurrency";
 import { StorageFullError } from "@issue-client/core/storage/storage";
 import { createMMKV, type MMKV } from "react-native-mmkv";
 

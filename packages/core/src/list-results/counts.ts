@@ -1,0 +1,67 @@
+import { perSession } from "../session/per-session";
+import { messageOf } from "../api/error";
+import type { Sort } from "../filter/filter";
+import type { Session } from "../session/client";
+import type { Criteria } from "../list-criteria/list-view";
+import { resolveView } from "../list-criteria/resolve";
+
+/** A sync writes many times a second, and a count need not follow each write. */
+export const RECOUNT_MS = 500;
+
+export interface MatchCount {
+  count: number;
+  /** The order that the list would have, which the search text can override. */
+  sort: Sort;
+  error: string | null;
+}
+
+/** Counts start one per turn, since the drawer asks for dozens at once. */
+const turnsOf = perSession(({ cache, clock }) => {
+  let last = cache.ready;
+  return () => (last = last.then(() => clock.yield()));
+});
+
+/** Delivers how many cached items match, and again when that changes. Returns what stops it. */
+export function watchCount(
+  session: Session,
+  view: Criteria,
+  deliver: (matches: MatchCount) => void,
+): () => void {
+  const { cache, clock } = session;
+  const stop = new AbortController();
+  let delivered: string | undefined;
+  /** One count runs at a time, so a slow one neither piles up nor overwrites a newer one. */
+  let busy = false;
+  let revision = -1;
+
+  async function measure(): Promise<MatchCount> {
+    await turnsOf(session)();
+    revision = cache.revision$.peek();
+    const { filter, sort, error } = resolveView(view, session);
+    return { count: await cache.count(filter, stop.signal), sort, error };
+  }
+
+  async function catchUp() {
+    if (busy || stop.signal.aborted || revision === cache.revision$.peek()) return;
+    busy = true;
+    const matches = await measure().catch((error) => {
+      revision = cache.revision$.peek();
+      return { count: 0, sort: view.sort, error: messageOf(error) };
+    });
+    if (stop.signal.aborted) return;
+    const json = JSON.stringify(matches);
+    if (json !== delivered) deliver(matches);
+    delivered = json;
+    clock.after(RECOUNT_MS, () => {
+      busy = false;
+      void catchUp();
+    });
+  }
+
+  void catchUp();
+  const unsubscribe = cache.revision$.onChange(() => void catchUp());
+  return () => {
+    stop.abort();
+    unsubscribe();
+  };
+}

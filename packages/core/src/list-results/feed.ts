@@ -1,0 +1,226 @@
+import { observable, type ObservableReadable } from "@legendapp/state";
+
+import { perSession } from "../session/per-session";
+import { messageOf } from "../api/error";
+import type { IssueRow } from "../cache/cache";
+import type { SearchResults } from "../search-index/search";
+import { readFirstScreen, saveFirstScreen } from "../cache/first-screen";
+import { issueKey, type IssueRef } from "../contract/issue";
+import { AbortedError } from "../scheduling/pacer";
+import type { Session } from "../session/client";
+import { criteriaOf } from "../list-criteria/list-view";
+import { resolveView } from "../list-criteria/resolve";
+import { viewsOf } from "../list-criteria/views";
+import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
+import { blankPage, describeView, type Page } from "./page";
+import { stableRows } from "./rows";
+
+/**
+ * How the list is being used. At its `top` it follows the cache; while it is being `read`, rows
+ * keep their places; while it is `hidden`, nothing is searched.
+ */
+export type Attention = "top" | "reading" | "hidden";
+
+/** The rows of the current view, kept up to date without moving what is being read. */
+export interface Feed {
+  /** Changes whenever `page()` does. */
+  readonly revision$: ObservableReadable<number>;
+  page(): Page;
+  /** The same object for as long as the row is unchanged. */
+  row(ref: IssueRef): IssueRow | undefined;
+  setAttention(attention: Attention): void;
+  /** Holds a row in the list until the next `restart`, even if it stops matching. */
+  keep(ref: IssueRef): void;
+  loadMore(): void;
+  /** Searches afresh, and starts from the top. */
+  restart(): void;
+}
+
+const FIRST_ROWS = 30;
+const MORE_ROWS = 120;
+/** A sync writes many times a second. */
+export const FOLLOW_MS = 600;
+
+const NO_ROWS = { refs: null, launchRows: null, hasMore: false, outdated: false };
+
+/** One view's stay on the screen. */
+interface Run {
+  stop: AbortController;
+  kept: Set<string>;
+  /** How many matches the list has asked for. */
+  size: number;
+  /** The search whose order is shown. */
+  results: SearchResults | null;
+  /** The cache's revision when the last search began. */
+  revision: number;
+  /** A search is under way, or waits for its turn. */
+  busy: boolean;
+}
+
+function newRun(): Run {
+  return {
+    stop: new AbortController(),
+    kept: new Set(),
+    size: FIRST_ROWS,
+    results: null,
+    revision: -1,
+    busy: false,
+  };
+}
+
+function openFeed(session: Session): Feed {
+  const { cache, clock } = session;
+  const views = viewsOf(session);
+  const revision$ = observable(0);
+  const cachedRow = stableRows(cache);
+  let page = blankPage(views.current().sort);
+  let attention: Attention = "top";
+  let run: Run | undefined;
+
+  function publish(changes: Partial<Page>) {
+    page = { ...page, ...changes };
+    revision$.set(revision$.peek() + 1);
+  }
+
+  const viewKey = () => JSON.stringify(criteriaOf(views.current()));
+
+  /** Rejects once the run is over, so that nothing of it is published. */
+  async function during<Value>({ stop }: Run, work: Promise<Value>): Promise<Value> {
+    const value = await work;
+    if (stop.signal.aborted) throw new AbortedError();
+    return value;
+  }
+
+  function reportFailure({ stop }: Run, error: unknown) {
+    if (stop.signal.aborted) return;
+    publish({ ...NO_ROWS, refs: [], count: 0, error: `The search failed. ${messageOf(error)}` });
+  }
+
+  function rowsOf({ size, kept }: Run, results: SearchResults) {
+    const refs = withKept(firstRefs(results, size), page.refs ?? [], kept);
+    const present =
+      kept.size === 0 ? refs : refs.filter((ref) => !kept.has(issueKey(ref)) || cachedRow(ref));
+    const unchanged = page.refs?.length === present.length && movesNothing(page.refs, present);
+    return {
+      refs: unchanged ? page.refs! : present,
+      hasMore: results.length > size || !results.complete,
+    };
+  }
+
+  async function ask(current: Run) {
+    const resolved = resolveView(views.current(), session);
+    const { signal } = current.stop;
+    current.revision = cache.revision$.peek();
+    const results = await during(current, cache.search(resolved.filter, resolved.sort, signal));
+    const countAll = async () =>
+      results.complete ? results.length : during(current, cache.count(resolved.filter, signal));
+    return { resolved, results, countAll };
+  }
+
+  async function begin(current: Run) {
+    // The key that was typed is drawn first, and a burst of keys makes one search.
+    await during(current, Promise.all([cache.ready, clock.yield()]));
+    const { resolved, results, countAll } = await ask(current);
+    const counting = countAll();
+    // Most counts take no time, and come with the rows. One that reads text follows.
+    const count = await during(current, Promise.race([counting, clock.yield().then(() => null)]));
+    current.results = results;
+    publish({
+      ...describeView(resolved, page),
+      ...rowsOf(current, results),
+      // Whoever scrolled the launch rows stays there.
+      edition: page.launchRows ? page.edition : page.edition + 1,
+      launchRows: null,
+      count,
+      outdated: false,
+    });
+    if (count === null) publish({ count: await counting });
+  }
+
+  async function follow(current: Run) {
+    const { resolved, results, countAll } = await ask(current);
+    const count = await countAll();
+    // After the count, during which more rows may have been asked for.
+    if (current.size > results.length) await during(current, results.finish());
+
+    const rows = rowsOf(current, results);
+    const outdated = attention !== "top" && !movesNothing(page.refs ?? [], rows.refs);
+    if (!outdated) current.results = results;
+    publish({ ...describeView(resolved, page), ...(!outdated && rows), count, outdated });
+  }
+
+  /** Runs one search at a time, and rests after each. */
+  function search(current: Run, work: (current: Run) => Promise<void>) {
+    current.busy = true;
+    void work(current)
+      .catch((error) => reportFailure(current, error))
+      .then(() => {
+        if (current !== run) return;
+        clock.after(FOLLOW_MS, () => {
+          if (current !== run) return;
+          current.busy = false;
+          keepForLaunch();
+          catchUp();
+        });
+      });
+  }
+
+  function keepForLaunch() {
+    const { refs, count, error } = page;
+    if (refs === null || count === null || error !== null) return;
+    const rows = refs.slice(0, FIRST_ROWS).flatMap((ref) => cachedRow(ref) ?? []);
+    saveFirstScreen(cache, viewKey(), { rows, count });
+  }
+
+  function showLaunchRows() {
+    const screen = readFirstScreen(cache, viewKey());
+    const rows = screen?.rows.length ? { refs: screen.rows, launchRows: screen.rows } : null;
+    publish({ ...NO_ROWS, ...rows, count: rows && screen!.count, sort: views.current().sort });
+  }
+
+  function catchUp() {
+    if (!run || run.busy || attention === "hidden") return;
+    const behind = run.revision !== cache.revision$.peek();
+    if (behind || (page.outdated && attention === "top")) search(run, follow);
+  }
+
+  function restart() {
+    run?.stop.abort();
+    run = newRun();
+    if (page.refs === null || page.launchRows) showLaunchRows();
+    search(run, begin);
+  }
+
+  async function loadMore(current: Run) {
+    if (!current.results || !page.hasMore || current.size > current.results.length) return;
+    current.size += MORE_ROWS;
+    // A newer search may take the place of this one meanwhile.
+    while (current.size > current.results.length && !current.results.complete) {
+      await during(current, current.results.finish());
+    }
+    publish(rowsOf(current, current.results));
+  }
+
+  views.current$.onChange(restart);
+  cache.revision$.onChange(catchUp);
+  restart();
+
+  return {
+    revision$,
+    page: () => page,
+    row: (ref) =>
+      page.launchRows ? page.launchRows.find((row) => sameIssue(row, ref)) : cachedRow(ref),
+    setAttention(next) {
+      attention = next;
+      catchUp();
+    },
+    keep: (ref) => void run?.kept.add(issueKey(ref)),
+    loadMore() {
+      const current = run;
+      if (current) loadMore(current).catch((error) => reportFailure(current, error));
+    },
+    restart,
+  };
+}
+
+export const feedOf = perSession(openFeed);

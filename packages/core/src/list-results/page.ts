@@ -1,0 +1,62 @@
+import type { IssueRow } from "../cache/cache";
+import type { IssueRef } from "../contract/issue";
+import type { Sort } from "../filter/filter";
+import type { ResolvedView } from "../list-criteria/resolve";
+
+/** What a search marks in a title, and looks for in the body and comments. */
+export interface Terms {
+  title: string[];
+  text: string[];
+}
+
+/** What the list shows at one moment. */
+export interface Page {
+  /** Changes when the list should start again from its top. */
+  edition: number;
+  /** The leading matches; more follow on request. Null until the first search has answered. */
+  refs: IssueRef[] | null;
+  /** The last launch's rows, which stand in until the cache has loaded. */
+  launchRows: IssueRow[] | null;
+  /** Exact, or null while it is being worked out. */
+  count: number | null;
+  hasMore: boolean;
+  /** The cache has a newer order, which is held back because the list is being read. */
+  outdated: boolean;
+  /** The view narrows what is cached. */
+  filtered: boolean;
+  sort: Sort;
+  terms: Terms;
+  error: string | null;
+  notice: string | null;
+}
+
+export function blankPage(sort: Sort): Page {
+  return {
+    edition: 0,
+    refs: null,
+    launchRows: null,
+    count: null,
+    hasMore: false,
+    outdated: false,
+    filtered: false,
+    sort,
+    terms: { title: [], text: [] },
+    error: null,
+    notice: null,
+  };
+}
+
+/** The parts of a page that its view decides. Equal terms stay the same object, so no row redraws. */
+export function describeView(resolved: ResolvedView, page: Page) {
+  const { filter, sort, error, notice, titleTerms, excerptTerms } = resolved;
+  const terms = { title: titleTerms, text: excerptTerms };
+  const same = JSON.stringify(terms) === JSON.stringify(page.terms);
+  const filtered = filter.kind !== "and" || filter.items.length > 0;
+  return { filtered, sort, error, notice, terms: same ? page.terms : terms };
+}
+
+/** Starts with the number, which has a plus while there may be more. Null until there is one. */
+export function countLine({ count, refs }: Page): string | null {
+  if (count === null) return refs && `${refs.length}+ results`;
+  return `${count} ${count === 1 ? "result" : "results"}`;
+}

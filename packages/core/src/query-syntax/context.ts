@@ -1,0 +1,28 @@
+import type { NameCount } from "../search-index/names";
+import type { Session } from "../session/client";
+import type { NameField } from "../filter/filter";
+
+/** What the meaning of a query depends on. */
+export interface QueryContext {
+  login: string;
+  /** Epoch milliseconds. */
+  now: number;
+  /** The viewer's teams, each as `ORG/TEAM`. */
+  teams(): string[];
+  /** Most used first. */
+  names(field: NameField): NameCount[];
+  fieldNames(): string[];
+}
+
+export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory" | "settings">;
+
+/** Reads names from the cache, so it needs `cache.ready`. */
+export function queryContext({ account, cache, clock, directory }: QuerySession): QueryContext {
+  return {
+    login: account.login,
+    now: clock.now(),
+    teams: () => directory.teams(),
+    fieldNames: () => cache.fieldNames(),
+    names: (field) => cache.names(field),
+  };
+}

@@ -1,0 +1,84 @@
+import type { Thread } from "../records/record";
+import type { Work } from "../scheduling/pacer";
+
+const FENCE = /^[\s>]*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?=[^`]*$)|~{3,})(.*)/;
+const INDENTED = /^(?: {4}|\t)/;
+const LIST_ITEM = /^\s*(?:[-*+]|\d+[.)])\s/;
+const CODE_START = /`+|<!--[^]*?(?:-->|$)|<(pre|code)[\s>][^]*?(?:<\/\1>|$)/gi;
+/**
+ * Not inside an e-mail address or a path, and not the start of a host's name. The login of an
+ * account that an enterprise manages ends in `_` and its short code.
+ */
+const MENTION =
+  /@(?<![a-z\d/@]@|[a-z\d]_@)([a-z\d][a-z\d-]{0,38}(?:_[a-z\d]+)?(?:\/[a-z\d][\w-]*)?)(?![a-z\d/-]|[._][a-z\d])/gi;
+
+export function* mentionsOf({ issue, comments }: Thread): Work<string[]> {
+  const mentions: string[] = [];
+  for (const { body } of [issue, ...comments]) {
+    if (!body.includes("@")) continue;
+    for (const mention of findMentions(body)) mentions.push(mention);
+    yield;
+  }
+  return mentions;
+}
+
+/** The logins and `ORG/TEAM` names that Markdown mentions outside code, as written. */
+export function findMentions(markdown: string): string[] {
+  const prose = withoutInlineCode(withoutCodeBlocks(markdown));
+  return (prose.match(MENTION) ?? []).map((mention) => mention.slice(1));
+}
+
+function withoutInlineCode(text: string): string {
+  const spanEnds = codeSpanEnds(text);
+  const prose: string[] = [];
+  let from = 0;
+  for (let code; (code = CODE_START.exec(text));) {
+    const end = code[0].startsWith("`") ? spanEnds.get(code.index) : CODE_START.lastIndex;
+    if (end === undefined) continue;
+    prose.push(text.slice(from, code.index));
+    from = CODE_START.lastIndex = end;
+  }
+  return [...prose, text.slice(from)].join(" ");
+}
+
+/** By where a run of backticks starts, the end of the next one as long in its paragraph. */
+function codeSpanEnds(text: string): Map<number, number> {
+  const ends = new Map<number, number>();
+  const startsByRun = new Map<string, number>();
+  for (const { 0: run, index } of text.includes("`") ? text.matchAll(/`+|\n\n/g) : []) {
+    if (run === "\n\n") startsByRun.clear();
+    else {
+      const start = startsByRun.get(run);
+      if (start !== undefined) ends.set(start, index + run.length);
+      startsByRun.set(run, index);
+    }
+  }
+  return ends;
+}
+
+function withoutCodeBlocks(markdown: string): string {
+  let fence: string | undefined;
+  let inParagraph = false;
+  let inList = false;
+
+  function isProse(line: string): boolean {
+    const [, marks, rest] = FENCE.exec(line) ?? [];
+    if (fence !== undefined) {
+      if (marks?.startsWith(fence) && rest?.trim() === "") fence = undefined;
+      return false;
+    }
+    fence = marks;
+    const indented = INDENTED.test(line);
+    if (marks || line.trim() === "" || (indented && !inParagraph && !inList)) return false;
+    inList = LIST_ITEM.test(line) || (inList && (inParagraph || /^\s/.test(line)));
+    return true;
+  }
+
+  return markdown
+    .split("\n")
+    .map((line) => {
+      inParagraph = isProse(line);
+      return inParagraph ? line : "";
+    })
+    .join("\n");
+}

@@ -1,0 +1,113 @@
+import type { Repository } from "../contract/repository";
+import { ALL_SCOPES, type Bounds, type Filter, type NameField, type Sort } from "../filter/filter";
+import {
+  fieldNumber,
+  isRepositoryField,
+  ISSUE_FLAGS,
+  ISSUE_NAMES,
+  nameMatcher,
+  type numbersOf,
+  REPOSITORY_NAMES,
+  type FullRecord,
+} from "./fields";
+import { foldTerm, foldText } from "../text/fold";
+import { scoredWords, WEIGHTS } from "./relevance";
+
+export interface ScanItem {
+  record: FullRecord;
+  repository: Repository;
+  unread: boolean;
+  /** The issue's `numbersOf`. */
+  numbers: ReturnType<typeof numbersOf>;
+}
+
+/**
+ * Search with no index, which defines what the index must answer. The app never runs it: it is the
+ * tests' oracle and, with a cheaper `fold`, the benchmark's baseline.
+ */
+export function scan(items: ScanItem[], filter: Filter, sort: Sort, fold = foldText): ScanItem[] {
+  const words = scoredWords(filter);
+  const scoreOf = ({ issue }: FullRecord) =>
+    WEIGHTS.reduce((score, [scope, weight]) => {
+      const text = fold(issue[scope]);
+      return score + weight * words.filter((word) => text.includes(word)).length;
+    }, 0);
+
+  const direction = sort.dir === "asc" ? 1 : -1;
+  const valueOf = ({ record, numbers }: ScanItem) =>
+    sort.field === "relevance" ? scoreOf(record) : numbers[sort.field];
+  return items
+    .filter(testOf(filter, fold))
+    .map((item) => ({ item, value: valueOf(item) }))
+    .sort((a, b) => direction * (a.value - b.value || compareByUpdate(a.item, b.item)))
+    .map(({ item }) => item);
+}
+
+function compareByUpdate(a: ScanItem, b: ScanItem): number {
+  return (
+    a.numbers.updated - b.numbers.updated ||
+    a.record.repoId - b.record.repoId ||
+    a.record.number - b.record.number
+  );
+}
+
+function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem) => boolean {
+  switch (filter.kind) {
+    case "and":
+    case "or": {
+      const tests = filter.items.map((item) => testOf(item, fold));
+      const method = filter.kind === "and" ? "every" : "some";
+      return (item) => tests[method]((test) => test(item));
+    }
+    case "not": {
+      const test = testOf(filter.item, fold);
+      return (item) => !test(item);
+    }
+    case "text": {
+      const term = foldTerm(filter.text);
+      const [inTitle, inBody, inComments] = ALL_SCOPES.map((scope) =>
+        filter.scopes.includes(scope),
+      );
+      const holds = ({ body }: { body: string }) => fold(body).includes(term);
+      return ({ record: { issue, comments } }) =>
+        term === "" ||
+        (inTitle! && fold(issue.title).includes(term)) ||
+        (inBody! && holds(issue)) ||
+        (inComments! && comments.some(holds));
+    }
+    case "name": {
+      const matches = nameMatcher(filter.name, filter.match);
+      return (item) => namesOf(item, filter.field).some(matches);
+    }
+    case "has":
+      return (item) => namesOf(item, filter.field).length > 0;
+    case "flag": {
+      const { flag } = filter;
+      if (flag === "unread") return (item) => item.unread;
+      if (flag === "archived") return (item) => item.repository.archived;
+      return (item) => ISSUE_FLAGS[flag](item.record);
+    }
+    case "range":
+      return ({ numbers }) => within(filter.bounds, numbers[filter.field]);
+    case "field": {
+      const wanted = filter.value;
+      const isField = nameMatcher(filter.field, "exact");
+      const fits =
+        typeof wanted === "string"
+          ? nameMatcher(wanted, "exact")
+          : (value: string) => wanted === null || within(wanted, fieldNumber(foldTerm(value)));
+      return ({ record }) =>
+        record.issue.fields.some(({ name, value }) => isField(name) && fits(String(value)));
+    }
+  }
+}
+
+function namesOf({ record, repository }: ScanItem, field: NameField): string[] {
+  return isRepositoryField(field)
+    ? REPOSITORY_NAMES[field](repository)
+    : ISSUE_NAMES[field](record);
+}
+
+function within({ min, max }: Bounds, value: number): boolean {
+  return value >= min && value <= max;
+}

@@ -1,0 +1,97 @@
+import type { Bits } from "./bits";
+import type { NumberArray } from "./number-array";
+import { STEP, type Work } from "../scheduling/pacer";
+
+export const SCOPE_BITS = { title: 1, body: 2, comments: 4 };
+export const ANY_SCOPE = 7;
+
+/** Terms and the documents that have them, in a few flat values that load without parsing. */
+export interface TermTable {
+  /** Each holds its terms between line breaks, so that `indexOf` is the whole lookup. */
+  sections: string[];
+  /** The first term of each section, and the number of terms. */
+  sectionStarts: NumberArray;
+  /** Where in its section the line break before each term lies. */
+  termOffsets: NumberArray;
+  /** The first posting of each term, and the number of postings. */
+  postingStarts: NumberArray;
+  /**
+   * A byte each: the distance from the previous document, then three bits for the scopes in which
+   * this one has the term. A byte without scopes only moves on, by 32 times its distance.
+   */
+  postings: NumberArray;
+}
+
+/** In order: the first is term number `sectionStarts[section]`. */
+export function termsOf(table: TermTable, section: number): string[] {
+  const text = table.sections[section]!;
+  return text === "" ? [] : text.slice(1, -1).split("\n");
+}
+
+/** Adds to `found` the terms of a section that hold `needle`, until it has `limit`. */
+export function findTerms(
+  table: TermTable,
+  section: number,
+  needle: string,
+  found: number[] = [],
+  limit = Infinity,
+): number[] {
+  const text = table.sections[section]!;
+  let at = text.indexOf(needle);
+  if (at < 0) return found;
+
+  const { termOffsets } = table;
+  const last = table.sectionStarts[section + 1]! - 1;
+  let term = table.sectionStarts[section]!;
+  while (at >= 0 && found.length < limit) {
+    const isNext = term === last || termOffsets[term + 1]! > at;
+    for (let high = isNext ? term : last; term < high;) {
+      const middle = (term + high + 1) >> 1;
+      if (termOffsets[middle]! <= at) term = middle;
+      else high = middle - 1;
+    }
+    found[found.length] = term;
+    at = term < last ? text.indexOf(needle, termOffsets[++term]) : -1;
+  }
+  return found;
+}
+
+/** Adds to `bits` the documents that have any of the terms in any of the scopes. */
+export function* addDocs(table: TermTable, terms: number[], scopes: number, bits: Bits): Work {
+  for (let next = 0; next < terms.length;) {
+    if (next > 0) yield;
+    next = addSomeDocs(table, terms, next, scopes, bits);
+  }
+}
+
+function addSomeDocs(table: TermTable, terms: number[], from: number, scopes: number, bits: Bits) {
+  const { postings, postingStarts } = table;
+  let next = from;
+  for (let handled = 0; next < terms.length && handled < STEP; next++) {
+    const term = terms[next]!;
+    const start = postingStarts[term]!;
+    const end = postingStarts[term + 1]!;
+    for (let at = start, doc = 0; at < end; at++) {
+      const posting = postings[at]!;
+      if (posting & scopes) {
+        doc += posting >> 3;
+        bits[doc >> 5]! |= 1 << doc;
+      } else doc += posting & 7 ? posting >> 3 : posting << 2;
+    }
+    handled += end - start;
+  }
+  return next;
+}
+
+/** How many of the documents have the term. */
+export function countDocs({ postings, postingStarts }: TermTable, term: number, docs: Bits) {
+  let count = 0;
+  for (let at = postingStarts[term]!, end = postingStarts[term + 1]!, doc = 0; at < end; at++) {
+    const posting = postings[at]!;
+    if (posting & 7) {
+      doc += posting >> 3;
+      count += (docs[doc >> 5]! >>> doc) & 1;
+    } else doc += posting << 2;
+  }
+  return count;
+}

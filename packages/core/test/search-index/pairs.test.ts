@@ -1,0 +1,55 @@
+import * as fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { allBits, listBits } from "../../src/search-index/bits";
+import { foldText } from "../../src/text/fold";
+import { runAtOnce } from "../../src/scheduling/pacer";
+import { decodeFilters, joinFilters, pairKeysOf, sieve } from "../../src/search-index/pairs";
+import { WordIndexer } from "../../src/search-index/word-indexer";
+import { wordsOf } from "../../src/search-index/words";
+import { prose } from "../cache/arbitraries";
+
+function filtersOf(texts) {
+  const indexer = new WordIndexer();
+  for (const text of texts) runAtOnce(indexer.add([text]));
+  return joinFilters(indexer.filters);
+}
+
+const passing = (texts, phrase) =>
+  listBits(sieve(filtersOf(texts), pairKeysOf(wordsOf(phrase)), allBits(texts.length)));
+
+test("a text passes for every stretch of itself, wherever that is cut", async () => {
+  await fc.assert(
+    fc.property(prose(40).map(foldText), fc.nat(), fc.nat(30), (text, from, length) => {
+      const start = from % (text.length + 1);
+      expect(passing([text], text.slice(start, start + length).trim())).toEqual([0]);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test("a phrase passes across the steps in which a long text is indexed", () => {
+  const words = Array.from({ length: 3000 }, (_, at) => (at * 7919).toString(36));
+  const filters = filtersOf([words.join(" ")]);
+  expect(listBits(sieve(filters, pairKeysOf(words), allBits(1)))).toEqual([0]);
+});
+
+test.each(["out of memory", "std::vector", "程序崩溃"])(
+  "most texts that hold the words of %s apart are ruled out",
+  (phrase) => {
+    const texts = Array.from({ length: 200 }, (_, doc) =>
+      wordsOf(phrase)
+        .map((word, at) => `${word} ${(doc * 131 + at).toString(36)} q${doc} z${at}`)
+        .join(" "),
+    );
+    expect(passing(texts, phrase).length).toBeLessThan(20);
+  },
+);
+
+test("stored filters that were cut short are not used", () => {
+  const filters = filtersOf(["one text", "another text"]);
+  expect(decodeFilters(filters.buffer, 2)).toEqual(filters);
+  for (let size = 0; size < filters.byteLength; size++) {
+    expect(decodeFilters(filters.buffer.slice(0, size), 2)).toBeUndefined();
+  }
+});
