@@ -49,6 +49,8 @@ export interface ReadMarks {
   /** Counts all of a repository's activity up to `time` as read. Only its first call has effect. */
   setBaseline(repoId: number, time: number): void;
   markRead(refs: IssueRef[]): void;
+  /** For a thread that was read in part. The mark never moves back. */
+  markReadUpTo(ref: IssueRef, time: number): void;
   markUnread(refs: IssueRef[]): void;
 }
 

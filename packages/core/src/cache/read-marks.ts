@@ -125,6 +125,11 @@ export function openReadMarks(
       afterChange();
     },
     markRead: (refs) => mark(refs, false),
+    markReadUpTo({ repoId, number }, time) {
+      if (time <= readMarks.readUpTo({ repoId, number })) return;
+      writePage(repoId, Math.floor(number / PAGE_SIZE), new Map([[number, time]]));
+      afterChange();
+    },
     markUnread: (refs) => mark(refs, true),
   };
 
