@@ -1,3 +1,5 @@
+import { MENTION } from "../text/mention";
+
 export type SpanKind =
   | "plain"
   | "heading"
@@ -27,7 +29,7 @@ const PIECES: [SpanKind | "delimiter" | null, RegExp][] = [
   ["code", /`+/],
   ["link", /!?\[[^[\]]*\]\((?:[^()]|\([^()]*\))*\)/],
   ["link", /\b(?:https?:\/\/|www\.)[^\s<>`]*[^\s<>`.,;:!?)'"*_~]/],
-  ["mention", /\B@[A-Za-z0-9-]{1,39}(?![\w-])/],
+  ["mention", MENTION],
   ["reference", /\B#\d+\b/],
   ["delimiter", /\*+|_+/],
 ];

@@ -1,3 +1,4 @@
+import { isTeam, MENTION } from "../text/mention";
 import type { Entity } from "./ast";
 
 export interface FoundEntity {
@@ -12,7 +13,7 @@ const WORD = /\w/;
 const URL_BODY = /[\w[\u00c0-\u2fff\u3040-\ufeff][^\s<\u3000-\u303f\uff01-\uff20]*/y;
 const URL_TRAILER = "?!.,:;*_~'\"’”…>";
 const SHORTCODE = /:([\w+-]{1,60}):(?![a-z\d])/iy;
-const LOGIN = /@([a-z\d-]{1,39})(?![\w-]|\/\w|\.\w)/iy;
+const MENTION_HERE = new RegExp(MENTION, "y");
 const MAIL_DOMAIN = /@(?:[\w-]{1,63}\.){1,8}[a-z]{2,24}(?![\w-]|:[\w~/])/iy;
 const MAIL_USER = /[\w.+-]/;
 const NUMBER = /[1-9]\d{0,9}(?!\w)/y;
@@ -80,9 +81,9 @@ function mailAddress(text: string, at: number, floor: number): FoundEntity | und
 }
 
 function mention(text: string, start: number): FoundEntity | undefined {
-  const match = matchAt(LOGIN, text, start);
-  if (!match) return;
-  return { start, end: start + match[0].length, entity: { kind: "mention", login: match[1]! } };
+  const login = matchAt(MENTION_HERE, text, start)?.[0].slice(1);
+  if (!login || isTeam(login)) return;
+  return { start, end: start + 1 + login.length, entity: { kind: "mention", login } };
 }
 
 function reference(text: string, start: number, digitsAt: number, repoName: string | null) {

@@ -1,16 +1,12 @@
 import type { Thread } from "../records/record";
 import type { Work } from "../scheduling/pacer";
+import { MENTION } from "../text/mention";
 
 const FENCE = /^[\s>]*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?=[^`]*$)|~{3,})(.*)/;
 const INDENTED = /^(?: {4}|\t)/;
 const LIST_ITEM = /^\s*(?:[-*+]|\d+[.)])\s/;
 const CODE_START = /`+|<!--[^]*?(?:-->|$)|<(pre|code)[\s>][^]*?(?:<\/\1>|$)/gi;
-/**
- * Not inside an e-mail address or a path, and not the start of a host's name. The login of an
- * account that an enterprise manages ends in `_` and its short code.
- */
-const MENTION =
-  /@(?<![a-z\d/@]@|[a-z\d]_@)([a-z\d][a-z\d-]{0,38}(?:_[a-z\d]+)?(?:\/[a-z\d][\w-]*)?)(?![a-z\d/-]|[._][a-z\d])/gi;
+const MENTIONS = new RegExp(MENTION, "g");
 
 export function* mentionsOf({ issue, comments }: Thread): Work<string[]> {
   const mentions: string[] = [];
@@ -25,7 +21,7 @@ export function* mentionsOf({ issue, comments }: Thread): Work<string[]> {
 /** The logins and `ORG/TEAM` names that Markdown mentions outside code, as written. */
 export function findMentions(markdown: string): string[] {
   const prose = withoutInlineCode(withoutCodeBlocks(markdown));
-  return (prose.match(MENTION) ?? []).map((mention) => mention.slice(1));
+  return (prose.match(MENTIONS) ?? []).map((mention) => mention.slice(1));
 }
 
 function withoutInlineCode(text: string): string {
