@@ -10,6 +10,7 @@ import { colors } from "@/constants/theme";
 import { useDeviceSignals } from "@/hooks/use-device-signals";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { SessionContext } from "@/state/session";
+import { hideToast, toast$ } from "@/state/toast";
 
 export function SignedInApp({ session }: { session: Session }) {
   // One for each session, so that no answer outlives its account.
@@ -17,6 +18,8 @@ export function SignedInApp({ session }: { session: Session }) {
     () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
   );
   useEffect(() => () => queries.clear(), [queries]);
+  // An action belongs to the session that offered it.
+  useEffect(() => () => void (toast$.peek()?.action && hideToast()), []);
   useDeviceSignals(session.sync);
 
   return (
