@@ -1,28 +1,18 @@
 import { MINUTE } from "@issue-client/core/scheduling/clock";
-import { useSyncExternalStore } from "react";
+import { observable } from "@legendapp/state";
+import { useSelector } from "@legendapp/state/react";
 
-const listeners = new Set<() => void>();
-let now = Date.now();
-let timer: ReturnType<typeof setInterval> | undefined;
-
-function advance() {
-  now = Date.now();
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void) {
-  if (listeners.size === 0) {
-    now = Date.now();
-    timer = setInterval(advance, MINUTE / 2);
-  }
-  listeners.add(listener);
-  return () => {
-    listeners.delete(listener);
-    if (listeners.size === 0) clearInterval(timer);
-  };
-}
+const now$ = observable(Date.now());
 
 /** The time for "3m ago" texts, which all move on one shared timer. */
 export function useNow(): number {
-  return useSyncExternalStore(subscribe, () => now);
+  return useSelector(now$);
+}
+
+/** Moves that time on, at once and from then on. Returns what stops it. */
+export function keepTime(): () => void {
+  const advance = () => now$.set(Date.now());
+  advance();
+  const timer = setInterval(advance, MINUTE / 2);
+  return () => clearInterval(timer);
 }

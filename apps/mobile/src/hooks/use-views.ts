@@ -1,7 +1,7 @@
 import type { ListView } from "@issue-client/core/list-criteria/list-view";
 import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
 import { viewsOf, type Views } from "@issue-client/core/list-criteria/views";
-import { useSyncExternalStore } from "react";
+import { useSelector } from "@legendapp/state/react";
 
 import { useSession } from "@/state/session";
 
@@ -12,8 +12,7 @@ export function useViews(): Views {
 /** Picks one part of the view, so that typing renders only what shows the text. */
 export function useViewPart<Value>(pick: (view: ListView) => Value): Value {
   const views = useViews();
-  const subscribe = (notify: () => void) => views.current$.onChange(notify);
-  return useSyncExternalStore(subscribe, () => pick(views.current()));
+  return useSelector(() => pick(views.current()));
 }
 
 export function useListView(): ListView {
@@ -22,5 +21,5 @@ export function useListView(): ListView {
 
 export function useSavedFilters(): SavedFilter[] {
   const { saved } = useViews();
-  return useSyncExternalStore((notify) => saved.all$.onChange(notify), saved.all);
+  return useSelector(() => saved.all());
 }

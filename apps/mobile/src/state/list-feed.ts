@@ -2,7 +2,7 @@ import type { IssueRow } from "@issue-client/core/cache/cache";
 import type { IssueRef } from "@issue-client/core/contract/issue";
 import { feedOf, type Feed } from "@issue-client/core/list-results/feed";
 import type { Page } from "@issue-client/core/list-results/page";
-import { useSyncExternalStore } from "react";
+import { useSelector } from "@legendapp/state/react";
 
 import { useSession } from "./session";
 
@@ -13,17 +13,11 @@ export function useFeed(): Feed {
 /** Picks one part of the page, so that a component renders only when that changes. */
 export function usePage<Value>(pick: (page: Page) => Value): Value {
   const feed = useFeed();
-  const subscribe = (notify: () => void) => feed.revision$.onChange(notify);
-  return useSyncExternalStore(subscribe, () => pick(feed.page()));
+  return useSelector(() => pick(feed.page()));
 }
 
 /** Follows the cache at once, also while the list holds its order back. */
 export function useRow(ref: IssueRef): IssueRow | undefined {
-  const { cache } = useSession();
   const feed = useFeed();
-  const subscribe = (notify: () => void) => {
-    const stops = [cache.revision$.onChange(notify), feed.revision$.onChange(notify)];
-    return () => stops.forEach((stop) => stop());
-  };
-  return useSyncExternalStore(subscribe, () => feed.row(ref));
+  return useSelector(() => feed.row(ref));
 }

@@ -1,4 +1,4 @@
-import { observable, type ObservableReadable } from "@legendapp/state";
+import { observable } from "@legendapp/state";
 
 import { perSession } from "../session/per-session";
 import { messageOf } from "../api/error";
@@ -23,8 +23,7 @@ export type Attention = "top" | "reading" | "hidden";
 
 /** The rows of the current view, kept up to date without moving what is being read. */
 export interface Feed {
-  /** Changes whenever `page()` does. */
-  readonly revision$: ObservableReadable<number>;
+  /** A selector that calls it follows the page. The same goes for `row`. */
   page(): Page;
   /** The same object for as long as the row is unchanged. */
   row(ref: IssueRef): IssueRow | undefined;
@@ -80,6 +79,11 @@ function openFeed(session: Session): Feed {
   function publish(changes: Partial<Page>) {
     page = { ...page, ...changes };
     revision$.set(revision$.peek() + 1);
+  }
+
+  function trackedPage() {
+    revision$.get();
+    return page;
   }
 
   const viewKey = () => JSON.stringify(criteriaOf(views.current()));
@@ -206,10 +210,11 @@ function openFeed(session: Session): Feed {
   restart();
 
   return {
-    revision$,
-    page: () => page,
-    row: (ref) =>
-      page.launchRows ? page.launchRows.find((row) => sameIssue(row, ref)) : cachedRow(ref),
+    page: trackedPage,
+    row(ref) {
+      const { launchRows } = trackedPage();
+      return launchRows ? launchRows.find((row) => sameIssue(row, ref)) : cachedRow(ref);
+    },
     setAttention(next) {
       attention = next;
       catchUp();

@@ -15,7 +15,7 @@ export function stableRows(cache: IssueCache): (ref: IssueRef) => IssueRow | und
   const known = new Map<string, Known>();
   return (ref) => {
     const key = issueKey(ref);
-    const revision = cache.revision$.peek();
+    const revision = cache.revision$.get();
     const last = known.get(key);
     if (last?.revision === revision) return last.row;
 

@@ -21,8 +21,10 @@ export const pictureMemoryOf = perSession(({ cache }) => {
   const changed = () => revision$.set((revision) => revision + 1);
 
   return {
-    subscribe: (notify: () => void) => revision$.onChange(notify),
-    sizeOf: (url: string) => sizes.get(url),
+    sizeOf(url: string): Size | undefined {
+      revision$.get();
+      return sizes.get(url);
+    },
 
     rememberSize(url: string, { width, height }: Size): void {
       const known = sizes.get(url);
@@ -39,7 +41,10 @@ export const pictureMemoryOf = perSession(({ cache }) => {
     },
 
     /** A tap allows a stranger's host for one text only, and until the app is closed. */
-    isAllowed: (textId: string, host: string) => allowed.has(`${textId} ${host}`),
+    isAllowed(textId: string, host: string): boolean {
+      revision$.get();
+      return allowed.has(`${textId} ${host}`);
+    },
     allow(textId: string, host: string): void {
       allowed.add(`${textId} ${host}`);
       changed();

@@ -7,6 +7,7 @@ import type { SmallStore } from "./storage";
 /** One JSON value under one key. */
 export interface Persisted<Value> {
   readonly value$: ObservableReadable<Value>;
+  /** A selector that calls it follows the value. */
   get(): Value;
   /** Stores first, so that a refused write throws and changes nothing. */
   set(value: Value): void;
@@ -22,7 +23,10 @@ export function persisted<Value>(
   const value$ = observable(current) as Observable<Value> & { set(value: Value): void };
   return {
     value$: value$ as ObservableReadable<Value>,
-    get: () => current,
+    get() {
+      value$.get();
+      return current;
+    },
     set(value) {
       store.set(key, JSON.stringify(value));
       current = value;

@@ -1,3 +1,4 @@
+import { observe } from "@legendapp/state";
 import { describe, expect, test } from "vitest";
 
 import { MINUTE } from "../../src/scheduling/clock";
@@ -46,6 +47,10 @@ async function openList(issues) {
   return list;
 }
 
+function onNewPage(feed, react) {
+  observe(feed.page, ({ num }) => void (num > 0 && react()));
+}
+
 describe("searching", () => {
   test("holds one screen of a long list, counts all of it, and loads the rest on request", async () => {
     const list = await openList(200);
@@ -62,7 +67,7 @@ describe("searching", () => {
   test("shows only the last of a burst of keys, and asks the network nothing", async () => {
     const list = await openList([{ title: "alpha" }, { title: "alps" }, { title: "beta" }]);
     const shown = [];
-    list.feed.revision$.onChange(() => shown.push(list.numbers));
+    onNewPage(list.feed, () => shown.push(list.numbers));
     list.app.device.urls.length = 0;
 
     for (const text of ["a", "al", "alp", "alph"]) list.views.setText(text);
@@ -76,7 +81,7 @@ describe("searching", () => {
     const bodies = ["one two three", "three two one"];
     const list = await openList(Array.from({ length: 200 }, (_, at) => ({ body: bodies[at % 2] })));
     const counts = new Set();
-    list.feed.revision$.onChange(() => counts.add(countLine(list.page)));
+    onNewPage(list.feed, () => counts.add(countLine(list.page)));
     await list.type('"one two three"');
     expect([...counts]).toEqual(["30+ results", "100 results"]);
   });

@@ -12,6 +12,7 @@ import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
+import { useCachedThread } from "@/hooks/use-cached-thread";
 
 import { BodyInput } from "./body-input";
 import { BodyPreview } from "./body-preview";
@@ -22,7 +23,6 @@ import { KeyboardRow } from "./keyboard-row";
 import { SendNotice } from "./send-notice";
 import { SuggestionList } from "./suggestion-list";
 import { UnsavedGuard } from "./unsaved-guard";
-import { useCachedIssue } from "./use-cached-issue";
 import { useDraft } from "./use-draft";
 import { useEditor } from "./use-editor";
 import { useSend } from "./use-send";
@@ -41,7 +41,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
   const { repoId, issueNumber } = target;
   const isComment = issueNumber !== null;
   const repository = useCacheValue((cache) => cache.repository(repoId));
-  const issue = useCachedIssue(target);
+  const issue = useCachedThread(repoId, target.issueNumber)?.issue;
   const { draft, content, edit, saveError } = useDraft(target);
   const { send, checking } = useSend(target);
   const editor = useEditor(repoId, content.body, (body) => edit({ body }));

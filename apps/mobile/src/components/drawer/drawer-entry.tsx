@@ -57,7 +57,7 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
   switch (entry.kind) {
     case "heading":
       return (
-        <Text role="heading" variant="small" tone="secondary" style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="small" tone="secondary" style={styles.heading}>
           {entry.name}
         </Text>
       );

@@ -71,7 +71,7 @@ function ConditionEditor({ condition, onChange, onClose }: Omit<ConditionSheetPr
           {operators.map((operator) => (
             <Chip
               key={operator}
-              role="radio"
+              radio
               label={operatorLabel(field, operator)}
               selected={operator === condition.operator}
               onPress={() => {

@@ -26,7 +26,7 @@ export function SortSheet({ visible, sort, onChange, onClose }: SortSheetProps) 
   const option = ({ field, labels }: SortField, dir: Sort["dir"]) => (
     <Chip
       key={`${field} ${dir}`}
-      role="radio"
+      radio
       wraps
       label={labels[dir]}
       selected={sort.field === field && sort.dir === dir}

@@ -1,7 +1,7 @@
 import { queryContext } from "@issue-client/core/query-syntax/context";
 import { suggest } from "@issue-client/core/query-syntax/suggest";
+import { useSelector } from "@legendapp/state/react";
 import History from "lucide-react-native/icons/history";
-import { useSyncExternalStore } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -55,10 +55,7 @@ const FORGET = [{ name: "forget", label: "Remove from recent searches" }];
 
 function RecentSearches({ onTake }: Pick<SuggestionsProps, "onTake">) {
   const { recent } = useViews();
-  const queries = useSyncExternalStore(
-    (notify) => recent.all$.onChange(notify),
-    () => recent.all$.peek(),
-  );
+  const queries = useSelector(recent.all$);
   const forget = (query: string) => {
     recent.remove(query);
     showToast("Removed from recent searches");

@@ -1,7 +1,7 @@
 import type { Block, Fold } from "@issue-client/core/markdown/ast";
 import { findMatches } from "@issue-client/core/text/fold";
 import { observable } from "@legendapp/state";
-import { useSyncExternalStore } from "react";
+import { useSelector } from "@legendapp/state/react";
 
 import { textId, type MarkdownScope } from "./scope";
 
@@ -15,7 +15,6 @@ interface FoldState {
 /** Kept outside the components, which a list unmounts and recycles. */
 const states = new WeakMap<Fold, FoldState>();
 const toggles$ = observable(0);
-const subscribe = (notify: () => void) => toggles$.onChange(notify);
 
 function lookUp(fold: Fold, scope: MarkdownScope) {
   const state = states.get(fold) ?? { chosen: new Map(), terms: "", holdsMatch: false };
@@ -42,10 +41,16 @@ export function toggleFold(fold: Fold, scope: MarkdownScope): void {
 }
 
 export function useFoldOpen(fold: Fold, scope: MarkdownScope): boolean {
-  return useSyncExternalStore(subscribe, () => lookUp(fold, scope).open);
+  return useSelector(() => {
+    toggles$.get();
+    return lookUp(fold, scope).open;
+  });
 }
 
 /** Tells which blocks a list shows. It is a new function after every toggle. */
 export function useBlockVisibility(): (block: Block, scope: MarkdownScope) => boolean {
-  return useSyncExternalStore(subscribe, () => visibility);
+  return useSelector(() => {
+    toggles$.get();
+    return visibility;
+  });
 }

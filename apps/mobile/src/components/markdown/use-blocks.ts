@@ -1,6 +1,6 @@
 import type { Block, Flavor } from "@issue-client/core/markdown/ast";
-import { openDocument } from "@issue-client/core/markdown/document";
-import { useMemo, useSyncExternalStore } from "react";
+import { openDocument, type Parse } from "@issue-client/core/markdown/document";
+import { useEffect, useMemo, useState } from "react";
 
 import { useSession } from "@/state/session";
 
@@ -8,9 +8,12 @@ import { useSession } from "@/state/session";
 export function useBlocks(text: string, flavor?: Flavor): Block[] {
   const { clock } = useSession();
   const document = useMemo(() => openDocument(text, flavor), [text, flavor]);
-  const subscribe = (notify: () => void) => {
-    void document.finish(clock).then(notify);
-    return () => {};
-  };
-  return useSyncExternalStore(subscribe, () => document.blocks);
+  const [finished, setFinished] = useState<{ document: Parse; blocks: Block[] }>();
+  const { blocks } = finished?.document === document ? finished : document;
+  useEffect(() => {
+    void document.finish(clock).then(() => {
+      if (document.blocks !== blocks) setFinished({ document, blocks: document.blocks });
+    });
+  }, [document, blocks, clock]);
+  return blocks;
 }

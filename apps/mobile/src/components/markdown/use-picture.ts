@@ -3,9 +3,10 @@ import { MINUTE } from "@issue-client/core/scheduling/clock";
 import { pictureMemoryOf } from "@issue-client/core/markdown/picture-memory";
 import { pictureFrame, pictureSource } from "@issue-client/core/markdown/pictures";
 import { issueUrl } from "@issue-client/core/thread/posts";
+import { useSelector } from "@legendapp/state/react";
 import { useQuery } from "@tanstack/react-query";
 import type { ImageProps } from "expo-image";
-import { use, useState, useSyncExternalStore } from "react";
+import { use, useState } from "react";
 
 import { viewPicture } from "@/components/image-viewer/viewed-picture";
 import { useCacheValue } from "@/hooks/use-cache-value";
@@ -53,10 +54,8 @@ export function usePicture(picture: Picture) {
   const { url = "", host = "" } = source ?? {};
   const offline = useSyncState((state) => state.offline);
   const { signedUrl, signing } = useSignedUrl(source?.attachmentId, offline);
-  const size = useSyncExternalStore(memory.subscribe, () => memory.sizeOf(url));
-  const allowed = useSyncExternalStore(memory.subscribe, () =>
-    memory.isAllowed(textId(scope), host),
-  );
+  const size = useSelector(() => memory.sizeOf(url));
+  const allowed = useSelector(() => memory.isAllowed(textId(scope), host));
   const follow = useFollow(picture.href === picture.src ? undefined : picture.href);
 
   // A new signature or a change of connection is a reason to try again.

@@ -20,7 +20,7 @@ import { Segmented } from "@/components/ui/segmented";
 import { ConfirmSheet } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
 import { useSyncState } from "@/hooks/use-sync-state";
-import { clearCache, signOut } from "@/state/account";
+import { clearCache, signOut } from "@/lib/account";
 import { useSession } from "@/state/session";
 import { orToast, showToast } from "@/state/toast";
 

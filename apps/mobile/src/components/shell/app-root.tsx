@@ -1,9 +1,10 @@
 import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
 import { GeistMono_500Medium } from "@expo-google-fonts/geist-mono/500Medium";
+import { useSelector } from "@legendapp/state/react";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -11,8 +12,8 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SignInScreen } from "@/components/sign-in/sign-in-screen";
 import { ToastHost } from "@/components/ui/toast";
 import { colors } from "@/constants/theme";
+import { clearImages } from "@/lib/account";
 import { deviceClient } from "@/lib/device-client";
-import { clearImages } from "@/state/account";
 
 import { SignedInApp } from "./signed-in-app";
 
@@ -20,9 +21,10 @@ void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot() {
   const client = deviceClient();
-  const subscribe = (notify: () => void) => client.sessionRevision$.onChange(notify);
-  const session = useSyncExternalStore(subscribe, () => client.session());
-  const revision = useSyncExternalStore(subscribe, () => client.sessionRevision$.peek());
+  const { session, revision } = useSelector(() => ({
+    revision: client.sessionRevision$.get(),
+    session: client.session(),
+  }));
 
   // A sign-out that a kill cut short is finished at the next launch, and the core knows no images.
   useEffect(() => {

@@ -20,7 +20,7 @@ export function Welcome({ title, message, children }: WelcomeProps) {
       <ScreenBody>
         <View style={styles.hero}>
           <Image source={require("../../../assets/mark.png")} accessibilityLabel="" style={MARK} />
-          <Text role="heading" variant="heading" style={styles.centered}>
+          <Text role="heading" aria-level={1} variant="heading" style={styles.centered}>
             {title}
           </Text>
           <Text tone="secondary" style={styles.centered}>

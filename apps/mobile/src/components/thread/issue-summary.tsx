@@ -25,7 +25,7 @@ export function IssueSummary() {
   const state = stateLook({ ...issue, merged: issue.mergedAt !== null });
   return (
     <View style={styles.summary}>
-      <Text selectable role="heading" variant="heading">
+      <Text selectable role="heading" aria-level={1} variant="heading">
         {issue.title}
       </Text>
       <View style={styles.facts}>

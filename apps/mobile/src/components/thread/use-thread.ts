@@ -1,14 +1,9 @@
-import type { Thread } from "@issue-client/core/records/record";
-import { sleep } from "@issue-client/core/scheduling/clock";
 import { issueKey, type IssueRef } from "@issue-client/core/contract/issue";
 import type { ThreadRefresh } from "@issue-client/core/sync/sync";
-import { replaceEqualDeep, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import { useCachedThread } from "@/hooks/use-cached-thread";
 import { useSession } from "@/state/session";
-
-/** A sync writes many times a second, mostly to other issues. */
-const REREAD_MS = 300;
 
 export type Refresh = Pick<
   UseQueryResult<ThreadRefresh>,
@@ -17,37 +12,8 @@ export type Refresh = Pick<
 
 /** The cached thread, kept in step with the cache, and its refresh from GitHub. */
 export function useThread({ repoId, number }: IssueRef) {
-  const { cache, clock, sync } = useSession();
-  // Null once the cache was read and lacked it.
-  const [thread, setThread] = useState<Thread | null>();
-
-  useEffect(() => {
-    let open = true;
-    let stale = true;
-    let following = false;
-    async function follow() {
-      following = true;
-      while (stale && open) {
-        stale = false;
-        // A read that fails counts as a miss, which the refresh mends or explains.
-        const cached = await cache.thread({ repoId, number }).catch(() => undefined);
-        // What did not change keeps its identity, and an issue that leaves the cache stays on screen.
-        if (open)
-          setThread((shown) => (cached ? replaceEqualDeep(shown, cached) : (shown ?? null)));
-        await sleep(clock, REREAD_MS);
-      }
-      following = false;
-    }
-    void follow();
-    const stop = cache.revision$.onChange(() => {
-      stale = true;
-      if (!following) void follow();
-    });
-    return () => {
-      open = false;
-      stop();
-    };
-  }, [cache, clock, repoId, number]);
+  const { sync } = useSession();
+  const thread = useCachedThread(repoId, number);
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ["refresh", issueKey({ repoId, number })],

@@ -12,7 +12,7 @@ export function Card({ padded, style, ...props }: ViewProps & { padded?: boolean
 export function Section({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="small" tone="secondary">
+      <Text role="heading" aria-level={2} variant="small" tone="secondary">
         {label}
       </Text>
       {children}

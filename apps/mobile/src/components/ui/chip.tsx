@@ -11,6 +11,8 @@ interface ChipProps extends Omit<TouchableProps, "children" | "onPress"> {
   label: string;
   /** Makes the chip a toggle. */
   selected?: boolean;
+  /** One of a group, of which one is selected. */
+  radio?: boolean;
   glyph?: Glyph;
   trailingGlyph?: Glyph;
   /** For a chip whose width is set from outside. */
@@ -21,6 +23,7 @@ interface ChipProps extends Omit<TouchableProps, "children" | "onPress"> {
 export function Chip({
   label,
   selected,
+  radio,
   glyph,
   trailingGlyph,
   wraps,
@@ -30,7 +33,7 @@ export function Chip({
   const tone = selected ? "inverse" : "text";
   return (
     <Touchable
-      role={selected === undefined ? "button" : "checkbox"}
+      role={selected === undefined ? "button" : radio ? "radio" : "checkbox"}
       aria-checked={selected}
       aria-label={label}
       {...props}

@@ -29,6 +29,7 @@ export function Header({ title, subtitle, left, right, slots = 1 }: HeaderProps)
         <View style={styles.titles}>
           <Text
             role="heading"
+            aria-level={1}
             variant="title"
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}

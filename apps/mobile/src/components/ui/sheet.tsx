@@ -73,7 +73,7 @@ function OpenSheet({
   const heading = (
     <View style={styles.heading}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

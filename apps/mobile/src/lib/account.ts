@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { router } from "expo-router";
 
-import { deviceClient } from "@/lib/device-client";
+import { deviceClient } from "./device-client";
 
 /** Leaves nothing of the account on the device. */
 export function signOut(): Promise<void> {
