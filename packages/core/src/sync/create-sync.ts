@@ -9,11 +9,12 @@ import type { Persisted } from "../storage/persisted";
 import type { Settings } from "../user/settings";
 import { openCheckpoints } from "./checkpoint";
 import { doChores } from "./chores";
+import { missingFromRepositories, missingFromThread } from "./completeness";
 import { openDirectory } from "./directory";
 import { createRounds, type Scope } from "./rounds";
 import { openStatus } from "./status";
 import type { Directory, Sync } from "./sync";
-import type { SyncParts } from "./sync-parts";
+import { includedRepositories, type SyncParts } from "./sync-parts";
 import { refreshThread } from "./threads";
 
 const FIRST_RETRY = 5 * SECOND;
@@ -205,6 +206,9 @@ export function createSync({
       },
       refreshThread: (ref) => refreshThread(apis.tap, cache, ref),
       lastSyncedAt: (repoId) => status.visitedAt(repoId) ?? null,
+      missingFrom: (repoIds = includedRepositories(parts).map(({ id }) => id)) =>
+        missingFromRepositories(checkpoints, repoIds),
+      missingFromThread: (ref) => missingFromThread(cache, checkpoints, ref),
     },
     close() {
       closed = true;

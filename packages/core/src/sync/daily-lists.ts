@@ -48,10 +48,10 @@ export function dailyLists<Item>({ documents, serverNow, onChange }: Shelf, item
       void load(key);
       return (lists.get(key) ?? empty).items;
     },
-    async refresh(key: string, fetchPage: FetchPage<Page<Item>>) {
+    async refresh(key: string, fetchPage: FetchPage<Page<Item>>, maxAge = DAY) {
       await load(key);
       const known = lists.get(key) ?? empty;
-      if (Math.abs(serverNow() - known.fetchedAt) < DAY) return;
+      if (Math.abs(serverNow() - known.fetchedAt) < maxAge) return;
       const pages = await readPages(fetchPage, known.pages).catch((error) => {
         // Asking again at every sync would only spend quota.
         if (isRefusal(error)) return known.pages;

@@ -40,10 +40,10 @@ export function openDirectory(
   void teams.load(TEAMS_KEY);
   cache.ready.then(allEmoji, () => {});
 
-  async function refreshRepository(api: Api, repoId: number) {
+  async function refreshRepository(api: Api, repoId: number, maxAge?: number) {
     await Promise.allSettled([
-      people.refresh(peopleKey(repoId), (options) => api.collaborators(repoId, options)),
-      labels.refresh(labelsKey(repoId), (options) => api.labels(repoId, options)),
+      people.refresh(peopleKey(repoId), (options) => api.collaborators(repoId, options), maxAge),
+      labels.refresh(labelsKey(repoId), (options) => api.labels(repoId, options), maxAge),
     ]);
   }
 
@@ -64,6 +64,7 @@ export function openDirectory(
     labels: (repoId) => labels.items(labelsKey(repoId)),
     teams: () => teams.items(TEAMS_KEY),
     freshen: (repoId) => refreshRepository(tapApi, repoId),
+    refresh: (repoId) => refreshRepository(tapApi, repoId, 0),
     refreshRepository,
     async refreshAccount(api) {
       await Promise.allSettled([

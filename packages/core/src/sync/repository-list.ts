@@ -13,7 +13,7 @@ type IdPages = z.infer<typeof idPagesSchema>;
 export async function syncRepositoryList(
   { apis, cache, directory }: SyncParts,
   onAnswer: () => void,
-): Promise<void> {
+): Promise<{ hiddenBySso: boolean }> {
   async function list(): Promise<IdPages> {
     const known = (readJson(cache.extras, KEY, idPagesSchema) ?? []).filter(({ data }) =>
       data.items.every((repoId) => cache.repository(repoId)),
@@ -48,4 +48,5 @@ export async function syncRepositoryList(
     await directory.forget(repoId);
     await cache.removeRepository(repoId);
   }
+  return { hiddenBySso: pages.some(({ data }) => data.partial) };
 }

@@ -39,7 +39,7 @@ export function createRounds(parts: SyncParts, status: SyncStatus) {
   async function list(): Promise<string | null> {
     let answered = false;
     try {
-      await syncRepositoryList(parts, () => (answered = true));
+      status.update(await syncRepositoryList(parts, () => (answered = true)));
       return null;
     } catch (error) {
       if (stopsEverything(error) || (isUnanswered(error) && !answered)) throw error;

@@ -34,6 +34,7 @@ export function openStatus(extras: SmallStore, clock: Clock) {
     syncedAt: saved?.syncedAt ?? null,
     error: null,
     failures: [],
+    hiddenBySso: false,
   };
   const state$ = observable(state);
 

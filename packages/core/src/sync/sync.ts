@@ -22,7 +22,12 @@ export interface SyncState {
   error: string | null;
   /** Repositories whose last visit failed. */
   failures: { repoId: number; message: string }[];
+  /** GitHub left organisations out of the repository list, because they need single sign-on. */
+  hiddenBySso: boolean;
 }
+
+/** What sync stores, in the order in which it arrives. Reviews include the comments on code. */
+export type Content = "issues" | "comments" | "reviews" | "events";
 
 export type ThreadRefresh =
   | { status: "current" }
@@ -39,6 +44,13 @@ export interface Sync {
   /** Replaces one issue and its comments with GitHub's, ahead of any waiting request. */
   refreshThread(ref: IssueRef): Promise<ThreadRefresh>;
   lastSyncedAt(repoId: number): number | null;
+  /**
+   * What is not wholly stored yet of these repositories, or else of all included ones. `state$`
+   * changes whenever the answer does.
+   */
+  missingFrom(repoIds?: number[]): Content[];
+  /** The same for one cached item. It also changes with the cache's `revision$`. */
+  missingFromThread(ref: IssueRef): Content[];
 }
 
 /** What composing needs offline. A list is empty until it has loaded, which `revision$` tells. */
@@ -52,4 +64,6 @@ export interface Directory {
   teams(): string[];
   /** Fetches a repository's collaborators and labels if they are stale. Never rejects. */
   freshen(repoId: number): Promise<void>;
+  /** Fetches them however recent they are, which is free if they have not changed. Never rejects. */
+  refresh(repoId: number): Promise<void>;
 }

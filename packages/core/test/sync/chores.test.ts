@@ -40,6 +40,15 @@ describe("the directory", () => {
     expect(directory.revision$.peek()).toBeGreaterThan(revision);
   });
 
+  test("is fetched at once when a picker asks, at no cost unless it changed", async () => {
+    const app = await syncedHarness({ repos });
+    app.github.renameLabel(1, "bug", "defect");
+    app.github.resetLog();
+    await app.session.directory.refresh(1);
+    expect(app.session.directory.labels(1)).toEqual([{ name: "defect", color: "ff0000" }]);
+    expect(app.github.quotaSpent()).toBe(1);
+  });
+
   test("leaves quiet repositories until they are needed", async () => {
     const app = await syncedHarness({ repos: repositories(25, { age: 60 * DAY }) });
     expect(app.github.requests("/assignees")).toHaveLength(20);

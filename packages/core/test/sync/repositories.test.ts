@@ -59,6 +59,7 @@ describe("the repository list", () => {
     app.github.editRepo(2, { barrier: "sso" });
     await app.sync();
     expect(await app.cache.count(EVERYTHING)).toBe(6);
+    expect(app.state.hiddenBySso).toBe(true);
     expect(app.state.failures).toEqual([
       { repoId: 2, message: expect.stringContaining("single sign-on") },
     ]);
