@@ -11,6 +11,7 @@ import {
   fieldValues,
   isAny,
   nameInAddress,
+  emojiNames,
   names,
   ownedNames,
   people,
@@ -144,11 +145,11 @@ const PLACE = { family: "place" };
 /** In the order in which they are suggested. */
 export const FILTER_QUALIFIERS: Qualifier[] = [
   row("is", "Open, closed, issue, pr, unread…", isValues),
-  row("label", "Has a label", names("label", "label")),
+  row("label", "Has a label", emojiNames("label", "label")),
   row("author", "Opened by", people("author", "author"), { family: "author" }),
   row("assignee", "Assigned to", people("assignee", "assignee")),
   row("repo", "In a repository", ownedNames("repository", "repo", "/"), PLACE),
-  row("milestone", "In a milestone", names("milestone", "milestone")),
+  row("milestone", "In a milestone", emojiNames("milestone", "milestone")),
   row("no", "Lacks a label, assignee…", metadata(not)),
   row("updated", "When it last changed", dates("updated")),
   row("created", "When it was opened", dates("created")),

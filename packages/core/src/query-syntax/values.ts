@@ -1,7 +1,9 @@
 import { foldTerm } from "../text/fold";
 import { anyOf, has, inRange, named, NOTHING } from "../filter/build";
+import { withEmoji } from "../markdown/emoji";
 import type { QueryContext } from "./context";
 import type { CountField, DateField, Filter, NameField } from "../filter/filter";
+import type { NameCount } from "../search-index/names";
 import { attempt, QueryProblem } from "./problem";
 import { readCount, readDate, readDecimal, readRange } from "./ranges";
 
@@ -92,6 +94,27 @@ function readName(noun: string, fields: NameField[], reading: Reading): Filter {
 /** A name from the cache, or `*` for any. */
 export function names(noun: string, field: NameField): Values {
   return { fields: [field], read: (reading) => readName(noun, [field], reading) };
+}
+
+/** As `names`, where `🐛 defect` and `:bug: defect` are one name, since they look the same. */
+export function emojiNames(noun: string, field: NameField): Values {
+  return {
+    fields: [field],
+    read(reading) {
+      const { text, typing, context, notify } = reading;
+      const [written, typed] = [foldTerm(text), foldTerm(withEmoji(text))];
+      const shown = ({ name, folded }: NameCount) =>
+        folded.includes(":") ? foldTerm(withEmoji(name)) : folded;
+      const begun = context.names(field).filter((it) => shown(it).startsWith(typed));
+      const whole = begun.filter((it) => shown(it) === typed);
+      const meant = whole.length === 0 && typing ? begun : whole;
+      if (meant.every(({ folded }) => folded.startsWith(written))) {
+        return readName(noun, [field], reading);
+      }
+      if (whole.length === 0) notify(prefixNotice(noun, text));
+      return anyOf(meant.map(({ name }) => named(field, name)));
+    },
+  };
 }
 
 /** The logins meant by one with or without `@`, by `@me`, by `@copilot` or by `app/NAME`. */

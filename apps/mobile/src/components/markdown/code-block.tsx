@@ -10,6 +10,7 @@ import { Icon } from "@/components/ui/icon";
 import { markedText, type Matches } from "@/components/ui/marked-text";
 import { Text as Caption } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { colors } from "@/constants/theme";
 import { copyText } from "@/lib/clipboard";
 import { plural } from "@/lib/format";
 import { useSession } from "@/state/session";
@@ -26,8 +27,6 @@ const LINE_HEIGHT = 19;
 const LETTER_WIDTH = 0.6 * FONT_SIZE;
 /** Longer lines wrap, since nobody scrolls that far. */
 const WIDEST_LINE = 400;
-/** How many letters show before a match that is scrolled to. */
-const LEAD_IN = 16;
 
 /** The text shows at once, and gets its colours when they are ready. */
 function useColors(node: Code): ColorRun[] {
@@ -44,12 +43,6 @@ function useColors(node: Code): ColorRun[] {
     };
   }, [node, clock]);
   return colored?.node === node ? colored.runs : [];
-}
-
-function columnOfCurrentMatch({ text, offset }: Code, { matches, current }: Matches) {
-  const at = (matches[current ?? -1]?.start ?? -1) - offset;
-  if (at < 0 || at >= text.length) return;
-  return (at - text.lastIndexOf("\n", at) - 1) % WIDEST_LINE;
 }
 
 function coloredText({ text, start, offset }: Code, runs: ColorRun[], matches: Matches) {
@@ -75,7 +68,6 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
   const runs = useColors(node);
   const { fontScale } = useWindowDimensions();
   const letter = LETTER_WIDTH * fontScale;
-  const column = columnOfCurrentMatch(node, matches);
 
   // Every piece is as wide as the whole, and keeps its last line even if that is empty.
   const size = {
@@ -110,11 +102,7 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
         </View>
       )}
       <View style={styles.beside}>
-        <Sideways
-          whole={listing}
-          isLast={!continues}
-          reveal={column === undefined ? undefined : Math.max(column - LEAD_IN, 0) * letter}
-        >
+        <Sideways whole={listing} isLast={!continues} ground={colors.code}>
           <View style={[styles.lines, isOneLine && styles.only, !continues && styles.last]}>
             <Text selectable style={[styles.code, size]}>
               {coloredText(node, runs, matches)}
@@ -127,7 +115,7 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
   );
 }
 
-const styles = StyleSheet.create(({ colors, fonts }) => ({
+const styles = StyleSheet.create(({ fonts }) => ({
   frame: { backgroundColor: colors.code },
   bar: { flexDirection: "row", alignItems: "center", paddingLeft: 12 },
   caption: { flex: 1 },

@@ -10,6 +10,10 @@ export interface MarkdownScope {
   repoId: number;
   issueNumber?: number;
   commentId?: number;
+  reviewId?: number;
+  lineCommentId?: number;
+  /** The code that a line comment is on, which a suggested change in it replaces. */
+  commentedLines?: string[];
   readme?: ReadmeLocation;
   /** Search terms to mark. */
   terms?: string[];
@@ -22,8 +26,9 @@ export const ScopeContext = createContext<MarkdownScope>({ repoId: 0 });
 /** The matches within the block being rendered, and which of them is the current one. */
 export const MatchContext = createContext<Matches>({ matches: [] });
 
-export function textId({ repoId, issueNumber, commentId }: MarkdownScope): string {
-  return [repoId, issueNumber, commentId].join("/");
+export function textId(scope: MarkdownScope): string {
+  const { repoId, issueNumber, commentId, reviewId, lineCommentId } = scope;
+  return [repoId, issueNumber, commentId, reviewId, lineCommentId].join("/");
 }
 
 /** For a text whose repository has left the cache while it is shown. */

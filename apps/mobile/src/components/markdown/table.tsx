@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { colors } from "@/constants/theme";
+
 import { PieceFrame } from "./piece-frame";
 import { Sideways } from "./sideways";
 
@@ -29,7 +31,7 @@ export function Table({ node: { columns, continued, continues }, style, children
   const size = useWidth(columns);
   return (
     <PieceFrame continued={continued} continues={continues} style={style}>
-      <Sideways whole={columns} isLast={!continues}>
+      <Sideways whole={columns} isLast={!continues} ground={colors.page}>
         <View role="table" style={size}>
           {children}
         </View>
@@ -64,7 +66,7 @@ export function Cell({ node: { column, columnSpan, header }, columns, children }
   );
 }
 
-const styles = StyleSheet.create(({ colors, space }) => ({
+const styles = StyleSheet.create(({ space }) => ({
   row: { flexDirection: "row" },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   cell: { paddingHorizontal: PADDING, paddingVertical: space.sm },

@@ -1,30 +1,35 @@
 import { markedParts } from "@issue-client/core/markdown/marks";
 import type { MatchRange } from "@issue-client/core/text/fold";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 export interface Matches {
   matches: MatchRange[];
   current?: number;
+  /** Stands in the line right after the current match. */
+  marker?: ReactNode;
 }
 
 /** A text that lies at `offset` in its block, with the block's matches marked. */
-export function markedText(text: string, offset: number, { matches, current }: Matches): ReactNode {
+export function markedText(text: string, offset: number, found: Matches): ReactNode {
+  const { matches, current, marker } = found;
   if (matches.length === 0) return text;
-  return markedParts(text, offset, matches).map(({ text: part, match }, index) =>
-    match === undefined ? (
-      part
-    ) : (
-      <Text
-        key={index}
-        testID={match === current ? "current-match" : "match"}
-        style={match === current ? styles.current : styles.match}
-      >
-        {part}
-      </Text>
-    ),
-  );
+  return markedParts(text, offset, matches).map(({ text: part, match }, index) => {
+    if (match === undefined) return part;
+    const isCurrent = match === current;
+    return (
+      <Fragment key={index}>
+        <Text
+          testID={isCurrent ? "current-match" : "match"}
+          style={isCurrent ? styles.current : styles.match}
+        >
+          {part}
+        </Text>
+        {isCurrent && matches[match]!.end <= offset + text.length && marker}
+      </Fragment>
+    );
+  });
 }
 
 const styles = StyleSheet.create(({ colors }) => ({

@@ -1,4 +1,5 @@
 import type { Label } from "@issue-client/core/contract/issue";
+import { withEmoji } from "@issue-client/core/markdown/emoji";
 import { Text, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -33,7 +34,7 @@ export function LabelPill({ label }: { label: Label }) {
   return (
     <View style={styles.pill(color)}>
       <Text numberOfLines={1} style={styles.text(color)}>
-        {label.name}
+        {withEmoji(label.name)}
       </Text>
     </View>
   );
