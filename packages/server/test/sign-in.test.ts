@@ -52,6 +52,8 @@ test.each([
 
 test.each([
   [json({ error: "bad_refresh_token" }), "unauthorized"],
+  [json({ error: "incorrect_client_credentials" }), "unauthorized"],
+  [json({ error: "slow_down" }), "rate_limited"],
   [json({ error: "server_error" }, 500), "upstream"],
   [json({ message: "Who are you?" }, 401), "upstream"],
   [new Response("Too many requests", { status: 429 }), "rate_limited"],

@@ -39,10 +39,11 @@ describe("sign-in", () => {
     expect(scope).toBe("repo,read:org");
     clock.advance(8 * 3_600_000);
     expect(await status("/user", { token: access_token })).toBe(401);
-    const refresh = () =>
-      post("/oauth/access_token", { grant_type: "refresh_token", refresh_token });
+    const refresh = (secret = {}) =>
+      post("/oauth/access_token", { grant_type: "refresh_token", refresh_token, ...secret });
     expect(await status("/user", { token: (await refresh()).access_token })).toBe(200);
-    expect((await refresh()).error).toBe("bad_refresh_token");
+    expect((await refresh()).error).toBe("incorrect_client_credentials");
+    expect((await refresh({ client_secret: "shh" })).error).toBe("bad_refresh_token");
   });
 
   it("keeps a code as text on its page, and refuses broken JSON", async () => {

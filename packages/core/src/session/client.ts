@@ -48,9 +48,18 @@ export interface Client {
   /** Changes whenever `session()` does. */
   readonly sessionRevision$: ObservableReadable<number>;
   readonly signIn$: ObservableReadable<SignInState>;
-  /** Runs the device flow to its end, reporting through `signIn$`. Never rejects. */
+  /**
+   * Runs the device flow to its end, reporting through `signIn$`. Never rejects. A session that is
+   * open stays so until the new one takes its place, and nothing stored is lost.
+   */
   signIn(): Promise<void>;
   cancelSignIn(): void;
   signOut(): Promise<void>;
+  /** Where to end the last sign-in by hand, for as long as GitHub could not be told to end it. */
+  readonly revokeUrl$: ObservableReadable<string | null>;
+  /** Every account that has data on this device, signed in or not. */
+  readonly storedAccounts$: ObservableReadable<Account[]>;
+  /** Wipes one of those while nobody is signed in. */
+  removeAccount(account: Account): Promise<void>;
   clearCache(): Promise<void>;
 }

@@ -1,17 +1,17 @@
-import { observable, type ObservableReadable } from "@legendapp/state";
+import { observable } from "@legendapp/state";
 
-import { messageOf } from "../api/error";
 import { createHttpApi } from "../api/http-api";
 import { createHttpTransport } from "../api/transport";
-import { SECOND, sleep } from "../scheduling/clock";
+import type { Grant } from "../contract/auth";
+import { faults$, logFault } from "../faults";
 import { finishAll, takeTurns } from "../scheduling/concurrency";
-import type { Grant, Viewer } from "../contract/auth";
 import { accountPrefix, cachePrefix, openDeviceRecord, openUserStore } from "./account-storage";
-import type { Account, Client, Platform, SignInState } from "./client";
-import { createCredentials, revoke, withToken, type Credentials } from "./credentials";
-import { isPassing, runDeviceFlow } from "./device-flow";
+import type { Account, Client, Platform } from "./client";
+import { createCredentials, type Credentials } from "./credentials";
 import { openGrantStore } from "./grant-store";
 import { openSession, type OpenSession } from "./open-session";
+import { revoke } from "./revoke";
+import { createSignIn } from "./sign-in";
 
 interface SignedIn {
   account: Account;
@@ -26,14 +26,12 @@ export function createClient(platform: Platform): Client {
   const api = createHttpApi(transport);
   const device = openDeviceRecord(storage);
   const grants = openGrantStore(platform.secrets);
+  const signIn = createSignIn(platform, accept);
   const sessionRevision$ = observable(0);
-  const signIn$ = observable<object>({ step: "idle", expired: false });
-  // Legend State's types cannot set one member of a union to another.
-  const setSignIn = (state: SignInState) => void signIn$.set(state);
+  const revokeUrl$ = observable<string | null>(null);
   /** Nothing opens an account's storage while it is being closed or wiped. */
   const inTurn = takeTurns();
   let signedIn: SignedIn | null = null;
-  let attempt: { controller: AbortController; done: Promise<void> } | null = null;
 
   function publish(next: SignedIn | null) {
     signedIn = next;
@@ -43,6 +41,7 @@ export function createClient(platform: Platform): Client {
   function enter(account: Account, load: () => Promise<Grant | null>) {
     const credentials = createCredentials({
       transport,
+      clock,
       load,
       save: (grant) => grants.write(accountPrefix(account), grant),
       onLost: (reason) => expire(credentials, reason),
@@ -62,13 +61,13 @@ export function createClient(platform: Platform): Client {
     if (signedIn?.credentials !== credentials) return;
     void credentials.end();
     const closing = signedIn.open.close();
-    setSignIn({ step: "idle", expired: reason === "refused" });
+    if (reason === "refused") signIn.noteExpiry();
     publish(null);
     inTurn(async () => {
       await closing;
       // Another browser tab may hold the grant that this one lacks.
       if (reason === "refused") await forgetSignIn();
-    }).catch(() => {});
+    }).catch((error) => logFault("ending a sign-in", error));
   }
 
   function resume(account: Account) {
@@ -76,56 +75,32 @@ export function createClient(platform: Platform): Client {
     const { credentials } = signedIn!;
     api.health().then(
       ({ mode }) => mode === account.mode || expire(credentials, "refused"),
+      // Sync's first call meets the same failure, and reports it.
       () => {},
     );
   }
 
-  /** The user has approved by now, so a passing failure should not send them round again. */
-  async function identify(grant: Grant, triesLeft = 3): Promise<Viewer> {
-    try {
-      return await createHttpApi(withToken(transport, grant.token)).viewer();
-    } catch (error) {
-      if (triesLeft === 1 || !isPassing(error)) throw error;
-      await sleep(clock, 2 * SECOND);
-      return identify(grant, triesLeft - 1);
-    }
-  }
-
-  async function attemptSignIn(signal: AbortSignal) {
-    const report = (state: SignInState) => signal.aborted || setSignIn(state);
-    let grant: Grant | null = null;
-    let entered = false;
-    try {
-      report({ step: "starting" });
-      grant = await runDeviceFlow({
-        api,
-        clock,
-        signal,
-        onCode: ({ userCode, verificationUri }) =>
-          report({ step: "waiting", userCode, verificationUri }),
-      });
-      const approved = grant;
-      if (!approved) return;
-      const account = { ...(await identify(approved)), scopes: approved.scopes };
-      await inTurn(async () => {
-        await device.finishWipes();
-        if (signal.aborted) return;
-        try {
-          await grants.write(accountPrefix(account), approved);
-          device.setAccount(account);
-          enter(account, async () => approved);
-          entered = true;
-        } finally {
-          if (!entered) await forgetSignIn();
-        }
-      });
-      report({ step: "idle", expired: false });
-    } catch (error) {
-      report({ step: "failed", message: messageOf(error) });
-    } finally {
-      if (!signal.aborted) attempt = null;
-      if (!entered) void revoke(transport, grant);
-    }
+  /** Takes the place of any sign-in that there is, and keeps all that is stored. */
+  function accept(account: Account, grant: Grant, signal: AbortSignal): Promise<boolean> {
+    return inTurn(async () => {
+      await device.finishWipes();
+      if (signal.aborted) return false;
+      const before = signedIn;
+      void before?.credentials.end().then((old) => revoke(platform, old));
+      await before?.open.close();
+      // The user signed out meanwhile.
+      if (signedIn !== before) return false;
+      try {
+        await grants.write(accountPrefix(account), grant);
+        device.setAccount(account);
+        enter(account, async () => grant);
+        return true;
+      } catch (error) {
+        if (before) publish(null);
+        await forgetSignIn();
+        throw error;
+      }
+    });
   }
 
   const known = device.account();
@@ -138,38 +113,38 @@ export function createClient(platform: Platform): Client {
     // iOS keeps the keychain when an app is deleted.
     if (!account) await grants.clear();
     else if (!cacheIsWhole) resume(account);
-  }).catch(() => {});
+    device.listAccountOfOlderRelease();
+  }).catch((error) => logFault("tidying up at launch", error));
 
   return {
     api,
     session: () => signedIn?.open.session ?? null,
     sessionRevision$,
-    signIn$: signIn$ as ObservableReadable<SignInState>,
-    signIn() {
-      if (signedIn) return Promise.resolve();
-      if (!attempt) {
-        const controller = new AbortController();
-        attempt = { controller, done: attemptSignIn(controller.signal) };
-      }
-      return attempt.done;
-    },
-    cancelSignIn() {
-      if (!attempt) return;
-      attempt.controller.abort();
-      attempt = null;
-      setSignIn({ step: "idle", expired: false });
-    },
+    signIn$: signIn.state$,
+    signIn: signIn.start,
+    cancelSignIn: signIn.cancel,
+    storedAccounts$: device.storedAccounts$,
+    revokeUrl$,
     async signOut() {
       if (!signedIn) return;
       const { account, credentials, userStore, open } = signedIn;
-      void credentials.end().then((grant) => revoke(transport, grant));
+      const report = (ended: boolean) => revokeUrl$.set(ended ? null : account.accessUrl);
+      void credentials.end().then((grant) => revoke(platform, grant, report));
       const closing = open.close();
       userStore.seal();
-      setSignIn({ step: "idle", expired: false });
-      publish(null);
+      faults$.set([]);
+      signIn.cancel();
       const forgetting = finishAll([device.wipe(accountPrefix(account), closing), grants.clear()]);
+      publish(null);
       await inTurn(() => forgetting);
     },
+    removeAccount: (account) =>
+      inTurn(async () => {
+        if (signedIn) return;
+        signIn.cancel();
+        faults$.set([]);
+        await finishAll([device.wipe(accountPrefix(account)), grants.clear()]);
+      }),
     clearCache: () =>
       inTurn(async () => {
         const before = signedIn;

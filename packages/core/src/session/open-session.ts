@@ -1,5 +1,6 @@
 import type { Transport } from "../api/transport";
 import { openCache } from "../cache/open-cache";
+import { logFault } from "../faults";
 import type { SmallStore } from "../storage/storage";
 import { createSync } from "../sync/create-sync";
 import { migrateUserStore } from "../user/migrations";
@@ -30,7 +31,7 @@ export function openSession(
     close() {
       close();
       // A last write that fails must not stand in the way of a wipe or of the next sign-in.
-      return cache.close().catch(() => {});
+      return cache.close().catch((error) => logFault("closing the cache", error));
     },
   };
 }

@@ -73,6 +73,14 @@ describe("signing in", () => {
     expect(app.client.session()).not.toBeNull();
   });
 
+  test("outlasts the 401s that a new token can get at first", async () => {
+    const { app, finish } = await waiting();
+    app.github.fail({ match: /GET \/user$/, status: 401, times: 2 });
+    app.github.approve();
+    await finish();
+    expect(app.client.session()).not.toBeNull();
+  });
+
   test("names the cause when it cannot start", async () => {
     const { app } = await waiting({ deviceFlowEnabled: false });
     expect(stateOf(app)).toEqual({
@@ -107,7 +115,7 @@ describe("signing in", () => {
     expect(app.github.requests("/login/device/code")).toHaveLength(1);
   });
 
-  test.each([0, 1])(
+  test.each([0, 1, 2])(
     "on a disk that is full after %i writes says so and keeps no grant",
     async (writes) => {
       const { app, finish } = await waiting();

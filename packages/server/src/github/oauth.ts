@@ -97,11 +97,11 @@ export async function refreshGrant(upstream: Upstream, refreshToken: string): Pr
     refresh_token: refreshToken,
     grant_type: "refresh_token",
   });
-  if (failure?.error === "bad_refresh_token") {
-    throw new ApiError({ code: "unauthorized", message: "This sign-in has expired." });
-  }
-  if (failure) throw finalFailure(failure.error, reply);
-  return toGrant(body);
+  if (!failure) return toGrant(body);
+  if (failure.error === "slow_down") throw new ApiError(rateLimited(reply));
+  // A dead token gets `bad_refresh_token`, or with no secret `incorrect_client_credentials`. Whatever
+  // the error, only a new sign-in can help, and that reports a server which is really not set up.
+  throw new ApiError({ code: "unauthorized", message: "This sign-in has expired." });
 }
 
 /** Ends this device's token alone; the user's other devices stay signed in. */

@@ -78,7 +78,12 @@ export const webRoutes = new Hono<{ Bindings: State }>()
     if (!parameter("client_id")) return reply(c, refusal("incorrect_client_credentials"));
     if (parameter("grant_type") === "refresh_token") {
       const grant = tokens.refresh(parameter("refresh_token"));
-      return reply(c, grant ? grantFields(grant) : refusal("bad_refresh_token"));
+      if (grant) return reply(c, grantFields(grant));
+      // The docs name only the first error. Apps that send no secret report the second.
+      const error = parameter("client_secret")
+        ? "bad_refresh_token"
+        : "incorrect_client_credentials";
+      return reply(c, refusal(error));
     }
     if (parameter("grant_type") !== DEVICE_GRANT)
       return reply(c, refusal("unsupported_grant_type"));
