@@ -1,3 +1,4 @@
+import type { Account } from "@issue-client/core/session/client";
 import { Image } from "expo-image";
 import { router } from "expo-router";
 
@@ -6,6 +7,11 @@ import { deviceClient } from "./device-client";
 /** Leaves nothing of the account on the device. */
 export function signOut(): Promise<void> {
   return replaceSession(() => deviceClient().signOut());
+}
+
+/** The same, for an account that is no longer signed in. */
+export function removeAccount(account: Account): Promise<void> {
+  return deviceClient().removeAccount(account).finally(clearImages);
 }
 
 /** Drops all that can be fetched again, and syncs afresh. */

@@ -34,11 +34,15 @@ export function hideToast(): void {
   toast$.set(null);
 }
 
+export function showFailure(error: unknown): void {
+  showToast(messageOf(error), "error");
+}
+
 /** Runs a write that the device may refuse, and shows why if it does. */
 export function orToast(write: () => void): void {
   try {
     write();
   } catch (error) {
-    showToast(messageOf(error), "error");
+    showFailure(error);
   }
 }

@@ -1,14 +1,15 @@
-import { messageOf } from "@issue-client/core/api/error";
 import { SYNC_MINUTES } from "@issue-client/core/user/settings";
 import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import Activity from "lucide-react-native/icons/activity";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Eraser from "lucide-react-native/icons/eraser";
+import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState } from "react";
 
 import { useDrafts } from "@/components/drafts/use-drafts";
+import { SignInAgainSheet } from "@/components/sign-in/sign-in-again-sheet";
 import { Avatar } from "@/components/ui/avatar";
 import { Card, Divider, Section } from "@/components/ui/card";
 import { Header } from "@/components/ui/header";
@@ -22,20 +23,20 @@ import { Text } from "@/components/ui/text";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { clearCache, signOut } from "@/lib/account";
 import { useSession } from "@/state/session";
-import { orToast, showToast } from "@/state/toast";
+import { orToast, showFailure } from "@/state/toast";
 
-import { signOutWarning } from "./sign-out-warning";
+import { DiagnosticsRow } from "./diagnostics-row";
+import { clearCacheWarning, signOutWarning } from "./warnings";
 
 const INTERVALS = SYNC_MINUTES.map((value) => ({ value, label: `${value} min` }));
-
-const showFailure = (error: unknown) => showToast(messageOf(error), "error");
 
 export function SettingsScreen() {
   const { account, settings } = useSession();
   const syncMinutes = useSelector(() => settings.value$.get().syncMinutes);
   const offline = useSyncState((state) => state.offline);
+  const pausedUntil = useSyncState((state) => state.pausedUntil);
   const drafts = useDrafts();
-  const [question, setQuestion] = useState<"clearCache" | "signOut" | null>(null);
+  const [question, setQuestion] = useState<"clearCache" | "signOut" | "signIn" | null>(null);
 
   return (
     <Screen>
@@ -50,6 +51,13 @@ export function SettingsScreen() {
               }
               leading={<Avatar login={account.login} url={account.avatarUrl} size={40} />}
               trailing={account.mode === "demo" && <Pill text="Demo" tone="blue" />}
+            />
+            <Divider />
+            <Row
+              title="Sign in again"
+              subtitle="For more access. Nothing on this device is lost."
+              glyph={KeyRound}
+              onPress={() => setQuestion("signIn")}
             />
           </Card>
         </Section>
@@ -80,6 +88,8 @@ export function SettingsScreen() {
         </Section>
         <Section label="This device">
           <Card>
+            <DiagnosticsRow />
+            <Divider />
             <Row title="Clear cache" glyph={Eraser} onPress={() => setQuestion("clearCache")} />
             <Divider />
             <Row
@@ -91,14 +101,12 @@ export function SettingsScreen() {
           </Card>
         </Section>
       </ScreenBody>
+      <SignInAgainSheet visible={question === "signIn"} onClose={() => setQuestion(null)} />
       <ConfirmSheet
         visible={question === "clearCache"}
         onClose={() => setQuestion(null)}
         title="Clear the cache?"
-        message={
-          "All issues will be downloaded again. Drafts, saved filters and settings are kept." +
-          (offline ? " You are offline, so there will be nothing to read until you reconnect." : "")
-        }
+        message={clearCacheWarning(offline, pausedUntil)}
         confirmLabel="Clear cache"
         onConfirm={() => void clearCache().catch(showFailure)}
       />
@@ -106,7 +114,7 @@ export function SettingsScreen() {
         visible={question === "signOut"}
         onClose={() => setQuestion(null)}
         title="Sign out?"
-        message={signOutWarning(drafts)}
+        message={signOutWarning(drafts, offline)}
         confirmLabel="Sign out"
         onConfirm={() => void signOut().catch(showFailure)}
       />

@@ -1,5 +1,6 @@
 import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
 import { GeistMono_500Medium } from "@expo-google-fonts/geist-mono/500Medium";
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useSelector } from "@legendapp/state/react";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
@@ -10,6 +11,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { SignInScreen } from "@/components/sign-in/sign-in-screen";
+import { UnderSheets } from "@/components/ui/sheet-stack";
 import { ToastHost } from "@/components/ui/toast";
 import { colors } from "@/constants/theme";
 import { clearImages } from "@/lib/account";
@@ -47,7 +49,11 @@ export function AppRoot() {
         {session ? (
           <SignedInApp key={revision} session={session} />
         ) : (
-          <SignInScreen client={client} />
+          <BottomSheetModalProvider>
+            <UnderSheets>
+              <SignInScreen client={client} />
+            </UnderSheets>
+          </BottomSheetModalProvider>
         )}
         <ToastHost />
       </KeyboardProvider>

@@ -1,3 +1,4 @@
+import { logFault } from "@issue-client/core/faults";
 import type { ErrorBoundaryProps } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -8,6 +9,7 @@ import { Screen } from "@/components/ui/screen";
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => logFault("drawing a screen", error), [error]);
   return (
     <Screen>
       <EmptyState

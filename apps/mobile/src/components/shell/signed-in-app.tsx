@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { Session } from "@issue-client/core/session/client";
+import { keepFaults } from "@issue-client/core/user/kept-faults";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { useEffect, useState } from "react";
@@ -20,6 +21,7 @@ export function SignedInApp({ session }: { session: Session }) {
   useEffect(() => () => queries.clear(), [queries]);
   // An action belongs to the session that offered it.
   useEffect(() => () => void (toast$.peek()?.action && hideToast()), []);
+  useEffect(() => keepFaults(session.userStore), [session]);
   useDeviceSignals(session.sync);
 
   return (

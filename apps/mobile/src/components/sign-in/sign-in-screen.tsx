@@ -1,18 +1,20 @@
 import type { Client } from "@issue-client/core/session/client";
 import { useSelector } from "@legendapp/state/react";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import FlaskConical from "lucide-react-native/icons/flask-conical";
 import { useEffect, useState } from "react";
 
-import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { openExternal } from "@/lib/navigation";
 
-import { DeviceCode } from "./device-code";
+import { SignInSteps } from "./sign-in-steps";
+import { StoredAccounts } from "./stored-accounts";
 import { Welcome } from "./welcome";
 
 export function SignInScreen({ client }: { client: Client }) {
   const state = useSelector(client.signIn$);
+  const revokeUrl = useSelector(client.revokeUrl$);
   const [isDemo, setIsDemo] = useState(false);
+  const resting = state.step === "idle" || state.step === "failed";
 
   useEffect(() => {
     // A backend that is down is reported when the user tries to sign in.
@@ -20,7 +22,7 @@ export function SignInScreen({ client }: { client: Client }) {
       ({ mode }) => setIsDemo(mode === "demo"),
       () => {},
     );
-    return () => client.cancelSignIn();
+    return client.cancelSignIn;
   }, [client]);
 
   return (
@@ -38,21 +40,14 @@ export function SignInScreen({ client }: { client: Client }) {
       {state.step === "idle" && state.expired && (
         <Notice message="Please sign in again. Your issues and drafts are still on this device." />
       )}
-      {state.step === "failed" && <Notice tone="red" glyph={CircleAlert} message={state.message} />}
-      {state.step === "waiting" ? (
-        <DeviceCode
-          userCode={state.userCode}
-          verificationUri={state.verificationUri}
-          onCancel={() => client.cancelSignIn()}
-        />
-      ) : (
-        <Button
-          kind="primary"
-          label={state.step === "failed" ? "Retry" : "Sign in"}
-          busy={state.step === "starting"}
-          onPress={() => void client.signIn()}
+      {resting && revokeUrl !== null && (
+        <Notice
+          message="You are signed out here, but GitHub could not be told to end the sign-in."
+          action={{ label: "Revoke it", onPress: () => openExternal(revokeUrl) }}
         />
       )}
+      <SignInSteps client={client} />
+      {resting && <StoredAccounts client={client} />}
     </Welcome>
   );
 }
