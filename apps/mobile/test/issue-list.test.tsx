@@ -1,9 +1,9 @@
 import { viewOfScope } from "@issue-client/core/list-criteria/list-view";
 import { viewsOf } from "@issue-client/core/list-criteria/views";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { caretAfterEdit } from "@/components/issue-list/use-search-field";
-import { searchFor } from "@/lib/navigation";
 
 import { launch, layOutLists, renderApp, signIn } from "./support/app";
 
@@ -89,7 +89,7 @@ test("the same query can be asked for twice", async () => {
     expect(await screen.findByText("1 result")).toBeOnTheScreen();
     await fireEvent.press(await button("Clear search"));
     expect(await screen.findByText("4 results")).toBeOnTheScreen();
-    await act(async () => searchFor("label:bug"));
+    await act(async () => router.navigate("/?q=label:bug"));
   }
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
 });

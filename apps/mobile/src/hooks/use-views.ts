@@ -1,12 +1,12 @@
 import type { ListView } from "@issue-client/core/list-criteria/list-view";
 import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
-import { viewsOf, type Views } from "@issue-client/core/list-criteria/views";
+import type { Views } from "@issue-client/core/list-criteria/views";
 import { useSelector } from "@legendapp/state/react";
 
-import { useSession } from "@/state/session";
+import { useList } from "@/state/list";
 
 export function useViews(): Views {
-  return viewsOf(useSession());
+  return useList().views;
 }
 
 /** Picks one part of the view, so that typing renders only what shows the text. */

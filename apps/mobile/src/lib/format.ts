@@ -1,5 +1,8 @@
 import { DAY, HOUR, MINUTE } from "@issue-client/core/scheduling/clock";
 import type { IssueLink } from "@issue-client/core/contract/issue";
+import { formatCount, plural } from "@issue-client/core/text/numbers";
+
+export { formatCount, plural };
 
 const UNITS = [
   { ms: 365 * DAY, short: "y", long: "year" },
@@ -26,18 +29,6 @@ export function timeAgo(time: number, now: number): string {
 /** "HH:mm" in the device's time zone. */
 export function clockTime(time: number): string {
   return new Date(time).toTimeString().slice(0, 5);
-}
-
-/** "1 issue", "1,204 issues". */
-export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
-}
-
-// Made once: creating a formatter is slow on Hermes.
-const countFormat = new Intl.NumberFormat("en-US");
-
-export function formatCount(count: number): string {
-  return count < 1000 ? String(count) : countFormat.format(count);
 }
 
 /** "#12" within the repository `here`, and "acme/tool#12" from any other. */

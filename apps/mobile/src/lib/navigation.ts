@@ -33,9 +33,9 @@ export function openIssue(link: IssueLink, options?: OpenIssueOptions): void {
   router.push(issueHref(link, options));
 }
 
-/** Goes back to the list, and has it show exactly this query. */
+/** Opens a list of exactly this query on top, so that Back leads here again. */
 export function searchFor(query: string): void {
-  router.dismissTo({ pathname: "/", params: { q: query } });
+  router.push({ pathname: "/search", params: { q: query } });
 }
 
 /** A screen that a link opened has nothing under it, so Back leads to the list. */

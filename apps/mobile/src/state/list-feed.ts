@@ -1,13 +1,13 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import type { IssueRef } from "@issue-client/core/contract/issue";
-import { feedOf, type Feed } from "@issue-client/core/list-results/feed";
+import type { Feed } from "@issue-client/core/list-results/feed";
 import type { Page } from "@issue-client/core/list-results/page";
 import { useSelector } from "@legendapp/state/react";
 
-import { useSession } from "./session";
+import { useList } from "./list";
 
 export function useFeed(): Feed {
-  return feedOf(useSession());
+  return useList().feed;
 }
 
 /** Picks one part of the page, so that a component renders only when that changes. */

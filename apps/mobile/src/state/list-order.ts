@@ -1,35 +1,50 @@
 import type { IssueRef } from "@issue-client/core/contract/issue";
 import { sameIssue } from "@issue-client/core/list-results/order";
+import { useSelector } from "@legendapp/state/react";
+import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
-import { useFeed, usePage } from "./list-feed";
+import { useListBeneath } from "./side-lists";
 
 export interface ListNeighbours {
   previous: IssueRef | null;
   next: IssueRef | null;
+  /** The 21 of "21 of 133". Null for an issue that is not in the list. */
+  position: number | null;
+  /** The 133. Null too while the list is still counting. */
+  count: number | null;
   /** What the list's search looks for in bodies and comments. */
   terms: string[];
 }
 
 const LOOK_AHEAD = 5;
 
-/** An issue's neighbours in the list as it is shown. One that is not in the list has none. */
+/**
+ * Where an issue stands in the list that its thread was opened from. It also tells that list what
+ * was read last, so that Back finds it there.
+ */
 export function useListNeighbours({ repoId, number }: IssueRef): ListNeighbours {
-  const feed = useFeed();
-  const refs = usePage((page) => page.refs) ?? [];
-  const terms = usePage((page) => page.terms.text);
-  const position = refs.findIndex((ref) => sameIssue(ref, { repoId, number }));
-  const listed = position >= 0;
-  const nearEnd = listed && position + LOOK_AHEAD >= refs.length;
+  const { feed } = useListBeneath();
+  const focused = useIsFocused();
+  const refs = useSelector(() => feed.page().refs) ?? [];
+  const length = useSelector(() => feed.page().length);
+  const terms = useSelector(() => feed.page().terms.text);
+  const at = refs.findIndex((ref) => sameIssue(ref, { repoId, number }));
+  const listed = at >= 0;
+  const nearEnd = listed && at + LOOK_AHEAD >= refs.length;
 
   useEffect(() => {
-    if (listed) feed.keep({ repoId, number });
+    if (listed && focused) feed.visit({ repoId, number });
+  }, [feed, repoId, number, listed, focused]);
+  useEffect(() => {
     if (nearEnd) feed.loadMore();
-  }, [feed, repoId, number, listed, nearEnd]);
+  }, [feed, nearEnd]);
 
   return {
-    previous: refs[position - 1] ?? null,
-    next: listed ? (refs[position + 1] ?? null) : null,
+    previous: refs[at - 1] ?? null,
+    next: listed ? (refs[at + 1] ?? null) : null,
+    position: listed ? at + 1 : null,
+    count: listed ? length : null,
     terms,
   };
 }

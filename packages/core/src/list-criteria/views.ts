@@ -3,7 +3,7 @@ import type { ObservableReadable } from "@legendapp/state";
 import { perSession } from "../session/per-session";
 import type { Sort } from "../filter/filter";
 import { ignoreFullDisk, type SmallStore } from "../storage/storage";
-import { persisted } from "../storage/persisted";
+import { persisted, type Persisted } from "../storage/persisted";
 import { NO_CONDITIONS } from "./conditions";
 import { describeGroup } from "./describe";
 import { criteriaOf, listViewSchema, viewOfScope, withSort, withText } from "./list-view";
@@ -31,6 +31,8 @@ export interface Views {
   dropFilter(): void;
   /** Back to everything cached, in the same order. */
   clear(): void;
+  /** Views that start at a query and are not stored. They share the saved filters and recent searches. */
+  aside(query: string): Views;
 }
 
 /** The text of the active filter's chip, or null when there is no such filter. */
@@ -54,9 +56,14 @@ function evenWhenFull(store: SmallStore): SmallStore {
   };
 }
 
+const KEEPS_NOTHING: SmallStore = { get: () => undefined, keys: () => [], set() {}, delete() {} };
+
 export function openViews(userStore: SmallStore): Views {
   const view = persisted(evenWhenFull(userStore), "list-view", listViewSchema, viewOfScope("all"));
-  const saved = openSavedFilters(userStore);
+  return viewsOver(view, openSavedFilters(userStore), openRecentSearches(evenWhenFull(userStore)));
+}
+
+function viewsOver(view: Persisted<ListView>, saved: SavedFilters, recent: RecentSearches): Views {
   const change = (changes: Partial<ListView>) => view.set({ ...view.get(), ...changes });
   const showScope = (scope: Scope, text = "") =>
     view.set({ ...viewOfScope(scope), text, sort: view.get().sort });
@@ -65,7 +72,7 @@ export function openViews(userStore: SmallStore): Views {
     current$: view.value$,
     current: view.get,
     saved,
-    recent: openRecentSearches(evenWhenFull(userStore)),
+    recent,
     setText(text, typedTo) {
       if (typedTo === undefined) view.set(withText(view.get(), text));
       else change({ text, typedTo });
@@ -89,6 +96,10 @@ export function openViews(userStore: SmallStore): Views {
       else change({ root: NO_CONDITIONS, savedId: null });
     },
     clear: () => showScope("all"),
+    aside(text) {
+      const start = { ...viewOfScope("all"), text };
+      return viewsOver(persisted(KEEPS_NOTHING, "", listViewSchema, start), saved, recent);
+    },
   };
 }
 

@@ -4,6 +4,7 @@ import type { Sort } from "../filter/filter";
 import type { Session } from "../session/client";
 import type { Criteria } from "../list-criteria/list-view";
 import { resolveView } from "../list-criteria/resolve";
+import { inputsOf } from "./inputs";
 
 /** A sync writes many times a second, and a count need not follow each write. */
 export const RECOUNT_MS = 500;
@@ -28,24 +29,25 @@ export function watchCount(
   deliver: (matches: MatchCount) => void,
 ): () => void {
   const { cache, clock } = session;
+  const inputs = inputsOf(session);
   const stop = new AbortController();
   let delivered: string | undefined;
   /** One count runs at a time, so a slow one neither piles up nor overwrites a newer one. */
   let busy = false;
-  let revision = -1;
+  let stamp: string | undefined;
 
   async function measure(): Promise<MatchCount> {
     await turnsOf(session)();
-    revision = cache.revision$.peek();
+    stamp = inputs.stamp();
     const { filter, sort, error } = resolveView(view, session);
     return { count: await cache.count(filter, stop.signal), sort, error };
   }
 
   async function catchUp() {
-    if (busy || stop.signal.aborted || revision === cache.revision$.peek()) return;
+    if (busy || stop.signal.aborted || stamp === inputs.stamp()) return;
     busy = true;
     const matches = await measure().catch((error) => {
-      revision = cache.revision$.peek();
+      stamp = inputs.stamp();
       return { count: 0, sort: view.sort, error: messageOf(error) };
     });
     if (stop.signal.aborted) return;
@@ -59,7 +61,7 @@ export function watchCount(
   }
 
   void catchUp();
-  const unsubscribe = cache.revision$.onChange(() => void catchUp());
+  const unsubscribe = inputs.watch(() => void catchUp());
   return () => {
     stop.abort();
     unsubscribe();

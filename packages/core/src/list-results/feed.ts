@@ -1,6 +1,5 @@
 import { observable } from "@legendapp/state";
 
-import { perSession } from "../session/per-session";
 import { messageOf } from "../api/error";
 import type { IssueRow } from "../cache/cache";
 import type { SearchResults } from "../search-index/search";
@@ -10,7 +9,8 @@ import { AbortedError } from "../scheduling/pacer";
 import type { Session } from "../session/client";
 import { criteriaOf } from "../list-criteria/list-view";
 import { resolveView } from "../list-criteria/resolve";
-import { viewsOf } from "../list-criteria/views";
+import type { Views } from "../list-criteria/views";
+import { inputsOf } from "./inputs";
 import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
 import { blankPage, describeView, type Page } from "./page";
 import { stableRows } from "./rows";
@@ -27,9 +27,12 @@ export interface Feed {
   page(): Page;
   /** The same object for as long as the row is unchanged. */
   row(ref: IssueRef): IssueRow | undefined;
+  /** A feed starts hidden, and a hidden one holds no timer or listener. */
   setAttention(attention: Attention): void;
   /** Holds a row in the list until the next `restart`, even if it stops matching. */
   keep(ref: IssueRef): void;
+  /** Keeps a row whose thread is being shown, and makes it the page's `lastRead`. */
+  visit(ref: IssueRef): void;
   loadMore(): void;
   /** Searches afresh, and starts from the top. */
   restart(): void;
@@ -50,8 +53,10 @@ interface Run {
   size: number;
   /** The search whose order is shown. */
   results: SearchResults | null;
-  /** The cache's revision when the last search began. */
-  revision: number;
+  /** How many matches that search has. */
+  count: number | null;
+  /** Of the inputs, when the last search began. */
+  stamp: string | null;
   /** A search is under way, or waits for its turn. */
   busy: boolean;
 }
@@ -62,18 +67,25 @@ function newRun(): Run {
     kept: new Set(),
     size: FIRST_ROWS,
     results: null,
-    revision: -1,
+    count: null,
+    stamp: null,
     busy: false,
   };
 }
 
-function openFeed(session: Session): Feed {
+interface FeedOptions {
+  /** Its first rows are stored, and stand in at the next launch until the cache has loaded. */
+  showsAtLaunch: boolean;
+}
+
+export function openFeed(session: Session, views: Views, { showsAtLaunch }: FeedOptions): Feed {
   const { cache, clock } = session;
-  const views = viewsOf(session);
+  const inputs = inputsOf(session);
   const revision$ = observable(0);
   const cachedRow = stableRows(cache);
   let page = blankPage(views.current().sort);
-  let attention: Attention = "top";
+  let attention: Attention = "hidden";
+  let stopWatching: (() => void) | undefined;
   let run: Run | undefined;
 
   function publish(changes: Partial<Page>) {
@@ -100,13 +112,15 @@ function openFeed(session: Session): Feed {
     publish({ ...NO_ROWS, refs: [], count: 0, error: `The search failed. ${messageOf(error)}` });
   }
 
-  function rowsOf({ size, kept }: Run, results: SearchResults) {
-    const refs = withKept(firstRefs(results, size), page.refs ?? [], kept);
+  function rowsOf({ size, kept }: Run, results: SearchResults, count: number | null) {
+    const matches = firstRefs(results, size);
+    const refs = withKept(matches, page.refs ?? [], kept);
     const present =
       kept.size === 0 ? refs : refs.filter((ref) => !kept.has(issueKey(ref)) || cachedRow(ref));
     const unchanged = page.refs?.length === present.length && movesNothing(page.refs, present);
     return {
       refs: unchanged ? page.refs! : present,
+      length: count === null ? null : count + present.length - matches.length,
       hasMore: results.length > size || !results.complete,
     };
   }
@@ -114,7 +128,7 @@ function openFeed(session: Session): Feed {
   async function ask(current: Run) {
     const resolved = resolveView(views.current(), session);
     const { signal } = current.stop;
-    current.revision = cache.revision$.peek();
+    current.stamp = inputs.stamp();
     const results = await during(current, cache.search(resolved.filter, resolved.sort, signal));
     const countAll = async () =>
       results.complete ? results.length : during(current, cache.count(resolved.filter, signal));
@@ -128,17 +142,20 @@ function openFeed(session: Session): Feed {
     const counting = countAll();
     // Most counts take no time, and come with the rows. One that reads text follows.
     const count = await during(current, Promise.race([counting, clock.yield().then(() => null)]));
-    current.results = results;
+    Object.assign(current, { results, count });
     publish({
       ...describeView(resolved, page),
-      ...rowsOf(current, results),
+      ...rowsOf(current, results, count),
       // Whoever scrolled the launch rows stays there.
       edition: page.launchRows ? page.edition : page.edition + 1,
       launchRows: null,
+      lastRead: null,
       count,
       outdated: false,
     });
-    if (count === null) publish({ count: await counting });
+    if (count !== null) return;
+    current.count = await counting;
+    publish({ ...rowsOf(current, results, current.count), count: current.count });
   }
 
   async function follow(current: Run) {
@@ -147,9 +164,9 @@ function openFeed(session: Session): Feed {
     // After the count, during which more rows may have been asked for.
     if (current.size > results.length) await during(current, results.finish());
 
-    const rows = rowsOf(current, results);
+    const rows = rowsOf(current, results, count);
     const outdated = attention !== "top" && !movesNothing(page.refs ?? [], rows.refs);
-    if (!outdated) current.results = results;
+    if (!outdated) Object.assign(current, { results, count });
     publish({ ...describeView(resolved, page), ...(!outdated && rows), count, outdated });
   }
 
@@ -163,7 +180,7 @@ function openFeed(session: Session): Feed {
         clock.after(FOLLOW_MS, () => {
           if (current !== run) return;
           current.busy = false;
-          keepForLaunch();
+          if (showsAtLaunch) keepForLaunch();
           catchUp();
         });
       });
@@ -184,14 +201,14 @@ function openFeed(session: Session): Feed {
 
   function catchUp() {
     if (!run || run.busy || attention === "hidden") return;
-    const behind = run.revision !== cache.revision$.peek();
+    const behind = run.stamp !== inputs.stamp();
     if (behind || (page.outdated && attention === "top")) search(run, follow);
   }
 
   function restart() {
     run?.stop.abort();
     run = newRun();
-    if (page.refs === null || page.launchRows) showLaunchRows();
+    if (showsAtLaunch && (page.refs === null || page.launchRows)) showLaunchRows();
     search(run, begin);
   }
 
@@ -202,11 +219,10 @@ function openFeed(session: Session): Feed {
     while (current.size > current.results.length && !current.results.complete) {
       await during(current, current.results.finish());
     }
-    publish(rowsOf(current, current.results));
+    publish(rowsOf(current, current.results, current.count));
   }
 
   views.current$.onChange(restart);
-  cache.revision$.onChange(catchUp);
   restart();
 
   return {
@@ -217,9 +233,15 @@ function openFeed(session: Session): Feed {
     },
     setAttention(next) {
       attention = next;
+      stopWatching?.();
+      stopWatching = next === "hidden" ? undefined : inputs.watch(catchUp);
       catchUp();
     },
     keep: (ref) => void run?.kept.add(issueKey(ref)),
+    visit(ref) {
+      run?.kept.add(issueKey(ref));
+      publish({ lastRead: ref });
+    },
     loadMore() {
       const current = run;
       if (current) loadMore(current).catch((error) => reportFailure(current, error));
@@ -227,5 +249,3 @@ function openFeed(session: Session): Feed {
     restart,
   };
 }
-
-export const feedOf = perSession(openFeed);

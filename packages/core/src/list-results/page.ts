@@ -2,6 +2,7 @@ import type { IssueRow } from "../cache/cache";
 import type { IssueRef } from "../contract/issue";
 import type { Sort } from "../filter/filter";
 import type { ResolvedView } from "../list-criteria/resolve";
+import { plural } from "../text/numbers";
 
 /** What a search marks in a title, and looks for in the body and comments. */
 export interface Terms {
@@ -19,7 +20,11 @@ export interface Page {
   launchRows: IssueRow[] | null;
   /** Exact, or null while it is being worked out. */
   count: number | null;
+  /** How many rows the shown order has in all, kept ones included. Null like `count`. */
+  length: number | null;
   hasMore: boolean;
+  /** The item whose thread was shown last. */
+  lastRead: IssueRef | null;
   /** The cache has a newer order, which is held back because the list is being read. */
   outdated: boolean;
   /** The view narrows what is cached. */
@@ -36,7 +41,9 @@ export function blankPage(sort: Sort): Page {
     refs: null,
     launchRows: null,
     count: null,
+    length: null,
     hasMore: false,
+    lastRead: null,
     outdated: false,
     filtered: false,
     sort,
@@ -58,5 +65,5 @@ export function describeView(resolved: ResolvedView, page: Page) {
 /** Starts with the number, which has a plus while there may be more. Null until there is one. */
 export function countLine({ count, refs }: Page): string | null {
   if (count === null) return refs && `${refs.length}+ results`;
-  return `${count} ${count === 1 ? "result" : "results"}`;
+  return plural(count, "result");
 }

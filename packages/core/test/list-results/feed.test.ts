@@ -3,7 +3,8 @@ import { describe, expect, test } from "vitest";
 
 import { MINUTE } from "../../src/scheduling/clock";
 import { excerptReaderOf, termsBeyondTitle } from "../../src/list-results/excerpts";
-import { feedOf, FOLLOW_MS } from "../../src/list-results/feed";
+import { FOLLOW_MS } from "../../src/list-results/feed";
+import { homeListOf } from "../../src/list-results/lists";
 import { markAll } from "../../src/list-results/marks";
 import { countLine } from "../../src/list-results/page";
 import { viewsOf } from "../../src/list-criteria/views";
@@ -19,7 +20,7 @@ async function openList(issues) {
   const list = {
     app,
     get feed() {
-      return feedOf(app.session);
+      return homeListOf(app.session).feed;
     },
     get views() {
       return viewsOf(app.session);
@@ -43,6 +44,7 @@ async function openList(issues) {
     },
   };
   expect(list.page.refs).toBeNull();
+  list.feed.setAttention("top");
   await list.rest();
   return list;
 }

@@ -14,10 +14,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ListSheet } from "@/components/issue-list/list-sheet";
 import { SaveFilterSheet } from "@/components/saved-filters/save-filter-sheet";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
-import { Sheet, SheetScroll } from "@/components/ui/sheet";
+import { SheetScroll } from "@/components/ui/sheet";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
 import { useMatchCount } from "@/hooks/use-match-count";
@@ -38,7 +39,7 @@ interface FilterBuilderSheetProps {
 export function FilterBuilderSheet({ visible, onClose }: FilterBuilderSheetProps) {
   const { edited, ...editing } = useFilterDraft();
   return (
-    <Sheet
+    <ListSheet
       visible={visible}
       onClose={onClose}
       title="Filter"
@@ -46,7 +47,7 @@ export function FilterBuilderSheet({ visible, onClose }: FilterBuilderSheetProps
       size="tall"
     >
       <FilterBuilder {...editing} onClose={onClose} />
-    </Sheet>
+    </ListSheet>
   );
 }
 

@@ -7,12 +7,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { Screen } from "@/components/ui/screen";
 import { useViews } from "@/hooks/use-views";
 
-import { ComposeButton } from "./compose-button";
-import { IssueRows } from "./issue-rows";
+import { ListBody } from "./list-body";
 import { ListHeader } from "./list-header";
-import { ListNotices } from "./list-notices";
-import { ListSummary } from "./list-summary";
-import { SearchBar } from "./search-bar";
 
 export function IssueListScreen() {
   const covered = useDrawerStatus() === "open";
@@ -22,11 +18,7 @@ export function IssueListScreen() {
     <View {...{ inert: covered }} style={styles.fill}>
       <Screen>
         <ListHeader />
-        <SearchBar />
-        <ListNotices />
-        <ListSummary />
-        <IssueRows />
-        <ComposeButton />
+        <ListBody />
       </Screen>
     </View>
   );

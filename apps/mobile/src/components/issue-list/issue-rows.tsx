@@ -20,6 +20,7 @@ import { IssueListRow } from "./issue-list-row";
 import { ListEmpty } from "./list-empty";
 import { RowMenu } from "./row-menu";
 import { useAttention } from "./use-attention";
+import { useLastReadInView } from "./use-last-read";
 import { useRowActions } from "./use-row-actions";
 import { useSlots } from "./use-slots";
 
@@ -38,6 +39,7 @@ export function IssueRows() {
   const [refreshing, setRefreshing] = useState(false);
   const [menu, setMenu] = useState<{ row: IssueRow; visible: boolean }>();
   const list = useRef<LegendListRef>(null);
+  useLastReadInView(list, slots);
 
   const toTop = useEffectEvent(() => {
     if (scrolled) void list.current?.scrollToOffset({ offset: 0, animated: false });

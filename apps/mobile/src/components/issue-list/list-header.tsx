@@ -13,24 +13,31 @@ import { useCacheValue } from "@/hooks/use-cache-value";
 import { useNow } from "@/hooks/use-now";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { useSavedFilters, useViewPart } from "@/hooks/use-views";
+import { useList } from "@/state/list";
 import { useSession } from "@/state/session";
 
 import { syncLine } from "./sync-line";
 
 export function ListHeader() {
+  const { isHome } = useList();
+  const name = useViewName();
+  return (
+    <Header
+      title={isHome ? name : "Search"}
+      subtitle={<SyncSubtitle />}
+      left={isHome ? <MenuButton /> : undefined}
+      right={<SyncButton />}
+    />
+  );
+}
+
+function MenuButton() {
   const navigation = useNavigation<DrawerNavigationProp<{ index: undefined }>>();
   const openDrawer = () => {
     Keyboard.dismiss();
     navigation.openDrawer();
   };
-  return (
-    <Header
-      title={useViewName()}
-      subtitle={<SyncSubtitle />}
-      left={<IconButton label="Open menu" glyph={Menu} onPress={openDrawer} />}
-      right={<SyncButton />}
-    />
-  );
+  return <IconButton label="Open menu" glyph={Menu} onPress={openDrawer} />;
 }
 
 function useViewName(): string {

@@ -4,7 +4,6 @@ import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";
 
 import { Row } from "@/components/ui/row";
-import { Sheet } from "@/components/ui/sheet";
 import { useMatchCount, useUnreadCount } from "@/hooks/use-match-count";
 import { useListView } from "@/hooks/use-views";
 import { plural } from "@/lib/format";
@@ -12,11 +11,13 @@ import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
 import { showToast } from "@/state/toast";
 
+import { ListSheet } from "./list-sheet";
+
 export function ListMenu({ visible, onClose }: { visible: boolean; onClose: () => void }) {
   return (
-    <Sheet visible={visible} onClose={onClose} title="This list">
+    <ListSheet visible={visible} onClose={onClose} title="This list">
       <MarkRows onClose={onClose} />
-    </Sheet>
+    </ListSheet>
   );
 }
 

@@ -1,0 +1,1 @@
+export { SideListScreen as default } from "@/components/issue-list/side-list-screen";
