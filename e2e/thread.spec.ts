@@ -56,6 +56,7 @@ test("a maintainer closes and reopens, and a refusal reverts", async ({ page, la
   const app = await launch(one({}));
   await open(page);
   await button(page, "Close").click();
+  await page.getByRole("button", { name: "Close as completed" }).click();
   await expect(page.getByTestId("event")).toContainText("Closed");
   expect(app.github.issue("acme/tool", 1).state).toBe("closed");
 

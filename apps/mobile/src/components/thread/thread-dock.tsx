@@ -1,5 +1,4 @@
-import { stateChangesOf } from "@issue-client/core/actions/state-changes";
-import { canChangeState, writeBlock } from "@issue-client/core/actions/write-block";
+import { writeBlock } from "@issue-client/core/actions/write-block";
 import type { Issue, IssueRef } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
 import type { LegendListRef } from "@legendapp/list/react-native";
@@ -12,13 +11,13 @@ import { useEffect, useState, type RefObject } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { CloseControl } from "@/components/close/close-control";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { issueHref } from "@/lib/navigation";
 import { useListNeighbours } from "@/state/list-order";
 import { useSession } from "@/state/session";
-import { showToast } from "@/state/toast";
 
 import { jumpToEnd, jumpToTop } from "./jumps";
 
@@ -32,7 +31,7 @@ interface ThreadDockProps {
   list: RefObject<LegendListRef | null>;
 }
 
-export function ThreadDock({ repository, issue, writable, changing, list }: ThreadDockProps) {
+export function ThreadDock({ repository, issue, writable, list }: ThreadDockProps) {
   const session = useSession();
   const { repoId, number } = issue;
   const { previous, next, terms } = useListNeighbours({ repoId, number });
@@ -44,14 +43,6 @@ export function ThreadDock({ repository, issue, writable, changing, list }: Thre
   function go(to: IssueRef | null) {
     const repoName = to && session.cache.repository(to.repoId)?.fullName;
     if (to && repoName) router.replace(issueHref({ repoName, number: to.number }, { terms }));
-  }
-
-  async function toggleState() {
-    const failure = await stateChangesOf(session).change(
-      issue,
-      issue.state === "open" ? "closed" : "open",
-    );
-    if (failure) showToast(failure, "error");
   }
 
   return (
@@ -89,14 +80,7 @@ export function ThreadDock({ repository, issue, writable, changing, list }: Thre
       </View>
       {writable && (
         <View style={styles.writes}>
-          {canChangeState(repository, issue) && (
-            <Button
-              label={issue.state === "open" ? "Close" : "Reopen"}
-              disabled={changing}
-              style={styles.button}
-              onPress={() => void toggleState()}
-            />
-          )}
+          <CloseControl repository={repository} issue={issue} style={styles.button} />
           {blocked ? (
             <Text variant="small" tone="secondary" style={styles.blocked}>
               {blocked}
