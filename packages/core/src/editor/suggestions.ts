@@ -1,6 +1,7 @@
 import { GHOST_LOGIN } from "../contract/issue";
 import type { Filter } from "../filter/filter";
 import type { Session } from "../session/client";
+import { MENTION_START } from "../text/mention";
 import { splice, type EditorState } from "./edits";
 
 /** The word before the caret, when it starts with one of the three signs. */
@@ -10,7 +11,7 @@ export interface Trigger {
 }
 
 export interface Suggestion {
-  /** What takes the place of the typed word. */
+  /** What takes the place of the typed word. It ends in a space. */
   insert: string;
   label: string;
   detail?: string;
@@ -21,14 +22,19 @@ type Sources = Pick<Session, "cache" | "directory">;
 
 const SUGGESTION_LIMIT = 20;
 const LOOK_BEHIND = 80;
-const TRIGGER = /[\s([{>*_~,"“](@[A-Za-z0-9-]*|#[^\s#]*|:[\w+-]*)$/;
+/** Chinese, Japanese and Thai put no space before a word, so any of their characters will do. */
+const BEFORE_SIGN = /[\s([{>*_~,"“\u0E00-\u0E7F\u2E80-\u9FFF\uFF00-\uFFEF]/;
+/** A reference's word can run on through such text, so it is tried last. */
+const TRIGGERS = [MENTION_START, /:[\w+-]*/, /#[^\s#]*/].map(
+  ({ source }) => new RegExp(`${BEFORE_SIGN.source}(${source})$`),
+);
 const COMMON_EMOJI = ["+1", "-1", "smile", "tada", "heart", "rocket", "eyes", "thinking", "bug"];
 
 export function triggerAt({ text, selection: { start, end } }: EditorState): Trigger | null {
   if (start !== end) return null;
   const before =
     start > LOOK_BEHIND ? text.slice(start - LOOK_BEHIND, start) : ` ${text.slice(0, start)}`;
-  const word = TRIGGER.exec(before)?.[1];
+  const word = TRIGGERS.map((trigger) => trigger.exec(before)?.[1]).find(Boolean);
   return word ? { sign: word[0] as Trigger["sign"], query: word.slice(1) } : null;
 }
 
@@ -36,11 +42,10 @@ export function acceptSuggestion(state: EditorState, { insert }: Suggestion): Ed
   const trigger = triggerAt(state);
   if (!trigger) return state;
   const { text, selection } = state;
-  const restOfWord = (trigger.sign === ":" ? /^[\w+-]*:/ : /^(?:\w[\w-]*)? ?/).exec(
-    text.slice(selection.end),
-  );
   const start = selection.end - trigger.query.length - 1;
-  return splice(text, { start, end: selection.end + (restOfWord?.[0].length ?? 0) }, insert);
+  // What follows the caret is the user's. A space there serves as the suggestion's own.
+  const end = text[selection.end] === " " ? selection.end + 1 : selection.end;
+  return splice(text, { start, end }, insert);
 }
 
 /** From what is on the device, best first. */
@@ -91,7 +96,7 @@ function suggestEmoji({ directory }: Sources, query: string): Suggestion[] {
           .filter((shortcode) => shortcode.includes(query))
           .sort((one, other) => one.length - other.length || (one < other ? -1 : 1));
   return bestMatches(shortcodes, query).map((shortcode) => ({
-    insert: `:${shortcode}:`,
+    insert: `:${shortcode}: `,
     label: `:${shortcode}:`,
     imageUrl: directory.emojiUrl(shortcode),
   }));

@@ -49,6 +49,13 @@ describe("the word that asks for suggestions", () => {
     ["a\n(@Mo|", { sign: "@", query: "Mo" }],
     ["see #cra|", { sign: "#", query: "cra" }],
     [`${"long ".repeat(40)}:smi|`, { sign: ":", query: "smi" }],
+    ["请看@mo|", { sign: "@", query: "mo" }],
+    ["好的，@|", { sign: "@", query: "" }],
+    ["修复了#崩溃|", { sign: "#", query: "崩溃" }],
+    ["见#12然后问@mo|", { sign: "@", query: "mo" }],
+    ["ありがとう:smi|", { sign: ":", query: "smi" }],
+    ["@mona_ac|", { sign: "@", query: "mona_ac" }],
+    ["voilà:|", null],
     ["mona@exa|", null],
     ["at 10:3|", null],
     ["https:|", null],
@@ -62,11 +69,28 @@ describe("the word that asks for suggestions", () => {
 
   it.each([
     ["hi @mo|", "@mona ", "hi @mona |"],
-    ["@mo|xy there", "@mona ", "@mona |there"],
+    ["@mo|xy there", "@mona ", "@mona |xy there"],
+    ["请看@mo|谢谢", "@mona ", "请看@mona |谢谢"],
     ["#cra|\nnext", "#12 ", "#12 |\nnext"],
-    [":smi| there", ":smile:", ":smile:| there"],
-    [":smi|rk:", ":smile:", ":smile:|"],
+    [":smi| there", ":smile: ", ":smile: |there"],
+    [":smi|Note: this", ":smile: ", ":smile: |Note: this"],
   ])("in %j gives way to %j", (before, insert, after) => {
     expect(acceptSuggestion(stateOf(before), { insert })).toEqual(stateOf(after));
+  });
+
+  it.each([
+    ["mention", "@mona "],
+    ["reference", "#12 "],
+    ["emoji", ":smile: "],
+  ])("started by the %s button takes no word with it, wherever the caret is", (tool, insert) => {
+    const text = "Never merge: this-one 修复";
+    for (let caret = 0; caret <= text.length; caret++) {
+      const started = applyTool({ text, selection: { start: caret, end: caret } }, tool);
+      const [before, after] = acceptSuggestion(started, { insert }).text.split(insert);
+      expect([before.trimEnd(), after]).toEqual([
+        text.slice(0, caret).trimEnd(),
+        text.slice(caret).trimStart(),
+      ]);
+    }
   });
 });

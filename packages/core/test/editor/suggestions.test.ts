@@ -53,10 +53,10 @@ describe("suggestions, offline and without push rights", () => {
   it("put :smile: first for :smi, with its picture, and common emoji for a bare colon", async () => {
     const imageUrl = app.session.directory.emojiUrl("smile");
     expect((await suggestions(":smi"))[0]).toEqual({
-      insert: ":smile:",
+      insert: ":smile: ",
       label: ":smile:",
       imageUrl,
     });
-    expect((await inserts(":"))[0]).toBe(":+1:");
+    expect((await inserts(":"))[0]).toBe(":+1: ");
   });
 });

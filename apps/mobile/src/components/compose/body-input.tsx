@@ -17,12 +17,27 @@ export function BodyInput({
   field,
 }: BodyInputProps) {
   const input = useRef<ComponentRef<typeof TextInput>>(null);
+  /** The frame that the caret waits for. Until then the field reports places of its own making. */
+  const placing = useRef<number>(undefined);
+
+  function stopPlacing() {
+    if (placing.current !== undefined) cancelAnimationFrame(placing.current);
+    placing.current = undefined;
+  }
 
   // A controlled `selection` would fight the keyboard, so it is set only after the app's own edits.
+  // Android runs a frame's commands before it mounts that frame's text, and would fit the selection
+  // to the old text. The edit may just miss the next frame, so the caret waits for two.
   useEffect(() => {
     if (!placed) return;
     input.current?.focus();
-    input.current?.setSelection(placed.start, placed.end);
+    placing.current = requestAnimationFrame(() => {
+      placing.current = requestAnimationFrame(() => {
+        placing.current = undefined;
+        input.current?.setSelection(placed.start, placed.end);
+      });
+    });
+    return stopPlacing;
   }, [placed]);
 
   return (
@@ -31,14 +46,20 @@ export function BodyInput({
       testID="compose-body"
       {...field}
       multiline
+      smartInsertDelete={false}
       scrollEnabled={false}
       placeholder={placeholder}
       placeholderTextColor={colors.secondary}
       selectionColor={colors.blue}
       keyboardAppearance="dark"
       style={INPUT}
-      onChangeText={onChangeText}
-      onSelectionChange={({ nativeEvent }) => onSelect(nativeEvent.selection)}
+      onChangeText={(text) => {
+        stopPlacing();
+        onChangeText(text);
+      }}
+      onSelectionChange={({ nativeEvent }) => {
+        if (placing.current === undefined) onSelect(nativeEvent.selection);
+      }}
     >
       <Text>
         {blocks.map((block) => (

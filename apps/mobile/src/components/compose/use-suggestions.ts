@@ -1,4 +1,5 @@
 import { suggest, type Suggestion, type Trigger } from "@issue-client/core/editor/suggestions";
+import { logFault } from "@issue-client/core/faults";
 import { startTransition, useEffect, useState } from "react";
 
 import { useDirectoryValue } from "@/hooks/use-directory-value";
@@ -22,7 +23,10 @@ export function useSuggestions(repoId: number, trigger: Trigger | null): Suggest
     if (!sign) return;
     let current = true;
     suggest(session, repoId, { sign, query })
-      .catch(() => NONE)
+      .catch((error) => {
+        logFault("suggesting", error);
+        return NONE;
+      })
       .then((suggestions) => current && startTransition(() => setFound({ sign, suggestions })));
     return () => {
       current = false;
