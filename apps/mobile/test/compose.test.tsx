@@ -40,7 +40,7 @@ test("the keyboard row acts on the selection, and a suggestion completes a menti
   const input = await type("very slow", { start: 5, end: 9 });
   await press("Bold");
   expect(input).toHaveTextContent("very **slow**");
-  expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(7, 11);
+  await waitFor(() => expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(7, 11));
 
   await type("cc @mo");
   await waitFor(async () => {

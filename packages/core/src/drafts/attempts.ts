@@ -1,8 +1,8 @@
+import { logFault } from "../faults";
 import { SECOND, sleep } from "../scheduling/clock";
 import type { Session } from "../session/client";
-import { isComment, type Post } from "../thread/posts";
 import type { Attempt, Draft } from "./draft";
-import { cachedPosts, CLOCK_SLACK, fetchPosts, postId } from "./posts";
+import { cachedPosts, CLOCK_SLACK, fetchPosts, isComment, postId, type Post } from "./posts";
 
 /** The app's 15 s timeout, and as long again for a request that the backend is still forwarding. */
 export const SETTLE_TIME = 30 * SECOND;
@@ -38,6 +38,14 @@ export async function findPosted(session: Session, attempt: Attempt): Promise<Po
   if (post || serverTime >= attempt.settledAt) return post;
   await sleep(session.clock, Math.min(attempt.settledAt - serverTime, SETTLE_TIME));
   return (await lookFor(session, attempt)).post;
+}
+
+/** What an attempt has posted so far, and GitHub's clock. Undefined when GitHub cannot be asked. */
+export function lookOnce(session: Session, attempt: Attempt) {
+  return lookFor(session, attempt).catch((error) => {
+    logFault("looking for a post", error);
+    return undefined;
+  });
 }
 
 async function lookFor(session: Session, attempt: Attempt) {

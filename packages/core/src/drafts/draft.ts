@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { departureSchema } from "../actions/departure";
 import { newCommentSchema, newIssueSchema } from "../contract/writes";
 
 /** A comment on issue `issueNumber` or, when that is null, a new issue in the repository. */
@@ -48,11 +49,17 @@ export const draftSchema = contentSchema.extend({
   /** The latest send, which alone may change the draft's status. */
   sendId: z.string().nullable(),
   attempt: attemptSchema.nullable(),
+  /** The latest send found that the issue takes no more comments. */
+  departure: departureSchema.optional(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
 export function hasText({ title, body }: DraftContent): boolean {
   return title.trim() !== "" || body.trim() !== "";
+}
+
+export function isEmpty({ title, body, labels, assignees }: DraftContent): boolean {
+  return [title, body, labels, assignees].every(({ length }) => length === 0);
 }
 
 export type DraftProblems = Partial<Record<keyof DraftContent, string>>;

@@ -1,7 +1,12 @@
+import type { Comment, Issue } from "../contract/issue";
 import { MINUTE, toSince } from "../scheduling/clock";
 import type { Session } from "../session/client";
-import { isComment, type Post } from "../thread/posts";
 import type { DraftContent, DraftTarget } from "./draft";
+
+/** What a draft becomes on GitHub. */
+export type Post = Issue | Comment;
+
+export const isComment = (post: Post): post is Comment => "issueNumber" in post;
 
 /** Tells the posts of one target apart. */
 export const postId = (post: Post): number => (isComment(post) ? post.id : post.number);
@@ -59,18 +64,4 @@ export async function cachePost({ cache }: Session, repoId: number, post: Post):
   if (thread && thread.issue.commentCount < thread.comments.length) {
     await cache.putIssues([{ ...thread.issue, commentCount: thread.comments.length }]);
   }
-}
-
-/** GitHub drops labels and assignees that it does not accept, and reports no error. */
-export function describeDropped(wanted: DraftContent, post: Post): string | null {
-  if (isComment(post)) return null;
-  const missing = (names: string[], kept: string[]) =>
-    names.filter((name) => !kept.some((other) => other.toLowerCase() === name.toLowerCase()));
-  const labels = post.labels.map(({ name }) => name);
-  const logins = post.assignees.map(({ login }) => login);
-  const dropped = [
-    ...missing(wanted.labels, labels).map((name) => `the label “${name}”`),
-    ...missing(wanted.assignees, logins).map((login) => `the assignee @${login}`),
-  ];
-  return dropped.length === 0 ? null : `GitHub left out ${dropped.join(", ")}.`;
 }

@@ -1,49 +1,45 @@
-import { isRefusal } from "../api/error";
+import { describeDeparture, type Departure } from "../actions/departure";
 import { describeWriteFailure, wasRefused } from "../actions/write-failure";
-import type { IssueRef } from "../contract/issue";
+import { hasErrorCode, isRefusal } from "../api/error";
+import { logFault } from "../faults";
 import type { Session } from "../session/client";
-import { isComment, type Post } from "../thread/posts";
-import { findPosted, prepareAttempt, SETTLE_TIME } from "./attempts";
-import { hasText, type Attempt, type Draft } from "./draft";
-import { deleteDraft, readDraft, writeDraft } from "./draft-store";
-import { cachePost, createPost, describeDropped } from "./posts";
+import { findPosted, lookOnce, prepareAttempt, SETTLE_TIME } from "./attempts";
+import { fetchOffered, keepOffered } from "./choices";
+import type { Attempt, Draft, DraftTarget } from "./draft";
+import { draftStoreOf } from "./draft-store";
+import { finish, stillOwned, type Posted } from "./finish";
+import { createPost, type Post } from "./posts";
 
 const SAVED_OFFLINE = "Offline – saved as draft";
-const EARLIER_TEXT_POSTED =
-  "The text from before your edit had already been posted. Submit to post this as well.";
 const EARLIER_SEND_UNKNOWN =
   "This may already be posted in the repository that you can no longer read. Submit to post it here.";
 
-export type SendOutcome =
-  | {
-      status: "posted";
-      /** The new issue, or the one commented on. */
-      ref: IssueRef;
-      /** Names the labels and assignees that GitHub dropped. */
-      notice: string | null;
-      /** The draft was edited after its text had left, and holds the edited text still. */
-      draftKept: boolean;
-    }
-  | { status: "failed"; message: string };
+export type SendOutcome = Posted | { status: "failed"; message: string };
 
-/** Posts `draft` at most once, however many earlier sends of it ended in doubt. Never rejects. */
+/** Posts `unsent` at most once, however many earlier sends of it ended in doubt. Never rejects. */
 export async function sendDraft(
   session: Session,
-  draft: Draft,
+  unsent: Draft,
   sendId: string,
 ): Promise<SendOutcome> {
-  const { userStore, clock } = session;
-
-  /** Undefined once the draft was discarded or wiped, or a later session began to send it. */
-  function ownDraft(): Draft | undefined {
-    const stored = readDraft(userStore, draft);
-    return stored?.sendId === sendId ? stored : undefined;
-  }
+  const { clock } = session;
+  const draft = { ...unsent, sendId };
 
   function update(change: Partial<Draft>): boolean {
-    const stored = ownDraft();
-    if (stored) writeDraft(userStore, { ...stored, ...change });
+    const stored = stillOwned(session, draft);
+    if (stored) draftStoreOf(session).write({ ...stored, ...change });
     return stored !== undefined;
+  }
+
+  /** A draft is "failed" only when Retry can work. */
+  function fail(message: string, change: Partial<Draft>): SendOutcome {
+    try {
+      update({ ...change, error: message });
+    } catch (error) {
+      // On a full disk the draft stays marked as sending, which reads as interrupted.
+      logFault("storing a failed send", error);
+    }
+    return { status: "failed", message };
   }
 
   async function post(attempt: Attempt): Promise<Post> {
@@ -56,6 +52,9 @@ export async function sendDraft(
       const delay = Math.max(0, clock.now() - startedAt - SETTLE_TIME / 2);
       const settledAt = attempt.settledAt + delay;
       update({ attempt: wasRefused(error) ? null : { ...attempt, settledAt } });
+      // The reply alone may have been lost.
+      const found = wasRefused(error) ? undefined : await lookOnce(session, attempt);
+      if (found?.post) return found.post;
       throw error;
     }
   }
@@ -70,42 +69,39 @@ export async function sendDraft(
     }
   }
 
-  async function finish(attempt: Attempt, posted: Post): Promise<SendOutcome> {
-    // It is posted whether or not the cache has room, and the next sync brings it.
-    await cachePost(session, attempt.repoId, posted).catch(() => {});
-    const stored = ownDraft();
-    const draftKept = stored !== undefined && hasText(stored) && !holdsTextOf(stored, attempt);
-    if (draftKept) update({ status: "editing", error: EARLIER_TEXT_POSTED, attempt: null });
-    else if (stored) deleteDraft(userStore, stored);
-    const number = isComment(posted) ? posted.issueNumber : posted.number;
-    const ref = { repoId: attempt.repoId, number };
-    return { status: "posted", ref, notice: describeDropped(draft, posted), draftKept };
-  }
-
   try {
-    writeDraft(userStore, { ...draft, status: "sending", error: null, sendId });
+    draftStoreOf(session).write({ ...draft, status: "sending", error: null, departure: undefined });
     if (draft.attempt) {
       const posted = await findEarlier(draft.attempt);
-      if (posted) return await finish(draft.attempt, posted);
+      if (posted) return await finish(session, draft, draft.attempt, posted);
+    }
+    // GitHub would refuse an assignee who has left, and create a renamed label anew.
+    const { kept, missing } = keepOffered(draft, await fetchOffered(session, draft.repoId, draft));
+    if (missing) {
+      const message = `No longer available here, so taken off: ${missing}. Submit to post without.`;
+      return fail(message, { ...kept, status: "editing" });
     }
     const attempt = await prepareAttempt(session, draft);
-    return await finish(attempt, await post(attempt));
+    return await finish(session, draft, attempt, await post(attempt));
   } catch (error) {
     const message = describeWriteFailure(error, SAVED_OFFLINE);
-    try {
-      update({ status: "failed", error: message });
-    } catch {
-      // On a full disk the draft stays marked as sending, which reads as interrupted.
-    }
-    return { status: "failed", message };
+    if (!hasErrorCode(error, "gone", "not_found")) return fail(message, { status: "failed" });
+    const departure = await findDeparture(session, draft);
+    const reason = departure ? describeDeparture(departure) : message;
+    return fail(`${reason} Your text is kept.`, { status: "editing", departure });
   }
 }
 
-function holdsTextOf({ repoId, title, body }: Draft, attempt: Attempt): boolean {
-  return (
-    !attempt.emptied &&
-    repoId === attempt.repoId &&
-    title.trim() === attempt.title.trim() &&
-    body.trim() === attempt.body.trim()
-  );
+async function findDeparture(
+  { api }: Session,
+  { repoId, issueNumber }: DraftTarget,
+): Promise<Departure | undefined> {
+  if (issueNumber === null) return undefined;
+  try {
+    const lookup = await api.issue({ repoId, number: issueNumber });
+    return lookup.status === "found" ? undefined : lookup;
+  } catch (error) {
+    logFault("looking for a departed issue", error);
+    return undefined;
+  }
 }

@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import { DAY, SECOND } from "../../src/scheduling/clock";
-import { NEW_ISSUE, ON_4, POSTS, writer } from "./support";
+import { NEW_ISSUE, NEW_IN_SITE, ON_4, POSTS, writer } from "./support";
 
 const ME = "demo-maintainer";
 const ISSUE_4 = { repoId: 1, number: 4 };
@@ -18,7 +18,9 @@ describe("a send that is answered", () => {
     const ref = { repoId: 1, number: 6 };
     expect(await send(NEW_ISSUE)).toEqual({
       status: "posted",
+      target: NEW_ISSUE,
       ref,
+      commentId: null,
       notice: null,
       draftKept: false,
     });
@@ -34,7 +36,8 @@ describe("a send that is answered", () => {
     const { app, drafts, send } = await writer();
     drafts().edit(ON_4, { body: "ok" });
     await send(ON_4);
-    expect((await app.cache.thread(ISSUE_4)).comments).toMatchObject([{ body: "ok" }]);
+    const id = drafts().posted$.peek().commentId;
+    expect((await app.cache.thread(ISSUE_4)).comments).toMatchObject([{ id, body: "ok" }]);
     expect(app.cache.row(ISSUE_4)).toMatchObject({ commentCount: 1, unread: false });
   });
 
@@ -70,6 +73,50 @@ describe("a send that is answered", () => {
   });
 });
 
+describe("a draft that GitHub has moved on from", () => {
+  it("takes off a renamed label and an assignee who left, and asks before posting", async () => {
+    const { github, drafts, send } = await writer();
+    const chosen = { labels: ["bug", "docs"], assignees: ["mona", "left"] };
+    drafts().edit(NEW_ISSUE, { title: "Crash", ...chosen });
+    github.renameLabel(1, "bug", "defect");
+    expect((await send(NEW_ISSUE)).message).toContain("the label “bug”, the assignee @left");
+    expect(github.requests(POSTS)).toEqual([]);
+    await send(NEW_ISSUE);
+    expect(github.issue(1, 6)).toMatchObject({ labels: ["docs"], assignees: ["mona"] });
+  });
+
+  it.each([
+    ["deleted on GitHub", (github) => github.deleteIssue(1, 4), "deleted"],
+    ["transferred to acme/site#2", (github) => github.transferIssue(1, 4, 2), "transferred"],
+  ])(
+    "says that its issue was %s, keeps the text and offers no Retry",
+    async (words, go, status) => {
+      const { app, github, drafts, send } = await writer();
+      drafts().edit(ON_4, { body: "ok" });
+      go(github);
+      await send(ON_4);
+      app.restart();
+      expect(drafts().get(ON_4)).toMatchObject({
+        body: "ok",
+        status: "editing",
+        error: `This issue was ${words}. Your text is kept.`,
+        departure: { status },
+      });
+    },
+  );
+
+  it("follows a transfer, and does not post again what a lost send had added", async () => {
+    const { github, drafts, send, sendInDoubt } = await writer();
+    drafts().edit(ON_4, { body: "ok" });
+    await sendInDoubt(ON_4);
+    github.transferIssue(1, 4, 2);
+    const there = { repoId: 2, issueNumber: 2 };
+    drafts().move(ON_4, there);
+    expect(await send(there)).toMatchObject({ status: "posted", draftKept: false });
+    expect(github.issue(2, 2).comments).toHaveLength(1);
+  });
+});
+
 describe("offline", () => {
   it("keeps the draft through two retries, then posts it once without waiting", async () => {
     const { app, drafts, send, posted } = await writer();
@@ -99,12 +146,38 @@ describe.each([0, 3 * DAY, -3 * DAY])(
       return tools;
     }
 
+    it.each([false, true])("looks after a lost reply (hanging: %j), and is done", async (hang) => {
+      const { github, drafts, send, posted } = await ready();
+      github.loseReply({ match: POSTS, times: 1, hang });
+      expect((await send(ON_4)).status).toBe("posted");
+      expect(posted()).toEqual(["ok"]);
+      expect(drafts().list()).toEqual([]);
+    });
+
+    it("is ended by the next sync when the app could not look, and posts nothing more", async () => {
+      const { app, github, drafts, sendInDoubt, posted } = await ready();
+      expect((await sendInDoubt(ON_4)).message).toBe("Offline – saved as draft");
+      app.setOnline(true);
+      await app.sync();
+      await app.clock.advance(SECOND);
+      expect(drafts().list()).toEqual([]);
+      expect(drafts().posted$.peek().commentId).toBe(github.issue(1, 4).comments[0].id);
+      expect(posted()).toEqual(["ok"]);
+    });
+
+    it("stays a draft when it was never applied, and is then looked for no more", async () => {
+      const { app, github, drafts, send } = await ready();
+      github.disconnect({ match: POSTS, times: 1 });
+      await send(ON_4);
+      await app.clock.advance(60 * SECOND);
+      await app.clock.until(drafts().lookForPosted());
+      const asked = app.device.urls.length;
+      await app.clock.until(drafts().lookForPosted());
+      expect(app.device.urls).toHaveLength(asked);
+      expect(drafts().get(ON_4)).toMatchObject({ status: "failed", body: "ok" });
+    });
+
     it.each([
-      ["the reply is lost", (github) => github.loseReply({ match: POSTS, times: 1 })],
-      [
-        "the reply never comes",
-        (github) => github.loseReply({ match: POSTS, times: 1, hang: true }),
-      ],
       ["the request never arrives", (github) => github.disconnect({ match: POSTS, times: 1 })],
       ["GitHub answers 502", (github) => github.fail({ match: POSTS, times: 1, status: 502 })],
     ])("posts once when %s", async (_, fault) => {
@@ -148,8 +221,8 @@ describe.each([0, 3 * DAY, -3 * DAY])(
         github.createIssue(1, { title: "Crash", body: "", author: ME });
         drafts().edit(NEW_ISSUE, { title: "Crash" });
         github[fault]({ match: POSTS, times: 1 });
-        await send(NEW_ISSUE);
-        expect((await send(NEW_ISSUE)).ref.number).toBe(7);
+        if ((await send(NEW_ISSUE)).status === "failed") await send(NEW_ISSUE);
+        expect(drafts().posted$.peek().ref.number).toBe(7);
         expect(github.issues(1)).toHaveLength(7);
       },
     );
@@ -160,8 +233,11 @@ describe("an edit between a send in doubt and the retry", () => {
   async function edited(fault) {
     const tools = await writer();
     tools.drafts().edit(ON_4, { body: "ok" });
-    tools.github[fault]({ match: POSTS, times: 1 });
-    await tools.send(ON_4);
+    if (fault === "loseReply") await tools.sendInDoubt(ON_4);
+    else {
+      tools.github.disconnect({ match: POSTS, times: 1 });
+      await tools.send(ON_4);
+    }
     tools.drafts().edit(ON_4, { body: "" });
     tools.drafts().edit(ON_4, { body: "ok, thanks" });
     return tools;
@@ -187,10 +263,9 @@ describe("an edit between a send in doubt and the retry", () => {
     github.disconnect({ match: POSTS, times: 1 });
     await send(NEW_ISSUE);
     github.removeRepo(1);
-    drafts().move(1, 2);
-    const elsewhere = { repoId: 2, issueNumber: null };
-    expect((await send(elsewhere)).message).toMatch(/may already be posted/);
-    await send(elsewhere);
+    drafts().move(NEW_ISSUE, NEW_IN_SITE);
+    expect((await send(NEW_IN_SITE)).message).toMatch(/may already be posted/);
+    await send(NEW_IN_SITE);
     expect(github.issue(2, 2).title).toBe("Moved");
   });
 

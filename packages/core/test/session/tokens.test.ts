@@ -180,6 +180,7 @@ describe.each([
     expect(app.client.signIn$.peek()).toEqual({ step: "idle", expired: true });
     expect(refusals(app).length).toBeLessThanOrEqual(9);
     draftsOf(old).edit(TARGET, { body: "Half a thought" });
+    draftsOf(old).flush();
 
     app.github.clearFaults();
     app.restart();

@@ -1,4 +1,3 @@
-import { hasText } from "@issue-client/core/drafts/draft";
 import { draftsOf } from "@issue-client/core/drafts/drafts";
 import { likelyRepositoryId } from "@issue-client/core/drafts/repository-choices";
 import { router } from "expo-router";
@@ -42,10 +41,12 @@ export function ComposeScreen({ repoId: givenRepoId, issueNumber }: ComposeScree
   function moveTo(nextRepoId: number) {
     if (nextRepoId === target.repoId) return;
     const drafts = draftsOf(session);
-    const left = drafts.get(target);
-    if (!drafts.move(target.repoId, nextRepoId) && left && hasText(left)) {
-      showToast("This repository has its own draft. The other one is in Drafts.");
-    }
+    const next = { repoId: nextRepoId, issueNumber: null };
+    if (drafts.move(target, next)) {
+      void drafts
+        .dropUnoffered(next)
+        .then((missing) => missing && showToast(`Not available here: ${missing}.`, "error"));
+    } else showToast("This repository has its own draft. The other one is in Drafts.");
     setRepoId(nextRepoId);
   }
 

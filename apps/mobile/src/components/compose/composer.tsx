@@ -42,9 +42,9 @@ export function Composer({ target, onRepository }: ComposerProps) {
   const isComment = issueNumber !== null;
   const repository = useCacheValue((cache) => cache.repository(repoId));
   const issue = useCachedThread(repoId, target.issueNumber)?.issue;
-  const { draft, content, edit, saveError } = useDraft(target);
+  const { draft, content, edit, flush, saveError } = useDraft(target);
   const { send, checking } = useSend(target);
-  const editor = useEditor(repoId, content.body, (body) => edit({ body }));
+  const editor = useEditor(repoId, content.body, (body) => edit({ body }), flush);
   const titleInput = useRef<ComponentRef<typeof TextInput>>(null);
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const form = useRef<ViewInstance>(null);
@@ -66,7 +66,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
     const isValid = Object.keys(problems).length === 0;
     setRefused(!isValid);
     if (problems.title) titleInput.current?.focus();
-    if (isValid && (!saveError || edit({}))) void send();
+    if (isValid) void send();
   }
 
   const reveal = (view: ViewInstance) =>
@@ -83,7 +83,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
             kind="primary"
             label="Submit"
             busy={sending}
-            disabled={block !== null}
+            disabled={block !== null || draft?.departure !== undefined}
             onPress={submit}
           />
         }
@@ -127,6 +127,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
                 error={problemOf("title")}
                 editable={!sending}
                 onChangeText={(title) => edit({ title })}
+                onBlur={flush}
               />
             </>
           )}
@@ -162,7 +163,11 @@ export function Composer({ target, onRepository }: ComposerProps) {
             </Text>
           )}
           {showsTools && editor.suggestions.length > 0 && (
-            <SuggestionList suggestions={editor.suggestions} onChoose={editor.onSuggestion} />
+            <SuggestionList
+              typed={editor.typed}
+              suggestions={editor.suggestions}
+              onChoose={editor.onSuggestion}
+            />
           )}
           {showsTools && <KeyboardRow onTool={editor.onTool} />}
         </Dock>

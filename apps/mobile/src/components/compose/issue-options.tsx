@@ -37,12 +37,17 @@ export function IssueOptions({
   onRepository,
   onChange,
 }: IssueOptionsProps) {
-  const { cache } = useSession();
+  const { cache, directory } = useSession();
   const [open, setOpen] = useState<"repository" | "labels" | "assignees" | null>(null);
   const repositories = issueRepositories(useCacheValue((cache) => cache.repositories()));
   const allLabels = useDirectoryValue((it) => repository && it.labels(repository.id));
   const people = useDirectoryValue((it) => repository && it.collaborators(repository.id));
   const close = () => setOpen(null);
+
+  function openAfresh(picker: "labels" | "assignees") {
+    setOpen(picker);
+    if (repository) void directory.refresh(repository.id);
+  }
 
   return (
     <View style={styles.chips}>
@@ -62,7 +67,7 @@ export function IssueOptions({
             glyph={Tag}
             disabled={disabled}
             style={styles.chip}
-            onPress={() => setOpen("labels")}
+            onPress={() => openAfresh("labels")}
           />
           <Chip
             label={assignees.join(", ") || "Assignees"}
@@ -70,7 +75,7 @@ export function IssueOptions({
             glyph={User}
             disabled={disabled}
             style={styles.chip}
-            onPress={() => setOpen("assignees")}
+            onPress={() => openAfresh("assignees")}
           />
         </>
       )}

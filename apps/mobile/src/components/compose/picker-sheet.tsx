@@ -12,8 +12,14 @@ import { useGradually } from "@/hooks/use-gradually";
 import { formatCount } from "@/lib/format";
 import { nameSearch } from "@/lib/name-search";
 
+interface Option {
+  name: string;
+  leading?: ReactNode;
+  subtitle?: string;
+}
+
 interface Choices {
-  options: { name: string; leading?: ReactNode }[];
+  options: Option[];
   chosen: string[];
   /** Several may be chosen, so the sheet stays open until Done. */
   multiple?: boolean;
@@ -35,14 +41,27 @@ export function PickerSheet({
 
 const SHOWN_LIMIT = 50;
 
+/** Whatever is ticked can be unticked: also what GitHub no longer offers, or lists past the limit. */
+function withChosenOnTop(options: Option[], chosenFirst: string[], chosen: string[]): Option[] {
+  const offered = new Map(options.map((option) => [option.name, option]));
+  const onTop = new Set([...chosenFirst, ...chosen.filter((name) => !offered.has(name))]);
+  return [
+    ...[...onTop].map((name) => offered.get(name) ?? { name, subtitle: "Not offered any more" }),
+    ...options.filter(({ name }) => !onTop.has(name)),
+  ];
+}
+
 function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
   const [query, setQuery] = useState("");
   const isFound = nameSearch(query);
-  const matches = options.filter(({ name }) => isFound(name));
+  // These stay on top once unticked, so that no row moves under the finger.
+  const [chosenFirst] = useState(chosen);
+  const listed = multiple ? withChosenOnTop(options, chosenFirst, chosen) : options;
+  const matches = listed.filter(({ name }) => isFound(name));
   const shown = useGradually(matches.slice(0, SHOWN_LIMIT), 10);
 
   function note() {
-    if (options.length === 0) return "There are none on this device.";
+    if (listed.length === 0) return "There are none on this device.";
     if (matches.length === 0) return "Nothing matches.";
     const hidden = matches.length - SHOWN_LIMIT;
     return hidden > 0 ? `Search to find the other ${formatCount(hidden)}.` : "";
@@ -54,12 +73,13 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
         <SearchField label="Search" value={query} onChangeText={setQuery} />
       </SheetForm>
       <SheetScroll>
-        {shown.map(({ name, leading }) => (
+        {shown.map(({ name, leading, subtitle }) => (
           <Row
             key={name}
             role={multiple ? "checkbox" : "radio"}
             aria-checked={chosen.includes(name)}
             title={name}
+            subtitle={subtitle}
             leading={leading}
             trailing={chosen.includes(name) && <Icon glyph={Check} tone="mint" />}
             onPress={() => {

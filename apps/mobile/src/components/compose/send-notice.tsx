@@ -4,6 +4,8 @@ import Lock from "lucide-react-native/icons/lock";
 
 import { Notice } from "@/components/ui/notice";
 
+import { DepartureNotice } from "./departure-notice";
+
 interface SendNoticeProps {
   draft: Draft | undefined;
   saveError: string | undefined;
@@ -28,6 +30,9 @@ export function SendNotice({ draft, saveError, block, checking, onRetry }: SendN
     );
   }
   if (!draft?.error) return null;
+  if (draft.departure) {
+    return <DepartureNotice draft={draft} departure={draft.departure} message={draft.error} />;
+  }
   const retry = draft.status === "failed" ? { label: "Retry", onPress: onRetry } : undefined;
   return <Notice glyph={CircleAlert} message={draft.error} action={retry} />;
 }

@@ -1,6 +1,7 @@
 import type { Suggestion } from "@issue-client/core/editor/suggestions";
-import { LegendList } from "@legendapp/list/react-native";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { Image } from "expo-image";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -9,6 +10,8 @@ import { Touchable } from "@/components/ui/touchable";
 import { theme } from "@/constants/theme";
 
 interface SuggestionListProps {
+  /** The word that they complete. */
+  typed: string;
   suggestions: Suggestion[];
   onChoose: (suggestion: Suggestion) => void;
 }
@@ -16,10 +19,14 @@ interface SuggestionListProps {
 /** The half row shows that the list scrolls. */
 const VISIBLE_ROWS = 3.5;
 
-export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
+export function SuggestionList({ typed, suggestions, onChoose }: SuggestionListProps) {
+  const list = useRef<LegendListRef>(null);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
+
   return (
     <View style={styles.frame(Math.min(suggestions.length, VISIBLE_ROWS))}>
       <LegendList
+        ref={list}
         data={suggestions}
         extraData={onChoose}
         keyExtractor={({ insert }) => insert}

@@ -14,7 +14,7 @@ export function UnsavedGuard({ unsaved }: { unsaved: boolean }) {
       visible={asking}
       onClose={() => setAsking(false)}
       title="Leave without saving?"
-      message="Your latest text could not be stored, and will be lost."
+      message="Your latest text could not be stored, and will be lost when the app closes."
       confirmLabel="Leave"
       onConfirm={() => {
         setLeaving(true);

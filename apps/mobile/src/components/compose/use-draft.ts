@@ -1,30 +1,31 @@
-import { messageOf } from "@issue-client/core/api/error";
 import { NO_CONTENT, type DraftContent, type DraftTarget } from "@issue-client/core/drafts/draft";
 import { draftsOf } from "@issue-client/core/drafts/drafts";
 import { useSelector } from "@legendapp/state/react";
-import { useState } from "react";
+import { useEffect } from "react";
 
 import { useSession } from "@/state/session";
+import { showToast } from "@/state/toast";
 
-/** The stored draft is what a composer shows. Only what a full disk refused is held in memory. */
+/** The draft that a composer shows. Closing the composer stores what was typed last. */
 export function useDraft(target: DraftTarget) {
   const drafts = draftsOf(useSession());
   const draft = useSelector(() => drafts.get(target));
-  const [unsaved, setUnsaved] = useState<{ change: Partial<DraftContent>; error: string }>();
-  const content: DraftContent = { ...(draft ?? NO_CONTENT), ...unsaved?.change };
+  const saveError = useSelector(() => drafts.saveError());
 
-  /** Whether all that was typed is now stored. */
-  function edit(latest: Partial<DraftContent>): boolean {
-    const change = { ...unsaved?.change, ...latest };
-    try {
-      drafts.edit(target, change);
-      setUnsaved(undefined);
-      return true;
-    } catch (error) {
-      setUnsaved({ change, error: messageOf(error) });
-      return false;
-    }
-  }
+  useEffect(() => {
+    void drafts.lookForPosted();
+    return () => {
+      drafts.flush();
+      const refusal = drafts.saveError();
+      if (refusal) showToast(`Draft not saved. ${refusal}`, "error");
+    };
+  }, [drafts]);
 
-  return { draft, content, edit, saveError: unsaved?.error };
+  return {
+    draft,
+    content: draft ?? NO_CONTENT,
+    saveError,
+    edit: (change: Partial<DraftContent>) => drafts.edit(target, change),
+    flush: drafts.flush,
+  };
 }

@@ -15,13 +15,19 @@ import { useHighlight } from "./use-highlight";
 import { useSuggestions } from "./use-suggestions";
 
 /** Joins the body field to the keyboard row. */
-export function useEditor(repoId: number, text: string, onChangeText: (text: string) => void) {
+export function useEditor(
+  repoId: number,
+  text: string,
+  onChangeText: (text: string) => void,
+  onBlur: () => void,
+) {
   const blocks = useHighlight(text);
   const [selection, setSelection] = useState<Selection>({ start: text.length, end: text.length });
   const [placed, setPlaced] = useState<Selection>();
   const [focused, setFocused] = useState(false);
   const state = { text, selection };
-  const suggestions = useSuggestions(repoId, focused ? triggerAt(state) : null);
+  const trigger = focused ? triggerAt(state) : null;
+  const suggestions = useSuggestions(repoId, trigger);
 
   // A browser reports the selection twice for each key.
   function onSelect(next: Selection) {
@@ -39,7 +45,14 @@ export function useEditor(repoId: number, text: string, onChangeText: (text: str
 
   return {
     input: { text, blocks, placed, onChangeText, onSelect },
-    focus: { onFocus: () => setFocused(true), onBlur: () => setFocused(false) },
+    focus: {
+      onFocus: () => setFocused(true),
+      onBlur() {
+        setFocused(false);
+        onBlur();
+      },
+    },
+    typed: trigger ? trigger.sign + trigger.query : "",
     suggestions,
     onTool: (tool: Tool) => replace(applyTool(state, tool)),
     onSuggestion: (suggestion: Suggestion) => replace(acceptSuggestion(state, suggestion)),

@@ -3,7 +3,7 @@ import { draftsOf } from "@issue-client/core/drafts/drafts";
 import { router } from "expo-router";
 import FilePen from "lucide-react-native/icons/file-pen";
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -27,6 +27,8 @@ export function DraftsScreen() {
   const drafts = useDrafts();
   const [chosen, setChosen] = useState<Draft>();
   const [asking, setAsking] = useState(false);
+
+  useEffect(() => void draftsOf(session).lookForPosted(), [session]);
 
   function askToDiscard(draft: Draft) {
     setChosen(draft);
@@ -67,12 +69,16 @@ export function DraftsScreen() {
 
 const EXCERPT_LENGTH = 200;
 
+function excerptOf({ title, body, labels, assignees }: Draft): string {
+  const text = (title.trim() || body.trim()).slice(0, EXCERPT_LENGTH).replace(/\s+/g, " ");
+  return text || ["No text yet", ...labels, ...assignees.map((login) => `@${login}`)].join(" · ");
+}
+
 function DraftCard({ draft, onDiscard }: { draft: Draft; onDiscard: (draft: Draft) => void }) {
   const now = useNow();
   const { repoId, issueNumber } = draft;
   const params = issueNumber === null ? { repoId } : { repoId, number: issueNumber };
   const sending = draft.status === "sending";
-  const excerpt = (draft.title.trim() || draft.body.trim()).slice(0, EXCERPT_LENGTH);
   return (
     <Card style={styles.card}>
       <Touchable
@@ -85,7 +91,7 @@ function DraftCard({ draft, onDiscard }: { draft: Draft; onDiscard: (draft: Draf
           {draftPlace(draft)}
         </Text>
         <Text variant="label" numberOfLines={2}>
-          {excerpt.replace(/\s+/g, " ")}
+          {excerptOf(draft)}
         </Text>
         <Text variant="small" tone="secondary">
           {draft.kind === "issue" ? "New issue" : "Comment"} ·{" "}

@@ -5,6 +5,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { useEffect, useState } from "react";
 
+import { useDraftUpkeep } from "@/components/drafts/use-draft-upkeep";
 import { InitialSyncScreen } from "@/components/sign-in/initial-sync-screen";
 import { UnderSheets } from "@/components/ui/sheet-stack";
 import { colors } from "@/constants/theme";
@@ -23,6 +24,7 @@ export function SignedInApp({ session }: { session: Session }) {
   useEffect(() => () => void (toast$.peek()?.action && hideToast()), []);
   useEffect(() => keepFaults(session.userStore), [session]);
   useDeviceSignals(session.sync);
+  useDraftUpkeep(session);
 
   return (
     <SessionContext value={session}>
