@@ -40,6 +40,7 @@ const config: ExpoConfig = {
     "expo-font",
     "expo-image",
     "expo-system-ui",
+    "./plugins/with-no-ios-backup.ts",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
