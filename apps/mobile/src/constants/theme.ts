@@ -10,6 +10,8 @@ export const colors = {
   scrim: "rgba(0, 0, 0, 0.5)",
   /** Behind the matches of a search. */
   match: "rgba(242, 184, 75, 0.3)",
+  /** Behind a transparent image, so that both black and white lines show. */
+  imageGround: "#8C8C8C",
 
   text: "#F2F2F2",
   secondary: "#9A9A9A",

@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactNode, type Ref } from "react";
+import { useImperativeHandle, useState, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import {
   GestureDetector,
@@ -32,16 +32,16 @@ const DOUBLE_TAP_SCALE = 3;
 
 /** Pinch or double-tap to zoom, and drag to move. */
 export function Zoomable({ ref, aspectRatio, children }: ZoomableProps) {
-  const frame = useSharedValue({ width: 0, height: 0 });
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const fittedWidth = Math.min(frame.width, frame.height * aspectRatio);
+  const fitted = { width: fittedWidth, height: fittedWidth / aspectRatio };
   const view = useSharedValue(FITTED);
 
   /** The content never leaves a gap at an edge that it could cover. */
   const bounded = (scale: number, x: number, y: number) => {
     "worklet";
-    const { width, height } = frame.get();
-    const fittedWidth = Math.min(width, height * aspectRatio);
-    const slackX = Math.max(fittedWidth * scale - width, 0) / 2;
-    const slackY = Math.max((fittedWidth / aspectRatio) * scale - height, 0) / 2;
+    const slackX = Math.max(fitted.width * scale - frame.width, 0) / 2;
+    const slackY = Math.max(fitted.height * scale - frame.height, 0) / 2;
     return { scale, x: clamp(x, -slackX, slackX), y: clamp(y, -slackY, slackY) };
   };
 
@@ -50,8 +50,8 @@ export function Zoomable({ ref, aspectRatio, children }: ZoomableProps) {
     "worklet";
     const { scale, x, y } = view.get();
     const next = clamp(scale * factor, 1, MOST_SCALE);
-    const fromCenterX = focalX - frame.get().width / 2;
-    const fromCenterY = focalY - frame.get().height / 2;
+    const fromCenterX = focalX - frame.width / 2;
+    const fromCenterY = focalY - frame.height / 2;
     const change = next / scale;
     return bounded(
       next,
@@ -61,8 +61,7 @@ export function Zoomable({ ref, aspectRatio, children }: ZoomableProps) {
   };
 
   useImperativeHandle(ref, () => ({
-    zoomBy: (factor) =>
-      view.set(withTiming(zoomed(factor, frame.get().width / 2, frame.get().height / 2))),
+    zoomBy: (factor) => view.set(withTiming(zoomed(factor, frame.width / 2, frame.height / 2))),
   }));
 
   const pinch = usePinchGesture({
@@ -99,16 +98,21 @@ export function Zoomable({ ref, aspectRatio, children }: ZoomableProps) {
       <View
         collapsable={false}
         style={styles.frame}
-        onLayout={({ nativeEvent }) => frame.set(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
         <Animated.View testID="zoomed" style={[FILL, moved]}>
-          {children}
+          <View style={fitted}>{children}</View>
         </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
-const FILL = { flex: 1, pointerEvents: "none" } as const;
+const FILL = {
+  flex: 1,
+  alignItems: "center",
+  justifyContent: "center",
+  pointerEvents: "none",
+} as const;
 
 const styles = StyleSheet.create({ frame: { flex: 1, overflow: "hidden" } });
