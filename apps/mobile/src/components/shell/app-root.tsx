@@ -17,6 +17,7 @@ import { colors } from "@/constants/theme";
 import { clearImages } from "@/lib/account";
 import { deviceClient } from "@/lib/device-client";
 
+import { DoubleTapGuard } from "./double-tap-guard";
 import { SignedInApp } from "./signed-in-app";
 
 void SplashScreen.preventAutoHideAsync();
@@ -44,18 +45,20 @@ export function AppRoot() {
   return (
     <GestureHandlerRootView style={ROOT}>
       <KeyboardProvider>
-        <StatusBar style="light" />
-        {/* Sign-in is no route, so a link that was opened first still leads where it points. */}
-        {session ? (
-          <SignedInApp key={revision} session={session} />
-        ) : (
-          <BottomSheetModalProvider>
-            <UnderSheets>
-              <SignInScreen client={client} />
-            </UnderSheets>
-          </BottomSheetModalProvider>
-        )}
-        <ToastHost />
+        <DoubleTapGuard>
+          <StatusBar style="light" />
+          {/* Sign-in is no route, so a link that was opened first still leads where it points. */}
+          {session ? (
+            <SignedInApp key={revision} session={session} />
+          ) : (
+            <BottomSheetModalProvider>
+              <UnderSheets>
+                <SignInScreen client={client} />
+              </UnderSheets>
+            </BottomSheetModalProvider>
+          )}
+          <ToastHost />
+        </DoubleTapGuard>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 interface ScreenProps {
@@ -9,8 +10,13 @@ interface ScreenProps {
 
 /** Clears the status bar and the notch. Content may scroll under the home bar, so it pads its own foot. */
 export function Screen({ children, testID }: ScreenProps) {
+  const { top, left, right } = useSafeAreaInsets();
   return (
-    <View role="main" testID={testID} style={styles.page}>
+    <View
+      role="main"
+      testID={testID}
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <View style={styles.column}>{children}</View>
     </View>
   );
@@ -21,20 +27,24 @@ export function ScreenBody({ children }: { children: ReactNode }) {
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={FILL}>
       <View style={styles.body}>{children}</View>
+      <HomeBarGap />
     </ScrollView>
   );
 }
 
+/** The last thing in what reaches the bottom of the screen. It keeps the rest clear of the home bar. */
+export function HomeBarGap({ plus = 0 }: { plus?: number }) {
+  const { bottom } = useSafeAreaInsets();
+  return <View style={{ height: bottom + plus }} />;
+}
+
 const FILL = { flexGrow: 1 };
 
-const styles = StyleSheet.create((theme, rt) => ({
+const styles = StyleSheet.create((theme) => ({
   page: {
     flex: 1,
     alignItems: "center",
     backgroundColor: theme.colors.page,
-    paddingTop: rt.insets.top,
-    paddingLeft: rt.insets.left,
-    paddingRight: rt.insets.right,
   },
   column: { flex: 1, width: "100%", maxWidth: theme.size.content },
   body: {
@@ -42,6 +52,6 @@ const styles = StyleSheet.create((theme, rt) => ({
     gap: theme.space.lg,
     paddingHorizontal: theme.space.gutter,
     paddingTop: theme.space.sm,
-    paddingBottom: rt.insets.bottom + theme.space.lg,
+    paddingBottom: theme.space.lg,
   },
 }));

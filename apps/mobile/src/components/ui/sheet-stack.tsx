@@ -3,32 +3,38 @@ import { useSelector } from "@legendapp/state/react";
 import { useEffect, useEffectEvent, useId, type ReactNode } from "react";
 import { Platform, View } from "react-native";
 
+import { takeBackKey } from "@/lib/back-key";
+import { ignoreSecondTap } from "@/state/double-tap";
+
 /** The ids of the open sheets, from the lowest. */
 const stack$ = observable<string[]>([]);
+
+function restack(change: (ids: string[]) => string[]): void {
+  stack$.set(change);
+  ignoreSecondTap();
+}
 
 /** Keeps a screen reader, and a browser's keyboard, out of what a sheet covers. */
 function outOfReach(covered: boolean) {
   return { "aria-hidden": covered, ...(Platform.OS === "web" && { inert: covered }) };
 }
 
-/** Enters a sheet in the stack while it is open, and gives the props for its frame. */
-export function useSheetLayer(open: boolean, onEscape: () => void) {
+/**
+ * Enters a sheet in the stack while it is open, and gives the props for its frame. Android's back
+ * button and Escape close the top one.
+ */
+export function useSheetLayer(open: boolean, onClose: () => void) {
   const id = useId();
   useEffect(() => {
     if (!open) return;
-    stack$.set((ids) => [...ids, id]);
-    return () => void stack$.set((ids) => ids.filter((other) => other !== id));
+    restack((ids) => [...ids, id]);
+    return () => restack((ids) => ids.filter((other) => other !== id));
   }, [id, open]);
 
-  const onKey = useEffectEvent(({ key }: KeyboardEvent) => {
-    if (key === "Escape" && stack$.peek().at(-1) === id) onEscape();
-  });
-  useEffect(() => {
-    if (Platform.OS !== "web") return;
-    // Captured, since a text input stops its keys from bubbling.
-    document.addEventListener("keydown", onKey, true);
-    return () => document.removeEventListener("keydown", onKey, true);
-  }, []);
+  const onTop = useSelector(() => stack$.get().at(-1) === id);
+  const close = useEffectEvent(onClose);
+  useEffect(() => (onTop ? takeBackKey(() => close()) : undefined), [onTop]);
+
   return outOfReach(useSelector(() => stack$.get().slice(0, -1).includes(id)));
 }
 

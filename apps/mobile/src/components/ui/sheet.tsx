@@ -5,8 +5,8 @@ import {
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from "react-native";
+import { createContext, useEffect, useRef, useState, type ReactNode } from "react";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -59,17 +59,7 @@ function OpenSheet({
     else modal.current?.dismiss();
   }, [visible]);
 
-  // The newest listener is asked first, so a sheet must not renew its own under another sheet.
-  const onBack = useEffectEvent(onClose);
-  useEffect(() => {
-    if (!visible || Platform.OS !== "android") return;
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      onBack();
-      return true;
-    });
-    return () => back.remove();
-  }, [visible]);
-
+  const foot = { paddingBottom: insets.bottom + theme.space.md };
   const heading = (
     <View style={styles.heading}>
       <View style={styles.titles}>
@@ -104,7 +94,9 @@ function OpenSheet({
       enableDynamicSizing={size === "fit"}
       snapPoints={size === "tall" ? FULL_HEIGHT : undefined}
       keyboardBlurBehavior="restore"
-      style={{ marginHorizontal: Math.max(0, (width - theme.size.content) / 2) }}
+      style={{
+        marginHorizontal: Math.max(insets.left, insets.right, (width - theme.size.content) / 2),
+      }}
       backgroundComponent={Background}
       handleComponent={Handle}
       backdropComponent={Backdrop}
@@ -116,13 +108,13 @@ function OpenSheet({
       <InSheetContext value>
         {size === "fit" ? (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View {...dialog} style={styles.foot}>
+            <View {...dialog} style={foot}>
               {heading}
               <View style={styles.content}>{children}</View>
             </View>
           </BottomSheetScrollView>
         ) : (
-          <View {...dialog} style={[styles.tall, styles.foot]}>
+          <View {...dialog} style={[styles.tall, foot]}>
             {heading}
             {children}
           </View>
@@ -169,7 +161,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-const styles = StyleSheet.create(({ colors, radius, space }, rt) => ({
+const styles = StyleSheet.create(({ colors, radius, space }) => ({
   background: {
     position: "absolute",
     top: 0,
@@ -195,5 +187,4 @@ const styles = StyleSheet.create(({ colors, radius, space }, rt) => ({
   // Rows add 14 of their own, which lines their icons up with the title.
   content: { paddingHorizontal: space.xs },
   tall: { flex: 1 },
-  foot: { paddingBottom: rt.insets.bottom + space.md },
 }));

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
+import { ignoreSecondTap } from "@/state/double-tap";
 import { hideToast, orToast, toast$ } from "@/state/toast";
 
 import { Button } from "./button";
@@ -44,6 +45,7 @@ export function ToastHost() {
             label={action.label}
             onPress={() => {
               hideToast();
+              ignoreSecondTap();
               orToast(action.onPress);
             }}
           />
