@@ -1,6 +1,8 @@
 import { observable } from "@legendapp/state";
 import { z } from "zod";
 
+import { framesOf } from "./stack-frames";
+
 const MOST_FAULTS = 40;
 const MOST_FRAMES = 4;
 
@@ -34,14 +36,6 @@ export function logFault(where: string, error: unknown): void {
 function kindOf(error: unknown): string {
   if (!(error instanceof Error)) return typeof error;
   return "code" in error ? `${error.name} ${String(error.code)}` : error.name;
-}
-
-/** The lines of an error's stack that name code. */
-export function framesOf(error: unknown): string[] {
-  if (!(error instanceof Error) || !error.stack) return [];
-  const { stack, message } = error;
-  const belowMessage = stack.slice(stack.indexOf(message) + message.length);
-  return belowMessage.split("\n").filter((line) => line.startsWith("    at "));
 }
 
 export function describeFaults(faults: Fault[]): string {

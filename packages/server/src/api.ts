@@ -1,5 +1,5 @@
 import { ApiError } from "@issue-client/core/api/error";
-import type { Health } from "@issue-client/core/contract/auth";
+import { API_VERSION, type Health } from "@issue-client/core/contract/auth";
 import { factsRequestSchema } from "@issue-client/core/contract/facts";
 import type { EmojiEntry } from "@issue-client/core/contract/service";
 import { Hono, type Context } from "hono";
@@ -51,7 +51,9 @@ export function createApi(settingsFor: (c: Context) => GitHubSettings): Hono<Api
   api.route("/me", viewerRoutes);
   api.route("/repos", repositoryRoutes);
   api.route("/issues", issueRoutes);
-  api.get("/health", (c) => c.json<Health>({ mode: c.var.upstream.settings.mode }));
+  api.get("/health", (c) =>
+    c.json<Health>({ mode: c.var.upstream.settings.mode, apiVersion: API_VERSION }),
+  );
   api.get("/status", async (c) => c.json(await statusFeed(c.var.upstream)));
   api.post("/facts", async (c) =>
     c.json(await fetchFacts(restOf(c), await bodyOf(c, factsRequestSchema))),

@@ -65,7 +65,7 @@ test.each([
 ])("it serves in %s mode where it says, and stops cleanly", async (mode, args, id, signal) => {
   const { child, ended } = run(["--port", "0", ...args], id);
   const [url] = String(await once(child.stdout, "data")).match(/http:\S+/);
-  expect(await (await fetch(`${url}/api/health`)).json()).toEqual({ mode });
+  expect(await (await fetch(`${url}/api/health`)).json()).toEqual({ mode, apiVersion: 2 });
   child.kill(signal);
   expect(await ended).toEqual({ code: 0, errors: "" });
 });

@@ -25,7 +25,7 @@ test("a browser signs in, refreshes and signs out over HTTP", async () => {
   onTestFinished(() => server.close());
   const connection = { baseUrl: server.url, fetch };
   const api = apiAt(connection);
-  expect(await api.health()).toEqual({ mode: "demo" });
+  expect(await api.health()).toEqual({ mode: "demo", apiVersion: 2 });
 
   const { deviceCode, userCode, verificationUri } = await api.startDeviceFlow();
   expect(await (await fetch(verificationUri)).text()).toContain(userCode);

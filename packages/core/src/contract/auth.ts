@@ -33,7 +33,11 @@ export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).m
 const modeSchema = z.enum(["demo", "github"]);
 export type Mode = z.infer<typeof modeSchema>;
 
-export const healthSchema = z.object({ mode: modeSchema });
+/** Raise it when the app starts to need a route or a field that the last release's backend lacks. */
+export const API_VERSION = 2;
+
+/** The backend of version 1 names none. */
+export const healthSchema = z.object({ mode: modeSchema, apiVersion: z.number().default(1) });
 export type Health = z.infer<typeof healthSchema>;
 
 export const viewerSchema = z.object({

@@ -1,13 +1,14 @@
 import { observable } from "@legendapp/state";
 
 import { createHttpApi } from "../api/http-api";
-import { createHttpTransport } from "../api/transport";
+import { createHttpTransport, type Transport } from "../api/transport";
 import type { Grant } from "../contract/auth";
 import { faults$, logFault } from "../faults";
 import { finishAll, takeTurns } from "../scheduling/concurrency";
 import { accountPrefix, cachePrefix, openDeviceRecord, openUserStore } from "./account-storage";
+import { afterCheck, checkBackend } from "./backend-check";
 import type { Account, Client, Platform } from "./client";
-import { createCredentials, type Credentials } from "./credentials";
+import { createCredentials, signedOut, type Credentials } from "./credentials";
 import { openGrantStore } from "./grant-store";
 import { openSession, type OpenSession } from "./open-session";
 import { revoke } from "./revoke";
@@ -38,9 +39,9 @@ export function createClient(platform: Platform): Client {
     sessionRevision$.set((revision) => revision + 1);
   }
 
-  function enter(account: Account, load: () => Promise<Grant | null>) {
+  function enter(account: Account, via: Transport, load: () => Promise<Grant | null>) {
     const credentials = createCredentials({
-      transport,
+      transport: via,
       clock,
       load,
       save: (grant) => grants.write(accountPrefix(account), grant),
@@ -49,6 +50,7 @@ export function createClient(platform: Platform): Client {
     const userStore = openUserStore(storage, account);
     const open = openSession(platform, account, userStore, credentials.transport);
     publish({ account, credentials, userStore, open });
+    return credentials;
   }
 
   function forgetSignIn(): Promise<void> {
@@ -70,14 +72,14 @@ export function createClient(platform: Platform): Client {
     }).catch((error) => logFault("ending a sign-in", error));
   }
 
+  /** The backend may have changed since the last launch, so no token goes to it unchecked. */
   function resume(account: Account) {
-    enter(account, () => grants.read(accountPrefix(account)));
-    const { credentials } = signedIn!;
-    api.health().then(
-      ({ mode }) => mode === account.mode || expire(credentials, "refused"),
-      // Sync's first call meets the same failure, and reports it.
-      () => {},
-    );
+    const checked = afterCheck(transport, async () => {
+      if ((await checkBackend(transport)) === account.mode) return;
+      expire(credentials, "refused");
+      throw signedOut();
+    });
+    const credentials = enter(account, checked, () => grants.read(accountPrefix(account)));
   }
 
   /** Takes the place of any sign-in that there is, and keeps all that is stored. */
@@ -93,7 +95,7 @@ export function createClient(platform: Platform): Client {
       try {
         await grants.write(accountPrefix(account), grant);
         device.setAccount(account);
-        enter(account, async () => grant);
+        enter(account, transport, async () => grant);
         return true;
       } catch (error) {
         if (before) publish(null);

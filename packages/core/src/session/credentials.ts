@@ -121,7 +121,7 @@ export function createCredentials(options: CredentialsOptions): Credentials {
   };
 }
 
-function signedOut(): ApiError {
+export function signedOut(): ApiError {
   return new ApiError({ code: "unauthorized", message: "Sign in again to continue." });
 }
 

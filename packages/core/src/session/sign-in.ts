@@ -5,6 +5,7 @@ import { createHttpApi } from "../api/http-api";
 import { createHttpTransport, type Connection } from "../api/transport";
 import type { Grant, Viewer } from "../contract/auth";
 import { SECOND, sleep } from "../scheduling/clock";
+import { checkBackend } from "./backend-check";
 import type { Account, SignInState } from "./client";
 import { withToken } from "./credentials";
 import { isPassing, runDeviceFlow } from "./device-flow";
@@ -42,8 +43,7 @@ export function createSignIn(connection: Connection, accept: Accept) {
     let accepted = false;
     try {
       report({ step: "starting" });
-      // A backend that is too old says so here, before the user has approved anything.
-      await api.health();
+      await checkBackend(transport);
       grant = await runDeviceFlow({
         api,
         clock,

@@ -48,7 +48,8 @@ function forbidden(reply: UpstreamReply, said: string): Refusal {
   if (reply.headers.get("x-github-sso")?.startsWith("required") || /\bSAML\b/.test(said)) {
     return {
       code: "sso_required",
-      message: "This organisation needs single sign-on. Sign in to it on GitHub, then try again.",
+      message:
+        "This organisation needs single sign-on. Sign in to it on GitHub, then choose Sign in again in Settings.",
     };
   }
   if (/OAuth App access restrictions/i.test(said)) {

@@ -1,5 +1,6 @@
 import { ApiError } from "@issue-client/core/api/error";
 import type { ApiErrorCode, ErrorReply } from "@issue-client/core/contract/replies";
+import { framesOf } from "@issue-client/core/stack-frames";
 import type { Context } from "hono";
 import { routePath } from "hono/route";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
@@ -24,9 +25,9 @@ const STATUSES: Record<ApiErrorCode, ContentfulStatusCode> = {
 
 /** An error's message can quote what was being read, so only its kind and frames are logged. */
 function logFault(error: Error, c: Context): void {
-  const trace = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length) ?? "";
-  const frames = trace.split("\n").filter((line) => line.startsWith("    at "));
-  console.error([`${error.name} in ${c.req.method} ${routePath(c)}`, ...frames].join("\n"));
+  console.error(
+    [`${error.name} in ${c.req.method} ${routePath(c)}`, ...framesOf(error)].join("\n"),
+  );
 }
 
 /** A fault of our own counts as `upstream`: it may have come after GitHub applied a write. */
