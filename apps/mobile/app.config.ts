@@ -41,6 +41,7 @@ const config: ExpoConfig = {
     "expo-image",
     "expo-system-ui",
     "./plugins/with-no-ios-backup.ts",
+    "./plugins/with-plain-punctuation.ts",
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

@@ -43,6 +43,14 @@ test("iOS marks MMKV's folder as not to be backed up, before anything else at la
   expect(generated("ios/*/Info.plist")).not.toContain("AppGroupIdentifier");
 });
 
+test.each(["UITextView", "UITextField"])("iOS leaves dashes and quotes alone in a %s", (field) => {
+  const launch = generated("ios/*/AppDelegate.swift").split("return super.application")[0];
+  const observer = launch.split(`${field}.textDidBeginEditingNotification`)[1];
+  expect(observer.split("reloadInputViews")[0]).toMatch(
+    /smartDashesType = \.no\s+field\.smartQuotesType = \.no/,
+  );
+});
+
 test("Android allows no backup", () => {
   expect(generated("android/app/src/main/AndroidManifest.xml")).toContain('allowBackup="false"');
 });
