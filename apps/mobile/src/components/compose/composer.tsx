@@ -7,10 +7,11 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { HomeBarGap, Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { theme } from "@/constants/theme";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useCachedThread } from "@/hooks/use-cached-thread";
 
@@ -154,6 +155,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
             />
           )}
         </View>
+        <HomeBarGap plus={theme.space.md} />
       </KeyboardAwareScrollView>
       {(showsTools || dockProblem) && (
         <Dock onHeight={setDockHeight}>
@@ -179,14 +181,13 @@ export function Composer({ target, onRepository }: ComposerProps) {
 
 const FILL = { flexGrow: 1 };
 
-const styles = StyleSheet.create(({ space }, rt) => ({
+const styles = StyleSheet.create(({ space }) => ({
   notice: { paddingHorizontal: space.gutter },
   form: {
     flexGrow: 1,
     gap: 12,
     paddingHorizontal: space.gutter,
     paddingTop: space.sm,
-    paddingBottom: rt.insets.bottom + space.md,
   },
   problem: { paddingHorizontal: 14, paddingVertical: space.sm },
 }));
