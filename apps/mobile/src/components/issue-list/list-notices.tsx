@@ -6,6 +6,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { SingleSignOnNotice } from "@/components/sign-in/single-sign-on-notice";
 import { StatusBanner } from "@/components/status/status-banner";
 import { Notice } from "@/components/ui/notice";
 import { OfflineNotice } from "@/components/ui/offline-notice";
@@ -52,6 +53,7 @@ export function ListNotices() {
           action={{ label: "See why", onPress: () => router.push("/repositories") }}
         />
       )}
+      <SingleSignOnNotice dismissible />
     </View>
   );
 }

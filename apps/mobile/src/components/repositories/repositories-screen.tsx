@@ -5,6 +5,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { SingleSignOnNotice } from "@/components/sign-in/single-sign-on-notice";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
@@ -37,6 +38,7 @@ export function RepositoriesScreen() {
         subtitle={plural(repositories.length, "repository", "repositories")}
       />
       <View style={styles.search}>
+        <SingleSignOnNotice />
         <SearchField label="Find a repository" value={query} onChangeText={setQuery} />
       </View>
       {shown.length === 0 ? (
@@ -72,6 +74,10 @@ export function RepositoriesScreen() {
 const FILL = { flex: 1 };
 
 const styles = StyleSheet.create((theme, rt) => ({
-  search: { paddingHorizontal: theme.space.gutter, paddingBottom: theme.space.sm },
+  search: {
+    gap: theme.space.sm,
+    paddingHorizontal: theme.space.gutter,
+    paddingBottom: theme.space.sm,
+  },
   foot: { paddingBottom: rt.insets.bottom, borderTopWidth: 1, borderColor: theme.colors.hairline },
 }));
