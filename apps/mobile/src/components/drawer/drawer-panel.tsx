@@ -6,6 +6,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Settings from "lucide-react-native/icons/settings";
 import { useDeferredValue, useEffect, useState } from "react";
 import { Keyboard, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Avatar } from "@/components/ui/avatar";
@@ -26,6 +27,7 @@ const SLIDE_MS = 400;
 
 /** Empty while closed, so that it counts nothing and neither keyboard nor screen reader finds it. */
 export function DrawerPanel({ onClose }: { onClose: () => void }) {
+  const { top, left, bottom } = useSafeAreaInsets();
   const open = useDrawerStatus() === "open";
   const [mounted, setMounted] = useState(open);
   if (open && !mounted) setMounted(true);
@@ -47,7 +49,7 @@ export function DrawerPanel({ onClose }: { onClose: () => void }) {
       aria-label="Menu"
       aria-hidden={!open}
       onAccessibilityEscape={close}
-      style={styles.panel}
+      style={[styles.panel, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}
     >
       <Entries onClose={close} />
       <AccountRow onClose={close} />
@@ -107,12 +109,11 @@ function AccountRow({ onClose }: { onClose: () => void }) {
 
 const FILL = { flex: 1 };
 
-const styles = StyleSheet.create((theme, rt) => ({
-  panel: { flex: 1, paddingTop: rt.insets.top, paddingLeft: rt.insets.left },
+const styles = StyleSheet.create((theme) => ({
+  panel: { flex: 1 },
   search: { padding: 12, paddingBottom: theme.space.sm },
   footer: {
     padding: theme.space.sm,
-    paddingBottom: rt.insets.bottom + theme.space.sm,
     borderTopWidth: 1,
     borderColor: theme.colors.hairline,
   },

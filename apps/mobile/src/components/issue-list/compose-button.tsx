@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
@@ -13,6 +14,7 @@ export const COMPOSE_CLEARANCE = SIZE + 2 * MARGIN;
 
 export function ComposeButton() {
   const views = useViews();
+  const { bottom } = useSafeAreaInsets();
   const compose = () => {
     const { scope } = views.current();
     router.push({
@@ -21,17 +23,20 @@ export function ComposeButton() {
     });
   };
   return (
-    <Touchable aria-label="New issue" onPress={compose} style={styles.button}>
+    <Touchable
+      aria-label="New issue"
+      onPress={compose}
+      style={[styles.button, { bottom: bottom + MARGIN }]}
+    >
       <Icon glyph={Plus} size={24} tone="inverse" />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create((theme, rt) => ({
+const styles = StyleSheet.create((theme) => ({
   button: {
     position: "absolute",
     right: theme.space.gutter,
-    bottom: rt.insets.bottom + MARGIN,
     width: SIZE,
     height: SIZE,
     alignItems: "center",

@@ -5,12 +5,13 @@ import { sameSlot } from "@issue-client/core/list-results/sweep";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
-import { RefreshControl, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Chip } from "@/components/ui/chip";
 import { Loading } from "@/components/ui/empty-state";
-import { colors } from "@/constants/theme";
+import { PullToRefresh } from "@/components/ui/pull-to-refresh";
+import { HomeBarGap } from "@/components/ui/screen";
 import { tick } from "@/lib/haptics";
 import { useFeed, usePage } from "@/state/list-feed";
 import { useSession } from "@/state/session";
@@ -36,7 +37,6 @@ export function IssueRows() {
   const { scrolled, onOffset, touchHandlers } = useAttention();
   const { slots, edition, complete } = useSlots(scrolled);
   const growing = complete && hasMore;
-  const [refreshing, setRefreshing] = useState(false);
   const [menu, setMenu] = useState<{ row: IssueRow; visible: boolean }>();
   const list = useRef<LegendListRef>(null);
   useLastReadInView(list, slots);
@@ -52,9 +52,8 @@ export function IssueRows() {
   }, [feed, growing, scrolled]);
 
   function refresh() {
-    setRefreshing(true);
     feed.restart();
-    void Promise.race([sync.run(), sleep(clock, MAX_SPIN_MS)]).then(() => setRefreshing(false));
+    return Promise.race([sync.run(), sleep(clock, MAX_SPIN_MS)]);
   }
 
   function openMenu(row: IssueRow) {
@@ -79,13 +78,7 @@ export function IssueRows() {
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={refresh}
-            tintColor={colors.secondary}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refresh} />}
         ListEmptyComponent={ListEmpty}
         ListFooterComponent={<ListFoot loading={growing} />}
         style={FILL}
@@ -101,13 +94,18 @@ export function IssueRows() {
 }
 
 function ListFoot({ loading }: { loading: boolean }) {
-  return <View style={styles.foot}>{loading && <Loading label="Loading more issues" />}</View>;
+  return (
+    <>
+      <View style={styles.foot}>{loading && <Loading label="Loading more issues" />}</View>
+      <HomeBarGap />
+    </>
+  );
 }
 
 const FILL = { flex: 1 };
 
-const styles = StyleSheet.create((theme, rt) => ({
+const styles = StyleSheet.create((theme) => ({
   frame: { flex: 1 },
   offer: { position: "absolute", top: theme.space.xs, alignSelf: "center" },
-  foot: { height: rt.insets.bottom + COMPOSE_CLEARANCE },
+  foot: { height: COMPOSE_CLEARANCE },
 }));

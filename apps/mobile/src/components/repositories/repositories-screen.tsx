@@ -9,7 +9,7 @@ import { SingleSignOnNotice } from "@/components/sign-in/single-sign-on-notice";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { HomeBarGap, Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useGradually } from "@/hooks/use-gradually";
@@ -67,17 +67,18 @@ export function RepositoriesScreen() {
           onPress={() => openExternal(account.accessUrl)}
         />
       </View>
+      <HomeBarGap />
     </Screen>
   );
 }
 
 const FILL = { flex: 1 };
 
-const styles = StyleSheet.create((theme, rt) => ({
+const styles = StyleSheet.create((theme) => ({
   search: {
     gap: theme.space.sm,
     paddingHorizontal: theme.space.gutter,
     paddingBottom: theme.space.sm,
   },
-  foot: { paddingBottom: rt.insets.bottom, borderTopWidth: 1, borderColor: theme.colors.hairline },
+  foot: { borderTopWidth: 1, borderColor: theme.colors.hairline },
 }));
