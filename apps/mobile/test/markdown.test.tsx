@@ -88,6 +88,7 @@ describe("texts render without losing words", () => {
       stock
         .render(text)
         .replace(/<!--[^]*?-->|<\/?[a-z][^>]*>|&#?\w+;/gi, " ")
+        .replace(/\b[\da-f]{40}\b/g, " ")
         .replace(/https?:\/\/(www\.)?github\.com\S+|:[\w+-]+:|\[\^\w+\]/g, " "),
     );
 
@@ -104,7 +105,7 @@ describe("texts render without losing words", () => {
               <MarkdownBlock
                 key={block.key}
                 block={block}
-                scope={text.includes("<details") ? { ...SCOPE, terms } : SCOPE}
+                scope={/<details|@.*\.|this email/.test(text) ? { ...SCOPE, terms } : SCOPE}
               />
             ))}
           </View>

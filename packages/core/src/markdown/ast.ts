@@ -29,7 +29,10 @@ export type Entity =
   | { kind: "url"; href: string }
   | { kind: "reference"; repoName: string | null; number: number }
   | { kind: "mention"; login: string }
+  /** Forty hex digits that are no commit's id: a checksum, or part of a path. */
   | { kind: "hash" }
+  /** `repoName` is that of `owner/name@id`. */
+  | { kind: "commit"; id: string; repoName: string | null }
   | { kind: "emoji"; shortcode: string }
   | { kind: "picture"; picture: Picture };
 
@@ -62,12 +65,13 @@ export interface Listing {
   text: string;
   language: string;
   lineCount: number;
-  /** The length of its longest line. */
+  /** How many columns its longest line takes. */
   width: number;
 }
 
-/** Shared by all pieces of one `<details>`. */
+/** Shared by all pieces of one `<details>`, or of the mail that a reply quotes. */
 export interface Fold {
+  isMail?: boolean;
   startsOpen: boolean;
   /** The visible words of each piece, for finding out whether it holds a match. */
   texts: string[];
@@ -95,6 +99,8 @@ export type Node = NodeContent & {
   key: string;
   children: Node[];
   anchors?: string[];
+  /** Whether its words read from right to left. Undefined if it has none. */
+  rtl?: boolean;
   /** The first child of its parent, which needs no space above. */
   leads?: boolean;
   /** A piece of a long element that has another piece before it, or after it. */

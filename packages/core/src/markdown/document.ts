@@ -2,7 +2,10 @@ import { systemClock } from "../scheduling/clock";
 import { type Block, createNode, type Flavor } from "./ast";
 import { toBlock } from "./blocks";
 import { cutIntoParts, cutPoint } from "./cut";
+import { findEntities } from "./entities";
+import { spansAround } from "./inline-run";
 import { INLINE_LIMIT, SOURCE_LIMIT } from "./limits";
+import { splitMailReply } from "./mail";
 import { piecesOf } from "./pieces";
 import { readMarkdown } from "./tokens";
 import { TreeBuilder } from "./tree";
@@ -13,12 +16,25 @@ const REMEMBERED_LENGTH = 2_000_000;
 /** What an entry costs beyond its text, so that very short texts are forgotten too. */
 const ENTRY_LENGTH = 500;
 
+function* readComment(text: string, tree: TreeBuilder): Generator<number, void> {
+  const reply = splitMailReply(text);
+  yield* readMarkdown(reply?.before ?? text, "comment", tree);
+  if (!reply) return;
+  const fold = { isMail: true, startsOpen: false, texts: [] };
+  tree.open("details", undefined, { type: "details", fold, spans: [] });
+  yield* readMarkdown(reply.quoted, "comment", tree);
+  yield* readMarkdown(reply.after, "comment", tree);
+}
+
 function* readSource(text: string, flavor: Flavor, tree: TreeBuilder): Generator<number, void> {
   const markdownEnd = flavor === "plain" ? 0 : cutPoint(text, 0, SOURCE_LIMIT);
-  yield* readMarkdown(text.slice(0, markdownEnd), flavor, tree);
+  const markdown = text.slice(0, markdownEnd);
+  yield* flavor === "comment" ? readComment(markdown, tree) : readMarkdown(markdown, flavor, tree);
   const parts = cutIntoParts(text.slice(markdownEnd).replace(/\r\n?/g, "\n"), INLINE_LIMIT);
   for (const part of parts) {
-    const spans = [{ text: part.replace(/\n$/, ""), offset: 0, formats: ["verbatim" as const] }];
+    const lines = part.replace(/\n$/, "");
+    const addresses = findEntities(lines).filter(({ entity }) => entity.kind === "url");
+    const spans = spansAround(lines, addresses, { formats: ["verbatim"] });
     tree.finished.push(createNode({ type: "paragraph", spans }));
     yield part.length;
   }

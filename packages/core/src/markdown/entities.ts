@@ -17,6 +17,8 @@ const MENTION_HERE = new RegExp(MENTION, "y");
 const MAIL_DOMAIN = /@(?:[\w-]{1,63}\.){1,8}[a-z]{2,24}(?![\w-]|:[\w~/])/iy;
 const MAIL_USER = /[\w.+-]/;
 const NUMBER = /[1-9]\d{0,9}(?!\w)/y;
+const COMMIT_ID = /(?=\d*[a-f])(?=[a-f]*\d)[\da-f]{40}(?![\w/]|[.-]\w)/y;
+const BEFORE_OTHER_HASH = /(?:[/=$'"-]|(?:hash160|sha-?1|sum|fingerprint|key)\W*)$/i;
 const REPOSITORY_LETTER = /[\w./-]/;
 const REPOSITORY = /^[a-z\d-]{1,39}\/[\w.-]{1,100}$/i;
 
@@ -100,6 +102,24 @@ function hashReference(text: string, at: number, floor: number): FoundEntity | u
   return REPOSITORY.test(repoName) ? reference(text, start, at + 1, repoName) : undefined;
 }
 
+/** `user@id` or `owner/name@id`. */
+function ownedCommit(text: string, at: number, floor: number): FoundEntity | undefined {
+  const id = matchAt(COMMIT_ID, text, at + 1)?.[0];
+  if (!id) return;
+  const start = runStart(text, at, floor, REPOSITORY_LETTER);
+  const owner = text.slice(start, at);
+  const repoName = REPOSITORY.test(owner) ? owner : null;
+  return { start, end: at + 1 + id.length, entity: { kind: "commit", id, repoName } };
+}
+
+/** Only GitHub knows which ids are commits. Those that look like something else are shown whole. */
+function hash(text: string, start: number): FoundEntity {
+  const isOther = BEFORE_OTHER_HASH.test(text.slice(Math.max(0, start - 20), start));
+  const id = isOther ? undefined : matchAt(COMMIT_ID, text, start)?.[0];
+  const entity: Entity = id ? { kind: "commit", id, repoName: null } : { kind: "hash" };
+  return { start, end: start + 40, entity };
+}
+
 function entityAt(text: string, at: number, floor: number): FoundEntity | undefined {
   switch (text[at]) {
     case ":": {
@@ -107,7 +127,8 @@ function entityAt(text: string, at: number, floor: number): FoundEntity | undefi
       return start >= floor ? url(text, start, at + 3) : emoji(text, at, floor);
     }
     case "@":
-      return followsWord(text, at) ? mailAddress(text, at, floor) : mention(text, at);
+      if (!followsWord(text, at)) return mention(text, at);
+      return ownedCommit(text, at, floor) ?? mailAddress(text, at, floor);
     case "#":
       return hashReference(text, at, floor);
     case "g":
@@ -117,11 +138,11 @@ function entityAt(text: string, at: number, floor: number): FoundEntity | undefi
     case "W":
       return /[\w./@-]/.test(text.charAt(at - 1)) ? undefined : url(text, at, at + 4, "http://");
     default:
-      return { start: at, end: at + 40, entity: { kind: "hash" } };
+      return hash(text, at);
   }
 }
 
-/** The bare addresses, issue references, mentions, commit hashes and emoji shortcodes of some prose, in order. */
+/** The bare addresses, issue references, mentions, commit ids and emoji shortcodes of some prose, in order. */
 export function findEntities(text: string): FoundEntity[] {
   const entities: FoundEntity[] = [];
   let floor = 0;

@@ -1,16 +1,39 @@
 import type { Entity, Flavor, Format, Picture, Span } from "./ast";
-import { findEntities } from "./entities";
+import { findEntities, type FoundEntity } from "./entities";
+import type { Attributes } from "./html";
 import { INLINE_TAGS } from "./tags";
+import { darkSourceOf, forDarkPage } from "./themed-pictures";
 
 interface OpenTag {
   name: string;
   href?: string;
+  darkSource?: string;
 }
 
 const SPACES = /[ \t\n\f]{2,}|[\t\n\f]/g;
 
 const isLiteral = (formats: readonly Format[]) =>
   formats.includes("code") || formats.includes("key") || formats.includes("verbatim");
+
+/** A text cut at the edges of its entities. */
+export function spansAround(
+  text: string,
+  entities: FoundEntity[],
+  { formats, href }: Pick<Span, "formats" | "href">,
+): Span[] {
+  const spans: Span[] = [];
+  let at = 0;
+  const addUpTo = (end: number, entity?: Entity) => {
+    if (end > at) spans.push({ text: text.slice(at, end), offset: 0, formats, href, entity });
+    at = end;
+  };
+  for (const { start, end, entity } of entities) {
+    addUpTo(start);
+    addUpTo(end, entity);
+  }
+  addUpTo(text.length);
+  return spans;
+}
 
 /** Collects the inline content between two block boundaries as flat spans. */
 export class InlineRun {
@@ -73,7 +96,15 @@ export class InlineRun {
   }
 
   picture(picture: Picture): void {
-    this.atom("", this.formats, { kind: "picture", picture: { ...picture, href: this.href } });
+    const src = this.tags.findLast(({ darkSource }) => darkSource)?.darkSource ?? picture.src;
+    const shown = forDarkPage({ ...picture, src, href: this.href });
+    if (shown) this.atom("", this.formats, { kind: "picture", picture: shown });
+  }
+
+  /** A `<source>` in a `<picture>`. As in a browser, the first that fits replaces the `<img>`. */
+  source(attributes: Attributes): void {
+    const picture = this.tags.findLast(({ name }) => name === "picture");
+    if (picture) picture.darkSource ??= darkSourceOf(attributes);
   }
 
   /** Ends the run. */
@@ -107,18 +138,9 @@ export class InlineRun {
     const { pending: text, formats, href } = this;
     if (text === "") return;
     this.pending = "";
-    let at = 0;
-    const addUpTo = (end: number, entity?: Entity) => {
-      if (end > at)
-        this.spans.push({ text: text.slice(at, end), offset: 0, formats, href, entity });
-      at = end;
-    };
-    for (const { start, end, entity } of isLiteral(formats) ? [] : findEntities(text)) {
-      if (!this.allows(entity)) continue;
-      addUpTo(start);
-      addUpTo(end, entity);
-    }
-    addUpTo(text.length);
+    const found = isLiteral(formats) ? [] : findEntities(text);
+    const allowed = found.filter(({ entity }) => this.allows(entity));
+    for (const span of spansAround(text, allowed, { formats, href })) this.spans.push(span);
   }
 
   private allows({ kind }: Entity): boolean {

@@ -1,59 +1,52 @@
 import type { IssueLink } from "../contract/issue";
 import { anchorName } from "./anchors";
-import { type Place, resolveAddress, websitePath } from "./place";
+import { decoded, isHere, type Place, resolveAddress, websitePath } from "./place";
 
 export type LinkTarget =
   | { kind: "anchor"; name: string }
-  /** `url` is for when the issue is not cached. */
-  | { kind: "issue"; issue: IssueLink; commentId?: number; url: string }
+  /** `post` is as in the website's addresses: `discussion_r7`. `url` is for an uncached issue. */
+  | { kind: "issue"; issue: IssueLink; post?: string; url: string }
   | { kind: "external"; url: string };
 
 const OPENABLE_SCHEMES = ["http:", "https:", "mailto:"];
-const ISSUE_PATH = /^\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d{1,10})\/?$/;
-/** A review comment and the like are not in the app, so their links stay with the website. */
-const ISSUE_FRAGMENT = /^(?:|#top|#issue-\d+|#issuecomment-(\d+))$/;
-const PULL_PATH = /^\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+)(\/files|\/commits)?\/?$/;
-const COMMIT_PATH = /^\/([^/]+\/[^/]+)\/(?:commit|pull\/\d+\/commits)\/([\da-f]{7,40})$/;
+const ISSUE_PATH = /^\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d{1,10})(\/(?:files|changes).*|\/)?$/;
+const POST = /^#((?:issuecomment-|pullrequestreview-|discussion_r)\d+)$/;
+/** On a pull request's page of changes, a line comment has a shorter name. */
+const LINE_COMMENT = /^#r(\d+)$/;
+const WHOLE_ISSUE = /^(?:|#top|#issue-\d+)$/;
 
-function decoded(fragment: string): string {
-  try {
-    return decodeURIComponent(fragment);
-  } catch {
-    // A lone `%` is part of the name.
-    return fragment;
-  }
+function issueTarget(url: URL): LinkTarget | undefined {
+  const [, repoName, number, tab = "/"] = ISSUE_PATH.exec(websitePath(url) ?? "") ?? [];
+  const post = POST.exec(url.hash.replace(LINE_COMMENT, "#discussion_r$1"))?.[1];
+  // The app has no diff, so a link into one stays with the website.
+  if (!repoName || !(post || (tab === "/" && WHOLE_ISSUE.test(url.hash)))) return;
+  return { kind: "issue", issue: { repoName, number: Number(number) }, post, url: url.href };
 }
+
+/** A README is found at its own address, and at its repository's. */
+function isThisReadme(url: URL, place: Place): boolean {
+  if (!place.readme) return false;
+  const [, repoName] = /^\/([^/]+\/[^/]+)\/?$/.exec(websitePath(url) ?? "") ?? [];
+  const tab = url.searchParams.get("tab") ?? "readme";
+  const isFront = repoName !== undefined && isHere(repoName, place) && tab.startsWith("readme");
+  return isFront || url.origin + url.pathname === place.readme.htmlUrl;
+}
+
+const anchor = (hash: string): LinkTarget => ({
+  kind: "anchor",
+  name: anchorName(decoded(hash.slice(1))),
+});
 
 /** Undefined for a link that must not open, such as a `javascript:` one. */
 export function classifyLink(href: string, place: Place): LinkTarget | undefined {
-  if (href.startsWith("#") && !href.startsWith("#issuecomment-")) {
-    return { kind: "anchor", name: anchorName(decoded(href.slice(1))) };
-  }
+  if (href.startsWith("#") && !POST.test(href)) return anchor(href);
   const url = href.trim() === "" ? undefined : resolveAddress(href, place, "htmlUrl");
   if (!url || !OPENABLE_SCHEMES.includes(url.protocol)) return;
-
-  const path = ISSUE_PATH.exec(websitePath(url) ?? "");
-  const fragment = ISSUE_FRAGMENT.exec(url.hash);
-  if (!path || !fragment) return { kind: "external", url: url.href };
-  const issue = { repoName: path[1]!, number: Number(path[2]) };
-  const commentId = fragment[1] === undefined ? undefined : Number(fragment[1]);
-  return { kind: "issue", issue, commentId, url: url.href };
+  if (url.hash !== "" && isThisReadme(url, place)) return anchor(url.hash);
+  return issueTarget(url) ?? { kind: "external", url: url.href };
 }
 
-/** How the website abbreviates a bare address of an issue or a commit: `#7`, `acme/tool@1a2b3c4`. */
-export function shortLabel(href: string, place: Place): string | undefined {
-  const url = resolveAddress(href, place, "htmlUrl");
-  const path = url && websitePath(url);
-  if (!path) return;
-  const isHere = (name: string) => name.toLowerCase() === place.repository.fullName.toLowerCase();
-
-  const [, commitRepo, commit] = COMMIT_PATH.exec(path) ?? [];
-  if (commitRepo) return (isHere(commitRepo) ? "" : `${commitRepo}@`) + commit!.slice(0, 7);
-
-  const [, repoName, number, tab] = PULL_PATH.exec(path) ?? [];
-  if (!repoName) return;
-  const isComment = /^#(?:issuecomment-|issue-|discussion_r|r\d)/.test(url.hash);
-  const isReview = url.hash.startsWith("#pullrequestreview-");
-  const part = isComment ? "comment" : isReview ? "review" : tab?.slice(1);
-  return `${isHere(repoName) ? "" : repoName}#${number}${part ? ` (${part})` : ""}`;
+/** The commits of a fork are found in its parent too, so only `owner/name@` leads elsewhere. */
+export function commitUrl(id: string, repoName: string | null, { repository }: Place): string {
+  return `${repoName === null ? repository.htmlUrl : `https://github.com/${repoName}`}/commit/${id}`;
 }

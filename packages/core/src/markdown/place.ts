@@ -34,3 +34,16 @@ export function resolveAddress(
 export function websitePath(url: URL): string | undefined {
   return /^(?:www\.)?github\.com$/.test(url.host) ? url.pathname : undefined;
 }
+
+export function isHere(repoName: string, { repository }: Place): boolean {
+  return repoName.toLowerCase() === repository.fullName.toLowerCase();
+}
+
+export function decoded(part: string): string {
+  try {
+    return decodeURIComponent(part);
+  } catch {
+    // A lone `%` is part of the name.
+    return part;
+  }
+}

@@ -45,10 +45,9 @@ const shiki = createShikiPrimitive({
 
 /** Makes a function that colours the lines of one text, in order, and leaves frames free. */
 export async function lineColorer(grammar: Grammar, clock: Clock) {
-  const registrations = (await grammar.load()).default;
+  const registration = await grammar.load();
   await clock.yield();
-  // The last is the language itself. Those that it embeds would take longer than they are worth.
-  shiki.loadLanguageSync({ ...registrations[registrations.length - 1]!, embeddedLangs: [] });
+  shiki.loadLanguageSync({ ...registration, embeddedLangs: [] });
   const tokenizer = shiki.getLanguage(grammar.name);
   const {
     colorMap,

@@ -12,8 +12,9 @@ const widen = (column: Column, { min, max }: Column) => {
   column.max = Math.max(column.max, max);
 };
 
-/** East Asian letters and emoji take two columns. */
-const widthOf = (text: string) => text.replace(/[\u2600-\ud7ff]/g, "xx").length;
+/** East Asian letters and emoji take two columns, and a tab up to four. */
+export const columnsOf = (text: string) =>
+  text.replace(/[\t\u2600-\ud7ff]/g, (letter) => (letter === "\t" ? "xxxx" : "xx")).length;
 
 /** Text that takes the room that a span will: an emoji is far narrower than its shortcode. */
 function asWideAs({ text, entity }: Span): string {
@@ -24,10 +25,10 @@ function asWideAs({ text, entity }: Span): string {
 function measureText(text: string): Column {
   const width = { min: 0, max: 0 };
   for (const line of text.split("\n")) {
-    const max = widthOf(line);
+    const max = columnsOf(line);
     // Long prose gets a wider column, so that its row does not become a tower.
     widen(width, { min: Math.max(Math.min(max, UNWRAPPED_WIDTH), max / 5), max });
-    for (const word of line.split(" ")) widen(width, { min: widthOf(word), max: 0 });
+    for (const word of line.split(" ")) widen(width, { min: columnsOf(word), max: 0 });
   }
   return width;
 }

@@ -16,7 +16,7 @@ export const INLINE_TAGS: ReadonlyMap<string, Format | null> = new Map([
   ...formatted("sub", "sub"),
   ...formatted("sup", "sup"),
   ...formatted("small", "small"),
-  ...formatted(null, "a span font abbr q ruby rt rp picture video g-emoji"),
+  ...formatted(null, "a span font abbr q ruby rt rp picture themed-picture video g-emoji"),
 ]);
 
 export const BLOCK_TAGS: ReadonlySet<string> = new Set([

@@ -7,11 +7,12 @@ import {
   type NodeContent,
   type Span,
 } from "./ast";
+import { readsRightToLeft } from "./direction";
 import type { Attributes, HtmlSink } from "./html";
 import { InlineRun } from "./inline-run";
 import { NESTING_LIMIT, OPEN_TAG_LIMIT } from "./limits";
 import { separatePictures, trimSpans } from "./lines";
-import { layOutTable } from "./tables";
+import { columnsOf, layOutTable } from "./tables";
 import * as tags from "./tags";
 
 interface Frame {
@@ -63,8 +64,11 @@ export class TreeBuilder implements HtmlSink {
   }
 
   openTag(name: string, attributes: Attributes): boolean {
-    // Only inside these is `<source>` HTML rather than a word in angle brackets.
-    if (name === "source") return this.run.isOpen("picture") || this.run.isOpen("video");
+    if (name === "source") {
+      this.run.source(attributes);
+      // Only inside these is it HTML rather than a word in angle brackets.
+      return this.run.isOpen("picture") || this.run.isOpen("video");
+    }
     if (!tags.isAllowedTag(name)) return false;
     if (this.frames.length + this.run.depth >= OPEN_TAG_LIMIT) return false;
 
@@ -97,7 +101,9 @@ export class TreeBuilder implements HtmlSink {
     this.endParagraph();
 
     const isTooDeep = this.frames.filter(({ node }) => node).length >= NESTING_LIMIT;
-    const made = isTooDeep ? undefined : (content ?? this.contentOf(tag, attributes));
+    // Also when it is replaced, since a task takes its number in a list.
+    const usual = this.contentOf(tag, attributes);
+    const made = isTooDeep ? undefined : (content ?? usual);
     this.frames.push({
       tag,
       node: made && createNode(made),
@@ -123,7 +129,7 @@ export class TreeBuilder implements HtmlSink {
   code(source: string, language: string): void {
     const text = source.replace(/\n$/, "");
     const lines = text.split("\n");
-    const width = lines.reduce((most, line) => Math.max(most, line.length), 0);
+    const width = lines.reduce((most, line) => Math.max(most, columnsOf(line)), 0);
     const listing = { text, language: language.toLowerCase(), lineCount: lines.length, width };
     this.leaf({ type: "code", listing, text, start: 0, offset: 0 });
   }
@@ -143,7 +149,7 @@ export class TreeBuilder implements HtmlSink {
     if (spans.length === 0) return;
     const align = this.top?.align;
     const level = this.top?.headingLevel;
-    if (level) this.anchor(this.headingAnchor(textOf(spans)));
+    if (level) this.anchor(this.headingAnchor(textOf(trimSpans(spans))));
     for (const stretch of separatePictures(spans)) {
       if ("pictures" in stretch) this.add(createNode({ type: "gallery", align, ...stretch }));
       else if (level) this.add(createNode({ type: "heading", level, align, ...stretch }));
@@ -252,6 +258,7 @@ export class TreeBuilder implements HtmlSink {
       node.anchors = this.pendingAnchors;
       this.pendingAnchors = [];
     }
+    node.rtl = readsRightToLeft(node);
     const siblings = this.innermost(holdsContent)?.node!.children;
     if (siblings?.length === 0) node.leads = true;
     (siblings ?? this.finished).push(node);

@@ -24,6 +24,17 @@ test("a later piece knows that it is inside a comment, however often the work pa
   expect(later.at(-1).color).not.toBe(comment.color);
 });
 
+test.each([
+  ["cpp", "template <class T> void f() { g(nullptr); /* class */ }", ["template", "nullptr"]],
+  ["php", "<?php\nforeach ($all as $one) echo 'hi';", ["foreach", "'hi'"]],
+  ["rb", "def greet(name)\n  puts :hello unless name\nend", ["def", ":hello", "unless"]],
+])("%s has colours of its own", async (language, text, words) => {
+  const runs = await colors(language, text);
+  const [plain] = await colors("c", "x");
+  const colorOf = (word) => runs.findLast(({ start }) => start <= text.indexOf(word)).color;
+  expect(words.filter((word) => colorOf(word) === plain.color)).toEqual([]);
+});
+
 test("an uncommon language gets no colours", async () => {
   expect(await colors("constructor", "a")).toEqual([]);
 });

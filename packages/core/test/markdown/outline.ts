@@ -16,6 +16,8 @@ function label(node) {
       return `h${node.level}`;
     case "quote":
       return node.alert ?? "quote";
+    case "details":
+      return node.fold.isMail ? "mail" : "details";
     case "item":
       return { bullet: "•", number: `${node.marker.number}.`, task: node.marker.done ? "☑" : "☐" }[
         node.marker.kind

@@ -81,7 +81,7 @@ describe("addresses, references, mentions and emoji in prose", () => {
     ["<https://example.com/a>", "url<https://example.com/a>"],
     ["[#7 @ann](/x)", "#7 @ann→/x"],
     [":+1::tada: 12:30:45 std::x::y", "emoji<:+1:>emoji<:tada:> 12:30:45 std::x::y"],
-    [`ACK ${"1a".repeat(20)}.`, `ACK hash<${"1a".repeat(20)}>.`],
+    [`ACK ${"1a".repeat(20)}.`, `ACK commit<${"1a".repeat(20)}>.`],
     ["<code>#7 :key:</code>", "code<#7 :key:>"],
   ])("%j", (text, expected) => {
     expect(outline(text)).toBe(`p(${expected})`);

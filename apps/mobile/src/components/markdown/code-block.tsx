@@ -15,18 +15,18 @@ import { copyText } from "@/lib/clipboard";
 import { plural } from "@/lib/format";
 import { useSession } from "@/state/session";
 
+import { ChangedLines } from "./changed-lines";
+import { codeText, LETTER_WIDTH, LINE_HEIGHT } from "./code-text";
 import { PieceFrame } from "./piece-frame";
-import { MatchContext } from "./scope";
+import { MatchContext, ScopeContext } from "./scope";
 import { Sideways } from "./sideways";
 
 type Code = NodeOf<"code">;
 
-const FONT_SIZE = 13;
-const LINE_HEIGHT = 19;
-/** Geist Mono's advance is 0.6 em. */
-const LETTER_WIDTH = 0.6 * FONT_SIZE;
 /** Longer lines wrap, since nobody scrolls that far. */
 const WIDEST_LINE = 400;
+/** The language of a fence that proposes new code for the lines of a review comment. */
+const SUGGESTION = "suggestion";
 
 /** The text shows at once, and gets its colours when they are ready. */
 function useColors(node: Code): ColorRun[] {
@@ -58,7 +58,8 @@ function coloredText({ text, start, offset }: Code, runs: ColorRun[], matches: M
   });
 }
 
-function captionOf({ language, lineCount }: Listing): string {
+function captionOf({ language, lineCount, text }: Listing): string {
+  if (language === SUGGESTION) return text === "" ? "Suggested change: delete" : "Suggested change";
   return (language && `${language} · `) + plural(lineCount, "line");
 }
 
@@ -69,14 +70,23 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
   const { fontScale } = useWindowDimensions();
   const letter = LETTER_WIDTH * fontScale;
 
+  const { commentedLines = [] } = use(ScopeContext);
+  const isSuggestion = listing.language === SUGGESTION;
+  const lineCount = text.split("\n").length;
+
   // Every piece is as wide as the whole, and keeps its last line even if that is empty.
   const size = {
     minWidth: Math.min(listing.width, WIDEST_LINE) * letter,
     maxWidth: WIDEST_LINE * letter + 1,
-    minHeight: text.split("\n").length * LINE_HEIGHT * fontScale,
+    minHeight: lineCount * LINE_HEIGHT * fontScale,
   };
   // The button hides no code: it stands beside a single line, and above any more.
-  const isOneLine = !continued && !continues && !text.includes("\n");
+  const isOneLine = !continued && !continues && lineCount === 1 && !isSuggestion;
+  const code = (
+    <Text selectable style={[codeText.code, size]}>
+      {coloredText(node, runs, matches)}
+    </Text>
+  );
   const copy = (
     <Touchable
       aria-label="Copy code"
@@ -104,9 +114,17 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
       <View style={styles.beside}>
         <Sideways whole={listing} isLast={!continues} ground={colors.code}>
           <View style={[styles.lines, isOneLine && styles.only, !continues && styles.last]}>
-            <Text selectable style={[styles.code, size]}>
-              {coloredText(node, runs, matches)}
-            </Text>
+            {isSuggestion && !continued && commentedLines.length > 0 && (
+              <ChangedLines change="removed" lineCount={commentedLines.length}>
+                <Text style={codeText.code}>{commentedLines.join("\n")}</Text>
+              </ChangedLines>
+            )}
+            {!isSuggestion && <View style={styles.plain}>{code}</View>}
+            {isSuggestion && listing.text !== "" && (
+              <ChangedLines change="added" lineCount={lineCount}>
+                {code}
+              </ChangedLines>
+            )}
           </View>
         </Sideways>
         {isOneLine && copy}
@@ -115,19 +133,14 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
   );
 }
 
-const styles = StyleSheet.create(({ fonts }) => ({
+const styles = StyleSheet.create({
   frame: { backgroundColor: colors.code },
   bar: { flexDirection: "row", alignItems: "center", paddingLeft: 12 },
   caption: { flex: 1 },
   beside: { flexDirection: "row", alignItems: "flex-start" },
-  lines: { paddingHorizontal: 12 },
+  lines: { flexGrow: 1 },
+  plain: { paddingHorizontal: 12 },
   only: { paddingTop: 12 },
   last: { paddingBottom: 13 },
-  code: {
-    fontFamily: fonts.mono,
-    fontSize: FONT_SIZE,
-    lineHeight: LINE_HEIGHT,
-    color: colors.text,
-  },
   copy: { alignItems: "center" },
-}));
+});

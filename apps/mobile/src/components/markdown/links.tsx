@@ -1,83 +1,90 @@
-import type { IssueCache } from "@issue-client/core/cache/cache";
+import type { IssueCache, IssueRow } from "@issue-client/core/cache/cache";
 import type { IssueLink } from "@issue-client/core/contract/issue";
-import { classifyLink, shortLabel } from "@issue-client/core/markdown/links";
+import { classifyLink, commitUrl, type LinkTarget } from "@issue-client/core/markdown/links";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
 import { use, type ReactNode } from "react";
 import { Text } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { tint } from "@/constants/theme";
-import { useCacheValue } from "@/hooks/use-cache-value";
 import { openExternal, openIssue, searchFor } from "@/lib/navigation";
 import { useSession } from "@/state/session";
 
+import { pressOrHold } from "./press-or-hold";
+import { previewIssue, type PreviewedIssue } from "./previewed-issue";
 import { ScopeContext, usePlace } from "./scope";
 
-/** The repository's name as GitHub spells it, if the issue is cached. */
-function cachedRepoName(cache: IssueCache, { repoName, number }: IssueLink): string | undefined {
-  const repository = cache.repositoryNamed(repoName);
-  return repository && cache.row({ repoId: repository.id, number }) && repository.fullName;
+export function cachedRow(cache: IssueCache, link: IssueLink): IssueRow | undefined {
+  const repository = cache.repositoryNamed(link.repoName);
+  return repository && cache.row({ repoId: repository.id, number: link.number });
 }
 
-/** What a tap on a link does, or undefined for a link that must not open. */
-export function useFollow(href: string | undefined): (() => void) | undefined {
+/** In the app if it is cached, and otherwise on GitHub. */
+export function openAnywhere(cache: IssueCache, { post, url, ...link }: PreviewedIssue): void {
+  const row = cachedRow(cache, link);
+  const commentId = Number(post?.replace("issuecomment-", "")) || undefined;
+  const options = { post, commentId };
+  if (row) openIssue({ repoName: row.repoName, number: row.number }, options);
+  else openExternal(url);
+}
+
+/** Undefined for a link that must not open. */
+export function useLinkTarget(href: string | undefined): LinkTarget | undefined {
+  const place = usePlace();
+  return href === undefined ? undefined : classifyLink(href, place);
+}
+
+/** What a tap on a link does. */
+export function useFollow(target: LinkTarget | undefined): (() => void) | undefined {
   const { cache } = useSession();
   const { onAnchor } = use(ScopeContext);
-  const place = usePlace();
-  const target = href === undefined ? undefined : classifyLink(href, place);
   if (!target) return;
   return () => {
     if (target.kind === "anchor") return onAnchor?.(target.name);
-    const repoName = target.kind === "issue" && cachedRepoName(cache, target.issue);
-    if (repoName) openIssue({ ...target.issue, repoName }, { commentId: target.commentId });
-    else openExternal(target.url);
+    if (target.kind === "issue") return openAnywhere(cache, { ...target.issue, ...target });
+    openExternal(target.url);
   };
 }
 
 interface InlineLinkProps {
-  /** Without it, the words show as plain text. */
+  /** Without it, the words look like plain text. */
   onPress: (() => void) | undefined;
-  kind?: "link" | "mention";
+  onHold?: () => void;
+  kind?: "link" | "mention" | "titled";
   children: ReactNode;
 }
 
-export function InlineLink({ onPress, kind = "link", children }: InlineLinkProps) {
-  if (!onPress) return children;
+export function InlineLink({ onPress, onHold, kind = "link", children }: InlineLinkProps) {
+  if (!onPress && !onHold) return children;
   return (
-    <Text role="link" onPress={onPress} style={styles[kind]}>
+    <Text
+      role={onPress ? "link" : "none"}
+      {...(onHold ? pressOrHold(onPress, onHold) : { onPress })}
+      style={onPress && styles[kind]}
+    >
       {children}
     </Text>
   );
 }
 
 export function Link({ href, children }: { href: string; children: ReactNode }) {
-  return <InlineLink onPress={useFollow(href)}>{children}</InlineLink>;
-}
-
-interface BareUrlProps {
-  href: string;
-  inFull: boolean;
-  children: ReactNode;
-}
-
-export function BareUrl({ href, inFull, children }: BareUrlProps) {
-  const place = usePlace();
-  return <Link href={href}>{(inFull ? undefined : shortLabel(href, place)) ?? children}</Link>;
-}
-
-interface ReferenceProps {
-  repoName: string | null;
-  number: number;
-  children: ReactNode;
-}
-
-export function Reference({ repoName: written, number, children }: ReferenceProps) {
-  const { repository } = usePlace();
-  const repoName = useCacheValue((cache) =>
-    cachedRepoName(cache, { repoName: written ?? repository.fullName, number }),
+  const target = useLinkTarget(href);
+  const onHold = target?.kind === "issue" ? () => previewIssue(target.issue, target) : undefined;
+  return (
+    <InlineLink onPress={useFollow(target)} onHold={onHold}>
+      {children}
+    </InlineLink>
   );
-  const open = repoName === undefined ? undefined : () => openIssue({ repoName, number });
-  return <InlineLink onPress={open}>{children}</InlineLink>;
+}
+
+interface CommitProps {
+  id: string;
+  repoName: string | null;
+  children: ReactNode;
+}
+
+export function Commit({ id, repoName, children }: CommitProps) {
+  return <Link href={commitUrl(id, repoName, usePlace())}>{children}</Link>;
 }
 
 export function Mention({ login, children }: { login: string; children: ReactNode }) {
@@ -96,4 +103,5 @@ const styles = StyleSheet.create(({ colors }) => ({
     _web: { textUnderlineOffset: 3 },
   },
   mention: { color: colors.blue, fontWeight: "600" },
+  titled: { color: colors.blue },
 }));

@@ -1,4 +1,4 @@
-import type { Marker, NodeOf } from "@issue-client/core/markdown/ast";
+import type { Marker, Node, NodeOf } from "@issue-client/core/markdown/ast";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-import { looks, type Look } from "./prose";
+import { isOnRight, lookOf, looks, type Look } from "./prose";
 
 const BULLETS = ["•", "◦", "▪\ufe0e"];
 const MARKER_WIDTH = 22;
@@ -16,12 +16,14 @@ const DIGIT_WIDTH = 10;
 
 interface ListItemProps {
   node: NodeOf<"item">;
-  look: Look;
+  parents: Node[];
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function ListItem({ node: { marker, continued }, look, style, children }: ListItemProps) {
+export function ListItem({ node, parents, style, children }: ListItemProps) {
+  const { marker, continued } = node;
+  const onRight = isOnRight(node, parents);
   const { fontScale } = useWindowDimensions();
   // A bullet needs no more room as the text grows, and nested lists have little to spare.
   const width =
@@ -29,18 +31,24 @@ export function ListItem({ node: { marker, continued }, look, style, children }:
       ? (MARKER_WIDTH + DIGIT_WIDTH * (String(marker.number).length - 1)) * fontScale
       : MARKER_WIDTH + 2;
   return (
-    <View role="listitem" style={[styles.item, style]}>
-      <View style={{ width }}>{!continued && <ItemMarker marker={marker} look={look} />}</View>
+    <View role="listitem" style={[styles.item, onRight && styles.mirrored, style]}>
+      <View style={[{ width }, onRight && styles.right]}>
+        {!continued && <ItemMarker marker={marker} look={lookOf(parents)} onRight={onRight} />}
+      </View>
       <View style={styles.content}>{children}</View>
     </View>
   );
 }
 
-function ItemMarker({ marker, look }: { marker: Marker; look: Look }) {
+function ItemMarker({ marker, look, onRight }: { marker: Marker; look: Look; onRight: boolean }) {
   const { fontScale } = useWindowDimensions();
   switch (marker.kind) {
     case "number":
-      return <Text style={[looks[look], styles.marker]}>{marker.number}.</Text>;
+      return (
+        <Text style={[looks[look], styles.marker]}>
+          {onRight ? `.${marker.number}` : `${marker.number}.`}
+        </Text>
+      );
     case "bullet":
       return (
         <Text aria-hidden style={[looks[look], styles.marker, styles.bullet]}>
@@ -67,8 +75,10 @@ function ItemMarker({ marker, look }: { marker: Marker; look: Look }) {
 
 const styles = StyleSheet.create(({ colors }) => ({
   item: { flexDirection: "row" },
+  mirrored: { flexDirection: "row-reverse" },
+  right: { alignItems: "flex-end" },
   content: { flex: 1 },
   marker: { color: colors.soft, fontVariant: ["tabular-nums"] },
-  bullet: { paddingLeft: 5 },
+  bullet: { paddingHorizontal: 5 },
   task: { justifyContent: "center" },
 }));

@@ -11,7 +11,7 @@ import { Icon, type Glyph } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 
-import { inLine } from "./in-line";
+import { inLine, useTallestInLine } from "./in-line";
 import { InlineLink } from "./links";
 import { usePicture, type PictureState } from "./use-picture";
 
@@ -55,7 +55,9 @@ type Missing = Exclude<PictureState, { status: "shown" }>;
 
 function explain(state: Missing): { glyph: Glyph; message: string } {
   if (state.status === "waiting") return { glyph: ImageDown, message: `Load from ${state.host}` };
-  if (state.status === "failed") return { glyph: ImageOff, message: "Open on GitHub" };
+  if (state.status === "failed") {
+    return { glyph: ImageOff, message: state.isLink ? "Open the link" : "Open on GitHub" };
+  }
   return { glyph: CloudOff, message: "Shows when online" };
 }
 
@@ -92,9 +94,10 @@ function Placeholder({ state, name, small }: { state: Missing; name: string; sma
 /** A badge or an icon among words. */
 export function InlinePicture({ picture }: { picture: Picture }) {
   const { name, state, frame } = usePicture(picture);
+  const tallest = useTallestInLine();
   const onPress = "onPress" in state ? state.onPress : undefined;
   if (state.status !== "shown") return <InlineLink onPress={onPress}>[{name}]</InlineLink>;
-  const width = Math.min(frame.width ?? Infinity, 32 * frame.aspectRatio, 240);
+  const width = Math.min(frame.width ?? Infinity, tallest * frame.aspectRatio, 240);
   return (
     <InlineText role="link" onPress={onPress}>
       <Image

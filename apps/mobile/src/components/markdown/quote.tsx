@@ -29,9 +29,15 @@ interface QuoteProps {
 export function Quote({ node, style, children }: QuoteProps) {
   const alert = node.alert && ALERTS[node.alert];
   return (
-    <View style={[styles.quote, style, { borderColor: colors[alert?.tone ?? "outline"] }]}>
+    <View
+      style={[
+        node.rtl ? styles.onRight : styles.onLeft,
+        style,
+        { borderColor: colors[alert?.tone ?? "outline"] },
+      ]}
+    >
       {alert && !node.continued && (
-        <View style={styles.title}>
+        <View style={[styles.title, node.rtl && styles.mirrored]}>
           <Icon glyph={alert.glyph} size={16} tone={alert.tone} />
           <Text variant="label" tone={alert.tone}>
             {alert.title}
@@ -44,6 +50,8 @@ export function Quote({ node, style, children }: QuoteProps) {
 }
 
 const styles = StyleSheet.create(({ space }) => ({
-  quote: { borderLeftWidth: 3, paddingLeft: 11 },
+  onLeft: { borderLeftWidth: 3, paddingLeft: 11 },
+  onRight: { borderRightWidth: 3, paddingRight: 11 },
+  mirrored: { flexDirection: "row-reverse" },
   title: { flexDirection: "row", alignItems: "center", gap: 6, marginBottom: space.xs },
 }));

@@ -8,8 +8,9 @@ import { CodeBlock } from "./code-block";
 import { Details } from "./details";
 import { ListItem } from "./list-item";
 import { Gallery } from "./picture";
-import { lookOf, Prose } from "./prose";
+import { Prose } from "./prose";
 import { Quote } from "./quote";
+import { QuotedMail } from "./quoted-mail";
 import { Cell, Row, Table } from "./table";
 
 /** `parents` starts with the nearest. */
@@ -26,7 +27,7 @@ function spaceAbove(node: Node, [parent]: Node[]) {
 }
 
 const prose: Rules["paragraph"] & Rules["heading"] = (node, _children, parents) => (
-  <Prose key={node.key} node={node} look={lookOf(parents)} style={spaceAbove(node, parents)} />
+  <Prose key={node.key} node={node} parents={parents} style={spaceAbove(node, parents)} />
 );
 
 const rules: Rules = {
@@ -52,15 +53,20 @@ const rules: Rules = {
     </View>
   ),
   item: (node, children, parents) => (
-    <ListItem key={node.key} node={node} look={lookOf(parents)} style={spaceAbove(node, parents)}>
+    <ListItem key={node.key} node={node} parents={parents} style={spaceAbove(node, parents)}>
       {children}
     </ListItem>
   ),
-  details: (node, children, parents) => (
-    <Details key={node.key} node={node} style={spaceAbove(node, parents)}>
-      {children}
-    </Details>
-  ),
+  details: (node, children, parents) =>
+    node.fold.isMail ? (
+      <QuotedMail key={node.key} node={node}>
+        {children}
+      </QuotedMail>
+    ) : (
+      <Details key={node.key} node={node} style={spaceAbove(node, parents)}>
+        {children}
+      </Details>
+    ),
   table: (node, children, parents) => (
     <Table key={node.key} node={node} style={spaceAbove(node, parents)}>
       {children}

@@ -1,4 +1,5 @@
 import type { Span } from "@issue-client/core/markdown/ast";
+import { shortCommitId } from "@issue-client/core/markdown/short-links";
 import { Fragment, use, type ReactNode } from "react";
 import { Text, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,8 +7,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { markedText, type Matches } from "@/components/ui/marked-text";
 
 import { Emoji } from "./emoji";
-import { BareUrl, Link, Mention, Reference } from "./links";
+import { Commit, Link, Mention } from "./links";
 import { InlinePicture } from "./picture";
+import { BareUrl, Reference } from "./references";
 import { MatchContext } from "./scope";
 
 /** A longer `<sub>` is small print, which has to wrap and so stays on the line. */
@@ -65,6 +67,14 @@ function contentOf({ text, offset, entity }: Span, matches: Matches): ReactNode 
       return <Mention login={entity.login}>{words}</Mention>;
     case "hash":
       return <Text style={styles.hash}>{words}</Text>;
+    case "commit":
+      return (
+        <Commit id={entity.id} repoName={entity.repoName}>
+          <Text style={isMarked ? styles.hash : styles.commit}>
+            {isMarked ? words : text.replace(entity.id, shortCommitId)}
+          </Text>
+        </Commit>
+      );
     case "emoji":
       return isMarked ? words : <Emoji shortcode={entity.shortcode} />;
     case "picture":
@@ -118,6 +128,7 @@ const styles = StyleSheet.create(({ colors, fonts, radius }) => ({
   verbatim: { fontFamily: fonts.mono, fontSize: 13 },
   // Small enough for its 40 digits to fit one line of a phone.
   hash: { fontFamily: fonts.mono, fontSize: 12 },
+  commit: { fontFamily: fonts.mono, fontSize: 14 },
   small: { fontSize: 13 },
   sub: { fontSize: 12 },
   sup: { fontSize: 12 },

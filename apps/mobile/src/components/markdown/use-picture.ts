@@ -14,7 +14,7 @@ import { useSyncState } from "@/hooks/use-sync-state";
 import { openExternal } from "@/lib/navigation";
 import { useSession } from "@/state/session";
 
-import { useFollow } from "./links";
+import { useFollow, useLinkTarget } from "./links";
 import { ScopeContext, textId, usePlace } from "./scope";
 
 /** GitHub's signed addresses last about five minutes. */
@@ -23,7 +23,7 @@ const SIGNATURE_LIFE = 4 * MINUTE;
 export type PictureState =
   | { status: "signing" | "offline" }
   | { status: "waiting"; host: string; onPress: () => void }
-  | { status: "failed"; onPress: () => void }
+  | { status: "failed"; isLink: boolean; onPress: () => void }
   | { status: "shown"; image: ImageProps; isLink: boolean; onPress: () => void };
 
 /** A private repository's upload is signed when it is shown, and the signature stays in memory. */
@@ -56,7 +56,7 @@ export function usePicture(picture: Picture) {
   const { signedUrl, signing } = useSignedUrl(source?.attachmentId, offline);
   const size = useSelector(() => memory.sizeOf(url));
   const allowed = useSelector(() => memory.isAllowed(textId(scope), host));
-  const follow = useFollow(picture.href === picture.src ? undefined : picture.href);
+  const follow = useFollow(useLinkTarget(picture.href === picture.src ? undefined : picture.href));
 
   // A new signature or a change of connection is a reason to try again.
   const attempt = `${signedUrl ?? url} ${offline}`;
@@ -69,14 +69,14 @@ export function usePicture(picture: Picture) {
   };
 
   const stateOf = (): PictureState => {
-    if (!source) return { status: "failed", onPress: openOnGitHub };
+    const isLink = follow !== undefined;
+    const failed = { status: "failed", isLink, onPress: follow ?? openOnGitHub } as const;
+    if (!source) return failed;
     if (!source.trusted && !allowed) {
       return { status: "waiting", host, onPress: () => memory.allow(textId(scope), host) };
     }
     if (signing) return { status: "signing" };
-    if (attempt === failedAttempt) {
-      return offline ? { status: "offline" } : { status: "failed", onPress: openOnGitHub };
-    }
+    if (attempt === failedAttempt) return offline && !isLink ? { status: "offline" } : failed;
     const file = {
       source: { uri: signedUrl ?? url, cacheKey: url },
       cachePolicy: signedUrl ? "memory" : "memory-disk",
@@ -90,7 +90,7 @@ export function usePicture(picture: Picture) {
         onLoad: (event) => memory.rememberSize(url, event.source),
         onError: () => setFailedAttempt(attempt),
       },
-      isLink: follow !== undefined,
+      isLink,
       onPress: follow ?? (() => viewPicture({ ...file, accessibilityLabel: name })),
     };
   };

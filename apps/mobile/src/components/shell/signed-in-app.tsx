@@ -6,6 +6,7 @@ import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { useEffect, useState } from "react";
 
 import { useDraftUpkeep } from "@/components/drafts/use-draft-upkeep";
+import { IssuePreview } from "@/components/markdown/issue-preview";
 import { InitialSyncScreen } from "@/components/sign-in/initial-sync-screen";
 import { UnderSheets } from "@/components/ui/sheet-stack";
 import { colors } from "@/constants/theme";
@@ -33,6 +34,7 @@ export function SignedInApp({ session }: { session: Session }) {
           <UnderSheets>
             <Routes />
           </UnderSheets>
+          <IssuePreview />
         </BottomSheetModalProvider>
       </QueryClientProvider>
     </SessionContext>
