@@ -1,6 +1,6 @@
 import { createHttpApi } from "../../packages/core/src/api/http-api.ts";
 import { createHttpTransport } from "../../packages/core/src/api/transport.ts";
-import { systemClock } from "../../packages/core/src/clock.ts";
+import { systemClock } from "../../packages/core/src/scheduling/clock.ts";
 import { createInMemoryBackend } from "../../packages/server/src/in-memory.ts";
 import { API_PATH } from "../../packages/stand-in/src/paths.ts";
 

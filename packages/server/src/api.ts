@@ -1,19 +1,17 @@
 import { ApiError } from "@issue-client/core/api/error";
 import { API_VERSION, type Health } from "@issue-client/core/contract/auth";
-import { factsRequestSchema } from "@issue-client/core/contract/facts";
 import type { EmojiEntry } from "@issue-client/core/contract/service";
 import { Hono, type Context } from "hono";
 import { bodyLimit } from "hono/body-limit";
 
-import { fetchFacts } from "./github/facts";
 import type { GitHubSettings } from "./github/settings";
 import { createStatusFeed } from "./github/status";
 import { readJson, Upstream } from "./github/upstream";
 import { authRoutes } from "./routes/auth";
 import { relay } from "./routes/conditional";
-import { restOf, type ApiEnv } from "./routes/context";
+import type { ApiEnv } from "./routes/context";
+import { detailRoutes } from "./routes/details";
 import { errorReply } from "./routes/errors";
-import { bodyOf } from "./routes/input";
 import { issueRoutes } from "./routes/issues";
 import { repositoryRoutes } from "./routes/repositories";
 import { viewerRoutes } from "./routes/viewer";
@@ -51,13 +49,11 @@ export function createApi(settingsFor: (c: Context) => GitHubSettings): Hono<Api
   api.route("/me", viewerRoutes);
   api.route("/repos", repositoryRoutes);
   api.route("/issues", issueRoutes);
+  api.route("/", detailRoutes);
   api.get("/health", (c) =>
     c.json<Health>({ mode: c.var.upstream.settings.mode, apiVersion: API_VERSION }),
   );
   api.get("/status", async (c) => c.json(await statusFeed(c.var.upstream)));
-  api.post("/facts", async (c) =>
-    c.json(await fetchFacts(restOf(c), await bodyOf(c, factsRequestSchema))),
-  );
   api.get("/emoji", (c) =>
     relay(c, "/emojis", {}, (reply): EmojiEntry[] =>
       Object.entries(readJson<Record<string, string>>(reply)).map(([shortcode, imageUrl]) => ({

@@ -73,7 +73,15 @@ test("tokens walk past the depth at which page numbers fail", async () => {
 });
 
 test("every list answers, and then costs no quota while it is unchanged", async () => {
-  const issues = [{ labels: ["bug"], comments: ["a", "b"], events: [{ event: "closed" }] }];
+  const issues = [
+    {
+      labels: ["bug"],
+      comments: ["a", "b"],
+      events: [{ event: "closed" }],
+      milestone: "1.0",
+      conversations: [{ comments: ["c"] }],
+    },
+  ];
   const { api, controls } = signedIn({ issues }, { teams: ["acme/core"] });
   const lists = [
     (options) => api.teams(options),
@@ -82,6 +90,9 @@ test("every list answers, and then costs no quota while it is unchanged", async 
     (options) => api.commentFeed(1, options),
     (options) => api.collaborators(1, options),
     (options) => api.labels(1, options),
+    (options) => api.milestones(1, options),
+    (options) => api.lineCommentFeed(1, options),
+    (options) => api.lineComments(ref, options),
     (options) => api.comments(ref, options),
     (options) => api.events(ref, options),
     (options) => api.emoji(options),
@@ -114,7 +125,7 @@ test("a rename changes nothing; a transfer and a deletion are told apart", async
   expect(await Promise.all([1, 2, 3].map((number) => api.issue({ repoId: 1, number })))).toEqual([
     { status: "found", issue: expect.objectContaining(ref) },
     { status: "transferred", repoName: "acme/viewed", number: 2 },
-    { status: "deleted" },
+    { status: "deleted", reason: "deleted" },
   ]);
 });
 

@@ -1,10 +1,15 @@
 import { validate } from "@octokit/graphql-schema";
 import { expect, test } from "vitest";
 
-import { factsQuery } from "../src/github/facts-query";
+import { detailsQuery, factsQuery, TIMELINE_QUERY } from "../src/graphql/queries";
 
-test.each([true, false])("the facts query fits GitHub's schema (projects: %s)", (withProjects) => {
-  const query = factsQuery(withProjects);
-  expect(validate(query)).toEqual([]);
-  expect(query.includes("project")).toBe(withProjects);
+test.each([true, false])("the batch queries fit GitHub's schema (projects: %s)", (withProjects) => {
+  for (const query of [factsQuery(withProjects), detailsQuery(withProjects)]) {
+    expect(validate(query)).toEqual([]);
+    expect(query.includes("project")).toBe(withProjects);
+  }
+});
+
+test("the query for earlier pages fits it too", () => {
+  expect(validate(TIMELINE_QUERY)).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { json, NOW, scriptedGitHub } from "./support/scripted-github";
 const request = { nodeIds: ["A", "B"], withProjects: true };
 const nodes = (...items) => ({ nodes: items });
 const link = (number) => ({ number, repository: { nameWithOwner: "acme/tool" } });
-const pull = (fields) => ({ __typename: "PullRequest", id: "A", ...fields });
+const pull = (fields) => ({ __typename: "PullRequest", id: "A", ...link(9), ...fields });
 const review = (state, login = "ada", __typename = "User") => ({
   state,
   author: { __typename, login },
@@ -22,6 +22,10 @@ test("a pull request's facts", async () => {
       baseRefName: "main",
       reviewDecision: "REVIEW_REQUIRED",
       latestReviews: nodes(review("COMMENTED", "helper", "Bot"), { author: null }),
+      latestOpinionatedReviews: nodes(
+        review("APPROVED", "helper", "Bot"),
+        review("CHANGES_REQUESTED"),
+      ),
       reviewRequests: nodes(
         { requestedReviewer: { __typename: "User", login: "bo" } },
         { requestedReviewer: { __typename: "Team", combinedSlug: "acme/core" } },
@@ -32,10 +36,22 @@ test("a pull request's facts", async () => {
       commits: nodes({ commit: { oid: "abc" } }),
       mergeCommit: { oid: "def" },
       timelineItems: nodes(
-        { createdAt: "2026-01-01T00:00:00Z", actor: { __typename: "User", login: "bo" } },
-        { createdAt: "2026-01-02T00:00:00Z", actor: null },
-        { createdAt: "2026-01-03T00:00:00Z", actor: { __typename: "Bot", login: "helper" } },
-        { createdAt: "2026-01-04T00:00:00Z", actor: { __typename: "Bot", login: "helper" } },
+        {
+          __typename: "LabeledEvent",
+          createdAt: "2026-01-01T00:00:00Z",
+          actor: { __typename: "User", login: "bo" },
+        },
+        { __typename: "LabeledEvent", createdAt: "2026-01-02T00:00:00Z", actor: null },
+        {
+          __typename: "LabeledEvent",
+          createdAt: "2026-01-03T00:00:00Z",
+          actor: { __typename: "Bot", login: "helper" },
+        },
+        {
+          __typename: "LabeledEvent",
+          createdAt: "2026-01-04T00:00:00Z",
+          actor: { __typename: "Bot", login: "helper" },
+        },
       ),
     }),
   );
@@ -48,10 +64,13 @@ test("a pull request's facts", async () => {
     headBranch: "fix",
     baseBranch: "main",
     review: "required",
-    reviewedBy: ["helper[bot]"],
+    reviewedBy: ["helper[bot]", "ada"],
+    approvedBy: ["helper[bot]"],
+    changesRequestedBy: ["ada"],
     requestedUsers: ["bo"],
     requestedTeams: ["acme/core"],
     checkStatus: "failure",
+    hasChecks: true,
     queued: true,
     commitIds: ["abc", "def"],
     lastChanges: [
@@ -75,10 +94,11 @@ test.each([
   [["APPROVED", "COMMENTED"], "approved"],
   [["APPROVED", "CHANGES_REQUESTED"], "changes_requested"],
 ])("where no review is required, %j is %s", async (states, expected) => {
-  const latestReviews = nodes(...states.map((state) => review(state)));
-  expect(await factsOf(pull({ reviewDecision: null, latestReviews }))).toMatchObject({
+  const latestOpinionatedReviews = nodes(...states.map((state) => review(state)));
+  expect(await factsOf(pull({ reviewDecision: null, latestOpinionatedReviews }))).toMatchObject({
     review: expected,
     checkStatus: "pending",
+    hasChecks: false,
   });
 });
 
@@ -98,6 +118,9 @@ test("without the scope for projects the other facts still come", async () => {
 
 test.each([
   [{ errors: [{ type: "RATE_LIMITED" }] }, { code: "rate_limited", retryAfter: 30 }],
+  [{ errors: [{ message: "You have exceeded a secondary rate limit" }] }, { code: "rate_limited" }],
+  [{ message: "You have exceeded a secondary rate limit" }, { code: "rate_limited" }],
+  [{ data: nodes(null), errors: [{ type: "RESOURCE_LIMITS_EXCEEDED" }] }, { code: "timeout" }],
   [{ errors: [{ type: "INSUFFICIENT_SCOPES" }] }, { code: "forbidden" }],
   [{ data: null, errors: [{ message: "Timeout" }] }, { code: "upstream" }],
   [{ data: nodes(pull(), null), errors: [{ type: "INTERNAL" }] }, { code: "upstream" }],

@@ -72,6 +72,7 @@ test("ETags go both ways, and a 304 stays one", async () => {
     "cache-control": "no-store",
     "content-type": "application/json",
     "x-github-time": String(NOW / 1000),
+    "x-github-response-time": "0",
   });
   const second = await call("/repos/1/labels", { headers: { "if-none-match": 'W/"a"' } });
   expect([second.status, await second.text()]).toEqual([304, ""]);

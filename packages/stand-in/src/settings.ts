@@ -1,4 +1,4 @@
-import { HOUR } from "./time";
+import { HOUR, SECOND } from "./time";
 
 export const DEFAULT_SETTINGS = {
   /** Milliseconds before each reply. */
@@ -8,6 +8,10 @@ export const DEFAULT_SETTINGS = {
   /** A read costs one point and a write five. */
   pointsPerMinute: 900,
   creationsPerMinute: 80,
+  /** The sum of a minute's response times, of which GraphQL may take two thirds. */
+  responseTimePerMinute: 90 * SECOND,
+  /** Milliseconds that a GraphQL query takes for each item, beside the latency. It ends at 10 s. */
+  queryTimePerItem: 0,
   concurrencyLimit: 100,
   /** GitHub refuses with either status. */
   limitStatus: 403 as 403 | 429,
@@ -15,6 +19,8 @@ export const DEFAULT_SETTINGS = {
   pollInterval: 1,
   /** Milliseconds; null for an app that opted out of expiring tokens. */
   tokenLifetime: (8 * HOUR) as number | null,
+  /** Milliseconds in which a new token answers 401; up to 3,000 on GitHub. */
+  newTokenDelay: 0,
   /** What the user grants, when it is less than the app asked for. */
   grantedScopes: null as string[] | null,
   deviceFlowEnabled: true,
@@ -30,6 +36,8 @@ export const DEFAULT_SETTINGS = {
   sinceInclusive: true,
   /** Milliseconds until a new comment moves its issue's `updated_at`; about 2,000 on GitHub. */
   commentLag: 0,
+  /** Milliseconds in which a repository's lists and feeds leave out an item that has changed. */
+  listLag: 0,
 };
 
 export type Settings = typeof DEFAULT_SETTINGS;

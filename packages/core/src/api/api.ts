@@ -1,19 +1,41 @@
 import type { DeviceCode, Grant, Health, PollResult, Viewer } from "../contract/auth";
+import type { DetailsPage, TimelinePage, TimelineRequest } from "../contract/details";
 import type { FactsRequest, IssueFacts } from "../contract/facts";
-import type { Comment, Issue, IssueEvent, IssueRef, Label, Person } from "../contract/issue";
+import type {
+  Comment,
+  Issue,
+  IssueEvent,
+  IssueRef,
+  Label,
+  Person,
+  PostKind,
+} from "../contract/issue";
 import type { Attachments, IssueLookup, Page, RepositoryPage } from "../contract/replies";
-import type { Readme } from "../contract/repository";
+import type { Milestone, Readme } from "../contract/repository";
+import type { LineComment } from "../contract/review";
 import type { EmojiEntry, StatusSnapshot } from "../contract/service";
 import type { IssuePatch, NewComment, NewIssue } from "../contract/writes";
 
 export interface ListOptions {
   page?: string;
+  /** From 1 to 100, which is the default. It may differ from one page of a list to the next. */
+  pageSize?: number;
   /** The ETag of an earlier reply to the same request. */
   etag?: string;
 }
 
 export interface FeedOptions extends ListOptions {
   since?: string;
+}
+
+export interface IssueListOptions extends FeedOptions {
+  /** `all` unless given. */
+  state?: "all" | "open";
+}
+
+export interface PostFeedOptions extends FeedOptions {
+  /** By the time of the last update; `oldest` first unless given. */
+  order?: "oldest" | "newest";
 }
 
 export interface Conditional<Data> {
@@ -43,25 +65,38 @@ export interface Api {
   /** GET /repos */
   repositories(options?: ListOptions): Promise<Conditional<RepositoryPage>>;
   /** GET /repos/:id/issues, most recently updated first. */
-  issues(repoId: number, options?: FeedOptions): Promise<Conditional<Page<Issue>>>;
-  /** GET /repos/:id/comments, least recently updated first. */
-  commentFeed(repoId: number, options?: FeedOptions): Promise<Conditional<Page<Comment>>>;
+  issues(repoId: number, options?: IssueListOptions): Promise<Conditional<Page<Issue>>>;
+  /** GET /repos/:id/comments */
+  commentFeed(repoId: number, options?: PostFeedOptions): Promise<Conditional<Page<Comment>>>;
+  /** GET /repos/:id/line-comments */
+  lineCommentFeed(
+    repoId: number,
+    options?: PostFeedOptions,
+  ): Promise<Conditional<Page<LineComment>>>;
   /** GET /repos/:id/collaborators: the assignable users, whom anyone with read access may list. */
   collaborators(repoId: number, options?: ListOptions): Promise<Conditional<Page<Person>>>;
   /** GET /repos/:id/labels */
   labels(repoId: number, options?: ListOptions): Promise<Conditional<Page<Label>>>;
+  /** GET /repos/:id/milestones, closed ones included. */
+  milestones(repoId: number, options?: ListOptions): Promise<Conditional<Page<Milestone>>>;
   /** GET /repos/:id/readme; `not_found` when there is none. */
   readme(repoId: number): Promise<Readme>;
   /** GET /issues/:id */
   issue(ref: IssueRef): Promise<IssueLookup>;
   /** GET /issues/:id/comments, oldest first. */
   comments(ref: IssueRef, options?: FeedOptions): Promise<Conditional<Page<Comment>>>;
+  /** GET /issues/:id/line-comments, oldest first. Only a pull request has them. */
+  lineComments(ref: IssueRef, options?: ListOptions): Promise<Conditional<Page<LineComment>>>;
   /** GET /issues/:id/events, oldest first. */
   events(ref: IssueRef, options?: ListOptions): Promise<Conditional<Page<IssueEvent>>>;
-  /** GET /issues/:id/attachments?comment=, for the body or for one comment. */
-  attachments(ref: IssueRef, commentId?: number): Promise<Attachments>;
+  /** GET /issues/:id/attachments?comment=&kind=, for the body or for one post. */
+  attachments(ref: IssueRef, postId?: number, kind?: PostKind): Promise<Attachments>;
   /** POST /facts. Items that GitHub no longer knows are left out. */
   facts(request: FactsRequest): Promise<IssueFacts[]>;
+  /** POST /details: facts, related items and the latest page of each timeline. See `readDetails`. */
+  details(request: FactsRequest): Promise<DetailsPage[]>;
+  /** POST /timeline: an earlier page, or null when GitHub no longer knows the item. */
+  timeline(request: TimelineRequest): Promise<TimelinePage | null>;
   /** POST /issues */
   createIssue(issue: NewIssue): Promise<Issue>;
   /** POST /issues/:id/comments */

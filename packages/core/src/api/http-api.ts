@@ -7,6 +7,7 @@ import {
   pollResultSchema,
   viewerSchema,
 } from "../contract/auth";
+import { detailsPageSchema, timelinePageSchema } from "../contract/details";
 import { issueFactsSchema } from "../contract/facts";
 import {
   commentSchema,
@@ -22,19 +23,24 @@ import {
   pageSchema,
   repositoryPageSchema,
 } from "../contract/replies";
-import { readmeSchema } from "../contract/repository";
+import { milestoneSchema, readmeSchema } from "../contract/repository";
+import { lineCommentSchema } from "../contract/review";
 import { emojiEntrySchema, statusSnapshotSchema } from "../contract/service";
-import type { Api, Conditional, FeedOptions } from "./api";
+import type { Api, Conditional, IssueListOptions, PostFeedOptions } from "./api";
 import { ApiError } from "./error";
 import { errorOf, type Call, type Reply, type Transport } from "./transport";
 
 const teamPage = pageSchema(z.string());
 const issuePage = pageSchema(issueSchema);
 const commentPage = pageSchema(commentSchema);
+const lineCommentPage = pageSchema(lineCommentSchema);
+const milestonePage = pageSchema(milestoneSchema);
 const personPage = pageSchema(personSchema);
 const labelPage = pageSchema(labelSchema);
 const eventPage = pageSchema(issueEventSchema);
 const factsList = z.array(issueFactsSchema);
+const detailsList = z.array(detailsPageSchema);
+const timelinePageOrNull = timelinePageSchema.nullable();
 const emojiList = z.array(emojiEntrySchema);
 
 /** The token, the queue and the timeout are all the transport's business. */
@@ -51,9 +57,9 @@ export function createHttpApi(transport: Transport): Api {
   async function list<Data>(
     schema: z.ZodType<Data>,
     path: string,
-    { since, page, etag }: FeedOptions = {},
+    { etag, ...query }: IssueListOptions & PostFeedOptions = {},
   ): Promise<Conditional<Data>> {
-    const reply = await send({ ...get(path), query: { since, page }, etag });
+    const reply = await send({ ...get(path), query, etag });
     if (reply.serverTime === null) throw unexpectedReply();
     return reply.status === 304
       ? { data: null, etag: etag ?? null, serverTime: reply.serverTime }
@@ -73,18 +79,25 @@ export function createHttpApi(transport: Transport): Api {
     repositories: (options) => list(repositoryPageSchema, "/repos", options),
     issues: (repoId, options) => list(issuePage, `/repos/${repoId}/issues`, options),
     commentFeed: (repoId, options) => list(commentPage, `/repos/${repoId}/comments`, options),
+    lineCommentFeed: (repoId, options) =>
+      list(lineCommentPage, `/repos/${repoId}/line-comments`, options),
     collaborators: (repoId, options) => list(personPage, `/repos/${repoId}/collaborators`, options),
     labels: (repoId, options) => list(labelPage, `/repos/${repoId}/labels`, options),
+    milestones: (repoId, options) => list(milestonePage, `/repos/${repoId}/milestones`, options),
     readme: (repoId) => ask(readmeSchema, get(`/repos/${repoId}/readme`)),
     issue: (ref) => ask(issueLookupSchema, get(`/issues/${issueKey(ref)}`)),
     comments: (ref, options) => list(commentPage, `/issues/${issueKey(ref)}/comments`, options),
+    lineComments: (ref, options) =>
+      list(lineCommentPage, `/issues/${issueKey(ref)}/line-comments`, options),
     events: (ref, options) => list(eventPage, `/issues/${issueKey(ref)}/events`, options),
-    attachments: (ref, comment) =>
+    attachments: (ref, comment, kind) =>
       ask(attachmentsSchema, {
         ...get(`/issues/${issueKey(ref)}/attachments`),
-        query: { comment },
+        query: { comment, kind },
       }),
-    facts: (request) => ask(factsList, { ...post("/facts", request), resource: "graphql" }),
+    facts: (request) => ask(factsList, graphql(post("/facts", request))),
+    details: (request) => ask(detailsList, graphql(post("/details", request))),
+    timeline: (request) => ask(timelinePageOrNull, graphql(post("/timeline", request))),
     createIssue: (issue) => ask(issueSchema, post("/issues", issue)),
     createComment: (ref, comment) =>
       ask(commentSchema, post(`/issues/${issueKey(ref)}/comments`, comment)),
@@ -97,6 +110,7 @@ export function createHttpApi(transport: Transport): Api {
 
 const get = (path: string): Call => ({ method: "GET", path, resource: "core" });
 const post = (path: string, body?: unknown): Call => ({ ...get(path), method: "POST", body });
+const graphql = (call: Call): Call => ({ ...call, resource: "graphql" });
 const unmetered = (call: Call): Call => ({ ...call, resource: null });
 
 function check<Data>(schema: z.ZodType<Data>, reply: Reply): Data {

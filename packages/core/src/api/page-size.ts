@@ -1,2 +1,2 @@
-/** GitHub's largest page, which the backend always asks for. */
+/** GitHub's largest page, which the backend asks for unless told otherwise. */
 export const PAGE_SIZE = 100;

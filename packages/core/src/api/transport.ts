@@ -39,6 +39,8 @@ export interface Reply {
   etag: string | null;
   /** GitHub's clock in epoch milliseconds; null when GitHub was not asked. */
   serverTime: number | null;
+  /** Milliseconds that GitHub took, as the backend measured them; 0 when it was not asked. */
+  responseTime: number;
   quota: Quota | null;
 }
 
@@ -116,6 +118,7 @@ function readReply(status: number, headers: Headers, text: string): Reply {
     json: tryJson(text),
     etag: headers.get("etag"),
     serverTime: Number.isNaN(serverTime) ? null : serverTime,
+    responseTime: figure(REPLY_HEADERS.responseTime) || 0,
     quota: Object.values(quota).some(Number.isNaN) ? null : quota,
   };
 }

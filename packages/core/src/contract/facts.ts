@@ -17,10 +17,15 @@ export const issueFactsSchema = z.object({
   baseBranch: z.string().nullable(),
   review: z.enum(["none", "required", "approved", "changes_requested"]).nullable(),
   reviewedBy: z.array(z.string()),
+  /** Each reviewer's standing verdict, which a later comment of theirs does not undo. */
+  approvedBy: z.array(z.string()),
+  changesRequestedBy: z.array(z.string()),
   requestedUsers: z.array(z.string()),
   /** Each as `ORG/TEAM`. */
   requestedTeams: z.array(z.string()),
   checkStatus: z.enum(["pending", "success", "failure"]).nullable(),
+  /** With no check at all, `checkStatus` is `pending`, as in GitHub's search. */
+  hasChecks: z.boolean(),
   queued: z.boolean(),
   commitIds: z.array(z.string()),
   /**
@@ -34,8 +39,10 @@ export type IssueFacts = z.infer<typeof issueFactsSchema>;
 export const mayReadProjects = (scopes: string[]): boolean =>
   scopes.includes("read:project") || scopes.includes("project");
 
+export const nodeIdSchema = z.string().min(1).max(200);
+
 export const factsRequestSchema = z.object({
-  nodeIds: z.array(z.string().min(1).max(200)).min(1).max(FACTS_BATCH_LIMIT),
+  nodeIds: z.array(nodeIdSchema).min(1).max(FACTS_BATCH_LIMIT),
   /** Asking without the `read:project` scope would fail the whole query. */
   withProjects: z.boolean(),
 });

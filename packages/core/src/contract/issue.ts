@@ -3,6 +3,9 @@ import { z } from "zod";
 /** GitHub's name for the author of something whose account was deleted. */
 export const GHOST_LOGIN = "ghost";
 
+/** An app's account. Copilot is the one that GitHub shows without the suffix. */
+export const isBot = (login: string): boolean => login.endsWith("[bot]") || login === "Copilot";
+
 export const personSchema = z.object({ login: z.string(), avatarUrl: z.string().nullable() });
 export type Person = z.infer<typeof personSchema>;
 
@@ -81,6 +84,11 @@ export const commentSchema = z.object({
 });
 export type Comment = z.infer<typeof commentSchema>;
 
+/** Each kind of post has ids of its own, which may equal those of another kind. */
+export const POST_KINDS = ["comment", "review", "line-comment"] as const;
+export type PostKind = (typeof POST_KINDS)[number];
+
+/** Named as in GitHub's REST API, where it has a name for them. */
 export const ISSUE_EVENT_KINDS = [
   "closed",
   "reopened",
@@ -96,10 +104,34 @@ export const ISSUE_EVENT_KINDS = [
   "unlocked",
   "referenced",
   "cross-referenced",
+  "review_requested",
+  "review_request_removed",
+  "review_dismissed",
+  "ready_for_review",
+  "convert_to_draft",
+  "committed",
+  "head_ref_force_pushed",
+  "marked_as_duplicate",
+  "unmarked_as_duplicate",
+  // The two above, as the original's thread shows them.
+  "duplicate_added",
+  "duplicate_removed",
+  "transferred",
+  "connected",
+  "disconnected",
+  "sub_issue_added",
+  "sub_issue_removed",
+  "parent_issue_added",
+  "parent_issue_removed",
+  "blocked_by_added",
+  "blocked_by_removed",
+  "blocking_added",
+  "blocking_removed",
 ] as const;
 
 export const issueEventSchema = z.object({
   kind: z.enum(ISSUE_EVENT_KINDS),
+  /** For a commit by someone without an account, the author's name in Git. */
   actorLogin: z.string(),
   createdAt: z.string(),
   label: labelSchema.optional(),
@@ -109,6 +141,13 @@ export const issueEventSchema = z.object({
   /** A close or lock reason. */
   reason: z.string().optional(),
   commitId: z.string().optional(),
+  /** A commit's first line, or why a review was dismissed. */
+  message: z.string().optional(),
+  /** Whose review was requested or dismissed: a login, or `ORG/TEAM`. */
+  reviewer: z.string().optional(),
+  /** Where the item was transferred from, or where the commit is if not in its own repository. */
+  repoName: z.string().optional(),
+  /** The other item that the event is about. Absent when the user may not see it. */
   source: issueLinkSchema.extend({ title: z.string() }).optional(),
 });
 export type IssueEvent = z.infer<typeof issueEventSchema>;

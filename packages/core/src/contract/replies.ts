@@ -15,12 +15,19 @@ export const pageSchema = <Item extends z.ZodType>(item: Item) =>
 export const repositoryPageSchema = pageSchema(repositorySchema).extend({
   /** GitHub left out organisations that need single sign-on. */
   partial: z.boolean(),
+  /** How many issues and pull requests are open, by repository id. */
+  openCounts: z.record(z.string(), z.number()),
 });
 export type RepositoryPage = z.infer<typeof repositoryPageSchema>;
 
+/** `moved` is a transfer to a place that GitHub does not name, or that the user may not see. */
+const goneReasonSchema = z.enum(["deleted", "moved", "issues_off", "unknown"]);
+export type GoneReason = z.infer<typeof goneReasonSchema>;
+
 export const issueLookupSchema = z.discriminatedUnion("status", [
   z.object({ status: z.literal("found"), issue: issueSchema }),
-  z.object({ status: z.literal("deleted") }),
+  /** It has left the repository, with no address to follow. */
+  z.object({ status: z.literal("deleted"), reason: goneReasonSchema }),
   z.object({ status: z.literal("transferred"), repoName: z.string(), number: z.number() }),
 ]);
 export type IssueLookup = z.infer<typeof issueLookupSchema>;
@@ -70,4 +77,6 @@ export const REPLY_HEADERS = {
   resource: "x-ratelimit-resource",
   /** GitHub's clock as it answered, in epoch seconds. */
   serverTime: "x-github-time",
+  /** Milliseconds that the backend waited for GitHub, which limits their sum in a minute. */
+  responseTime: "x-github-response-time",
 } as const;

@@ -16,6 +16,19 @@ export const repositorySchema = z.object({
 });
 export type Repository = z.infer<typeof repositorySchema>;
 
+/** An issue names its milestone by title, which is unique within the repository. */
+export const milestoneSchema = z.object({
+  number: z.number(),
+  title: z.string(),
+  state: z.enum(["open", "closed"]),
+  /** A day, as `2027-01-31`. */
+  dueOn: z.string().nullable(),
+  /** Issues and pull requests together, as is `closedCount`. */
+  openCount: z.number(),
+  closedCount: z.number(),
+});
+export type Milestone = z.infer<typeof milestoneSchema>;
+
 export const readmeSchema = z.object({
   /** Where the file lies in the repository; its extension says whether it is Markdown. */
   path: z.string(),

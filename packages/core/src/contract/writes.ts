@@ -30,6 +30,8 @@ export type NewComment = z.infer<typeof newCommentSchema>;
 
 export const issuePatchSchema = z.object({
   state: z.enum(["open", "closed"]).optional(),
+  /** Counts only while an issue is being closed. Pull requests have none. */
+  stateReason: z.enum(["completed", "not_planned"]).optional(),
   labels: names.optional(),
   assignees: names.optional(),
 });

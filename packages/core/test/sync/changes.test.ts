@@ -56,7 +56,7 @@ describe("the issue cursor", () => {
   test("misses nothing that changes during a long walk", async () => {
     const app = createHarness({ repos: [repository("acme/a", { issues: 300, comments: 0 })] });
     await app.signIn();
-    app.github.configure({ latency: 10 * SECOND });
+    app.github.configure({ latency: 10 * SECOND, responseTimePerMinute: Infinity });
     app.github.before({ match: "/issues?", skip: 1, times: 1 }, () => {
       app.github.editIssue(1, 5, { title: "Jumped ahead" });
       app.github.editIssue(1, 300, { title: "Was stored already" });
@@ -268,7 +268,7 @@ describe("opening a thread", () => {
     const app = await idle();
     app.github.deleteIssue(1, 1);
     app.github.transferIssue(1, 2, 2);
-    expect(await refresh(app, 1)).toEqual({ status: "deleted" });
+    expect(await refresh(app, 1)).toEqual({ status: "deleted", reason: "deleted" });
     expect(await refresh(app, 2)).toEqual({
       status: "transferred",
       to: { repoName: "acme/r001", number: 4 },

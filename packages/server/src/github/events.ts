@@ -1,7 +1,25 @@
-import { GHOST_LOGIN, ISSUE_EVENT_KINDS, type IssueEvent } from "@issue-client/core/contract/issue";
+import { GHOST_LOGIN, type IssueEvent } from "@issue-client/core/contract/issue";
 
 import { toIssueLink, toLabel } from "./issues";
 import type { Schema } from "./rest";
+
+/** An app that reads events from REST knows only these, and would refuse a page with any other. */
+const KINDS: IssueEvent["kind"][] = [
+  "closed",
+  "reopened",
+  "merged",
+  "labeled",
+  "unlabeled",
+  "assigned",
+  "unassigned",
+  "milestoned",
+  "demilestoned",
+  "renamed",
+  "locked",
+  "unlocked",
+  "referenced",
+  "cross-referenced",
+];
 
 /** The fields that we read, across the three dozen shapes of a timeline entry. */
 export interface TimelineEntry {
@@ -20,7 +38,7 @@ export interface TimelineEntry {
 
 /** One event, or none for a kind that the app does not show. */
 export function toEvents(entry: TimelineEntry): IssueEvent[] {
-  const kind = ISSUE_EVENT_KINDS.find((known) => known === entry.event);
+  const kind = KINDS.find((known) => known === entry.event);
   const source = entry.source?.issue;
   if (kind === undefined || (kind === "cross-referenced" && !source)) return [];
   return [

@@ -16,7 +16,7 @@ import { unexpectedReply } from "./upstream";
 /** The colour that GitHub gives a label made without one. */
 const DEFAULT_LABEL_COLOR = "ededed";
 
-const stateReasonSchema = issueSchema.shape.stateReason.catch(null);
+export const stateReasonSchema = issueSchema.shape.stateReason.catch(null);
 
 export function toPerson(user: Schema<"simple-user">): Person {
   return { login: user.login, avatarUrl: user.avatar_url || null };
@@ -27,9 +27,9 @@ export function toLabel(label: string | { name?: string; color?: string | null }
   return { name, color: color && /^[\da-f]{6}$/i.test(color) ? color : DEFAULT_LABEL_COLOR };
 }
 
-/** Reads an API address of the form `…/repos/OWNER/NAME/issues/NUMBER`. */
+/** Reads an API address of the form `…/repos/OWNER/NAME/issues/NUMBER`, or `…/pulls/NUMBER`. */
 export function toIssueLink(apiUrl: string): IssueLink {
-  const [, repoName, number] = apiUrl.match(/\/([^/]+\/[^/]+)\/issues\/(\d+)$/) ?? [];
+  const [, repoName, number] = apiUrl.match(/\/([^/]+\/[^/]+)\/(?:issues|pulls)\/(\d+)$/) ?? [];
   if (repoName === undefined) throw unexpectedReply();
   return { repoName, number: Number(number) };
 }
@@ -40,7 +40,9 @@ function toReactions(rollup: Schema<"reaction-rollup"> | undefined): Reactions {
   return reactions;
 }
 
-function toAuthored(item: Schema<"issue"> | Schema<"issue-comment">) {
+export function toAuthored(
+  item: Schema<"issue" | "issue-comment" | "pull-request-review-comment">,
+) {
   return {
     id: Number(item.id),
     authorLogin: item.user?.login ?? GHOST_LOGIN,

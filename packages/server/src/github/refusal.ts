@@ -1,5 +1,5 @@
 import { ApiError } from "@issue-client/core/api/error";
-import type { ErrorReply } from "@issue-client/core/contract/replies";
+import type { ErrorReply, GoneReason } from "@issue-client/core/contract/replies";
 import { z } from "zod";
 
 import { readJson, type UpstreamReply } from "./upstream";
@@ -8,7 +8,9 @@ type Refusal = ErrorReply["error"];
 
 /** GitHub's advice for a secondary limit that names no wait. */
 const DEFAULT_WAIT_SECONDS = 60;
-const THROTTLED = /rate limit|abuse detection|submitted too quickly|login attempts exceeded/i;
+export const THROTTLED =
+  /rate limit|abuse detection|submitted too quickly|login attempts exceeded/i;
+const NAMES_VERSION = /api.version/i;
 
 const errorBodySchema = z.object({
   message: z.string(),
@@ -61,20 +63,34 @@ function forbidden(reply: UpstreamReply, said: string): Refusal {
   return { code: "forbidden", message: `No permission (GitHub: ${said})` };
 }
 
-const RETIRED_VERSION: Refusal = {
+export const RETIRED_VERSION: Refusal = {
   code: "misconfigured",
   message: "GitHub no longer accepts this server's API version. The server needs an update.",
 };
 
-export const ISSUE_DELETED = "This issue was deleted.";
+const GONE_MESSAGES: Record<GoneReason, string> = {
+  deleted: "This issue was deleted.",
+  moved: "This issue moved to another repository.",
+  issues_off: "Issues are turned off in this repository.",
+  unknown: "GitHub no longer has this.",
+};
 
-/** A retired API version answers 410 too, so only GitHub's own words count as a deletion. */
-function gone(said: string): Refusal {
-  if (/\bdeleted\b/i.test(said)) return { code: "gone", message: ISSUE_DELETED };
-  if (/\bdisabled\b/i.test(said)) {
-    return { code: "gone", message: "Issues are turned off in this repository." };
+export class GoneError extends ApiError {
+  readonly reason: GoneReason;
+
+  constructor(reason: GoneReason) {
+    super({ code: "gone", message: GONE_MESSAGES[reason] });
+    this.reason = reason;
   }
-  return RETIRED_VERSION;
+}
+
+export const isGone = (error: unknown, reason: GoneReason): boolean =>
+  error instanceof GoneError && error.reason === reason;
+
+function gone(said: string): ApiError {
+  if (/\bdeleted\b/i.test(said)) return new GoneError("deleted");
+  if (/\bdisabled\b/i.test(said)) return new GoneError("issues_off");
+  return NAMES_VERSION.test(said) ? new ApiError(RETIRED_VERSION) : new GoneError("unknown");
 }
 
 function classify(reply: UpstreamReply): Refusal {
@@ -87,8 +103,6 @@ function classify(reply: UpstreamReply): Refusal {
       return forbidden(reply, said);
     case 404:
       return { code: "not_found", message: "GitHub has no such item, or you may not see it." };
-    case 410:
-      return gone(said);
     case 413:
       return { code: "too_large", message: "This is more than GitHub accepts." };
     case 429:
@@ -96,7 +110,7 @@ function classify(reply: UpstreamReply): Refusal {
     case 400:
     case 422:
       if (THROTTLED.test(said)) return rateLimited(reply);
-      if (/api.version/i.test(said)) return RETIRED_VERSION;
+      if (NAMES_VERSION.test(said)) return RETIRED_VERSION;
       return { code: "invalid", message: `GitHub refused this (${said})`, field };
     default:
       return { code: "upstream", message: `GitHub failed with status ${reply.status}.` };
@@ -105,5 +119,5 @@ function classify(reply: UpstreamReply): Refusal {
 
 /** The error that an unsuccessful reply of GitHub stands for. */
 export function refusalOf(reply: UpstreamReply): ApiError {
-  return new ApiError(classify(reply));
+  return reply.status === 410 ? gone(explanationOf(reply).said) : new ApiError(classify(reply));
 }

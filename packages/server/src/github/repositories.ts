@@ -1,4 +1,8 @@
-import { repositorySchema, type Repository } from "@issue-client/core/contract/repository";
+import {
+  repositorySchema,
+  type Milestone,
+  type Repository,
+} from "@issue-client/core/contract/repository";
 
 import type { Schema } from "./rest";
 
@@ -17,5 +21,17 @@ export function toRepository(repository: Schema<"repository">): Repository {
     canPush: repository.permissions?.push ?? false,
     pushedAt: repository.pushed_at,
     htmlUrl: repository.html_url,
+  };
+}
+
+export function toMilestone(milestone: Schema<"milestone">): Milestone {
+  return {
+    number: milestone.number,
+    title: milestone.title,
+    state: milestone.state,
+    // The form takes a day, and the API adds an hour that nobody chose.
+    dueOn: milestone.due_on?.slice(0, 10) ?? null,
+    openCount: milestone.open_issues,
+    closedCount: milestone.closed_issues,
   };
 }

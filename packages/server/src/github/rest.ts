@@ -1,7 +1,7 @@
 import { ApiError } from "@issue-client/core/api/error";
 import type { components } from "@octokit/openapi-types";
 
-import { refusalOf } from "./refusal";
+import { GoneError, isGone, refusalOf, RETIRED_VERSION } from "./refusal";
 import {
   readJson,
   unexpectedReply,
@@ -19,6 +19,7 @@ export const API_HEADERS = {
 
 const REDIRECT_STATUSES = new Set([301, 302, 307, 308]);
 const REDIRECT_LIMIT = 3;
+const NEVER_GONE = "/user";
 
 export interface RestRequest extends UpstreamRequest {
   query?: Record<string, string>;
@@ -27,15 +28,20 @@ export interface RestRequest extends UpstreamRequest {
    * means a transfer. Following it would read or write an issue other than the one asked for.
    */
   underIssue?: boolean;
+  /** Called at each redirect, whether or not it can be followed. */
+  onRedirect?(): void;
 }
 
-export interface RestReply extends UpstreamReply {
-  redirected: boolean;
+/** GitHub sent the request to nowhere, in a circle, or out of its API. */
+export class UnusableRedirect extends ApiError {
+  constructor() {
+    super(unexpectedReply());
+  }
 }
 
 /** GitHub's API, as one user. */
 export class Rest {
-  private readonly upstream: Upstream;
+  readonly upstream: Upstream;
   private readonly token: string;
 
   constructor(upstream: Upstream, token: string) {
@@ -44,31 +50,40 @@ export class Rest {
   }
 
   /** Resolves with a success or a 304, and rejects with what any other status means. */
-  async send(path: string, request: RestRequest = {}): Promise<RestReply> {
+  async send(path: string, request: RestRequest = {}): Promise<UpstreamReply> {
     const query = new URLSearchParams(request.query).toString();
     const headers = { ...API_HEADERS, authorization: `Bearer ${this.token}`, ...request.headers };
     let url = this.upstream.settings.apiUrl + path + (query && `?${query}`);
     for (let hops = 0; hops <= REDIRECT_LIMIT; hops++) {
       const reply = await this.upstream.send(url, { ...request, headers });
-      if (reply.status < 300 || reply.status === 304) return { ...reply, redirected: hops > 0 };
-      if (!REDIRECT_STATUSES.has(reply.status)) throw refusalOf(reply);
-      if (request.underIssue) {
-        throw new ApiError({ code: "gone", message: "This issue moved to another repository." });
-      }
+      if (reply.status < 300 || reply.status === 304) return reply;
+      if (!REDIRECT_STATUSES.has(reply.status)) throw await this.refusal(path, reply);
+      if (request.underIssue) throw new GoneError("moved");
+      request.onRedirect?.();
       url = this.redirectTarget(reply, url);
     }
-    throw unexpectedReply();
+    throw new UnusableRedirect();
   }
 
   async json<Body>(path: string, request?: RestRequest): Promise<Body> {
     return readJson<Body>(await this.send(path, request));
   }
 
+  /** A retired API version answers 410 to everything, and must not pass for deleted issues. */
+  private async refusal(path: string, reply: UpstreamReply): Promise<ApiError> {
+    const error = refusalOf(reply);
+    if (!isGone(error, "unknown")) return error;
+    if (path === NEVER_GONE) return new ApiError(RETIRED_VERSION);
+    await this.send(NEVER_GONE);
+    return error;
+  }
+
   /** The token goes along, so only an address within the API will do. */
   private redirectTarget(reply: UpstreamReply, from: string): string {
-    const target = new URL(reply.headers.get("location") ?? "", from).href;
+    const location = reply.headers.get("location") ?? "";
+    const target = URL.canParse(location, from) ? new URL(location, from).href : from;
     if (target === from || !target.startsWith(`${this.upstream.settings.apiUrl}/`)) {
-      throw unexpectedReply();
+      throw new UnusableRedirect();
     }
     return target;
   }

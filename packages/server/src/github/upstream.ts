@@ -7,7 +7,7 @@ import type { GitHubSettings } from "./settings";
 /** The app gives up after 15 s, and should hear why before then. */
 export const UPSTREAM_TIMEOUT_MS = 12_000;
 
-const { limit, remaining, reset, resource, serverTime } = REPLY_HEADERS;
+const { limit, remaining, reset, resource, serverTime, responseTime } = REPLY_HEADERS;
 
 export interface UpstreamRequest {
   method?: "GET" | "POST" | "PATCH" | "DELETE";
@@ -26,11 +26,13 @@ export interface UpstreamReply {
 
 /** The calls to GitHub made for one request of the app, under one deadline. */
 export class Upstream {
-  /** The quota and clock of GitHub's latest reply, to pass on. */
+  /** The quota and clock of GitHub's latest reply, and the time that all took, to pass on. */
   readonly replyHeaders = new Map<string, string>();
   readonly settings: GitHubSettings;
   /** Drops the deadline. */
   readonly finish: () => void;
+  /** Milliseconds spent waiting for GitHub so far. */
+  waited = 0;
   private readonly controller = new AbortController();
 
   constructor(settings: GitHubSettings) {
@@ -41,6 +43,8 @@ export class Upstream {
   /** Resolves with any status; follows no redirect. */
   async send(url: string, request: UpstreamRequest = {}): Promise<UpstreamReply> {
     const { signal } = this.controller;
+    const { clock } = this.settings;
+    const start = clock.now();
     try {
       signal.throwIfAborted();
       return await untilAborted(this.exchange(url, request, signal), signal);
@@ -48,6 +52,9 @@ export class Upstream {
       throw signal.aborted
         ? new ApiError({ code: "timeout", message: "GitHub took too long to answer." })
         : new ApiError({ code: "unreachable", message: "GitHub could not be reached." });
+    } finally {
+      this.waited += clock.now() - start;
+      this.replyHeaders.set(responseTime, String(Math.round(this.waited)));
     }
   }
 

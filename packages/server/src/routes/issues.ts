@@ -1,68 +1,68 @@
-import { hasErrorCode } from "@issue-client/core/api/error";
-import type { IssueRef } from "@issue-client/core/contract/issue";
-import type { IssueLookup } from "@issue-client/core/contract/replies";
+import { POST_KINDS, type IssueRef, type PostKind } from "@issue-client/core/contract/issue";
 import {
   issuePatchSchema,
   newCommentSchema,
   newIssueSchema,
 } from "@issue-client/core/contract/writes";
 import { Hono } from "hono";
+import { z } from "zod";
 
 import { signedAttachments } from "../github/attachments";
 import { toEvents } from "../github/events";
-import { toComment, toIssue, toIssueLink } from "../github/issues";
-import { ISSUE_DELETED } from "../github/refusal";
-import type { Rest, Schema } from "../github/rest";
-import { readJson } from "../github/upstream";
-import { feedQuery, pageQuery, relay, toPage } from "./conditional";
+import { toComment, toIssue } from "../github/issues";
+import { toLineComment } from "../github/line-comments";
+import { issuePath, lookUp } from "../github/lookup";
+import type { Schema } from "../github/rest";
+import { relayPage, sinceQuery } from "./conditional";
 import { restOf, type ApiEnv } from "./context";
 import { bodyOf, idSchema, issueRefOf, queryValueOf } from "./input";
 
-const pathOf = ({ repoId, number }: IssueRef) => `/repositories/${repoId}/issues/${number}`;
+const pullPath = ({ repoId, number }: IssueRef) => `/repositories/${repoId}/pulls/${number}`;
 
-const changeSchema = issuePatchSchema.refine(
-  (patch) => Object.keys(patch).length > 0,
-  "Expected state, labels or assignees",
-);
+const POST_PATHS: Record<PostKind, (ref: IssueRef) => string> = {
+  comment: ({ repoId }) => `/repositories/${repoId}/issues/comments`,
+  review: (ref) => `${pullPath(ref)}/reviews`,
+  "line-comment": ({ repoId }) => `/repositories/${repoId}/pulls/comments`,
+};
 
-async function lookUp(rest: Rest, ref: IssueRef): Promise<IssueLookup> {
-  try {
-    const reply = await rest.send(pathOf(ref));
-    const issue = readJson<Schema<"issue">>(reply);
-    return reply.redirected
-      ? { status: "transferred", ...toIssueLink(issue.url) }
-      : { status: "found", issue: toIssue(issue, ref.repoId) };
-  } catch (error) {
-    if (hasErrorCode(error, "gone") && error.message === ISSUE_DELETED) {
-      return { status: "deleted" };
-    }
-    throw error;
-  }
-}
+const postKindSchema = z.enum(POST_KINDS);
+
+const changeSchema = issuePatchSchema
+  .refine((patch) => Object.keys(patch).length > 0, "Expected state, labels or assignees")
+  .refine(({ state, stateReason }) => stateReason === undefined || state === "closed", {
+    error: "A reason can be given only when closing",
+    path: ["stateReason"],
+  });
 
 export const issueRoutes = new Hono<ApiEnv>()
   .get("/:id", async (c) => c.json(await lookUp(restOf(c), issueRefOf(c))))
   .get("/:id/comments", (c) =>
-    relay(
-      c,
-      `${pathOf(issueRefOf(c))}/comments`,
-      { query: feedQuery(c), underIssue: true },
-      (reply) => toPage(reply, toComment),
-    ),
+    relayPage(c, `${issuePath(issueRefOf(c))}/comments`, {
+      query: sinceQuery(c),
+      underIssue: true,
+      toItems: toComment,
+    }),
+  )
+  .get("/:id/line-comments", (c) =>
+    relayPage(c, `${pullPath(issueRefOf(c))}/comments`, {
+      query: { sort: "created", direction: "asc" },
+      underIssue: true,
+      toItems: toLineComment,
+    }),
   )
   .get("/:id/events", (c) =>
-    relay(
-      c,
-      `${pathOf(issueRefOf(c))}/timeline`,
-      { query: { exclude: "commented", ...pageQuery(c) }, underIssue: true },
-      (reply) => toPage(reply, toEvents),
-    ),
+    relayPage(c, `${issuePath(issueRefOf(c))}/timeline`, {
+      query: { exclude: "commented" },
+      underIssue: true,
+      toItems: toEvents,
+    }),
   )
   .get("/:id/attachments", async (c) => {
     const ref = issueRefOf(c);
-    const commentId = queryValueOf(c, "comment", idSchema);
+    const postId = queryValueOf(c, "comment", idSchema);
+    const kind = queryValueOf(c, "kind", postKindSchema) ?? "comment";
     const { body_html: html } = await restOf(c).json<{ body_html?: string | null }>(
-      commentId ? `/repositories/${ref.repoId}/issues/comments/${commentId}` : pathOf(ref),
+      postId ? `${POST_PATHS[kind](ref)}/${postId}` : issuePath(ref),
       { headers: { accept: "application/vnd.github.full+json" }, underIssue: true },
     );
     return c.json(signedAttachments(html ?? "", c.var.upstream.settings.attachmentsUrl));
@@ -75,16 +75,18 @@ export const issueRoutes = new Hono<ApiEnv>()
   })
   .post("/:id/comments", async (c) => {
     const comment = await restOf(c).json<Schema<"issue-comment">>(
-      `${pathOf(issueRefOf(c))}/comments`,
+      `${issuePath(issueRefOf(c))}/comments`,
       { method: "POST", body: await bodyOf(c, newCommentSchema), underIssue: true },
     );
     return c.json(toComment(comment), 201);
   })
   .patch("/:id", async (c) => {
     const ref = issueRefOf(c);
-    const issue = await restOf(c).json<Schema<"issue">>(pathOf(ref), {
+    const rest = restOf(c);
+    const { stateReason, ...patch } = await bodyOf(c, changeSchema);
+    const issue = await rest.json<Schema<"issue">>(issuePath(ref), {
       method: "PATCH",
-      body: await bodyOf(c, changeSchema),
+      body: { ...patch, state_reason: stateReason },
       underIssue: true,
     });
     return c.json(toIssue(issue, ref.repoId));

@@ -2,7 +2,7 @@ import type { Viewer } from "@issue-client/core/contract/auth";
 import { Hono } from "hono";
 
 import type { Schema } from "../github/rest";
-import { pageQuery, relay, toPage } from "./conditional";
+import { relayPage } from "./conditional";
 import { restOf, type ApiEnv } from "./context";
 
 export const viewerRoutes = new Hono<ApiEnv>()
@@ -18,7 +18,7 @@ export const viewerRoutes = new Hono<ApiEnv>()
     });
   })
   .get("/teams", (c) =>
-    relay(c, "/user/teams", { query: pageQuery(c) }, (reply) =>
-      toPage(reply, (team: Schema<"team-full">) => `${team.organization.login}/${team.slug}`),
-    ),
+    relayPage(c, "/user/teams", {
+      toItems: (team: Schema<"team-full">) => `${team.organization.login}/${team.slug}`,
+    }),
   );

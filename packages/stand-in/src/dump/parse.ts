@@ -1,80 +1,10 @@
 import { z } from "zod";
 
-import {
-  type CommentSpec,
-  type IssueSpec,
-  type LabelSpec,
-  REACTION_KINDS,
-  type RepoSpec,
-} from "../world/spec";
+import type { IssueSpec, LabelSpec, RepoSpec } from "../world/spec";
+import { type Dumped, dumpSchema, writingSpec } from "./shapes";
+import { awaitedReviewers, conversationSpecs, eventSpec, reviewSpec } from "./timeline";
 
-/** Also as databases and Python write it: a space before the hour, or no colon in the offset. */
-const time = z
-  .string()
-  .overwrite((text) => text.replace(/^(\S{10}) /, "$1T").replace(/ ?([+-]\d\d)(\d\d)$/, "$1:$2"))
-  .pipe(z.iso.datetime({ offset: true, error: "expected a time such as 2026-01-05T09:30:00Z" }));
-const user = z.object({ login: z.string().min(1) });
-
-const label = z.preprocess(
-  (given) => (typeof given === "string" ? { name: given } : given),
-  z.object({
-    name: z.string().min(1),
-    color: z.string().nullish(),
-    description: z.string().nullish(),
-  }),
-);
-
-const writing = z.object({
-  id: z.int().positive().optional(),
-  body: z.string().nullish(),
-  user: user.nullish(),
-  author_association: z.string().optional(),
-  reactions: z
-    .object(Object.fromEntries(REACTION_KINDS.map((kind) => [kind, z.int().optional()])))
-    .nullish(),
-  created_at: time.optional(),
-  updated_at: time.optional(),
-});
-
-const issue = writing.extend({
-  number: z.int().positive(),
-  title: z.string(),
-  state: z.enum(["open", "closed"]).optional(),
-  state_reason: z.enum(["completed", "not_planned", "duplicate", "reopened"]).nullish(),
-  labels: z.array(label).nullish(),
-  assignees: z.array(user).nullish(),
-  milestone: z.object({ title: z.string() }).nullish(),
-  type: z.object({ name: z.string() }).nullish(),
-  comments: z.int().nonnegative().optional(),
-  locked: z.boolean().optional(),
-  active_lock_reason: z.string().nullish(),
-  draft: z.boolean().nullish(),
-  pull_request: z.object({ merged_at: time.nullish() }).nullish(),
-  closed_at: time.nullish(),
-});
-
-const comment = writing.extend({
-  issue_url: z.string().regex(/\/\d+$/, "expected an address that ends in the issue's number"),
-});
-
-const dumpSchema = z.object({
-  repo: z.string().regex(/^[\w-]+\/[\w.-]+$/, "expected OWNER/NAME"),
-  issues: z.array(issue),
-  comments: z.array(comment).default([]),
-});
-
-function writingSpec(given: z.infer<typeof writing>) {
-  return {
-    id: given.id,
-    author: given.user?.login ?? null,
-    association: given.author_association,
-    reactions: given.reactions ?? undefined,
-    createdAt: given.created_at,
-    updatedAt: given.updated_at,
-  };
-}
-
-function issueSpec(given: z.infer<typeof issue>, comments: CommentSpec[]): IssueSpec {
+function issueSpec(given: Dumped<"issues">): IssueSpec {
   return {
     ...writingSpec(given),
     number: given.number,
@@ -86,52 +16,78 @@ function issueSpec(given: z.infer<typeof issue>, comments: CommentSpec[]): Issue
     assignees: given.assignees?.map(({ login }) => login),
     milestone: given.milestone?.title,
     type: given.type?.name,
-    isPullRequest: Boolean(given.pull_request),
     draft: given.draft ?? false,
     locked: given.locked,
     lockReason: given.active_lock_reason,
     closedAt: given.closed_at,
     mergedAt: given.pull_request?.merged_at,
-    comments,
     commentCount: given.comments,
   };
 }
 
-function requireDistinct(what: string, values: (number | undefined)[]): void {
-  const seen = new Set<number | undefined>();
-  for (const value of values) {
-    if (value !== undefined && seen.has(value)) throw new Error(`two ${what} ${value}`);
+function requireDistinct<Item>(what: string, items: Item[], key: keyof Item): void {
+  const seen = new Set<unknown>();
+  for (const { [key]: value } of items) {
+    if (value !== undefined && seen.has(value)) {
+      throw new Error(`two ${what} have the ${String(key)} ${value}`);
+    }
     seen.add(value);
   }
 }
 
-/** Turns `{ repo, issues, comments }`, in the shapes of GitHub's REST API, into a repository. */
+type Entry = { issue_url: string } | { pull_request_url: string };
+
+/** Gives the entries of an issue, by its number. */
+function byIssue<Given extends Entry>(what: string, entries: Given[], issues: Dumped<"issues">[]) {
+  const groups = new Map(issues.map(({ number }): [number, Given[]] => [number, []]));
+  for (const given of entries) {
+    const url = "issue_url" in given ? given.issue_url : given.pull_request_url;
+    const number = Number(url.slice(url.lastIndexOf("/") + 1));
+    const group = groups.get(number);
+    if (!group) throw new Error(`${what} belongs to issue ${number}, which is not in the file`);
+    group.push(given);
+  }
+  return (number: number) => groups.get(number)!;
+}
+
+const inOrderOfId = <Post extends { id?: number }>(posts: Post[]) =>
+  posts.sort((a, b) => (a.id ?? 0) - (b.id ?? 0));
+
+/** Turns lists in the shapes of GitHub's REST API into a repository. */
 export function parseDump(json: unknown): RepoSpec {
   const result = dumpSchema.safeParse(json);
   if (!result.success) {
     const [{ path, message }] = result.error.issues as [z.core.$ZodIssue];
     throw new Error(`${z.core.toDotPath(path) || "top level"}: ${message}`);
   }
-  const { repo, issues, comments } = result.data;
-  requireDistinct(
-    "issues have the number",
-    issues.map(({ number }) => number),
-  );
-  requireDistinct(
-    "issues have the id",
-    issues.map(({ id }) => id),
-  );
-  requireDistinct(
-    "comments have the id",
-    comments.map(({ id }) => id),
-  );
+  const { repo, issues, comments, reviews, review_comments: lineComments, events } = result.data;
+  requireDistinct("issues", issues, "number");
+  requireDistinct("issues", issues, "id");
+  requireDistinct("comments", comments, "id");
+  requireDistinct("reviews", reviews, "id");
+  requireDistinct("review comments", lineComments, "id");
 
-  const threads = new Map(issues.map(({ number }): [number, CommentSpec[]] => [number, []]));
-  for (const given of comments.sort((a, b) => (a.id ?? 0) - (b.id ?? 0))) {
-    const number = Number(given.issue_url.slice(given.issue_url.lastIndexOf("/") + 1));
-    const thread = threads.get(number);
-    if (!thread) throw new Error(`a comment belongs to issue ${number}, which is not in the file`);
-    thread.push({ ...writingSpec(given), body: given.body ?? "" });
+  const commentsOf = byIssue("a comment", inOrderOfId(comments), issues);
+  const reviewsOf = byIssue("a review", inOrderOfId(reviews), issues);
+  const lineCommentsOf = byIssue("a review comment", inOrderOfId(lineComments), issues);
+  const eventsOf = byIssue("an event", events, issues);
+
+  function withThread(given: Dumped<"issues">): IssueSpec {
+    const { number, user } = given;
+    const owner = repo.slice(0, repo.indexOf("/"));
+    const thread = {
+      comments: commentsOf(number).map((each) => ({ ...writingSpec(each), body: each.body ?? "" })),
+      reviews: reviewsOf(number).map(reviewSpec),
+      conversations: conversationSpecs(lineCommentsOf(number)),
+      events: eventsOf(number).map((each) => eventSpec(each, owner, user?.login ?? null)),
+    };
+    const isReviewed = thread.reviews.length + thread.conversations.length > 0;
+    return {
+      ...issueSpec(given),
+      ...thread,
+      isPullRequest: Boolean(given.pull_request) || isReviewed,
+      facts: awaitedReviewers(thread.events, thread.reviews),
+    };
   }
 
   const labels = issues.flatMap((given): LabelSpec[] =>
@@ -144,7 +100,10 @@ export function parseDump(json: unknown): RepoSpec {
   return {
     name: repo,
     labels: [...new Map(labels.map((each) => [each.name, each])).values()],
+    milestones: issues.flatMap(({ milestone }) =>
+      milestone ? { ...milestone, dueOn: milestone.due_on } : [],
+    ),
     collaborators: [...new Set([...members, ...assignees].map(({ login }) => login))],
-    issues: issues.map((given) => issueSpec(given, threads.get(given.number)!)),
+    issues: issues.map(withThread),
   };
 }

@@ -1,21 +1,28 @@
 import { hash } from "../hash";
-import { type CommentSpec, issueSpecs, type IssueSpec, type RepoSpec } from "../world/spec";
+import { issueSpecs, type IssueSpec, postSpec, type RepoSpec } from "../world/spec";
 
 /** Real vocabularies grow with about this power of the amount of text (Heaps' law). */
 const GROWTH = 0.65;
 
 const WORDS = /[A-Za-z\d]{4,}/g;
 
-const commentsOf = (issue: IssueSpec): CommentSpec[] =>
-  (issue.comments ?? []).map((comment) =>
-    typeof comment === "string" ? { body: comment } : comment,
+/** More than any id of GitHub's, so that the copies of a review or a line comment differ. */
+const IDS_PER_COPY = 100_000_000_000;
+
+const commentsOf = (issue: IssueSpec) => (issue.comments ?? []).map(postSpec);
+
+function textOf(issue: IssueSpec): string {
+  const lineComments = (issue.conversations ?? []).flatMap(({ comments }) =>
+    comments.map(postSpec),
   );
+  const posts = [...commentsOf(issue), ...(issue.reviews ?? []), ...lineComments];
+  return [issue.title, issue.body, ...posts.map(({ body }) => body)].join(" ");
+}
 
 function wordsUsedOnce(issues: IssueSpec[]): Set<string> {
   const counts = new Map<string, number>();
   for (const issue of issues) {
-    const text = [issue.title, issue.body, ...commentsOf(issue).map(({ body }) => body)].join(" ");
-    const words = text.toLowerCase().match(WORDS);
+    const words = textOf(issue).toLowerCase().match(WORDS);
     for (const word of new Set(words)) counts.set(word, (counts.get(word) ?? 0) + 1);
   }
   return new Set([...counts].filter(([, count]) => count === 1).map(([word]) => word));
@@ -55,7 +62,8 @@ function reworder(cut: (text: string) => string[], copy: number): (text: string)
       .join("");
 }
 
-function reworded(issue: IssueSpec, reword: (text: string) => string): IssueSpec {
+function reworded(issue: IssueSpec, reword: (text: string) => string, copy: number): IssueSpec {
+  const renumber = (id?: number | null) => (id ? id + copy * IDS_PER_COPY : undefined);
   return {
     ...issue,
     id: undefined,
@@ -65,6 +73,20 @@ function reworded(issue: IssueSpec, reword: (text: string) => string): IssueSpec
       ...comment,
       id: undefined,
       body: reword(comment.body),
+    })),
+    reviews: issue.reviews?.map((review) => ({
+      ...review,
+      id: renumber(review.id),
+      body: review.body && reword(review.body),
+    })),
+    conversations: issue.conversations?.map((conversation) => ({
+      ...conversation,
+      comments: conversation.comments.map(postSpec).map((comment) => ({
+        ...comment,
+        id: renumber(comment.id),
+        reviewId: renumber(comment.reviewId),
+        body: reword(comment.body),
+      })),
     })),
   };
 }
@@ -91,7 +113,7 @@ export function scaleRepos(repos: RepoSpec[], total: number): RepoSpec[] {
           ...repo,
           id: undefined,
           name,
-          issues: issues.map((issue) => reworded(issue, reword)),
+          issues: issues.map((issue) => reworded(issue, reword, copy)),
         });
       }
     }

@@ -12,12 +12,19 @@ import { z } from "zod";
 
 import { type ApiContext, grantOf } from "../rest/gate";
 import { canRead, isBarred } from "../rest/lookup";
-import { idOfNode } from "../rest/site";
-import { issueNode, type Reading } from "./nodes";
+import { idOfNode, siteOf } from "../rest/site";
+import { SECOND } from "../time";
+import { issueNode } from "./nodes";
+import { type Reading, typedError } from "./reading";
 import { SCHEMA } from "./schema";
 
 const NODE_LIMIT = 100;
 const CONNECTIONS_PER_POINT = 100;
+const TIME_LIMIT = 10 * SECOND;
+/** GitHub charges for a timeout, and does not say how much. */
+const TIMEOUT_POINTS = 50;
+const TIMED_OUT =
+  "Something went wrong while executing your query. This may be the result of a timeout.";
 
 const requestSchema = z.object({
   query: z.string(),
@@ -25,14 +32,13 @@ const requestSchema = z.object({
 });
 
 interface Prepared {
-  query: string;
   document: DocumentNode;
   readsProjects: boolean;
 }
 
 let schema: GraphQLSchema | undefined;
-/** A sync sends one query over and over, and validating it costs more than answering it. */
-let latest: Prepared | undefined;
+/** A sync sends a few queries over and over, and validating one costs more than answering it. */
+const prepared = new Map<string, Prepared>();
 
 function prepare(types: GraphQLSchema, query: string): Prepared {
   const document = parse(query);
@@ -44,11 +50,8 @@ function prepare(types: GraphQLSchema, query: string): Prepared {
       readsProjects ||= name.value === "projectItems";
     },
   });
-  return { query, document, readsProjects };
+  return { document, readsProjects };
 }
-
-const typedError = (type: string, message: string) =>
-  new GraphQLError(message, { extensions: { type } });
 
 const errorJson = ({ extensions, path, message }: GraphQLError) => ({
   type: extensions.type,
@@ -56,9 +59,9 @@ const errorJson = ({ extensions, path, message }: GraphQLError) => ({
   message,
 });
 
-/** Whatever goes wrong past the token, the status is 200. */
+/** Whatever goes wrong past the token, the status is 200, unless the query takes too long. */
 export async function answerGraphql(c: ApiContext): Promise<Response> {
-  const { world, limits } = c.env;
+  const { world, limits, settings, clock } = c.env;
   const grant = grantOf(c);
   const refuse = (error: GraphQLError) => c.json({ errors: [errorJson(error)] });
 
@@ -68,18 +71,32 @@ export async function answerGraphql(c: ApiContext): Promise<Response> {
   const { query, variables } = request.data;
   schema ??= buildSchema(SCHEMA);
   try {
-    if (latest?.query !== query) latest = prepare(schema, query);
+    if (!prepared.has(query)) prepared.set(query, prepare(schema, query));
   } catch (mistake) {
     return refuse(mistake as GraphQLError);
   }
-  if (latest.readsProjects && !grant.scopes.some((scope) => /^(read:)?project$/.test(scope))) {
+  const { document, readsProjects } = prepared.get(query)!;
+  if (readsProjects && !grant.scopes.some((scope) => /^(read:)?project$/.test(scope))) {
     const message =
       "Your token has not been granted the required scopes to execute this query. The 'number' field requires one of the following scopes: ['read:project']";
     return refuse(typedError("INSUFFICIENT_SCOPES", message));
   }
 
+  const ids = variables?.ids;
+  const time = Math.min(
+    (Array.isArray(ids) ? ids.length : 0) * settings.queryTimePerItem,
+    TIME_LIMIT,
+  );
+  limits.spendTime(grant.account, "graphql", time);
+  if (time > 0) await new Promise<void>((done) => clock.after(time, done));
+  if (time === TIME_LIMIT) {
+    limits.spend(grant.account, "graphql", TIMEOUT_POINTS);
+    return c.json({ data: null, errors: [{ message: TIMED_OUT }] }, 502);
+  }
+
   const reading: Reading = {
-    world,
+    site: siteOf(c),
+    nodeOf: (issue) => issueNode(reading, issue),
     isVisible: (issue) => canRead(world.repoOf(issue), grant) && !isBarred(world.repoOf(issue)),
     connections: 0,
   };
@@ -93,13 +110,13 @@ export async function answerGraphql(c: ApiContext): Promise<Response> {
     return ids.map((id) => {
       const issue = world.issuesById.get(idOfNode(id) ?? 0);
       return issue && reading.isVisible(issue)
-        ? issueNode(reading, issue)
+        ? reading.nodeOf(issue)
         : typedError("NOT_FOUND", `Could not resolve to a node with the global id of '${id}'`);
     });
   }
   const { data, errors } = executeSync({
     schema,
-    document: latest.document,
+    document,
     rootValue: { nodes },
     variableValues: variables,
   });

@@ -1,147 +1,128 @@
-/** The timeline's events that change an item: their names in REST, as a type and in `itemTypes`. */
-export const CHANGE_EVENTS = [
-  ["closed", "ClosedEvent", "CLOSED_EVENT"],
-  ["reopened", "ReopenedEvent", "REOPENED_EVENT"],
-  ["merged", "MergedEvent", "MERGED_EVENT"],
-  ["labeled", "LabeledEvent", "LABELED_EVENT"],
-  ["unlabeled", "UnlabeledEvent", "UNLABELED_EVENT"],
-  ["assigned", "AssignedEvent", "ASSIGNED_EVENT"],
-  ["unassigned", "UnassignedEvent", "UNASSIGNED_EVENT"],
-  ["milestoned", "MilestonedEvent", "MILESTONED_EVENT"],
-  ["demilestoned", "DemilestonedEvent", "DEMILESTONED_EVENT"],
-  ["renamed", "RenamedTitleEvent", "RENAMED_TITLE_EVENT"],
-  ["locked", "LockedEvent", "LOCKED_EVENT"],
-  ["unlocked", "UnlockedEvent", "UNLOCKED_EVENT"],
-] as const;
-const EVENT_TYPES = CHANGE_EVENTS.map(([, type]) => type);
+import { EVENT_TYPES, ITEM_TYPES } from "./event-types";
 
-/** The part of GitHub's schema that the backend asks about, under the same names. */
+const CONNECTED_TYPES = [
+  "Issue",
+  "PullRequest",
+  "TimelineItem",
+  "ProjectV2Item",
+  "PullRequestReview",
+  "PullRequestReviewThread",
+  "PullRequestReviewComment",
+  "PullRequestCommit",
+  "ReviewRequest",
+];
+const CONNECTIONS = CONNECTED_TYPES.map(
+  (type) => `type ${type}Connection { nodes: [${type}] totalCount: Int! pageInfo: PageInfo! }`,
+);
+
+const EVENTS = Array.from(
+  EVENT_TYPES.values(),
+  ([type, fields = ""]) => `type ${type} { createdAt: String! actor: Actor ${fields} }`,
+);
+
+const ACTOR = "login: String! avatarUrl: String!";
+
+const ITEM = `
+  id: ID!
+  number: Int!
+  title: String!
+  state: String!
+  repository: Repository!
+  timelineItems(last: Int!, before: String, itemTypes: [TimelineItemType!]!): TimelineItemConnection!
+  projectItems(first: Int!): ProjectV2ItemConnection!`;
+
+/**
+ * The part of GitHub's schema that the backend asks about, under the same names. Enums that are
+ * only read are strings here, which is the same on the wire.
+ */
 export const SCHEMA = /* GraphQL */ `
-  type Query {
-    nodes(ids: [ID!]!): [Node]!
-  }
-  interface Node {
-    id: ID!
-  }
+  type Query { nodes(ids: [ID!]!): [Node]! }
+  interface Node { id: ID! }
 
   type Issue implements Node {
-    id: ID!
-    number: Int!
-    repository: Repository!
+    ${ITEM}
+    stateReason: String
+    parent: Issue
+    subIssues(first: Int!): IssueConnection!
+    blockedBy(first: Int!): IssueConnection!
+    blocking(first: Int!): IssueConnection!
     closedByPullRequestsReferences(
       first: Int!
       includeClosedPrs: Boolean = false
     ): PullRequestConnection
-    blockedBy(first: Int!): IssueConnection!
-    blocking(first: Int!): IssueConnection!
-    timelineItems(last: Int!, itemTypes: [TimelineItemType!]!): TimelineItemConnection!
-    projectItems(first: Int!): ProjectV2ItemConnection!
   }
 
   type PullRequest implements Node {
-    id: ID!
-    number: Int!
-    repository: Repository!
+    ${ITEM}
+    isDraft: Boolean!
     closingIssuesReferences(first: Int!): IssueConnection
     headRefName: String!
     baseRefName: String!
-    reviewDecision: PullRequestReviewDecision
+    reviewDecision: String
     latestReviews(first: Int!): PullRequestReviewConnection
+    latestOpinionatedReviews(first: Int!): PullRequestReviewConnection
     reviewRequests(first: Int!): ReviewRequestConnection
+    reviewThreads(last: Int!, before: String): PullRequestReviewThreadConnection!
     statusCheckRollup: StatusCheckRollup
     isInMergeQueue: Boolean!
     commits(last: Int!): PullRequestCommitConnection!
     mergeCommit: Commit
-    timelineItems(last: Int!, itemTypes: [TimelineItemType!]!): TimelineItemConnection!
-    projectItems(first: Int!): ProjectV2ItemConnection!
   }
 
-  type IssueConnection {
-    nodes: [Issue]
-  }
-  type PullRequestConnection {
-    nodes: [PullRequest]
-  }
-  type Repository {
-    nameWithOwner: String!
-  }
+  union IssueOrPullRequest = Issue | PullRequest
+  union Closer = Commit | PullRequest
+  type Repository { nameWithOwner: String! }
+  type Label { name: String! color: String! }
+  type StatusCheckRollup { state: String! }
 
-  # GitHub has one of each of these three for issues, and another for pull requests.
-  enum TimelineItemType { ${CHANGE_EVENTS.map(([, , itemType]) => itemType).join(" ")} }
-  union TimelineItem = ${EVENT_TYPES.join(" | ")}
-  type TimelineItemConnection {
-    nodes: [TimelineItem]
-  }
-  ${EVENT_TYPES.map((type) => `type ${type} { createdAt: String! actor: Actor }`).join("\n")}
+  type PageInfo { hasPreviousPage: Boolean! startCursor: String }
+  ${CONNECTIONS.join("\n")}
 
-  interface Actor {
-    login: String!
-  }
-  type User implements Actor {
-    login: String!
-  }
-  type Bot implements Actor {
-    login: String!
-  }
-  type Organization implements Actor {
-    login: String!
-  }
-  type Team {
-    combinedSlug: String!
-  }
+  # GitHub has one of each of these two for issues, and another for pull requests.
+  enum TimelineItemType { ${[...ITEM_TYPES.values()].join(" ")} }
+  union TimelineItem = ${[...ITEM_TYPES.keys()].join(" | ")}
+  ${EVENTS.join("\n")}
 
-  type ProjectV2ItemConnection {
-    nodes: [ProjectV2Item]
-  }
-  type ProjectV2Item {
-    project: ProjectV2!
-  }
-  type ProjectV2 {
-    number: Int!
-    owner: ProjectV2Owner!
-  }
-  union ProjectV2Owner = Organization | User
-
-  enum PullRequestReviewDecision {
-    APPROVED
-    CHANGES_REQUESTED
-    REVIEW_REQUIRED
-  }
-  enum PullRequestReviewState {
-    APPROVED
-    CHANGES_REQUESTED
-    COMMENTED
-  }
-  type PullRequestReviewConnection {
-    nodes: [PullRequestReview]
-  }
-  type PullRequestReview {
-    state: PullRequestReviewState!
-    author: Actor
-  }
-  type ReviewRequestConnection {
-    nodes: [ReviewRequest]
-  }
-  type ReviewRequest {
-    requestedReviewer: RequestedReviewer
-  }
+  interface Actor { ${ACTOR} }
+  type User implements Actor { ${ACTOR} }
+  type Bot implements Actor { ${ACTOR} }
+  type Organization implements Actor { ${ACTOR} }
+  type Team { combinedSlug: String! }
+  union Assignee = Bot | User
   union RequestedReviewer = Bot | Team | User
 
-  enum StatusState {
-    FAILURE
-    PENDING
-    SUCCESS
+  type ProjectV2Item { project: ProjectV2! }
+  type ProjectV2 { number: Int! owner: ProjectV2Owner! }
+  union ProjectV2Owner = Organization | User
+
+  type PullRequestReview {
+    fullDatabaseId: String
+    state: String!
+    body: String!
+    submittedAt: String
+    lastEditedAt: String
+    author: Actor
+    authorAssociation: String!
+    isMinimized: Boolean!
+    minimizedReason: String
+    reactionGroups: [ReactionGroup!]
   }
-  type StatusCheckRollup {
-    state: StatusState!
+  type ReactionGroup { content: String! reactors: ReactorConnection! }
+  type ReactorConnection { totalCount: Int! }
+  type ReviewRequest { requestedReviewer: RequestedReviewer }
+  type PullRequestReviewThread {
+    isResolved: Boolean!
+    isOutdated: Boolean!
+    comments(first: Int!): PullRequestReviewCommentConnection!
   }
-  type PullRequestCommitConnection {
-    nodes: [PullRequestCommit]
-  }
-  type PullRequestCommit {
-    commit: Commit!
-  }
+  type PullRequestReviewComment { fullDatabaseId: String state: String! }
+
   type Commit {
     oid: String!
+    messageHeadline: String!
+    committedDate: String!
+    author: GitActor
+    repository: Repository!
   }
+  type GitActor { name: String user: User }
 `;

@@ -21,10 +21,11 @@ export function grantOf(c: ApiContext): Grant {
   return grant;
 }
 
-/** A 200 with an ETag, or a 304 when the caller already holds this very body. */
+/** A 200 with an ETag, or a 304 when the caller already holds this very body under this token. */
 export function conditional(c: ApiContext, data: unknown, type = "application/json"): Response {
   const body = Buffer.from(type === "application/json" ? JSON.stringify(data) : String(data));
-  const tag = `"${createHash("sha256").update(body).digest("hex")}"`;
+  const token = c.get("grant")?.token ?? "";
+  const tag = `"${createHash("sha256").update(token).update(body).digest("hex")}"`;
   c.header("etag", `W/${tag}`);
   if (c.req.header("if-none-match")?.includes(tag)) return c.body(null, 304);
   return c.body(body, 200, { "content-type": `${type}; charset=utf-8` });
@@ -32,14 +33,15 @@ export function conditional(c: ApiContext, data: unknown, type = "application/js
 
 /** What every API call passes: its version, its token and both kinds of rate limit. */
 export const gate: MiddlewareHandler<ApiEnv> = async (c, next) => {
-  const { tokens, limits, settings, changes } = c.env;
+  const { tokens, limits, settings, changes, clock } = c.env;
   const version = c.req.header("x-github-api-version");
   if (version && !VERSIONS.includes(version)) {
     throw refusal(version < VERSIONS[0]! ? 410 : 400, `API version ${version} is not supported.`);
   }
   const token = c.req.header("authorization")?.match(/^(?:bearer|token) (.*)$/i)?.[1];
   const grant = token === undefined ? undefined : tokens.find(token);
-  if (token !== undefined && !grant) throw refusal(401, "Bad credentials");
+  const isKnown = grant && grant.issuedAt + settings.newTokenDelay <= clock.now();
+  if (token !== undefined && !isKnown) throw refusal(401, "Bad credentials");
   c.set("grant", grant);
 
   const account = grant?.account ?? null;
@@ -48,7 +50,10 @@ export const gate: MiddlewareHandler<ApiEnv> = async (c, next) => {
   if (wait !== null) {
     const message = "You have exceeded a secondary rate limit. Please wait before you try again.";
     const headers = { "retry-after": `${wait}` };
-    c.res = refusal(settings.limitStatus, message, { headers }).getResponse();
+    c.res =
+      resource === "graphql"
+        ? c.json({ errors: [{ message }] }, 200, headers)
+        : refusal(settings.limitStatus, message, { headers }).getResponse();
   } else if (limits.figures(account, resource).remaining === 0) {
     const message = `API rate limit exceeded for ${grant?.login ?? "this address"}.`;
     c.res =
@@ -58,6 +63,7 @@ export const gate: MiddlewareHandler<ApiEnv> = async (c, next) => {
   } else {
     // Charged first and refunded after, so that calls at the same moment cannot overdraw.
     limits.spend(account, resource, 1);
+    limits.spendTime(account, resource, settings.latency);
     changes.settle();
     await next();
     if (c.res.status === 304 && grant) limits.spend(account, resource, -1);

@@ -6,16 +6,16 @@ import { isoTime } from "../time";
 import type { CommentRecord, IssueRecord } from "../world/records";
 import type { Repo } from "../world/repo";
 import { type IssueAddress, type IssueField, REACTION_KINDS } from "../world/spec";
-import { labelJson, repoUrl } from "./repo-json";
+import { labelJson, milestoneJson, repoUrl } from "./repo-json";
 import { GITHUB, nodeId, type Site, withAssets } from "./site";
-import { authorJson, LONG_AGO, userJson } from "./user-json";
+import { authorJson, userJson } from "./user-json";
 
 const optionalTime = (stamp: number | null) => (stamp === null ? null : isoTime(stamp));
 
 export const issueNodeId = (issue: IssueRecord) =>
   nodeId(issue.isPullRequest ? "PR" : "I", issue.id);
 
-const pageUrl = (repo: Repo, issue: IssueRecord) =>
+export const pageUrl = (repo: Repo, issue: IssueRecord) =>
   `${GITHUB}/${repo.name}/${issue.isPullRequest ? "pull" : "issues"}/${issue.number}`;
 
 /** No Markdown is rendered: callers want only the signed addresses of the images. */
@@ -29,7 +29,7 @@ function bodyHtml(site: Site, body: string): string {
   );
 }
 
-function writingJson(site: Site, writing: IssueRecord | CommentRecord, url: string) {
+export function writingJson(site: Site, writing: IssueRecord | CommentRecord, url: string) {
   const body = writing.body === null ? null : withAssets(site, writing.body);
   const reactions: Record<string, string | number> = { url: `${url}/reactions` };
   let total = 0;
@@ -46,30 +46,6 @@ function writingJson(site: Site, writing: IssueRecord | CommentRecord, url: stri
     performed_via_github_app: null,
     created_at: isoTime(writing.createdAt),
     updated_at: isoTime(writing.updatedAt),
-  };
-}
-
-function milestoneJson(site: Site, repo: Repo, title: string) {
-  const id = hash(`${repo.id}/${title}`);
-  const number = (id % 997) + 1;
-  const url = `${repoUrl(site, repo)}/milestones/${number}`;
-  return {
-    id,
-    node_id: nodeId("MI", id),
-    number,
-    title,
-    url,
-    html_url: `${GITHUB}/${repo.name}/milestone/${number}`,
-    labels_url: `${url}/labels`,
-    description: null,
-    creator: null,
-    state: "open",
-    open_issues: 0,
-    closed_issues: 0,
-    created_at: LONG_AGO,
-    updated_at: LONG_AGO,
-    closed_at: null,
-    due_on: null,
   };
 }
 

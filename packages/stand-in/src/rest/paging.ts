@@ -36,6 +36,12 @@ export function earliestUpdate(c: ApiContext): number {
   return toStamp(since) + (c.env.settings.sinceInclusive ? 0 : SECOND);
 }
 
+/** The latest `updated_at` that lists have caught up with. */
+export function latestListed(c: ApiContext): number {
+  const { clock, settings } = c.env;
+  return settings.listLag === 0 ? Infinity : clock.now() - settings.listLag;
+}
+
 /** Pages by offset, so that items shift when the list changes. Gives the range to answer with. */
 export function numberedRange(c: ApiContext, total: number, depth = Infinity): [number, number] {
   const { size, page, offset } = pageOf(c);

@@ -1,20 +1,19 @@
 import { Hono } from "hono";
 import { z } from "zod";
 
+import { feedPage, orderQuery } from "./feed-page";
 import { type ApiEnv, conditional } from "./gate";
 import { commentJson, issueJson } from "./issue-json";
 import { requestedIssue, requestedRepo } from "./lookup";
-import { cursorPage, earliestUpdate, numberedPage, numberedRange } from "./paging";
+import { cursorPage, earliestUpdate, latestListed, numberedPage } from "./paging";
 import { notFound, validated } from "./refusal";
-import { labelJson, readmeJson } from "./repo-json";
+import { labelJson, milestoneJson, readmeJson } from "./repo-json";
 import { siteOf, withAssets } from "./site";
 import { timelineJson } from "./timeline-json";
 import { userJson } from "./user-json";
 
-const listQuery = z.object({
+const listQuery = orderQuery.extend({
   state: z.enum(["open", "closed", "all"]).default("open"),
-  sort: z.enum(["created", "updated"]).optional(),
-  direction: z.enum(["asc", "desc"]).default("desc"),
   creator: z.string().optional(),
 });
 
@@ -28,12 +27,13 @@ export const repoReads = new Hono<ApiEnv>()
       direction,
       creator,
     } = validated("Issue", listQuery, c.req.query());
-    const earliest = earliestUpdate(c);
+    const [earliest, latest] = [earliestUpdate(c), latestListed(c)];
     const issues = cursorPage(c, repo.issueOrder[sort], {
       ascending: direction === "asc",
       lowestKey: sort === "updated" ? earliest : -Infinity,
       keep: (issue) =>
         issue.updatedAt >= earliest &&
+        issue.updatedAt <= latest &&
         (state === "all" || issue.state === state) &&
         (creator === undefined || issue.author === creator) &&
         (repo.traits.hasIssues || issue.isPullRequest),
@@ -46,20 +46,7 @@ export const repoReads = new Hono<ApiEnv>()
   })
   .get("/issues/comments", (c) => {
     const repo = requestedRepo(c);
-    const { sort, direction } = validated("IssueComment", listQuery, c.req.query());
-    const earliest = earliestUpdate(c);
-    const { created, updated } = repo.commentOrder;
-    const all =
-      sort === "updated"
-        ? updated.all()
-        : created.all().filter(({ updatedAt }) => updatedAt >= earliest);
-    const first = sort === "updated" ? updated.rank(earliest) : 0;
-    const [from, to] = numberedRange(c, all.length - first, c.env.settings.commentFeedDepth);
-    // GitHub ignores `direction` unless `sort` is given.
-    const comments =
-      sort && direction === "desc"
-        ? all.slice(all.length - to, all.length - from).reverse()
-        : all.slice(first + from, first + to);
+    const comments = feedPage(c, repo.comments);
     const site = siteOf(c);
     return conditional(
       c,
@@ -68,7 +55,7 @@ export const repoReads = new Hono<ApiEnv>()
   })
   .get("/issues/comments/:commentId{[0-9]+}", (c) => {
     const repo = requestedRepo(c);
-    const comment = repo.comments.get(Number(c.req.param("commentId")));
+    const comment = repo.comments.byId.get(Number(c.req.param("commentId")));
     if (!comment) throw notFound();
     return conditional(c, commentJson(siteOf(c), repo, comment));
   })
@@ -116,6 +103,16 @@ export const repoReads = new Hono<ApiEnv>()
     return conditional(
       c,
       names.map((name) => labelJson(site, repo, name)),
+    );
+  })
+  .get("/milestones", (c) => {
+    const repo = requestedRepo(c);
+    const { state } = validated("Milestone", listQuery, c.req.query());
+    const all = [...repo.milestones.values()].filter((each) => [each.state, "all"].includes(state));
+    const site = siteOf(c);
+    return conditional(
+      c,
+      numberedPage(c, all).map(({ title }) => milestoneJson(site, repo, title)),
     );
   })
   .get("/readme", (c) => {

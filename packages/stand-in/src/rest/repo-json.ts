@@ -1,4 +1,4 @@
-import { hexDigest } from "../hash";
+import { hash, hexDigest } from "../hash";
 import { isoTime } from "../time";
 import type { Repo } from "../world/repo";
 import { GITHUB, nodeId, type Site, withAssets } from "./site";
@@ -75,6 +75,31 @@ export function labelJson(site: Site, repo: Repo, name: string) {
     default: false,
     archived_at: null,
     archived_by: null,
+  };
+}
+
+export function milestoneJson(site: Site, repo: Repo, title: string) {
+  const { number, state, dueOn } = repo.milestone({ title });
+  const { open, closed } = repo.progressOf(title);
+  const id = hash(`${repo.id}/${title}`);
+  const url = `${repoUrl(site, repo)}/milestones/${number}`;
+  return {
+    id,
+    node_id: nodeId("MI", id),
+    number,
+    title,
+    url,
+    html_url: `${GITHUB}/${repo.name}/milestone/${number}`,
+    labels_url: `${url}/labels`,
+    description: null,
+    creator: null,
+    state,
+    open_issues: open,
+    closed_issues: closed,
+    created_at: LONG_AGO,
+    updated_at: LONG_AGO,
+    closed_at: state === "closed" ? LONG_AGO : null,
+    due_on: dueOn === null ? null : isoTime(dueOn),
   };
 }
 

@@ -7,6 +7,7 @@ import { ASSETS_PATH, originOf } from "../paths";
 import { type ApiEnv, conditional, gate, grantOf } from "./gate";
 import { canRead, isBarred } from "./lookup";
 import { numberedPage } from "./paging";
+import { pullReads } from "./pull-reads";
 import { repoReads } from "./reads";
 import { notFound, readJson, refusal, validated } from "./refusal";
 import { repoJson } from "./repo-json";
@@ -14,7 +15,10 @@ import { siteOf, userId } from "./site";
 import { teamJson, viewerJson } from "./user-json";
 import { repoWrites } from "./writes";
 
-const repoRoutes = new Hono<ApiEnv>().route("/", repoReads).route("/", repoWrites);
+const repoRoutes = new Hono<ApiEnv>()
+  .route("/", repoReads)
+  .route("/pulls", pullReads)
+  .route("/", repoWrites);
 
 /** What api.github.com serves. */
 export const apiRoutes = new Hono<ApiEnv>()

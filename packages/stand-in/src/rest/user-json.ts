@@ -1,5 +1,8 @@
 import { GITHUB, nodeId, type Site, userId } from "./site";
 
+export const avatarUrl = (site: Site, login: string) =>
+  `${site.assets}/avatars/${encodeURIComponent(login)}.svg`;
+
 export function userJson(site: Site, login: string) {
   const id = userId(login);
   const segment = encodeURIComponent(login);
@@ -8,7 +11,7 @@ export function userJson(site: Site, login: string) {
     login,
     id,
     node_id: nodeId("U", id),
-    avatar_url: `${site.assets}/avatars/${segment}.svg`,
+    avatar_url: avatarUrl(site, login),
     gravatar_id: "",
     url,
     html_url: `${GITHUB}/${segment}`,

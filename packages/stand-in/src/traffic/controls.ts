@@ -20,11 +20,28 @@ const networkError = () => new TypeError("fetch failed");
 
 /** Each fault returns the function that clears it. */
 export function trafficControls({ limits, world }: State, traffic: Traffic) {
+  const fail = ({ status = 500, message = "Server Error", headers, ...options }: Failure = {}) =>
+    traffic.intercept(options, async () => {
+      const init = { status, headers: { "content-type": "application/json", ...headers } };
+      return new Response(JSON.stringify({ message, status: `${status}` }), init);
+    });
+
   return {
-    fail: ({ status = 500, message = "Server Error", headers, ...options }: Failure = {}) =>
-      traffic.intercept(options, async () => {
-        const init = { status, headers: { "content-type": "application/json", ...headers } };
-        return new Response(JSON.stringify({ message, status: `${status}` }), init);
+    fail,
+    /** Pages answer 502 until they are asked for with at most `size` items. */
+    failPagesOver: (size: number, { match = "", ...options }: FaultOptions = {}) =>
+      fail({
+        ...options,
+        status: 502,
+        match: (call) => Number(call.query.per_page) > size && matches(match, call),
+      }),
+    /** The API refuses a token that is valid. */
+    refuseToken: ({ match = "", ...options }: FaultOptions = {}) =>
+      fail({
+        ...options,
+        status: 401,
+        message: "Bad credentials",
+        match: (call) => !/^\/(login|api|applications)\//.test(call.path) && matches(match, call),
       }),
     /** The call never arrives. */
     disconnect: (options: FaultOptions = {}) =>

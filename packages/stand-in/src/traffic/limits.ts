@@ -5,10 +5,16 @@ export type Resource = "core" | "graphql";
 
 const ANONYMOUS_LIMIT = 60;
 const WRITE_POINTS = 5;
+const GRAPHQL_SHARE_OF_TIME = 2 / 3;
 
 interface Quota {
   used: number;
   resetAt: number;
+}
+
+interface ResponseTime {
+  at: number;
+  ms: number;
 }
 
 /** An account is null for callers without a token. */
@@ -18,6 +24,7 @@ export class Limits {
   inFlight = 0;
   private readonly quotas = new Map<string, Quota>();
   private readonly lastMinute = new Map<string, number[]>();
+  private readonly responseTimes = new Map<string, ResponseTime[]>();
 
   constructor(
     private readonly clock: Clock,
@@ -35,6 +42,13 @@ export class Limits {
     this.spent[resource] += amount;
   }
 
+  spendTime(account: string | null, resource: Resource, ms: number): void {
+    if (ms === 0) return;
+    const time = { at: this.clock.now(), ms };
+    this.recentTimes(`${account}`).push(time);
+    if (resource === "graphql") this.recentTimes(`${account} graphql`).push(time);
+  }
+
   setRemaining(account: string, resource: Resource, remaining: number, resetIn?: number): void {
     const quota = this.quota(account, resource);
     quota.used = this.settings.hourlyLimit - remaining;
@@ -43,16 +57,33 @@ export class Limits {
 
   /** Counts the request against the secondary limits; gives the seconds to wait if it is refused. */
   admit(account: string | null, resource: Resource, method: string): number | null {
-    const { concurrencyLimit, pointsPerMinute, creationsPerMinute } = this.settings;
+    const { concurrencyLimit, pointsPerMinute, creationsPerMinute, responseTimePerMinute } =
+      this.settings;
     if (account !== null && !this.settings.separateSignIns && this.inFlight > concurrencyLimit) {
       return MINUTE / SECOND;
     }
     const writes = resource === "core" && method !== "GET";
     const creates = writes && method === "POST";
     return (
+      this.waitForTime(`${account}`, responseTimePerMinute) ??
+      this.waitForTime(`${account} ${resource}`, responseTimePerMinute * GRAPHQL_SHARE_OF_TIME) ??
       this.take(`${account} ${resource}`, writes ? WRITE_POINTS : 1, pointsPerMinute) ??
       (creates ? this.take(`${account} creations`, 1, creationsPerMinute) : null)
     );
+  }
+
+  private recentTimes(key: string): ResponseTime[] {
+    const times = this.responseTimes.get(key) ?? [];
+    this.responseTimes.set(key, times);
+    while (times.length > 0 && times[0]!.at <= this.clock.now() - MINUTE) times.shift();
+    return times;
+  }
+
+  private waitForTime(key: string, limit: number): number | null {
+    const times = this.recentTimes(key);
+    const spent = times.reduce((sum, { ms }) => sum + ms, 0);
+    if (spent === 0 || spent < limit) return null;
+    return Math.ceil((times[0]!.at + MINUTE - this.clock.now()) / SECOND);
   }
 
   private take(key: string, points: number, limit: number): number | null {

@@ -1,3 +1,4 @@
+import { Random } from "../generate/random";
 import type { State } from "../state";
 
 export interface Call {
@@ -23,6 +24,9 @@ export interface FaultOptions {
   times?: number;
   /** Matching calls to let through first. */
   skip?: number;
+  /** The part of the matching calls that it hits, from 0 to 1, drawn by `seed`. */
+  share?: number;
+  seed?: number;
 }
 
 /** Stands between a call and its answer; `proceed` lets the call take effect. */
@@ -31,7 +35,8 @@ export type Interceptor = (
   context: { call: Call; cleared: Promise<void> },
 ) => Promise<Response>;
 
-interface Fault extends Required<FaultOptions> {
+interface Fault extends Required<Omit<FaultOptions, "seed">> {
+  random: Random;
   interceptor: Interceptor;
   cleared: Promise<void>;
   release(): void;
@@ -55,10 +60,20 @@ export class Traffic {
 
   constructor(private readonly state: State) {}
 
-  intercept({ match = "", times = Infinity, skip = 0 }: FaultOptions, interceptor: Interceptor) {
+  intercept(options: FaultOptions, interceptor: Interceptor) {
+    const { match = "", times = Infinity, skip = 0, share = 1, seed = 1 } = options;
     let release = () => {};
     const cleared = new Promise<void>((resolve) => (release = resolve));
-    const fault = { match, times, skip, interceptor, cleared, release };
+    const fault = {
+      match,
+      times,
+      skip,
+      share,
+      random: new Random(seed),
+      interceptor,
+      cleared,
+      release,
+    };
     this.faults.add(fault);
     return () => {
       this.faults.delete(fault);
@@ -122,6 +137,7 @@ export class Traffic {
   private faultFor(call: Call): Fault | undefined {
     for (const fault of this.faults) {
       if (fault.times <= 0 || !matches(fault.match, call) || fault.skip-- > 0) continue;
+      if (!fault.random.chance(fault.share)) continue;
       fault.times--;
       return fault;
     }

@@ -53,6 +53,9 @@ function eventsBetween(before: IssueRecord, after: IssueRecord): EventSpec[] {
       reason: after.stateReason,
     });
   }
+  if (after.draft !== before.draft) {
+    events.push({ event: after.draft ? "convert_to_draft" : "ready_for_review" });
+  }
   if (after.locked !== before.locked) {
     events.push({ event: after.locked ? "locked" : "unlocked", reason: after.lockReason });
   }
@@ -87,6 +90,7 @@ export class Changes {
       Object.fromEntries(Object.entries(rest).filter(([, to]) => to !== undefined)),
     );
     issue.labels = repo.labelNames(issue.labels);
+    if (issue.milestone !== null) repo.milestone({ title: issue.milestone });
     if (issue.state !== before.state) {
       const closed = issue.state === "closed";
       issue.closedAt = closed ? now : null;
@@ -117,7 +121,8 @@ export class Changes {
       (name) => target.labels.get(name.toLowerCase())?.name ?? [],
     );
     for (const comment of issue.comments) comment.issueNumber = issue.number;
-    issue.events.push(this.world.build.event({ event: "transferred" }, this.world.now()));
+    const event = { event: "transferred", repoName: source.name };
+    issue.events.push(this.world.build.event(event, this.world.now()));
     target.attach(issue);
     target.touch(issue, this.world.now());
   }
@@ -128,23 +133,21 @@ export class Changes {
     const comment = this.world.build.comment(repo, issue.number, spec, now);
     issue.comments.push(comment);
     issue.commentCount++;
-    repo.attachComment(comment);
+    repo.comments.add(comment);
     this.lateTouches.push({ issue, due: toStamp(now + this.settings.commentLag) });
     this.settle();
     return comment;
   }
 
   editComment(repo: Repo, comment: CommentRecord, body: string): void {
-    comment.body = body;
-    comment.updatedAt = this.world.now();
-    repo.commentOrder.updated.keyChanged();
+    repo.comments.edit(comment, body, this.world.now());
   }
 
   deleteComment(repo: Repo, comment: CommentRecord): void {
     const issue = repo.issues.get(comment.issueNumber)!;
     issue.comments = issue.comments.filter((other) => other !== comment);
     issue.commentCount--;
-    repo.detachComment(comment);
+    repo.comments.remove(comment);
   }
 
   renameLabel(repo: Repo, from: string, to: string): void {

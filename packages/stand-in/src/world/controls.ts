@@ -1,12 +1,17 @@
 import type { Changes, IssueEdit } from "./changes";
+import { found } from "./found";
 import type { CommentRecord, IssueRecord } from "./records";
-import type { CommentSpec, IssueSpec, Reactions, RepoSpec, RepoTraits, Role } from "./spec";
+import { reviewControls } from "./review-controls";
+import type {
+  CommentSpec,
+  EventSpec,
+  IssueSpec,
+  Reactions,
+  RepoSpec,
+  RepoTraits,
+  Role,
+} from "./spec";
 import type { RepoRef, World } from "./world";
-
-function found<Value>(value: Value | undefined, what: string): Value {
-  if (value === undefined) throw new Error(`The stand-in has no ${what}`);
-  return value;
-}
 
 /** Reads and changes the world behind the app's back. Records are live: do not change them. */
 export function worldControls(world: World, changes: Changes) {
@@ -15,7 +20,8 @@ export function worldControls(world: World, changes: Changes) {
     changes.settle();
     return found(repo(ref).issues.get(number), `issue ${ref}#${number}`);
   };
-  const comment = (ref: RepoRef, id: number) => found(repo(ref).comments.get(id), `comment ${id}`);
+  const comment = (ref: RepoRef, id: number) =>
+    found(repo(ref).comments.byId.get(id), `comment ${id}`);
 
   return {
     viewer: world.viewer,
@@ -26,7 +32,7 @@ export function worldControls(world: World, changes: Changes) {
       changes.settle();
       return [...repo(ref).issues.values()];
     },
-    comments: (ref: RepoRef): CommentRecord[] => [...repo(ref).comments.values()],
+    comments: (ref: RepoRef): CommentRecord[] => [...repo(ref).comments.byId.values()],
 
     addRepo: (spec: RepoSpec) => world.addRepo(spec),
     renameRepo: (ref: RepoRef, name: string) => world.nameRepo(repo(ref), name),
@@ -52,7 +58,12 @@ export function worldControls(world: World, changes: Changes) {
     setReactions(ref: RepoRef, number: number, reactions: Reactions) {
       issue(ref, number).reactions = reactions;
     },
+    /** As with a cross-reference, the item's `updated_at` stays. */
+    addEvent(ref: RepoRef, number: number, spec: EventSpec) {
+      issue(ref, number).events.push(world.build.event(spec, world.now()));
+    },
 
+    ...reviewControls(world, repo, issue),
     addComment: (ref: RepoRef, number: number, spec: string | CommentSpec) =>
       changes.addComment(issue(ref, number), spec),
     editComment: (ref: RepoRef, id: number, body: string) =>

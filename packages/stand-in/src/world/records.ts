@@ -1,4 +1,11 @@
-import type { CommentSpec, EventSpec, IssueSpec } from "./spec";
+import type {
+  CommentSpec,
+  ConversationSpec,
+  EventSpec,
+  IssueSpec,
+  MilestoneSpec,
+  ReviewSpec,
+} from "./spec";
 
 /** Times in records are epoch milliseconds, in whole seconds. */
 interface Stamps {
@@ -8,6 +15,22 @@ interface Stamps {
 
 export interface CommentRecord extends Required<Omit<CommentSpec, keyof Stamps>>, Stamps {
   issueNumber: number;
+}
+
+export interface ReviewRecord extends CommentRecord, Required<Pick<ReviewSpec, "state">> {}
+
+export interface LineCommentRecord extends CommentRecord {
+  reviewId: number | null;
+  conversation: ConversationRecord;
+}
+
+export interface ConversationRecord extends Required<ConversationSpec> {
+  /** Never empty. All but the first are replies to the first. */
+  comments: LineCommentRecord[];
+}
+
+export interface MilestoneRecord extends Required<MilestoneSpec> {
+  dueOn: number | null;
 }
 
 export interface EventRecord extends EventSpec {
@@ -22,7 +45,12 @@ export interface IssueRecord extends Required<Omit<IssueSpec, keyof Stamps>>, St
   mergedAt: number | null;
   comments: CommentRecord[];
   events: EventRecord[];
+  reviews: ReviewRecord[];
+  conversations: ConversationRecord[];
 }
+
+export const lineCommentsOf = ({ conversations }: IssueRecord): LineCommentRecord[] =>
+  conversations.flatMap(({ comments }) => comments);
 
 export interface LabelRecord {
   id: number;

@@ -1,24 +1,39 @@
 import { hash, hexDigest } from "../hash";
-import type { CommentRecord, IssueRecord, LabelRecord } from "./records";
+import { toStamp } from "../time";
+import { Feed } from "./feed";
+import {
+  type CommentRecord,
+  type IssueRecord,
+  type LabelRecord,
+  type LineCommentRecord,
+  lineCommentsOf,
+  type MilestoneRecord,
+} from "./records";
 import { Sorted } from "./sorted";
-import { type LabelSpec, type RepoTraits, type Role, ROLES } from "./spec";
+import { type LabelSpec, type MilestoneSpec, type RepoTraits, type Role, ROLES } from "./spec";
 
-const byTime = <Item extends IssueRecord | CommentRecord>() => ({
-  created: new Sorted<Item>((item) => item.createdAt),
-  updated: new Sorted<Item>((item) => item.updatedAt),
-});
+interface Summary {
+  open: number;
+  children: Map<number, IssueRecord[]>;
+  /** By milestone. */
+  progress: Map<string, { open: number; closed: number }>;
+}
 
 export class Repo {
   readonly roles = new Map<string, Role>();
   readonly labels = new Map<string, LabelRecord>();
   readonly issues = new Map<number, IssueRecord>();
-  readonly comments = new Map<number, CommentRecord>();
-  readonly issueOrder = byTime<IssueRecord>();
-  readonly commentOrder = byTime<CommentRecord>();
+  readonly milestones = new Map<string, MilestoneRecord>();
+  readonly issueOrder = {
+    created: new Sorted<IssueRecord>((issue) => issue.createdAt),
+    updated: new Sorted<IssueRecord>((issue) => issue.updatedAt),
+  };
+  readonly comments = new Feed<CommentRecord>();
+  readonly lineComments = new Feed<LineCommentRecord>();
   /** Numbers that left: the id of a transferred issue, or null for a deleted one. */
   readonly departed = new Map<number, number | null>();
   lastNumber = 0;
-  private summary: { open: number; children: Map<number, IssueRecord[]> } | null = null;
+  private summary: Summary | null = null;
 
   constructor(
     readonly id: number,
@@ -61,6 +76,21 @@ export class Repo {
     return [...new Set(names.map((name) => this.label({ name }).name))];
   }
 
+  /** Finds the milestone by its title, or creates it. */
+  milestone({ title, number, state = "open", dueOn }: MilestoneSpec): MilestoneRecord {
+    let milestone = this.milestones.get(title);
+    if (!milestone) {
+      number ??= Math.max(0, ...Array.from(this.milestones.values(), (each) => each.number)) + 1;
+      milestone = { title, number, state, dueOn: dueOn ? toStamp(dueOn) : null };
+      this.milestones.set(title, milestone);
+    }
+    return milestone;
+  }
+
+  progressOf(milestone: string) {
+    return this.summarize().progress.get(milestone) ?? { open: 0, closed: 0 };
+  }
+
   openCount(): number {
     return this.summarize().open;
   }
@@ -74,7 +104,9 @@ export class Repo {
     this.lastNumber = Math.max(this.lastNumber, issue.number);
     this.issueOrder.created.add(issue);
     this.issueOrder.updated.add(issue);
-    for (const comment of issue.comments) this.attachComment(comment);
+    for (const comment of issue.comments) this.comments.add(comment);
+    for (const comment of lineCommentsOf(issue)) this.lineComments.add(comment);
+    if (issue.milestone !== null) this.milestone({ title: issue.milestone });
     this.summary = null;
   }
 
@@ -83,20 +115,9 @@ export class Repo {
     this.issues.delete(issue.number);
     this.issueOrder.created.remove(issue);
     this.issueOrder.updated.remove(issue);
-    for (const comment of issue.comments) this.detachComment(comment);
+    for (const comment of issue.comments) this.comments.remove(comment);
+    for (const comment of lineCommentsOf(issue)) this.lineComments.remove(comment);
     this.summary = null;
-  }
-
-  attachComment(comment: CommentRecord): void {
-    this.comments.set(comment.id, comment);
-    this.commentOrder.created.add(comment);
-    this.commentOrder.updated.add(comment);
-  }
-
-  detachComment(comment: CommentRecord): void {
-    this.comments.delete(comment.id);
-    this.commentOrder.created.remove(comment);
-    this.commentOrder.updated.remove(comment);
   }
 
   touch(issue: IssueRecord, stamp: number): void {
@@ -105,15 +126,21 @@ export class Repo {
     this.summary = null;
   }
 
-  private summarize() {
+  private summarize(): Summary {
     if (this.summary) return this.summary;
     let open = 0;
     const children = new Map<number, IssueRecord[]>();
+    const progress: Summary["progress"] = new Map();
     for (const issue of this.issues.values()) {
       if (issue.state === "open") open++;
+      if (issue.milestone !== null) {
+        const counts = progress.get(issue.milestone) ?? { open: 0, closed: 0 };
+        counts[issue.state]++;
+        progress.set(issue.milestone, counts);
+      }
       if (issue.parent === null) continue;
       children.set(issue.parent, [...(children.get(issue.parent) ?? []), issue]);
     }
-    return (this.summary = { open, children });
+    return (this.summary = { open, children, progress });
   }
 }

@@ -40,18 +40,66 @@ export interface CommentSpec {
   updatedAt?: Time;
 }
 
+export interface MilestoneSpec {
+  title: string;
+  number?: number;
+  state?: "open" | "closed";
+  dueOn?: Time | null;
+}
+
+export const REVIEW_STATES = [
+  "APPROVED",
+  "CHANGES_REQUESTED",
+  "COMMENTED",
+  "DISMISSED",
+  "PENDING",
+] as const;
+
+/** `createdAt` is when it was submitted. */
+export interface ReviewSpec extends Partial<CommentSpec> {
+  /** `COMMENTED` unless given. */
+  state?: (typeof REVIEW_STATES)[number];
+}
+
+export interface LineCommentSpec extends CommentSpec {
+  reviewId?: number | null;
+}
+
+/** A comment on code, and the replies to it. */
+export interface ConversationSpec {
+  comments: (string | LineCommentSpec)[];
+  path?: string;
+  /** Null for a comment on the whole file. */
+  line?: number | null;
+  startLine?: number | null;
+  side?: "LEFT" | "RIGHT";
+  /** The diff from its `@@` header down to `line`. */
+  diffHunk?: string;
+  resolved?: boolean;
+  outdated?: boolean;
+}
+
 export interface EventSpec {
   /** Any of the timeline's kinds, such as `labeled` or `cross-referenced`. */
   event: string;
   actor?: string | null;
   createdAt?: Time;
   label?: string;
+  /** For a label that the repository no longer has. */
+  labelColor?: string;
   assignee?: string;
   milestone?: string;
   rename?: { from: string; to: string };
   /** A close or lock reason. */
   reason?: string | null;
   commitId?: string;
+  /** A commit's message, or why a review was dismissed. */
+  message?: string;
+  /** A login, or `ORG/TEAM`. */
+  reviewer?: string;
+  /** Where a transferred issue came from. */
+  repoName?: string;
+  /** The other item that the event is about. */
   source?: IssueAddress;
 }
 
@@ -68,6 +116,7 @@ export interface Facts {
   headBranch?: string;
   baseBranch?: string;
   review?: "none" | "required" | "approved" | "changes_requested";
+  /** Who gave that verdict, beside the authors of the item's `reviews`. */
   reviewedBy?: string[];
   requestedUsers?: string[];
   /** Each as `ORG/TEAM`. */
@@ -112,6 +161,8 @@ export interface IssueSpec {
   /** The count GitHub reports, where it differs from the comments that exist. */
   commentCount?: number;
   events?: EventSpec[];
+  reviews?: ReviewSpec[];
+  conversations?: ConversationSpec[];
   facts?: Facts;
 }
 
@@ -142,9 +193,15 @@ export interface RepoSpec extends Partial<RepoTraits> {
   roles?: Record<string, Role>;
   pushedAt?: Time;
   labels?: LabelSpec[];
+  milestones?: MilestoneSpec[];
   /** A number stands for that many plain issues. */
   issues?: number | IssueSpec[];
 }
+
+/** A text alone stands for a post with that body. */
+export const postSpec = <Spec extends CommentSpec>(
+  given: string | Spec,
+): CommentSpec & Partial<Spec> => (typeof given === "string" ? ({ body: given } as Spec) : given);
 
 export function issueSpecs({ issues = [] }: RepoSpec): IssueSpec[] {
   return typeof issues === "number" ? Array.from({ length: issues }, () => ({})) : issues;

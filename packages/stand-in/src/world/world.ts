@@ -52,7 +52,17 @@ export class World {
   }
 
   addRepo(spec: RepoSpec): Repo {
-    const { name, id, role = "push", roles, pushedAt, labels, issues: _, ...traits } = spec;
+    const {
+      name,
+      id,
+      role = "push",
+      roles,
+      pushedAt,
+      labels,
+      milestones,
+      issues: _,
+      ...traits
+    } = spec;
     const now = this.now();
     const repo = new Repo(id ?? this.lastRepoId + 1, name, toStamp(pushedAt ?? now - DAY), {
       description: null,
@@ -74,6 +84,7 @@ export class World {
     this.lastRepoId = Math.max(this.lastRepoId, repo.id);
     for (const entry of Object.entries({ [this.viewer]: role, ...roles })) repo.roles.set(...entry);
     for (const label of labels ?? []) repo.label(label);
+    for (const milestone of milestones ?? []) repo.milestone(milestone);
     const specs = issueSpecs(spec);
     specs.forEach((issue, index) => {
       this.addIssue(repo, issue, now - DAY - (specs.length - index) * 5 * MINUTE);
