@@ -11,8 +11,8 @@ const PACKAGES = ["@octokit/openapi@24.0.0", "ajv@8"];
 const REMOVED_FIELDS = ["assignee", "has_downloads"];
 /** GitHub's own Link headers use it. */
 const CURSOR = "after";
-/** GitHub's docs promise these of any operation: a move, a bad token, a barrier or a limit. */
-const COMMON_STATUSES = [301, 307, 401, 403, 429];
+/** GitHub's docs promise these of any operation: a move, a bad token, no access or a limit. */
+const COMMON_STATUSES = [301, 307, 401, 403, 404, 429];
 
 if (!existsSync(join(TOOLS, "node_modules/ajv"))) {
   console.log(`Installing ${PACKAGES.join(" and ")} (400 MB) into ${TOOLS}`);

@@ -4,6 +4,7 @@ import { demoRepos } from "../../packages/stand-in/src/demo/repos.ts";
 import { openRecordedApp } from "./exchanges.mjs";
 
 const ISSUE = { repoId: 1, number: 1 };
+const PULL = { repoId: 1, number: 2 };
 const TRIAGE = { labels: ["bug"], assignees: ["helper"] };
 
 /** One call for each operation of GitHub that the backend uses. */
@@ -12,19 +13,28 @@ export const CALLS = [
   (api) => api.teams(),
   (api) => api.repositories(),
   (api) => api.emoji(),
-  ...["issues", "commentFeed", "collaborators", "labels", "readme"].map(
-    (route) => (api) => api[route](ISSUE.repoId),
-  ),
+  ...[
+    "issues",
+    "commentFeed",
+    "lineCommentFeed",
+    "collaborators",
+    "labels",
+    "milestones",
+    "readme",
+  ].map((route) => (api) => api[route](ISSUE.repoId)),
   ...["issue", "comments", "events"].map((route) => (api) => api[route](ISSUE)),
+  (api) => api.lineComments(PULL),
   (api) => api.attachments(ISSUE, 1),
+  ...["review", "line-comment"].map((kind) => (api) => api.attachments(PULL, 1, kind)),
   (api) => api.createIssue({ repoId: ISSUE.repoId, title: "Title", body: "Body", ...TRIAGE }),
   (api) => api.createComment(ISSUE, { body: "Comment" }),
-  (api) => api.updateIssue(ISSUE, { state: "closed", ...TRIAGE }),
+  (api) => api.updateIssue(ISSUE, { state: "closed", stateReason: "not_planned", ...TRIAGE }),
   (api) => api.revokeToken(),
 ];
 
 export function openSmallApp() {
-  const issues = [{ comments: [{ id: 1, body: "Comment" }] }];
+  const posts = [{ id: 1, body: "Text" }];
+  const issues = [{ comments: posts }, { reviews: posts, conversations: [{ comments: posts }] }];
   const tool = { name: "acme/tool", readme: "Text", collaborators: ["helper"], issues };
   return openRecordedApp({ repos: [tool, { name: "acme/other" }] });
 }
@@ -68,12 +78,16 @@ export async function exchangesOfTheDemo() {
   await api.teams();
   await api.emoji({ etag: (await api.emoji()).etag });
   for (const { id } of await readAll(api.repositories)) {
-    await Promise.all([api.collaborators(id), api.labels(id), api.readme(id)]);
+    await Promise.all([api.collaborators(id), api.labels(id), api.milestones(id), api.readme(id)]);
+    await api.issues(id, { state: "open", pageSize: 25 });
+    await api.commentFeed(id, { order: "newest" });
+    await readAll((options) => api.lineCommentFeed(id, { since, ...options }));
     await readAll((options) => api.commentFeed(id, { since, ...options }));
     const issues = await readAll((options) => api.issues(id, { since, ...options }));
     for (const issue of issues.slice(0, 20)) {
       const [comment] = (await api.comments(issue)).data.items;
       await Promise.all([api.events(issue), api.issue(issue), api.attachments(issue, comment?.id)]);
+      if (issue.isPullRequest) await api.lineComments(issue);
     }
   }
   return exchanges;

@@ -3,9 +3,9 @@ import { attachmentUrl } from "@issue-client/stand-in/assets/attachments";
 import { createStandIn } from "@issue-client/stand-in/stand-in";
 import { expect, onTestFinished, test } from "vitest";
 
-import { createInMemoryBackend } from "../src/in-memory";
 import { startServer } from "../src/server";
 import { apiAt } from "./support/scripted-github";
+import { signedInTo } from "./support/signed-in";
 
 const ref = { repoId: 1, number: 1 };
 
@@ -14,9 +14,8 @@ function signedIn(tool = {}, options = {}) {
     { name: "acme/tool", issues: 3, ...tool },
     { name: "acme/viewed", role: "pull", issues: 1 },
   ];
-  const backend = createInMemoryBackend({ repos, ...options });
-  const { controls } = backend.standIn;
-  return { backend, controls, api: apiAt(backend, controls.issueToken().token) };
+  const { github, ...app } = signedInTo(repos, options);
+  return { ...app, controls: github };
 }
 
 test("a browser signs in, refreshes and signs out over HTTP", async () => {

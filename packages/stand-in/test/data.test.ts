@@ -10,6 +10,7 @@ import { parseDump } from "../src/dump/parse";
 import { readDump } from "../src/dump/read";
 import { generateRepos } from "../src/generate/repos";
 import { scaleRepos } from "../src/generate/scale";
+import { lineCommentsOf } from "../src/world/records";
 import { setUp, START } from "./harness";
 
 const REAL_DUMP = join(import.meta.dirname, "../../../../shared/data/gui.json");
@@ -77,6 +78,28 @@ describe("generated issues", () => {
     expect(issues.filter((issue) => !isConsistent(issue))).toEqual([]);
     expect(make(2)).toEqual(make(2));
     expect(make(2)).not.toEqual(make(3));
+  });
+
+  it("have reviews and line comments, written while their pull requests were active", () => {
+    const posts = issues.flatMap((issue) =>
+      [...issue.reviews, ...lineCommentsOf(issue)].map(({ createdAt }) => ({ issue, createdAt })),
+    );
+    expect(posts.length).toBeGreaterThan(issues.length);
+    const isAmiss = ({ issue, createdAt }) =>
+      !issue.isPullRequest || createdAt < issue.createdAt || createdAt > issue.updatedAt;
+    expect(posts.filter(isAmiss)).toEqual([]);
+  });
+
+  it("scale with their reviews, which keep their line comments under new ids", () => {
+    const source = generateRepos({ issues: 100, now: START });
+    const [once, twice] = [100, 200].map((total) => issuesOf(scaleRepos(source, total)));
+    for (const postsOf of [lineCommentsOf, ({ reviews }) => reviews, ({ events }) => events]) {
+      const ids = new Set(twice.flatMap(postsOf).map(({ id }) => id));
+      expect(ids.size).toBe(2 * once.flatMap(postsOf).length);
+    }
+    for (const pull of twice.filter(({ conversations }) => conversations.length > 0)) {
+      expect(pull.conversations[0].comments[0].reviewId).toBe(pull.reviews[0].id);
+    }
   });
 
   it("are as hard to search as real ones", () => {

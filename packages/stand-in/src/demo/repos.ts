@@ -1,12 +1,14 @@
 import { type Cast, inventHistory } from "../generate/history";
 import { Random } from "../generate/random";
+import { inventReviews } from "../generate/reviews";
 import { hash } from "../hash";
 import { DAY } from "../time";
-import type { IssueSpec, LabelSpec, RepoSpec } from "../world/spec";
+import type { IssueSpec, LabelSpec, MilestoneSpec, RepoSpec } from "../world/spec";
 import { FERNLIGHT, TIDEPOOL_CAST } from "./cast";
 import type { Project } from "./project";
 import { CLIPPER, HANDBOOK, NOTEBOOK, OPERATIONS, SYNC_SERVER, TIDEPOOL } from "./projects";
 import { demoReadme } from "./readme";
+import { reviewer } from "./remarks";
 import { storyteller } from "./stories";
 import { type Ago, agoFrom } from "./threads/ago";
 import { NOTEBOOK_THREADS } from "./threads/notebook";
@@ -127,6 +129,15 @@ const BLUEPRINTS: Blueprint[] = [
   },
 ];
 
+/** The last release is due soon, the one before it is late, and the earlier ones are done. */
+function milestonesOf(releases: string[], until: number): MilestoneSpec[] {
+  return releases.map((title, index) => {
+    const behind = releases.length - 1 - index;
+    const daysLeft = behind === 0 ? 14 : -7 - (behind - 1) * 180;
+    return { title, state: behind > 1 ? "closed" : "open", dueOn: until + daysLeft * DAY };
+  });
+}
+
 function build(blueprint: Blueprint, order: number, now: number): RepoSpec {
   const {
     repo,
@@ -153,8 +164,10 @@ function build(blueprint: Blueprint, order: number, now: number): RepoSpec {
     milestones: releases,
     write,
   });
+  inventReviews(random, history, cast, reviewer(random, project));
   return {
     ...repo,
+    milestones: milestonesOf(releases, until),
     readme: demoReadme(repo.name, repo.description, command),
     collaborators: cast.maintainers,
     labels: [

@@ -1,5 +1,6 @@
 import type { Plot, Story } from "./history";
 import type { Random } from "./random";
+import type { ReviewWriter } from "./reviews";
 import { split, Words } from "./words";
 
 const CHINESE_SHARE = 0.1;
@@ -74,6 +75,23 @@ export class HardText {
         by: random.pick(SPEAKERS),
         body: this.text(Math.min(60_000, random.longTailed(165, 1.1)), place),
       })),
+    };
+  }
+
+  reviewWriter(repoName: string): ReviewWriter {
+    const { random, words } = this;
+    const post = (number = 1) =>
+      this.text(Math.min(20_000, random.longTailed(120, 1)), { chinese: false, repoName, number });
+    return {
+      summary: ({ number }) => post(number),
+      remark: ({ number }) => ({
+        path: `src/${words.stem()}/${words.name()}.${random.favour(EXTENSIONS)}`,
+        code: [
+          ...this.lines(12, () => random.pick([" ", "+", "-"]) + this.codeLine()),
+          `+${this.codeLine()}`,
+        ],
+        comments: this.lines(3, () => post(number)),
+      }),
     };
   }
 

@@ -4,6 +4,7 @@ import { HardText, LABELS } from "./hard-text";
 import { inventHistory } from "./history";
 import { madeUpLogins } from "./people";
 import { Random } from "./random";
+import { inventReviews } from "./reviews";
 import { split } from "./words";
 
 const OWNER = "generated";
@@ -39,7 +40,7 @@ export function generateRepos({ issues, seed = 1, now = Date.now() }: GenerateOp
   const cast = { maintainers, crowd: logins.slice(7), team: `${OWNER}/core` };
   const text = new HardText(random, [DEFAULT_VIEWER, ...logins]);
 
-  return repoSizes(issues).map((count, index) => {
+  const repos = repoSizes(issues).map((count, index) => {
     const name = `${OWNER}/${NAMES[index]}`;
     return {
       name,
@@ -59,4 +60,6 @@ export function generateRepos({ issues, seed = 1, now = Date.now() }: GenerateOp
       }),
     };
   });
+  for (const repo of repos) inventReviews(random, repo.issues, cast, text.reviewWriter(repo.name));
+  return repos;
 }

@@ -2,6 +2,7 @@ import type { IssueSpec } from "../../world/spec";
 import { DEMO_TEAM, GECKO, HERON, LYNX, ME, OTTER } from "../cast";
 import { fence } from "../project";
 import type { Ago } from "./ago";
+import { lazyIndexCheck } from "./reviewed";
 
 const lostEdits = (ago: Ago): IssueSpec => ({
   number: 1403,
@@ -51,6 +52,7 @@ ${fence(
     { event: "labeled", label: "data loss", actor: HERON, createdAt: ago(30, "h") },
     { event: "assigned", assignee: ME, actor: HERON, createdAt: ago(30, "h") },
     { event: "milestoned", milestone: "3.2", actor: ME, createdAt: ago(26, "h") },
+    { event: "blocking_added", source: 1401, actor: ME, createdAt: ago(26, "h") },
     { event: "cross-referenced", source: 1408, actor: HERON, createdAt: ago(5, "h") },
   ],
   comments: [
@@ -131,6 +133,11 @@ const releasePlan = (ago: Ago): IssueSpec => ({
   reactions: { rocket: 11, hooray: 4 },
   createdAt: ago(46, "h"),
   facts: { blockedBy: [1403], projects: ["fernlight/1"] },
+  events: [
+    { event: "sub_issue_added", source: 1402, actor: ME, createdAt: ago(39, "h") },
+    { event: "blocked_by_added", source: 1403, actor: ME, createdAt: ago(26, "h") },
+    { event: "sub_issue_added", source: 1404, actor: LYNX, createdAt: ago(24, "h") },
+  ],
   body: `> [!IMPORTANT]
 > The branch is frozen. Only fixes for the items below go in.
 
@@ -181,7 +188,11 @@ const hiddenToolbar = (ago: Ago): IssueSpec => ({
   body: `With the keyboard open I cannot reach **Bold** or **Checklist**. <kbd>Ctrl</kbd> + <kbd>B</kbd> works from an external keyboard.
 
 <img width="260" alt="The toolbar behind the keyboard" src="{assets}/screenshots/600x1200/phone-light.svg">`,
-  events: [{ event: "closed", reason: "completed", actor: GECKO, createdAt: ago(3, "h") }],
+  events: [
+    { event: "parent_issue_added", source: 1401, actor: ME, createdAt: ago(39, "h") },
+    { event: "connected", source: 1405, actor: GECKO, createdAt: ago(19, "h") },
+    { event: "closed", reason: "completed", source: 1405, actor: GECKO, createdAt: ago(3, "h") },
+  ],
   comments: [
     {
       author: GECKO,
@@ -205,9 +216,9 @@ const toolbarFix = (ago: Ago): IssueSpec => ({
     linked: [1402],
     headBranch: "toolbar-inset",
     review: "approved",
-    reviewedBy: [ME],
     checkStatus: "success",
   },
+  reviews: [{ author: ME, state: "APPROVED", createdAt: ago(3.25, "h") }],
   events: [
     {
       event: "merged",
@@ -230,6 +241,11 @@ const slowStart = (ago: Ago): IssueSpec => ({
   parent: 1401,
   reactions: { "+1": 14, confused: 1 },
   createdAt: ago(27, "h"),
+  facts: { linked: [1410] },
+  events: [
+    { event: "parent_issue_added", source: 1401, actor: LYNX, createdAt: ago(24, "h") },
+    { event: "cross-referenced", source: 1410, actor: LYNX, createdAt: ago(7.5, "h") },
+  ],
   body: `Since 3.1 the window stays blank for a long time. Startup time by number of notes, 3.0 in green and 3.1 in red:
 
 ![Startup time by number of notes]({assets}/screenshots/1200x520/startup-chart.svg)
@@ -318,6 +334,11 @@ A rejected push now leaves the journal alone. The edits are rebased on the newer
     requestedTeams: [DEMO_TEAM],
     checkStatus: "success",
   },
+  events: [
+    { event: "committed", message: "Drop edits only once they are accepted", actor: HERON },
+    { event: "committed", message: "Move the journal into a file of its own", actor: HERON },
+    { event: "review_requested", reviewer: ME, actor: HERON, createdAt: ago(22, "min") },
+  ],
   comments: [
     {
       author: HERON,
@@ -336,6 +357,13 @@ const tabsDraft = (ago: Ago): IssueSpec => ({
   createdAt: ago(4, "h"),
   body: "An early sketch, for after 3.2.\n\n![Two windows]({assets}/screenshots/1600x500/two-windows.svg)",
   facts: { headBranch: "tab-drag", checkStatus: "failure" },
+  comments: [
+    {
+      author: "coverage[bot]",
+      createdAt: ago(3.8, "h"),
+      body: "Coverage is **90.1%**, down 1.1 points. 64 new lines are not covered.",
+    },
+  ],
 });
 
 export const NOTEBOOK_THREADS = [
@@ -348,4 +376,5 @@ export const NOTEBOOK_THREADS = [
   backlinks,
   journalFix,
   tabsDraft,
+  lazyIndexCheck,
 ];

@@ -15,9 +15,9 @@ export const stalePushes = (ago: Ago): IssueSpec => ({
   facts: {
     headBranch: "reject-stale",
     review: "approved",
-    reviewedBy: [ME],
     checkStatus: "success",
   },
+  reviews: [{ author: ME, state: "APPROVED", createdAt: ago(45, "h") }],
 });
 
 export const poolExhausted = (ago: Ago): IssueSpec => ({
