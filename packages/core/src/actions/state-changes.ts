@@ -80,8 +80,7 @@ async function applyChange(
   }
 
   const stateReason = before.issue.isPullRequest || change === "reopened" ? undefined : change;
-  const patch = { state, stateReason } as const;
-  const after = await api.updateIssue(ref, patch).catch((error) => {
+  const after = await api.updateIssue(ref, { state, stateReason }).catch((error) => {
     if (wasRefused(error)) throw error;
     return lookAgain();
   });

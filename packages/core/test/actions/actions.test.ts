@@ -18,14 +18,14 @@ async function maintainer() {
 describe("Close and Reopen", () => {
   it("show at once, go out one at a time, and store GitHub's answer", async () => {
     const { app, changes, change } = await maintainer();
-    const taps = Promise.all([changes.change(REF, "completed"), changes.change(REF, "reopened")]);
-    expect(changes.pending(REF)).toBe("completed");
+    const taps = Promise.all([changes.change(REF, "not_planned"), changes.change(REF, "reopened")]);
+    expect(changes.pending(REF)).toBe("not_planned");
     expect(await app.clock.until(taps)).toEqual([
-      { done: true, message: "Closed as completed" },
+      { done: true, message: "Closed as not planned" },
       null,
     ]);
     expect(app.github.requests("PATCH")).toHaveLength(1);
-    expect(app.cache.row(REF)).toMatchObject({ state: "closed", stateReason: "completed" });
+    expect(app.cache.row(REF)).toMatchObject({ state: "closed", stateReason: "not_planned" });
 
     expect(await change("reopened")).toEqual({ done: true, message: "Reopened" });
     expect(app.cache.row(REF).state).toBe("open");

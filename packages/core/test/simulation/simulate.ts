@@ -61,6 +61,9 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
     if (!drafts.get(target)) {
       const body = `draft-${written.length}.`;
       drafts.edit(target, { title: target.issueNumber === null ? body : "", body });
+      drafts.flush();
+      // The app was killed before the text reached the disk.
+      if (drafts.saveError()) return;
       written.push({ target, body });
     }
     void drafts.send(target);
