@@ -1,15 +1,16 @@
-import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { launch, layOutLists } from "./support/app";
 
-async function open(issue, repo = {}) {
+async function open(issue, repo = {}, query = "") {
   const issues = [
     { title: "Crash on launch", body: "It crashes.", ...issue },
     { title: "Part of it", parent: 1 },
   ];
   const app = await launch(
     { repos: [{ name: "acme/tool", issues, ...repo }] },
-    "/issue/acme/tool/1",
+    `/issue/acme/tool/1${query}`,
   );
   await screen.findByTestId("thread");
   await layOutLists();
@@ -52,7 +53,6 @@ test("a thread shows all that is known of the issue", async () => {
     "Author",
     "Member",
     "Me again",
-    /Renamed from “Crash” by lee/,
   ]) {
     expect(await thread.findByText(text)).toBeOnTheScreen();
   }
@@ -60,9 +60,31 @@ test("a thread shows all that is known of the issue", async () => {
     expect(thread.getByRole("link", { name })).toBeOnTheScreen();
   }
 
+  expect(thread.getAllByTestId("event").at(-1)).toHaveTextContent(/Renamed from “Crash” by lee/);
+
   expect(thread.queryByText("Cheap watches")).toBeNull();
   await fireEvent.press(thread.getByRole("button", { name: /Hidden as spam/ }));
   expect(await thread.findByText("Cheap watches")).toBeOnTheScreen();
+});
+
+test("old posts show their date, a long run of labels is folded, and reopening has no reason", async () => {
+  await open({
+    createdAt: "2020-01-05T12:00:00Z",
+    labels: ["a", "b", "c", "d", "e", "f"],
+    events: [{ event: "reopened", reason: "reopened", actor: "lee" }],
+  });
+  expect(within(screen.getByTestId("issue-body")).getByText(/Jan.*2020/)).toBeOnTheScreen();
+  expect(await screen.findByTestId("event")).toHaveTextContent(/^Reopened by lee/);
+  expect(screen.getAllByRole("link", { name: /^Label/ })).toHaveLength(3);
+  await fireEvent.press(screen.getByRole("button", { name: "Show 3 more labels" }));
+  expect(screen.getAllByRole("link", { name: /^Label/ })).toHaveLength(6);
+});
+
+test("a linked comment is marked, and one that is gone is said to be", async () => {
+  await open({ comments: [{ id: 7, body: "Here" }] }, {}, "?comment=7");
+  expect(await screen.findByTestId("link-mark")).toBeOnTheScreen();
+  await act(() => router.push("/issue/acme/tool/1?comment=8"));
+  expect(await screen.findByText("The linked comment is gone from GitHub")).toBeOnTheScreen();
 });
 
 test("a deleted account is shown as ghost, and is not taken for the issue's author", async () => {

@@ -8,13 +8,15 @@ import { showToast } from "@/state/toast";
 export interface OpenIssueOptions {
   /** Opens at this comment. */
   commentId?: number;
+  /** Opens at a post of any kind, named as in GitHub's addresses: `discussion_r7`. */
+  post?: string;
   /** Opens at the first match of these search terms, and marks them all. */
   terms?: string[];
 }
 
 export function issueHref(
   { repoName, number }: IssueLink,
-  { commentId, terms = [] }: OpenIssueOptions = {},
+  { commentId, post, terms = [] }: OpenIssueOptions = {},
 ): Href {
   const [owner = "", name = ""] = repoName.split("/");
   return {
@@ -24,6 +26,7 @@ export function issueHref(
       name,
       number,
       ...(commentId !== undefined && { comment: commentId }),
+      ...(post !== undefined && { post }),
       ...(terms.length > 0 && { terms: terms.join("\n") }),
     },
   };

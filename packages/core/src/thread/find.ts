@@ -1,68 +1,60 @@
-import type { Clock } from "../scheduling/clock";
 import { anchorTarget } from "../markdown/anchors";
 import type { Block } from "../markdown/ast";
 import { openDocument } from "../markdown/document";
-import { findMatches } from "../text/fold";
+import { plainTitle } from "../markdown/title";
+import type { Thread } from "../records/record";
+import type { Clock } from "../scheduling/clock";
 import { createPacer } from "../scheduling/pacer";
-import { postKey, type Post } from "./posts";
+import { findMatches } from "../text/fold";
+import type { Position, Spot } from "./position";
+import { postKey, postsOf, type Post } from "./posts";
+import { TITLE_KEY } from "./rows";
 
-/** A place in a thread to bring into view. */
-export interface Spot {
-  postKey: string;
-  blockKey: string;
-  /** Which of the block's matches lies there. */
-  match?: number;
-  /** About how far down its block it is, from 0 to 1. */
-  depth: number;
-}
+/** Stands for a block's key where the words are the title's, or an author's name. */
+export const HEADING = "heading";
 
-/** About how many characters of prose fit on a phone's line. */
-const LINE_LENGTH = 45;
-
-/** Every match in the visible words of `posts`, in reading order. Stops early when aborted. */
-export async function findInPosts(
-  posts: Post[],
+/**
+ * Every match in the title, the authors' names and the posts' visible words, in reading order. Stops
+ * early when aborted.
+ */
+export async function findInThread(
+  thread: Thread,
   terms: string[],
   clock: Clock,
   signal?: AbortSignal,
 ): Promise<Spot[]> {
   const spots: Spot[] = [];
+  const search = (key: string, blockKey: string, text: string) =>
+    findMatches(text, terms).forEach((_, match) => spots.push({ postKey: key, blockKey, match }));
   const pace = createPacer(clock).begin();
   await pace.pause();
-  for (const post of posts) {
+  search(TITLE_KEY, HEADING, plainTitle(thread.issue.title));
+  for (const post of postsOf(thread)) {
     await pace.breathe();
     if (signal?.aborted) break;
+    search(postKey(post), HEADING, post.authorLogin);
     const document = openDocument(post.body);
     await document.finish(clock);
     for (const block of document.blocks) {
       await pace.breathe();
-      findMatches(block.text, terms).forEach(({ start }, match) => {
-        spots.push({
-          postKey: postKey(post),
-          blockKey: block.key,
-          match,
-          depth: depthOf(block, start),
-        });
-      });
+      search(postKey(post), block.key, block.text);
     }
   }
   return spots;
 }
 
+/** The post in which a search of the cache found its words. Markdown may hide them. */
+export function firstPostWith(thread: Thread, terms: string[]): Post | undefined {
+  if (terms.length === 0) return;
+  return postsOf(thread).find((post) => findMatches(post.body, terms, 1).length > 0);
+}
+
 /** Where a footnote or an in-page link of `post` leads. */
-export function anchorSpot(
+export function anchorPosition(
   post: Post,
   anchor: string,
   isShown: (block: Block) => boolean,
-): Spot | undefined {
+): Position | undefined {
   const block = anchorTarget(openDocument(post.body).blocks, anchor, isShown);
-  return block && { postKey: postKey(post), blockKey: block.key, depth: 0 };
-}
-
-function depthOf({ node, text }: Block, offset: number): number {
-  // Code and tables scroll sideways, and never wrap.
-  const width = node.type === "code" || node.type === "table" ? Infinity : LINE_LENGTH;
-  const lines = (part: string) =>
-    part.split("\n").reduce((sum, line) => sum + 1 + Math.floor(line.length / width), 0);
-  return (lines(text.slice(0, offset)) - 0.5) / lines(text);
+  return block && { postKey: postKey(post), blockKey: block.key, offset: 0 };
 }

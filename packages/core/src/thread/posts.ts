@@ -10,12 +10,13 @@ export function isComment(post: Post): post is Comment {
 
 export const BODY_KEY = "body";
 
+/** Names a post in its thread. A reply's key is the fragment of its address on GitHub. */
 export function postKey(post: Post): string {
   return isComment(post) ? commentKey(post.id) : BODY_KEY;
 }
 
 export function commentKey(commentId: number): string {
-  return `comment-${commentId}`;
+  return `issuecomment-${commentId}`;
 }
 
 export function postsOf({ issue, comments }: Thread): Post[] {
@@ -27,23 +28,9 @@ export function wasEdited(post: Post): boolean {
   return isComment(post) && post.updatedAt !== post.createdAt;
 }
 
-/** What others wrote since the viewer last read the thread. Empty when it is all new. */
-export function unreadComments(
-  { issue, comments }: Thread,
-  readUpTo: number,
-  viewerLogin: string,
-): Comment[] {
-  const isUnread = (post: Post) =>
-    post.authorLogin !== viewerLogin && Date.parse(post.createdAt) > readUpTo;
-  if (isUnread(issue)) return [];
-  // Comments are in order of writing, so the search ends at the newest one that was read.
-  const lastRead = comments.findLastIndex((comment) => Date.parse(comment.createdAt) <= readUpTo);
-  return comments.slice(lastRead + 1).filter(isUnread);
-}
-
 /** An issue's page on GitHub, or a comment on it. GitHub redirects a pull request's. */
 export function issueUrl(repositoryUrl: string, number: number, commentId?: number): string {
-  const fragment = commentId === undefined ? "" : `#issuecomment-${commentId}`;
+  const fragment = commentId === undefined ? "" : `#${commentKey(commentId)}`;
   return `${repositoryUrl}/issues/${number}${fragment}`;
 }
 
@@ -52,4 +39,8 @@ export function postUrl(repositoryUrl: string, post: Post): string {
   return post.isPullRequest
     ? `${repositoryUrl}/pull/${post.number}`
     : issueUrl(repositoryUrl, post.number);
+}
+
+export function findPost(thread: Thread, key: string): Post | undefined {
+  return postsOf(thread).find((post) => postKey(post) === key);
 }

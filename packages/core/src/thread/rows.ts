@@ -10,11 +10,15 @@ const LONG_POST = 3_000;
 /** How much of a long post shares the row of its author's line. */
 const LEAD_WEIGHT = 1_500;
 
+export const TITLE_KEY = "title";
+export const SUMMARY_KEY = "summary";
+export const END_KEY = "end";
+
 export type ThreadRow = { key: string } & (
-  | { kind: "summary" }
+  | { kind: "title" | "summary" | "end" }
   /** `blocks` is there once a long post is parsed. `ends` says that the post has no further row. */
-  | { kind: "post"; post: Post; blocks?: Block[]; ends: boolean; startsUnread: boolean }
-  | { kind: "block"; post: Post; block: Block; ends: boolean }
+  | { kind: "post"; post: Post; blocks?: Block[]; ends: boolean; startsNew: boolean }
+  | { kind: "block"; post: Post; postKey: string; block: Block; ends: boolean }
   | { kind: "activity"; activity: Activity }
   | { kind: "fold"; count: number }
 );
@@ -23,7 +27,7 @@ export interface ThreadLayout {
   events: IssueEvent[];
   /** The visible blocks of a long post, once it is parsed. */
   blocksOf(post: Post): Block[] | undefined;
-  firstUnreadId: number | undefined;
+  firstNew: Post | undefined;
   /** Keys of the `fold` rows that were opened. */
   unfolded: ReadonlySet<string>;
 }
@@ -43,23 +47,27 @@ export function blockRowKey(postKey: string, blockKey: string): string {
 
 /** A thread as the rows of one virtualised list. It parses nothing, so a long thread costs little. */
 export function threadRows({ issue, comments }: Thread, layout: ThreadLayout): ThreadRow[] {
-  const rows: ThreadRow[] = [{ kind: "summary", key: "summary" }];
+  const rows: ThreadRow[] = [
+    { kind: "title", key: TITLE_KEY },
+    { kind: "summary", key: SUMMARY_KEY },
+  ];
   const { events } = layout;
   let nextEvent = 0;
 
-  function addPost(post: Post, startsUnread: boolean) {
+  function addPost(post: Post) {
     const key = postKey(post);
     const long = isLong(post);
     const all = long ? layout.blocksOf(post) : undefined;
     const blocks = all && leadOf(all);
     const rest = all?.slice(blocks?.length) ?? [];
     const ends = !long || (all !== undefined && rest.length === 0);
-    rows.push({ kind: "post", key, post, blocks, ends, startsUnread });
+    rows.push({ kind: "post", key, post, blocks, ends, startsNew: post === layout.firstNew });
     for (const block of rest) {
       rows.push({
         kind: "block",
         key: blockRowKey(key, block.key),
         post,
+        postKey: key,
         block,
         ends: block === rest.at(-1),
       });
@@ -81,11 +89,12 @@ export function threadRows({ issue, comments }: Thread, layout: ThreadLayout): T
     });
   }
 
-  addPost(issue, false);
+  addPost(issue);
   for (const comment of comments) {
     addEventsBefore(comment);
-    addPost(comment, comment.id === layout.firstUnreadId);
+    addPost(comment);
   }
   addEventsBefore(null);
+  rows.push({ kind: "end", key: END_KEY });
   return rows;
 }

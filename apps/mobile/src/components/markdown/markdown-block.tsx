@@ -12,6 +12,8 @@ interface MarkdownBlockProps {
   scope: MarkdownScope;
   /** Counts through this block's matches. */
   currentMatch?: number;
+  /** Lays the block out as for its matches, and marks none. */
+  unmarked?: boolean;
   /** Gets a view at the end of the current match, to be measured and scrolled to. */
   matchRef?: Ref<ViewInstance>;
 }
@@ -21,13 +23,14 @@ export const MarkdownBlock = memo(function MarkdownBlock({
   block,
   scope,
   currentMatch,
+  unmarked,
   matchRef,
 }: MarkdownBlockProps) {
   const matches = findMatches(block.text, scope.terms ?? []);
   const marker = <MatchMarker ref={matchRef} />;
   return (
     <ScopeContext value={scope}>
-      <MatchContext value={{ matches, current: currentMatch, marker }}>
+      <MatchContext value={{ matches, current: currentMatch, unmarked, marker }}>
         {renderNode(block.node)}
       </MatchContext>
     </ScopeContext>

@@ -1,43 +1,67 @@
+import { plainTitle } from "@issue-client/core/markdown/title";
 import type { Activity } from "@issue-client/core/thread/activity";
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Pill } from "@/components/ui/pill";
+import { Icon } from "@/components/ui/icon";
+import { LabelPill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useCacheValue } from "@/hooks/use-cache-value";
 import { useNow } from "@/hooks/use-now";
-import { plural, shortAge } from "@/lib/format";
+import { plural } from "@/lib/format";
 import { openIssue } from "@/lib/navigation";
 
-import { activityWords } from "./activity-words";
+import { activityLook } from "./activity-look";
+import { eventDate } from "./dates";
 import { useThreadContext } from "./thread-context";
 
+/** One line. What does not fit is cut from its middle, so the verb and the person stay. */
 export function ActivityRow({ activity }: { activity: Activity }) {
-  const { repoId } = useThreadContext().issue;
-  const repoName = useCacheValue((cache) => cache.repository(repoId)?.fullName);
+  const { repository } = useThreadContext();
   const now = useNow();
-  const [{ actorLogin, createdAt, source }] = activity;
-  const { verb, tone, object } = activityWords(activity, repoName);
-  const pill = (
-    <View style={styles.pill}>
-      <Text variant="mono" tone="secondary">
-        <Text variant="mono" tone={tone}>
-          {verb}
+  const { event, verb, glyph, tone, object } = activityLook(activity, repository.fullName);
+  const { actorLogin, createdAt, source } = event;
+  const line = (
+    <View style={styles.line}>
+      <Icon glyph={glyph} size={ICON} tone={tone ?? "secondary"} />
+      <View style={styles.words}>
+        <Text tone={tone ?? "soft"} numberOfLines={1} style={styles.text}>
+          {`${verb} `}
         </Text>
-        {`${object && ` ${object}`} by ${actorLogin} · ${shortAge(Date.parse(createdAt), now)}`}
+        {activity.map(
+          ({ label }, index) =>
+            label && (
+              <View key={index} style={styles.label}>
+                <LabelPill label={label} />
+              </View>
+            ),
+        )}
+        {object && (
+          <Text tone="soft" numberOfLines={1} style={[styles.text, styles.object]}>
+            {`${object} `}
+          </Text>
+        )}
+        <Text tone="secondary" numberOfLines={1} style={[styles.text, styles.actor]}>
+          {`by ${actorLogin}`}
+        </Text>
+      </View>
+      <Text tone="secondary" style={styles.text}>
+        {eventDate(Date.parse(createdAt), now)}
       </Text>
     </View>
   );
   return (
     <View testID="event" style={styles.row}>
       {source ? (
-        <Touchable role="link" style={styles.control} onPress={() => openIssue(source)}>
-          {pill}
+        <Touchable role="link" onPress={() => openIssue(source)}>
+          {line}
+          <Text tone="blue" numberOfLines={1} style={[styles.text, styles.title]}>
+            {plainTitle(source.title)}
+          </Text>
         </Touchable>
       ) : (
-        pill
+        line
       )}
     </View>
   );
@@ -45,26 +69,29 @@ export function ActivityRow({ activity }: { activity: Activity }) {
 
 export function FoldRow({ foldKey, count }: { foldKey: string; count: number }) {
   const { open } = useThreadContext();
-  const text = plural(count, "event");
+  const text = `Show ${plural(count, "event")}`;
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`Show ${text}`} style={styles.control} onPress={() => open(foldKey)}>
-        <Pill glyph={UnfoldVertical} text={text} />
+      <Touchable aria-label={text} style={styles.line} onPress={() => open(foldKey)}>
+        <Icon glyph={UnfoldVertical} size={ICON} tone="secondary" />
+        <Text tone="soft" style={[styles.text, styles.words]}>
+          {text}
+        </Text>
       </Touchable>
     </View>
   );
 }
 
+const ICON = 14;
+const GAP = 6;
+
 const styles = StyleSheet.create((theme) => ({
-  row: { alignItems: "flex-start", paddingHorizontal: theme.space.gutter, paddingBottom: 6 },
-  control: { maxWidth: "100%" },
-  pill: {
-    maxWidth: "100%",
-    paddingHorizontal: 10,
-    paddingVertical: 3,
-    borderRadius: theme.radius.field,
-    borderWidth: 1,
-    borderColor: theme.colors.hairline,
-    backgroundColor: theme.colors.raised,
-  },
+  row: { paddingHorizontal: theme.space.gutter },
+  line: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 4 },
+  words: { flex: 1, flexDirection: "row", alignItems: "center", overflow: "hidden" },
+  text: { fontSize: 12, lineHeight: 20, flexShrink: 0 },
+  label: { flexDirection: "row", flexShrink: 1, marginRight: 4 },
+  object: { flexShrink: 4 },
+  actor: { flexShrink: 1 },
+  title: { marginTop: -6, marginLeft: ICON + GAP },
 }));

@@ -1,20 +1,22 @@
 import { GHOST_LOGIN } from "@issue-client/core/contract/issue";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
-import { isComment, wasEdited, type Post } from "@issue-client/core/thread/posts";
+import { isComment, postKey, wasEdited, type Post } from "@issue-client/core/thread/posts";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Avatar } from "@/components/ui/avatar";
 import { IconButton } from "@/components/ui/icon-button";
+import { markedText } from "@/components/ui/marked-text";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useNow } from "@/hooks/use-now";
-import { timeAgo } from "@/lib/format";
 import { searchFor } from "@/lib/navigation";
 
+import { postDate } from "./dates";
 import { useThreadContext } from "./thread-context";
+import { useHeadingMatches } from "./use-heading-matches";
 
 const ROLES = new Map([
   ["OWNER", "Owner"],
@@ -26,10 +28,11 @@ export function Byline({ post }: { post: Post }) {
   const { issue, openMenu } = useThreadContext();
   const now = useNow();
   const { authorLogin } = post;
+  const matches = useHeadingMatches(postKey(post), authorLogin);
   const isAuthor =
     isComment(post) && authorLogin === issue.authorLogin && authorLogin !== GHOST_LOGIN;
   const role = ROLES.get(post.authorAssociation);
-  const when = timeAgo(Date.parse(post.createdAt), now) + (wasEdited(post) ? " · edited" : "");
+  const when = postDate(Date.parse(post.createdAt), now) + (wasEdited(post) ? " · edited" : "");
   return (
     <View style={styles.line}>
       <View style={styles.person}>
@@ -43,7 +46,7 @@ export function Byline({ post }: { post: Post }) {
               numberOfLines={1}
               style={styles.login}
             >
-              {authorLogin}
+              {markedText(authorLogin, 0, matches)}
             </Text>
             {isAuthor && <Pill text="Author" tone="blue" />}
             {role && <Pill text={role} />}

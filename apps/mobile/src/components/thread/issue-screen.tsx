@@ -1,20 +1,32 @@
 import { issueKey, type IssueRef } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
-import { useLocalSearchParams } from "expo-router";
+import type { Position } from "@issue-client/core/thread/position";
+import { commentKey } from "@issue-client/core/thread/posts";
+import { useLocalSearchParams, useRoute } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
 import { useState } from "react";
 
 import { useCacheValue } from "@/hooks/use-cache-value";
-import type { OpenIssueOptions } from "@/lib/navigation";
 
 import { AbsentIssue, UnknownRepository } from "./absent-issue";
-import { ThreadView } from "./thread-view";
+import { ThreadView, type Opening } from "./thread-view";
 import { useEvents } from "./use-events";
 import { useThread } from "./use-thread";
 
-type Params = { owner: string; name: string; number: string; comment?: string; terms?: string };
+type Params = {
+  owner: string;
+  name: string;
+  number: string;
+  comment?: string;
+  post?: string;
+  terms?: string;
+};
+
+/** The screen on top, and the one that a swipe back uncovers. */
+const MOUNTED_SCREENS = 2;
 
 export function IssueScreen() {
-  const { owner, name, number, comment, terms } = useLocalSearchParams<Params>();
+  const { owner, name, number, comment, post, terms } = useLocalSearchParams<Params>();
   const repoName = `${owner}/${name}`;
   const repository = useCacheValue((cache) => cache.repositoryNamed(repoName));
   // The route holds the name, which a sync may change while the thread is open.
@@ -27,23 +39,40 @@ export function IssueScreen() {
     return <UnknownRepository repoName={repoName} number={number} />;
   }
   const issueRef = { repoId: known.repository.id, number: Number(number) };
+  const linkedKey = comment ? commentKey(Number(comment)) : post;
   return (
-    <CachedIssue
+    <StackedIssue
       key={issueKey(issueRef)}
       repository={known.repository}
       issueRef={issueRef}
-      opening={{ commentId: comment ? Number(comment) : undefined, terms: terms?.split("\n") }}
+      opening={{ linkedKey, terms: terms?.split("\n") ?? [] }}
     />
   );
+}
+
+/** A thread far down the stack keeps only its position, and is built again on the way back. */
+function StackedIssue({ opening, ...props }: Omit<CachedIssueProps, "onCover">) {
+  const { key } = useRoute();
+  const isBuried = useNavigationState(({ routes }) =>
+    routes.slice(0, -MOUNTED_SCREENS).some((route) => route.key === key),
+  );
+  const [position, setPosition] = useState<Position>();
+  const [wasBuried, setWasBuried] = useState(false);
+  if (isBuried && !wasBuried) setWasBuried(true);
+
+  if (isBuried) return null;
+  const again = wasBuried && position && { position, terms: [] };
+  return <CachedIssue {...props} opening={again || opening} onCover={setPosition} />;
 }
 
 interface CachedIssueProps {
   repository: Repository;
   issueRef: IssueRef;
-  opening: OpenIssueOptions;
+  opening: Opening;
+  onCover: (position: Position) => void;
 }
 
-function CachedIssue({ repository, issueRef, opening }: CachedIssueProps) {
+function CachedIssue({ repository, issueRef, opening, onCover }: CachedIssueProps) {
   const { thread, reading, refresh } = useThread(issueRef);
   const events = useEvents(issueRef, thread?.issue.updatedAt);
 
@@ -66,6 +95,7 @@ function CachedIssue({ repository, issueRef, opening }: CachedIssueProps) {
       events={events.list}
       opening={opening}
       refresh={refresh}
+      onCover={onCover}
       onRefresh={() => Promise.all([refresh.refetch(), events.refetch()])}
     />
   );

@@ -1,11 +1,15 @@
-import type { Issue } from "@issue-client/core/contract/issue";
+import type { Issue, Label } from "@issue-client/core/contract/issue";
+import { withEmoji } from "@issue-client/core/markdown/emoji";
+import { plainTitle } from "@issue-client/core/markdown/title";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
+import { TITLE_KEY } from "@issue-client/core/thread/rows";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Lock from "lucide-react-native/icons/lock";
 import Milestone from "lucide-react-native/icons/milestone";
 import Shapes from "lucide-react-native/icons/shapes";
-import type { ReactNode } from "react";
+import Tag from "lucide-react-native/icons/tag";
+import User from "lucide-react-native/icons/user";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -13,23 +17,42 @@ import { Avatar } from "@/components/ui/avatar";
 import { stateLook } from "@/components/ui/issue-state";
 import { LabelPill, Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { titleText } from "@/components/ui/title-text";
 import { Touchable } from "@/components/ui/touchable";
-import { useCacheValue } from "@/hooks/use-cache-value";
 import { humanize, plural, shortReference } from "@/lib/format";
 import { openIssue, searchFor } from "@/lib/navigation";
 
+import { FactLink, FactRow } from "./fact-row";
 import { useThreadContext } from "./thread-context";
+import { useHeadingMatches } from "./use-heading-matches";
+
+const TITLE_SIZE = 22;
+/** More labels than this are folded, down to one fewer. */
+const MOST_LABELS = 4;
+const LABELS_KEY = "labels";
+
+const narrowTo =
+  (...term: Parameters<typeof qualifierText>) =>
+  () =>
+    searchFor(qualifierText(...term));
+
+export function IssueTitle() {
+  const { title } = useThreadContext().issue;
+  const matches = useHeadingMatches(TITLE_KEY, plainTitle(title));
+  return (
+    <Text selectable role="heading" aria-level={1} variant="heading" style={styles.title}>
+      {titleText(title, matches, TITLE_SIZE)}
+    </Text>
+  );
+}
 
 export function IssueSummary() {
   const { issue } = useThreadContext();
   const state = stateLook({ ...issue, merged: issue.mergedAt !== null });
   return (
     <View style={styles.summary}>
-      <Text selectable role="heading" aria-level={1} variant="heading">
-        {issue.title}
-      </Text>
-      <View style={styles.facts}>
-        <View testID="issue-state" style={styles.fact}>
+      <View style={styles.states}>
+        <View testID="issue-state" style={styles.shrinks}>
           <Pill {...state} />
         </View>
         {issue.locked && (
@@ -42,95 +65,113 @@ export function IssueSummary() {
           {plural(issue.commentCount, "comment")}
         </Text>
       </View>
-      <Links issue={issue} />
+      <Filing issue={issue} />
     </View>
   );
 }
 
-/** All that leads somewhere: to the list, filtered, or to another issue. */
-function Links({ issue }: { issue: Issue }) {
-  const { type, milestone, parent, subIssues } = issue;
-  const repoName = useCacheValue((cache) => cache.repository(issue.repoId)?.fullName);
-  const filter =
-    (...term: Parameters<typeof qualifierText>) =>
-    () =>
-      searchFor(qualifierText(...term));
-  return (
-    <View style={styles.links}>
-      {type !== null && (
-        <Link label={`Type: ${type}`} onPress={filter("type", type)}>
-          <Pill glyph={Shapes} text={type} />
-        </Link>
-      )}
-      {issue.labels.map((label) => (
-        <Link key={label.name} label={`Label: ${label.name}`} onPress={filter("label", label.name)}>
-          <LabelPill label={label} />
-        </Link>
-      ))}
-      {milestone !== null && (
-        <Link label={`Milestone: ${milestone}`} onPress={filter("milestone", milestone)}>
-          <Pill glyph={Milestone} text={milestone} />
-        </Link>
-      )}
-      {issue.assignees.map(({ login, avatarUrl }) => (
-        <Link key={login} onPress={filter("assignee", login)}>
-          <View role="img" aria-label="Assigned to">
+/** How the issue is filed. Each thing leads to a list of the others that share it. */
+function Filing({ issue }: { issue: Issue }) {
+  const { fullName } = useThreadContext().repository;
+  const { type, labels, assignees, milestone, parent, subIssues } = issue;
+  const rows = [
+    labels.length > 0 && <Labels key="labels" labels={labels} />,
+    assignees.length > 0 && (
+      <FactRow key="assignees" glyph={User}>
+        {assignees.map(({ login, avatarUrl }) => (
+          <FactLink
+            key={login}
+            label={`Assigned to ${login}`}
+            onPress={narrowTo("assignee", login)}
+          >
             <Avatar login={login} url={avatarUrl} size={20} />
-          </View>
-          <Text variant="mono" tone="soft" numberOfLines={1} style={styles.fact}>
-            {login}
-          </Text>
-        </Link>
+            <Name>{login}</Name>
+          </FactLink>
+        ))}
+      </FactRow>
+    ),
+    type !== null && (
+      <FactRow key="type" glyph={Shapes}>
+        <FactLink label={`Type: ${type}`} onPress={narrowTo("type", type)}>
+          <Name>{type}</Name>
+        </FactLink>
+      </FactRow>
+    ),
+    milestone !== null && (
+      <FactRow key="milestone" glyph={Milestone}>
+        <FactLink
+          label={`Milestone: ${withEmoji(milestone)}`}
+          onPress={narrowTo("milestone", milestone)}
+        >
+          <Name>{withEmoji(milestone)}</Name>
+        </FactLink>
+      </FactRow>
+    ),
+    parent && (
+      <FactRow key="parent" glyph={CornerLeftUp}>
+        <FactLink onPress={() => openIssue(parent)}>
+          <Name>{`Parent ${shortReference(parent, fullName)}`}</Name>
+        </FactLink>
+      </FactRow>
+    ),
+    subIssues.total > 0 && (
+      <FactRow key="sub-issues" glyph={ListTree}>
+        <FactLink onPress={() => searchFor(`parent-issue:${fullName}#${issue.number}`)}>
+          <Name>{`${subIssues.completed} of ${plural(subIssues.total, "sub-issue")} done`}</Name>
+        </FactLink>
+      </FactRow>
+    ),
+  ];
+  return rows;
+}
+
+function Labels({ labels }: { labels: Label[] }) {
+  const { opened, open } = useThreadContext();
+  const isFolded = labels.length > MOST_LABELS && !opened.has(LABELS_KEY);
+  const shown = isFolded ? labels.slice(0, MOST_LABELS - 1) : labels;
+  const more = labels.length - shown.length;
+  return (
+    <FactRow glyph={Tag}>
+      {shown.map((label) => (
+        <FactLink
+          key={label.name}
+          label={`Label: ${withEmoji(label.name)}`}
+          onPress={narrowTo("label", label.name)}
+        >
+          <LabelPill label={label} />
+        </FactLink>
       ))}
-      {parent && (
-        <Link onPress={() => openIssue(parent)}>
-          <Pill glyph={CornerLeftUp} text={`Parent ${shortReference(parent, repoName)}`} />
-        </Link>
+      {isFolded && (
+        <Touchable
+          aria-label={`Show ${more} more labels`}
+          style={styles.more}
+          onPress={() => open(LABELS_KEY)}
+        >
+          <Pill text={`+${more}`} />
+        </Touchable>
       )}
-      {subIssues.total > 0 && (
-        <Link onPress={() => searchFor(`parent-issue:${repoName}#${issue.number}`)}>
-          <Pill
-            glyph={ListTree}
-            tone="violet"
-            text={`${subIssues.completed} of ${plural(subIssues.total, "sub-issue")} done`}
-          />
-        </Link>
-      )}
-    </View>
+    </FactRow>
   );
 }
 
-interface LinkProps {
-  label?: string;
-  onPress: () => void;
-  children: ReactNode;
-}
-
-function Link({ label, onPress, children }: LinkProps) {
+function Name({ children }: { children: string }) {
   return (
-    <Touchable role="link" aria-label={label} onPress={onPress} style={styles.link}>
+    <Text variant="small" numberOfLines={1} style={styles.shrinks}>
       {children}
-    </Touchable>
+    </Text>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  summary: { paddingHorizontal: theme.space.gutter, paddingTop: theme.space.sm },
-  facts: {
+  title: { paddingHorizontal: theme.space.gutter, paddingTop: theme.space.sm },
+  summary: { paddingHorizontal: theme.space.gutter },
+  states: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     gap: theme.space.sm,
-    paddingTop: 12,
+    paddingVertical: 11,
   },
-  fact: { flexShrink: 1 },
-  // With no links, this is the space above the body.
-  links: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, minHeight: 12 },
-  link: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-start",
-    maxWidth: "100%",
-    gap: 5,
-  },
+  shrinks: { flexShrink: 1 },
+  more: { alignItems: "flex-start" },
 }));

@@ -1,15 +1,15 @@
 import type { Repository } from "@issue-client/core/contract/repository";
+import { threadEnd, threadTop, type Position } from "@issue-client/core/thread/position";
 import { isComment, postUrl, type Post } from "@issue-client/core/thread/posts";
-import type { LegendListRef } from "@legendapp/list/react-native";
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Copy from "lucide-react-native/icons/copy";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import Link from "lucide-react-native/icons/link";
 import Mail from "lucide-react-native/icons/mail";
+import MailOpen from "lucide-react-native/icons/mail-open";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import ShareIcon from "lucide-react-native/icons/share";
-import type { RefObject } from "react";
 import { Platform, Share } from "react-native";
 
 import type { Glyph } from "@/components/ui/icon";
@@ -21,14 +21,14 @@ import { goBack, openExternal } from "@/lib/navigation";
 import { useSession } from "@/state/session";
 import { orToast } from "@/state/toast";
 
-import { jumpToEnd, jumpToTop } from "./jumps";
-
 interface PostMenuProps {
   repository: Repository;
   /** The issue itself gets the actions on the whole thread too. */
   post: Post;
   visible: boolean;
-  list: RefObject<LegendListRef | null>;
+  /** Given while the thread has unread posts. */
+  onMarkRead: (() => void) | undefined;
+  onJump: (to: Position) => void;
   onRefresh: () => unknown;
   onClose: () => void;
 }
@@ -46,7 +46,8 @@ export function PostMenu({ post, visible, onClose, ...thread }: PostMenuProps) {
   );
 }
 
-function Actions({ repository, post, list, onRefresh, onClose }: Omit<PostMenuProps, "visible">) {
+function Actions(props: Omit<PostMenuProps, "visible">) {
+  const { repository, post, onMarkRead, onJump, onRefresh, onClose } = props;
   const { cache } = useSession();
   const url = postUrl(repository.htmlUrl, post);
   const actions: [string, Glyph, () => unknown][] = [
@@ -60,11 +61,12 @@ function Actions({ repository, post, list, onRefresh, onClose }: Omit<PostMenuPr
       orToast(() => cache.readMarks.markUnread([post]));
       goBack();
     };
+    if (onMarkRead) actions.push(["Mark as read", MailOpen, onMarkRead]);
     actions.push(
       ["Mark as unread", Mail, leaveUnread],
       ["Refresh", RefreshCw, onRefresh],
-      ["Jump to top", ArrowUpToLine, () => jumpToTop(list)],
-      ["Jump to end", ArrowDownToLine, () => jumpToEnd(list)],
+      ["Jump to top", ArrowUpToLine, () => onJump(threadTop())],
+      ["Jump to end", ArrowDownToLine, () => onJump(threadEnd())],
     );
   }
   return actions.map(([title, glyph, act]) => (

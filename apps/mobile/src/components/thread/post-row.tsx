@@ -1,5 +1,6 @@
 import type { Block } from "@issue-client/core/markdown/ast";
 import { openDocument, parseMarkdown } from "@issue-client/core/markdown/document";
+import { isSpot, type Destination } from "@issue-client/core/thread/position";
 import { isComment, postKey, type Post } from "@issue-client/core/thread/posts";
 import { isLong, leadOf } from "@issue-client/core/thread/rows";
 import EyeOff from "lucide-react-native/icons/eye-off";
@@ -12,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { humanize } from "@/lib/format";
 
 import { Byline } from "./byline";
+import { LinkMark } from "./link-mark";
 import { isHidden, scopeOf } from "./post-rules";
 import { Reactions } from "./reactions";
 import { useThreadContext } from "./thread-context";
@@ -20,7 +22,7 @@ interface PostRowProps {
   post: Post;
   blocks: Block[] | undefined;
   ends: boolean;
-  startsUnread: boolean;
+  startsNew: boolean;
 }
 
 /** Parsed only now that it is about to be seen. */
@@ -28,13 +30,15 @@ function firstBlocks(post: Post): Block[] {
   return isLong(post) ? leadOf(openDocument(post.body).blocks) : parseMarkdown(post.body);
 }
 
-export function PostRow({ post, blocks = firstBlocks(post), ends, startsUnread }: PostRowProps) {
-  const { opened, open, terms } = useThreadContext();
+export function PostRow({ post, blocks = firstBlocks(post), ends, startsNew }: PostRowProps) {
+  const { opened, open, marks, linkedKey } = useThreadContext();
+  const terms = marks.termsIn(postKey(post));
   const hiddenReason = isComment(post) && isHidden(post, opened, terms) ? post.hiddenReason : null;
   return (
     <View style={styles.row}>
-      {startsUnread ? <UnreadDivider /> : <View style={styles.rule} />}
-      <View testID={isComment(post) ? "comment" : "issue-body"}>
+      {linkedKey === postKey(post) && <LinkMark />}
+      {startsNew ? <UnreadDivider /> : <View style={styles.rule} />}
+      <View id={postKey(post)} testID={isComment(post) ? "comment" : "issue-body"}>
         <Byline post={post} />
         {hiddenReason !== null ? (
           <View style={styles.end}>
@@ -72,23 +76,30 @@ export function BlockRow({ post, block, ends }: { post: Post; block: Block; ends
 }
 
 function Blocks({ post, blocks }: { post: Post; blocks: Block[] }) {
-  const { issue, terms, spot, spotView, showAnchor } = useThreadContext();
+  const { issue, marks, destination, setMarker, showAnchor } = useThreadContext();
+  const { spot, unmarked } = marks;
+  const terms = marks.termsIn(postKey(post));
   const { repoId, number } = issue;
   const scope = {
     ...scopeOf({ repoId, number }, post, terms),
     onAnchor: (anchor: string) => showAnchor(post, anchor),
   };
-  const spotKey = spot?.postKey === postKey(post) ? spot.blockKey : undefined;
   return blocks.map((block) => {
-    const holdsSpot = block.key === spotKey;
+    const holds = (place: Destination | undefined) =>
+      place?.postKey === postKey(post) && place.blockKey === block.key;
+    const marker = holds(destination) ? setMarker : undefined;
     return (
       <View key={block.key}>
         <MarkdownBlock
           block={block}
           scope={scope}
-          currentMatch={holdsSpot ? spot?.match : undefined}
+          currentMatch={holds(spot) ? spot?.match : undefined}
+          unmarked={unmarked}
+          matchRef={isSpot(destination) ? marker : undefined}
         />
-        {holdsSpot && <View ref={spotView} collapsable={false} style={styles.outline} />}
+        {marker && !isSpot(destination) && (
+          <View ref={marker} collapsable={false} style={styles.outline} />
+        )}
       </View>
     );
   });

@@ -1,16 +1,21 @@
 import type { Issue } from "@issue-client/core/contract/issue";
-import type { Spot } from "@issue-client/core/thread/find";
+import type { Repository } from "@issue-client/core/contract/repository";
+import type { Destination } from "@issue-client/core/thread/position";
 import type { Post } from "@issue-client/core/thread/posts";
-import { createContext, use, type RefObject } from "react";
+import { createContext, use } from "react";
 import type { ViewInstance } from "react-native";
 
+import type { Marks } from "./use-find";
+
 export interface ThreadContextValue {
+  repository: Repository;
   issue: Issue;
-  /** The search terms to mark. */
-  terms: string[];
-  spot: Spot | undefined;
-  /** Goes on the block that holds `spot`, so that it can be measured. */
-  spotView: RefObject<ViewInstance | null>;
+  marks: Marks;
+  destination: Destination;
+  /** The ref for the destination's block or match, by which it is measured. */
+  setMarker(view: ViewInstance | null): void;
+  /** The post that a link led to, for as long as it is marked. */
+  linkedKey: string | undefined;
   /** Keys of the hidden comments and the runs of events that the reader opened. */
   opened: ReadonlySet<string>;
   open(key: string): void;

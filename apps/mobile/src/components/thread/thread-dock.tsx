@@ -1,101 +1,130 @@
-import { writeBlock } from "@issue-client/core/actions/write-block";
+import { canChangeState, writeBlock } from "@issue-client/core/actions/write-block";
 import type { Issue, IssueRef } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
-import type { LegendListRef } from "@legendapp/list/react-native";
+import { threadEnd, threadTop, type Position } from "@issue-client/core/thread/position";
 import { router } from "expo-router";
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useEffect, useState, type RefObject } from "react";
-import { View } from "react-native";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { CloseControl } from "@/components/close/close-control";
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { theme } from "@/constants/theme";
+import { formatCount } from "@/lib/format";
 import { issueHref } from "@/lib/navigation";
 import { useListNeighbours } from "@/state/list-order";
 import { useSession } from "@/state/session";
 
-import { jumpToEnd, jumpToTop } from "./jumps";
+/** In points: a narrower screen has no room for the word Comment beside Close. */
+const ROOMY_WIDTH = 390;
 
 interface ThreadDockProps {
   repository: Repository;
   issue: Issue;
   /** False once the issue has left GitHub. */
   writable: boolean;
-  /** A close or reopen is waiting for GitHub's answer. */
-  changing: boolean;
-  list: RefObject<LegendListRef | null>;
+  atEnd: boolean;
+  onJump: (to: Position) => void;
 }
 
-export function ThreadDock({ repository, issue, writable, list }: ThreadDockProps) {
-  const session = useSession();
+/** Writing is at the left and quiet. Moving on is at the right, under the thumb. */
+export function ThreadDock({ repository, issue, writable, atEnd, onJump }: ThreadDockProps) {
   const { repoId, number } = issue;
-  const { previous, next, terms } = useListNeighbours({ repoId, number });
-  const blocked = writeBlock(repository, issue);
-
-  const [atEnd, setAtEnd] = useState(false);
-  useEffect(() => list.current?.getState().listen("isAtEnd", setAtEnd), [list]);
-
-  function go(to: IssueRef | null) {
-    const repoName = to && session.cache.repository(to.repoId)?.fullName;
-    if (to && repoName) router.replace(issueHref({ repoName, number: to.number }, { terms }));
-  }
+  const blocked = writable ? writeBlock(repository, issue) : null;
+  const { bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = canChangeState(repository, issue) && width < ROOMY_WIDTH * fontScale;
+  const comment = () => router.push({ pathname: "/compose", params: { repoId, number } });
 
   return (
-    <View style={styles.dock}>
+    <View style={[styles.dock, { marginBottom: Math.max(bottom, theme.space.sm) }]}>
+      {blocked && (
+        <Text variant="small" tone="secondary" style={styles.blocked}>
+          {blocked}
+        </Text>
+      )}
+      {writable &&
+        !blocked &&
+        (isCramped ? (
+          <IconButton kind="bare" label="Comment" glyph={MessageSquare} onPress={comment} />
+        ) : (
+          <Button label="Comment" style={styles.write} onPress={comment} />
+        ))}
+      {writable && (
+        <CloseControl repository={repository} issue={issue} style={[styles.write, styles.bare]} />
+      )}
       <View style={styles.moves}>
         <IconButton
           kind="bare"
-          label="Previous issue"
-          glyph={ChevronLeft}
-          disabled={!previous}
-          onPress={() => go(previous)}
+          label={atEnd ? "Jump to top" : "Jump to end"}
+          glyph={atEnd ? ArrowUpToLine : ArrowDownToLine}
+          onPress={() => onJump(atEnd ? threadTop() : threadEnd())}
         />
-        <IconButton
-          kind="bare"
-          label="Next issue"
-          glyph={ChevronRight}
-          disabled={!next}
-          onPress={() => go(next)}
-        />
-        {atEnd ? (
-          <IconButton
-            kind="bare"
-            label="Jump to top"
-            glyph={ArrowUpToLine}
-            onPress={() => jumpToTop(list)}
-          />
-        ) : (
-          <IconButton
-            kind="bare"
-            label="Jump to end"
-            glyph={ArrowDownToLine}
-            onPress={() => jumpToEnd(list)}
-          />
-        )}
+        <Neighbours repoId={repoId} number={number} />
       </View>
-      {writable && (
-        <View style={styles.writes}>
-          <CloseControl repository={repository} issue={issue} style={styles.button} />
-          {blocked ? (
-            <Text variant="small" tone="secondary" style={styles.blocked}>
-              {blocked}
-            </Text>
-          ) : (
-            <Button
-              kind="primary"
-              label="Comment"
-              style={[styles.button, styles.comment]}
-              onPress={() => router.push({ pathname: "/compose", params: { repoId, number } })}
-            />
-          )}
-        </View>
+    </View>
+  );
+}
+
+function Neighbours({ repoId, number }: IssueRef) {
+  const { cache } = useSession();
+  const { previous, next, position, count, terms } = useListNeighbours({ repoId, number });
+
+  function go(to: IssueRef | null) {
+    const repoName = to && cache.repository(to.repoId)?.fullName;
+    if (to && repoName) router.replace(issueHref({ repoName, number: to.number }, { terms }));
+  }
+
+  const place =
+    position !== null && count !== null && `${formatCount(position)} of ${formatCount(count)}`;
+  const tone = next ? "inverse" : "soft";
+  const texts = (
+    <View style={styles.nextTexts}>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.5} style={styles.nextLine}>
+        {place && !next ? "Last" : "Next"}
+      </Text>
+      {place && (
+        <Text testID="list-position" tone={tone} maxFontSizeMultiplier={1.5} style={styles.place}>
+          {place}
+        </Text>
       )}
     </View>
+  );
+  return (
+    <>
+      <IconButton
+        kind="bare"
+        label="Previous issue"
+        glyph={ChevronLeft}
+        disabled={!previous}
+        onPress={() => go(previous)}
+      />
+      {next ? (
+        <Touchable
+          aria-label="Next issue"
+          accessibilityHint={place ? `This is ${place}` : undefined}
+          style={[styles.next, styles.bright]}
+          onPress={() => go(next)}
+        >
+          {texts}
+          <Icon glyph={ChevronRight} tone={tone} />
+        </Touchable>
+      ) : (
+        // Not dimmed as other disabled controls are, since it still tells the place in the list.
+        <View accessible role="button" aria-label="Next issue" aria-disabled style={styles.next}>
+          {texts}
+        </View>
+      )}
+    </>
   );
 }
 
@@ -106,17 +135,32 @@ const styles = StyleSheet.create((theme, rt) => ({
     alignItems: "center",
     marginHorizontal: rt.screen.width < 360 ? 4 : 12,
     marginTop: theme.space.sm,
-    marginBottom: Math.max(rt.insets.bottom, theme.space.sm),
     padding: 5,
     borderRadius: theme.radius.sheet,
     borderWidth: 1,
     borderColor: theme.colors.hairline,
     backgroundColor: theme.colors.card,
   },
-  moves: { flexDirection: "row" },
-  writes: { flexGrow: 1, flexDirection: "row", alignItems: "center", maxWidth: "100%", gap: 6 },
-  button: { paddingHorizontal: 10 },
-  comment: { flexGrow: 1 },
-  // Takes the room that is left, and wraps in it.
-  blocked: { flexGrow: 1, width: 150, paddingHorizontal: theme.space.xs },
+  blocked: { width: "100%", paddingHorizontal: 10, paddingVertical: theme.space.xs },
+  write: { paddingHorizontal: 10 },
+  bare: {
+    paddingHorizontal: theme.space.sm,
+    backgroundColor: "transparent",
+    borderColor: "transparent",
+  },
+  moves: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end" },
+  next: {
+    flexGrow: 1,
+    maxWidth: 160,
+    minHeight: theme.size.target,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 10,
+    paddingRight: 6,
+    borderRadius: theme.radius.field,
+  },
+  bright: { backgroundColor: theme.colors.text },
+  nextTexts: { flexGrow: 1 },
+  nextLine: { lineHeight: 18 },
+  place: { fontSize: 12, lineHeight: 15, fontVariant: ["tabular-nums"] },
 }));

@@ -1,87 +1,78 @@
+import { rowKeyOf } from "@issue-client/core/thread/position";
 import type { ThreadRow } from "@issue-client/core/thread/rows";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import { useState, type RefObject } from "react";
-import { RefreshControl, View, type ViewInstance } from "react-native";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Chip } from "@/components/ui/chip";
-import { colors } from "@/constants/theme";
-import { plural } from "@/lib/format";
+import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 
 import { ActivityRow, FoldRow } from "./activity-row";
-import { IssueSummary } from "./issue-summary";
+import { IssueSummary, IssueTitle } from "./issue-summary";
 import { BlockRow, PostRow } from "./post-row";
+import { ThreadEnd } from "./thread-end";
+import type { Place } from "./use-place";
 
-interface ThreadListProps {
-  list: RefObject<LegendListRef | null>;
-  frame: RefObject<ViewInstance | null>;
+interface ThreadListProps extends Pick<Place, "keeper" | "start" | "destination" | "inView"> {
   rows: ThreadRow[];
-  /** The key of the row to start at. Later changes move nothing. */
-  openAt: string | undefined;
-  unread: { key: string | undefined; count: number };
   onView: (rows: ThreadRow[]) => void;
   onRefresh: () => Promise<unknown>;
+  /** Floats over the rows. */
+  children: ReactNode;
 }
 
-export function ThreadList({
-  list,
-  frame,
-  rows,
-  openAt,
-  unread,
-  onView,
-  onRefresh,
-}: ThreadListProps) {
-  const [initialIndex] = useState(() => rows.findIndex((row) => row.key === openAt));
-  const [pulled, setPulled] = useState(false);
-  // Comments that arrive after the opening move nothing; a chip leads to them until they are seen.
-  const [seenUnreadKey, setSeenUnreadKey] = useState(unread.key);
-  const arrivedKey = unread.key === seenUnreadKey ? undefined : unread.key;
-
-  function pull() {
-    setPulled(true);
-    void onRefresh().then(() => setPulled(false));
-  }
+export function ThreadList(props: ThreadListProps) {
+  const { rows, keeper, start, destination, inView, onView, onRefresh, children } = props;
+  const list = useRef<LegendListRef>(null);
+  // The list finds its first position by an index, so its rows stand still until it has.
+  const [firstRows] = useState(rows);
+  const data = inView ? rows : firstRows;
+  const [initial] = useState(() => {
+    const index = rows.findIndex((row) => row.key === start.postKey);
+    return index > 0 ? { index, viewOffset: -start.offset, viewPosition: 0 } : undefined;
+  });
+  // Until the reader scrolls on it stays mounted, so that it can be measured from anywhere.
+  const destinationRow = inView?.scrolled
+    ? undefined
+    : rowKeyOf(destination, (key) => data.some((row) => row.key === key));
+  useEffect(() => keeper.check(), [keeper, data]);
+  useEffect(() => () => keeper.setList(null), [keeper]);
 
   return (
-    <View ref={frame} testID="thread" collapsable={false} style={styles.frame}>
+    <View
+      testID="thread"
+      style={styles.frame}
+      onLayout={keeper.check}
+      onStartShouldSetResponderCapture={() => {
+        keeper.release();
+        return false;
+      }}
+    >
       <LegendList
         ref={list}
-        data={rows}
+        data={data}
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderRow}
         recycleItems={false}
         estimatedItemSize={200}
         drawDistance={400}
-        // The body is best read under its title.
-        initialScrollIndex={initialIndex > 1 ? initialIndex : undefined}
+        initialScrollIndex={initial}
+        alwaysRender={{ keys: destinationRow === undefined ? [] : [destinationRow] }}
         maintainVisibleContentPosition
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={FILL}
-        contentContainerStyle={CONTENT}
-        refreshControl={
-          <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colors.secondary} />
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+        onLoad={() => keeper.setList(list.current)}
+        onUserScroll={keeper.takeOver}
+        onScroll={keeper.check}
+        onItemSizeChanged={keeper.check}
+        onViewableItemsChanged={({ viewableItems }) =>
+          onView(viewableItems.map(({ item }) => item))
         }
-        onViewableItemsChanged={({ viewableItems }) => {
-          onView(viewableItems.map(({ item }) => item));
-          if (viewableItems.some(({ key }) => key === arrivedKey)) setSeenUnreadKey(arrivedKey);
-        }}
       />
-      {arrivedKey && (
-        <View style={styles.arrival}>
-          <Chip
-            label={plural(unread.count, "new comment")}
-            glyph={ArrowDown}
-            onPress={() => {
-              setSeenUnreadKey(arrivedKey);
-              void list.current?.scrollToKey({ key: arrivedKey, animated: false });
-            }}
-          />
-        </View>
-      )}
+      {children}
     </View>
   );
 }
@@ -91,16 +82,13 @@ const kindOf = (row: ThreadRow) => row.kind;
 
 function renderRow({ item: row }: { item: ThreadRow }) {
   switch (row.kind) {
+    case "title":
+      return <IssueTitle />;
     case "summary":
       return <IssueSummary />;
     case "post":
       return (
-        <PostRow
-          post={row.post}
-          blocks={row.blocks}
-          ends={row.ends}
-          startsUnread={row.startsUnread}
-        />
+        <PostRow post={row.post} blocks={row.blocks} ends={row.ends} startsNew={row.startsNew} />
       );
     case "block":
       return <BlockRow post={row.post} block={row.block} ends={row.ends} />;
@@ -108,13 +96,11 @@ function renderRow({ item: row }: { item: ThreadRow }) {
       return <ActivityRow activity={row.activity} />;
     case "fold":
       return <FoldRow foldKey={row.key} count={row.count} />;
+    case "end":
+      return <ThreadEnd />;
   }
 }
 
 const FILL = { flex: 1 };
-const CONTENT = { paddingBottom: 24 };
 
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  arrival: { position: "absolute", bottom: 0, alignSelf: "center" },
-});
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,22 +1,20 @@
 import { withPendingState, stateChangesOf } from "@issue-client/core/actions/state-changes";
-import type { Thread } from "@issue-client/core/records/record";
-import type { IssueEvent } from "@issue-client/core/contract/issue";
+import { issueKey, type IssueEvent } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
-import { excerpt } from "@issue-client/core/list-results/excerpt";
-import { anchorSpot, type Spot } from "@issue-client/core/thread/find";
-import { BODY_KEY, commentKey, postKey, type Post } from "@issue-client/core/thread/posts";
+import { draftsOf } from "@issue-client/core/drafts/drafts";
+import type { Thread } from "@issue-client/core/records/record";
+import { anchorPosition, firstPostWith } from "@issue-client/core/thread/find";
+import { topOf, type Position } from "@issue-client/core/thread/position";
+import { commentKey, isComment, postKey, type Post } from "@issue-client/core/thread/posts";
 import { threadRows } from "@issue-client/core/thread/rows";
 import { useSelector } from "@legendapp/state/react";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 
+import { useOnPosted } from "@/components/drafts/use-on-posted";
 import { useBlockVisibility } from "@/components/markdown/folds";
-import { Header } from "@/components/ui/header";
-import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
-import type { OpenIssueOptions } from "@/lib/navigation";
 import { useSession } from "@/state/session";
+import { orToast } from "@/state/toast";
 
 import { departureOf } from "./departure";
 import { FindBar } from "./find-bar";
@@ -24,56 +22,57 @@ import { isHidden, scopeOf } from "./post-rules";
 import { PostMenu } from "./post-menu";
 import { ThreadContext, type ThreadContextValue } from "./thread-context";
 import { ThreadDock } from "./thread-dock";
+import { ThreadHeader } from "./thread-header";
 import { ThreadList } from "./thread-list";
 import { ThreadNotices } from "./thread-notices";
+import { UnreadChip } from "./unread-chip";
 import { useFind } from "./use-find";
+import { useLinkedPost } from "./use-linked-post";
 import { useLongPosts } from "./use-long-posts";
-import { useReveal } from "./use-reveal";
+import { usePlace } from "./use-place";
 import { useSteadyEvents } from "./use-steady-events";
 import type { Refresh } from "./use-thread";
-import { useUnread } from "./use-unread";
+
+/** What a thread opens at. The first that is given wins. */
+export interface Opening {
+  position?: Position;
+  linkedKey?: string;
+  terms: string[];
+}
 
 interface ThreadViewProps {
   repository: Repository;
   thread: Thread;
   events: IssueEvent[];
-  opening: OpenIssueOptions;
+  opening: Opening;
   refresh: Refresh;
   onRefresh: () => Promise<unknown>;
+  onCover: (position: Position) => void;
 }
 
-/** The post that a link or a search points at. */
-function targetKey(
-  thread: Thread,
-  { commentId, terms = [] }: OpenIssueOptions,
-): string | undefined {
-  if (commentId !== undefined) return commentKey(commentId);
-  const match = terms.length > 0 ? excerpt(thread, terms) : undefined;
-  return match && (match.commentId === null ? BODY_KEY : commentKey(match.commentId));
-}
-
-export function ThreadView({
-  repository,
-  thread,
-  events,
-  opening,
-  refresh,
-  onRefresh,
-}: ThreadViewProps) {
-  const changes = stateChangesOf(useSession());
-  const pendingState = useSelector(() => changes.pending(thread.issue));
+export function ThreadView(props: ThreadViewProps) {
+  const { repository, thread, events, opening, refresh, onRefresh, onCover } = props;
+  const session = useSession();
+  const pendingState = useSelector(() => stateChangesOf(session).pending(thread.issue));
   const issue = withPendingState(thread.issue, pendingState);
 
-  const unread = useUnread(thread);
-  const firstUnreadId = unread[0]?.id;
-  const [target] = useState(() => targetKey(thread, opening));
-  const [spot, setSpot] = useState<Spot>();
-  const find = useFind({
+  const [matched] = useState(() => firstPostWith(thread, opening.terms));
+  const targetKey = opening.linkedKey ?? (matched && postKey(matched));
+  const place = usePlace({
     thread,
-    initial: { terms: opening.terms ?? [], postKey: target },
-    onSpot: setSpot,
+    opening: opening.position ?? (targetKey === undefined ? undefined : topOf(targetKey)),
+    onCover,
   });
-  const { terms } = find;
+  const { reading, keeper, start, destination, goTo } = place;
+  const linked = useLinkedPost(thread, opening.linkedKey);
+
+  const newPosts = reading.newPosts(thread);
+  const unread = useSelector(() => reading.unshown(newPosts.filter(isComment)));
+
+  useOnPosted(draftsOf(session), ({ ref, commentId }) => {
+    const isHere = commentId !== null && issueKey(ref) === issueKey(issue);
+    if (isHere) goTo(topOf(commentKey(commentId)));
+  });
 
   const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
   const open = (key: string) => setOpened((keys) => new Set(keys).add(key));
@@ -82,83 +81,91 @@ export function ThreadView({
     visible: false,
   });
 
+  const find = useFind({
+    thread,
+    initial: { terms: opening.terms, postKey: targetKey },
+    onSpot: goTo,
+  });
+  const { marks } = find;
+
   const steady = useSteadyEvents(events);
   const refreshAll = () => onRefresh().then(steady.showAll);
-  const longPosts = useLongPosts(thread);
+  const longPosts = useLongPosts(thread, start.postKey);
   const isShown = useBlockVisibility();
   const rows = threadRows(thread, {
     events: steady.events,
-    firstUnreadId,
+    // A thread that is new altogether needs no line to say from where.
+    firstNew: newPosts[0] === thread.issue ? undefined : newPosts[0],
     unfolded: opened,
     blocksOf(post) {
+      const terms = marks.termsIn(postKey(post));
       if (isHidden(post, opened, terms)) return [];
       const scope = scopeOf(thread.issue, post, terms);
       return longPosts.get(post.body)?.filter((block) => isShown(block, scope));
     },
   });
-  const { list, frame, spotView } = useReveal(spot, rows);
 
   const context: ThreadContextValue = {
+    repository,
     issue,
-    terms,
-    spot,
-    spotView,
+    marks,
+    destination,
+    setMarker: keeper.setMarker,
+    linkedKey: linked.markedKey,
     opened,
     open,
     showAnchor(post, anchor) {
-      const scope = scopeOf(issue, post, terms);
-      setSpot(anchorSpot(post, anchor, (block) => isShown(block, scope)) ?? spot);
+      const scope = scopeOf(issue, post, marks.termsIn(postKey(post)));
+      const position = anchorPosition(post, anchor, (block) => isShown(block, scope));
+      if (position) goTo(position);
     },
     openMenu: (post) => setMenu({ post, visible: true }),
   };
-  const firstUnreadKey = unread[0] && postKey(unread[0]);
   const departure = departureOf(refresh);
 
   return (
     <Screen>
-      <Header
-        title={`${issue.isPullRequest ? "PR" : "Issue"} #${issue.number}`}
-        subtitle={repository.fullName}
-        slots={2}
-        right={
-          <>
-            <IconButton
-              label="Find in thread"
-              glyph={Search}
-              onPress={() => find.setText(find.text === null ? "" : null)}
-            />
-            <IconButton
-              label="More actions"
-              glyph={Ellipsis}
-              onPress={() => context.openMenu(issue)}
-            />
-          </>
-        }
+      <ThreadHeader
+        repository={repository}
+        issue={issue}
+        withTitle={!place.showsTitle}
+        onFind={() => find.setText(find.text === null ? "" : null)}
+        onMenu={() => context.openMenu(issue)}
       />
       {find.text !== null && <FindBar find={find} />}
       <ThreadContext value={context}>
         <ThreadList
-          list={list}
-          frame={frame}
           rows={rows}
-          openAt={target ?? firstUnreadKey}
-          unread={{ key: firstUnreadKey, count: unread.length }}
+          keeper={keeper}
+          start={start}
+          inView={place.inView}
+          destination={destination}
           onView={steady.onView}
           onRefresh={refreshAll}
-        />
+        >
+          <UnreadChip thread={thread} unread={unread} place={place} />
+        </ThreadList>
       </ThreadContext>
-      <ThreadNotices refresh={refresh} departure={departure} />
+      <ThreadNotices
+        thread={thread}
+        refresh={refresh}
+        departure={departure}
+        lacksLinkedPost={linked.isMissing}
+      />
       <ThreadDock
         repository={repository}
         issue={issue}
         writable={!departure}
-        list={list}
-        changing={pendingState !== undefined}
+        atEnd={place.inView?.atEnd ?? false}
+        onJump={goTo}
       />
       <PostMenu
         {...menu}
         repository={repository}
-        list={list}
+        onMarkRead={
+          unread.length > 0 ? () => orToast(() => reading.markAllRead(thread)) : undefined
+        }
+        onJump={goTo}
         onRefresh={refreshAll}
         onClose={() => setMenu((shown) => ({ ...shown, visible: false }))}
       />

@@ -1,15 +1,23 @@
 import type { Thread } from "@issue-client/core/records/record";
-import { findInPosts, type Spot } from "@issue-client/core/thread/find";
-import { postsOf } from "@issue-client/core/thread/posts";
+import { findInThread, HEADING } from "@issue-client/core/thread/find";
+import type { Spot } from "@issue-client/core/thread/position";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useSession } from "@/state/session";
 
+/** What Find does to the posts. */
+export interface Marks {
+  /** The current match, or the last one before Find was cleared. */
+  spot: Spot | undefined;
+  /** Find was cleared, so no match is coloured. */
+  unmarked: boolean;
+  termsIn(postKey: string): string[];
+}
+
 export interface Find {
   /** Null while the find bar is closed. */
   text: string | null;
-  /** The terms that `count` is for. */
-  terms: string[];
+  marks: Marks;
   /** Null until the thread has been searched. */
   count: number | null;
   /** The search that opened the thread matched only what Markdown does not show. */
@@ -23,10 +31,13 @@ interface FindOptions {
   thread: Thread;
   /** The terms of the search that opened the thread, and the post in which it found them. */
   initial: { terms: string[]; postKey: string | undefined };
-  onSpot(spot: Spot | undefined): void;
+  onSpot(spot: Spot): void;
 }
 
 const NO_TERMS: string[] = [];
+
+const isSameSpot = (a: Spot, b: Spot) =>
+  a.postKey === b.postKey && a.blockKey === b.blockKey && a.match === b.match;
 
 export function useFind({ thread, initial, onSpot }: FindOptions): Find {
   const { clock } = useSession();
@@ -42,29 +53,32 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
     done: false,
   });
 
+  const spot = found.spots[found.position];
+  // The post of the last match keeps the layout that its terms gave it, such as open `details`.
+  const [left, setLeft] = useState<{ spot: Spot; terms: string[] }>();
+  const kept = found.terms.length === 0 ? left : undefined;
+
   const show = useEffectEvent((spots: Spot[]) => {
     const { terms, from } = query;
     // The thread was refreshed: the count follows, and the reader stays in place.
     if (found.done && found.terms === terms) {
-      setFound({
-        ...found,
-        spots,
-        position: Math.max(0, Math.min(found.position, spots.length - 1)),
-      });
+      const same = spots.findIndex((other) => spot && isSameSpot(other, spot));
+      const nearest = Math.max(0, Math.min(found.position, spots.length - 1));
+      setFound({ ...found, spots, position: same >= 0 ? same : nearest });
       return;
     }
     const position = Math.max(
       0,
-      spots.findIndex((spot) => spot.postKey === from),
+      spots.findIndex((spot) => spot.postKey === from && spot.blockKey !== HEADING),
     );
     setFound({ terms, spots, position, done: true });
-    onSpot(spots[position]);
+    if (spots[position]) onSpot(spots[position]);
   });
 
   useEffect(() => {
     if (query.terms.length === 0) return;
     const stale = new AbortController();
-    void findInPosts(postsOf(thread), query.terms, clock, stale.signal).then((spots) => {
+    void findInThread(thread, query.terms, clock, stale.signal).then((spots) => {
       if (!stale.signal.aborted) show(spots);
     });
     return () => stale.abort();
@@ -73,7 +87,11 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
   const count = found.spots.length;
   return {
     text: query.text,
-    terms: found.terms,
+    marks: {
+      spot: spot ?? kept?.spot,
+      unmarked: found.terms.length === 0,
+      termsIn: (key) => (kept?.spot.postKey === key ? kept.terms : found.terms),
+    },
     count: found.done ? count : null,
     onlyHidden: found.done && count === 0 && query.from !== undefined,
     position: found.position,
@@ -81,15 +99,14 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
       const term = text?.trim();
       setQuery({ text, terms: term ? [term] : NO_TERMS, from: undefined });
       if (term) return;
+      if (spot) setLeft({ spot, terms: found.terms });
       setFound({ terms: NO_TERMS, spots: [], position: -1, done: false });
-      onSpot(undefined);
     },
     step(by) {
       if (count === 0) return;
       const position = (found.position + by + count) % count;
       setFound({ ...found, position });
-      // A copy, so that the only match is brought back into view too.
-      onSpot({ ...found.spots[position]! });
+      onSpot(found.spots[position]!);
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Thread } from "@issue-client/core/records/record";
 import type { Block } from "@issue-client/core/markdown/ast";
 import { openDocument } from "@issue-client/core/markdown/document";
-import { postsOf } from "@issue-client/core/thread/posts";
+import { postKey, postsOf, type Post } from "@issue-client/core/thread/posts";
 import { isLong } from "@issue-client/core/thread/rows";
 import { useEffect, useState } from "react";
 
@@ -10,15 +10,20 @@ import { useSession } from "@/state/session";
 /** Each delivery lays the list out again, so they are spaced. */
 const DELIVERY_MS = 200;
 
-/** Parses a thread's long posts behind the first paint, and gives their blocks by their text. */
-export function useLongPosts(thread: Thread): ReadonlyMap<string, Block[]> {
+/**
+ * Parses a thread's long posts behind the first paint, starting with the one that it opens at, and
+ * gives their blocks by their text.
+ */
+export function useLongPosts(thread: Thread, firstKey: string): ReadonlyMap<string, Block[]> {
   const { clock } = useSession();
   const [parsed, setParsed] = useState<ReadonlyMap<string, Block[]>>(new Map());
 
   useEffect(() => {
     let current = true;
     async function parseAll() {
+      const isFirst = (post: Post) => Number(postKey(post) === firstKey);
       const long = postsOf(thread).filter(isLong);
+      long.sort((a, b) => isFirst(b) - isFirst(a));
       const fresh: [string, Block[]][] = [];
       let deliveredAt = -Infinity;
       for (const post of long) {
@@ -37,7 +42,7 @@ export function useLongPosts(thread: Thread): ReadonlyMap<string, Block[]> {
     return () => {
       current = false;
     };
-  }, [thread, clock]);
+  }, [thread, firstKey, clock]);
 
   return parsed;
 }

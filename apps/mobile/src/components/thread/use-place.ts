@@ -1,0 +1,108 @@
+import type { Thread } from "@issue-client/core/records/record";
+import {
+  isSpot,
+  topOf,
+  threadTop,
+  type Destination,
+  type Position,
+} from "@issue-client/core/thread/position";
+import { startReading } from "@issue-client/core/thread/reading";
+import { TITLE_KEY } from "@issue-client/core/thread/rows";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
+
+import { useSession } from "@/state/session";
+import { orToast } from "@/state/toast";
+
+import { createPositionKeeper, type OnRest } from "./position-keeper";
+import { sightOf, type ListSight } from "./sight";
+
+/** The place is stored once scrolling has paused for this long. */
+const SAVE_MS = 300;
+
+export type InView = Pick<ListSight, "atTop" | "atEnd" | "scrolled" | "posts">;
+
+interface PlaceOptions {
+  thread: Thread;
+  /** Without it, the thread opens where reading is to go on. */
+  opening: Position | undefined;
+  /** Another screen has covered the thread, at this position. */
+  onCover: (position: Position) => void;
+}
+
+/** Where the reader is in a thread, and the one way to take them elsewhere. */
+export function usePlace({ thread, opening, onCover }: PlaceOptions) {
+  const session = useSession();
+  const [reading] = useState(() => startReading(session, thread.issue));
+  const [keeper] = useState(createPositionKeeper);
+  const [start] = useState(() => opening ?? reading.resumeAt(thread) ?? threadTop());
+  const [destination, setDestination] = useState<Destination>(start);
+  useLayoutEffect(() => keeper.hold(destination), [keeper, destination]);
+
+  const [inView, setInView] = useState<InView>();
+  const lastSight = useRef<ListSight>(undefined);
+  const cancelSave = useRef(() => {});
+  const save = useEffectEvent(() => {
+    cancelSave.current();
+    orToast(reading.save);
+  });
+
+  const onRest = useEffectEvent<OnRest>((state, scrolled) => {
+    const sight = sightOf(state, scrolled, lastSight.current);
+    lastSight.current = sight;
+    setInView((shown) => (shown && isSameView(shown, sight) ? shown : sight));
+    orToast(() => reading.see(thread, sight));
+    cancelSave.current();
+    cancelSave.current = session.clock.after(SAVE_MS, save);
+  });
+
+  function goTo(next: Destination) {
+    lastSight.current = undefined;
+    setInView((shown) => shown && { ...shown, scrolled: false });
+    // A copy, so that going to the same place again counts.
+    setDestination({ ...next });
+  }
+
+  // A browser forgets how far a covered screen was scrolled.
+  const stay = useEffectEvent(() => {
+    const position = lastSight.current?.position;
+    if (position) goTo(position);
+    // Without a sight, the list was still on its way.
+    onCover(position ?? (isSpot(destination) ? topOf(destination.postKey) : destination));
+  });
+
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    keeper.setOnRest(onRest);
+    const leavingApp = AppState.addEventListener("change", save);
+    return () => {
+      keeper.setOnRest(undefined);
+      leavingApp.remove();
+      save();
+      stay();
+    };
+  }, [keeper, focused]);
+  // A change that adds no row, such as a new label, has been shown too.
+  useEffect(() => keeper.check(), [keeper, thread]);
+
+  return {
+    reading,
+    keeper,
+    start,
+    destination,
+    goTo,
+    inView,
+    showsTitle: inView?.atTop ?? start.postKey === TITLE_KEY,
+  };
+}
+
+export type Place = ReturnType<typeof usePlace>;
+
+const isSameView = (a: InView, b: InView) =>
+  a.atTop === b.atTop &&
+  a.atEnd === b.atEnd &&
+  a.scrolled === b.scrolled &&
+  a.posts[0] === b.posts[0] &&
+  a.posts.at(-1) === b.posts.at(-1);

@@ -1,0 +1,54 @@
+import { LONG_THREADS } from "./support/long-threads";
+import { expect, test } from "./support/test";
+import { button, depthOf, stillness, thread, watchSettling } from "./support/thread";
+
+for (const { name, present, repo, words } of LONG_THREADS) {
+  test.describe(name, () => {
+    test.skip(!present, "../shared/data/gui.json is not here");
+    test.slow();
+
+    test("a link to every tenth comment lands on it, and stays there", async ({ page, launch }) => {
+      const spec = repo();
+      const app = await launch({ repos: [spec] });
+      const settled = watchSettling(page);
+      for (const { number, comments } of spec.issues) {
+        for (const { id } of comments.filter((_, at) => at % 10 === 9)) {
+          const link = `/issue/${spec.name}/${number}?comment=${id}`;
+          await app.goto(link);
+          const comment = page.locator(`#issuecomment-${id}`);
+          const author = comment.getByRole("heading").first();
+          await expect(author, link).toBeInViewport();
+          await settled();
+          await expect(author, link).toBeInViewport({ ratio: 1, timeout: 1000 });
+          // Only the thread's end can keep a comment from the top of the screen.
+          const atEnd = await button(page, "Jump to top").isVisible();
+          if (!atEnd) expect(await depthOf(comment), link).toBeLessThan(10);
+        }
+      }
+    });
+
+    test("Find shows every match", async ({ page, launch }) => {
+      const spec = repo();
+      const app = await launch({ repos: [spec] });
+      let steps = 0;
+      for (const [at, word] of words.entries()) {
+        const { number } = spec.issues[at % spec.issues.length];
+        await app.goto(`/issue/${spec.name}/${number}`);
+        await button(page, "Find in thread").click();
+        await page.getByRole("textbox", { name: "Text to find" }).fill(word);
+        const counter = page.getByTestId("find-count");
+        await expect(counter).toHaveText(/^1\//);
+        const count = Number((await counter.textContent()).slice(2));
+        const match = thread(page).getByTestId("current-match").last();
+        for (let step = 1; step <= count; step++, steps++) {
+          await expect(counter).toHaveText(`${step}/${count}`);
+          await expect(match, `${word} ${step}`).toBeInViewport();
+          await stillness(page, 5);
+          await expect(match, `${word} ${step}`).toBeInViewport({ ratio: 0.9, timeout: 1000 });
+          await button(page, "Next match").click();
+        }
+      }
+      expect(steps).toBeGreaterThan(30);
+    });
+  });
+}

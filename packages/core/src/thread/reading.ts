@@ -1,0 +1,99 @@
+import { observable } from "@legendapp/state";
+
+import type { IssueRef } from "../contract/issue";
+import type { Thread } from "../records/record";
+import type { Session } from "../session/client";
+import { bookmarksOf } from "./bookmarks";
+import { topOf, type Position } from "./position";
+import { BODY_KEY, findPost, postKey, postsOf, type Post } from "./posts";
+import { SUMMARY_KEY } from "./rows";
+
+/** What the screen has in view. */
+export interface Sight {
+  /** The posts on the screen, and those that the reader scrolled past since the last sight. */
+  reached: Post[];
+  position: Position;
+  /** The reader scrolled here, and did not jump. */
+  scrolled: boolean;
+  atTop: boolean;
+  atEnd: boolean;
+}
+
+export type Reading = ReturnType<typeof startReading>;
+
+const timeOf = (post: Post) => Date.parse(post.createdAt);
+
+/** One visit to a thread: what is new in it, what of that was shown, and where the reader is. */
+export function startReading(session: Session, { repoId, number }: IssueRef) {
+  const ref = { repoId, number };
+  const { readMarks } = session.cache;
+  const bookmarks = bookmarksOf(session);
+  const readUpTo = readMarks.readUpTo(ref);
+  const earlier = bookmarks.get(ref);
+  const shownEarlier = new Set(earlier?.shown);
+  const shown = new Set(shownEarlier);
+  const shownCount$ = observable(shown.size);
+  let { position, finished = false } = earlier ?? {};
+  /** The thread as it was last shown, and its posts beyond the read mark. */
+  let last: { thread: Thread; beyondMark: Post[]; isMarkedRead: boolean } | undefined;
+
+  const isBeyondMark = (post: Post) =>
+    post.authorLogin !== session.account.login && timeOf(post) > readUpTo;
+  const isUnshown = (post: Post) => !shown.has(postKey(post));
+
+  /** What was unread when the visit began, or has come since, in reading order. */
+  function newPosts(thread: Thread): Post[] {
+    return postsOf(thread).filter((post) => isBeyondMark(post) && !shownEarlier.has(postKey(post)));
+  }
+
+  function show(thread: Thread, posts: Post[]) {
+    if (last?.thread !== thread) {
+      last = { thread, beyondMark: postsOf(thread).filter(isBeyondMark), isMarkedRead: false };
+    }
+    for (const post of posts) if (isBeyondMark(post)) shown.add(postKey(post));
+    shownCount$.set(shown.size);
+    if (last.isMarkedRead || last.beyondMark.some(isUnshown)) return;
+    last.isMarkedRead = true;
+    readMarks.markRead([ref]);
+  }
+
+  return {
+    newPosts,
+    /** Those of `posts` that have not been shown yet. A selector follows it. */
+    unshown(posts: Post[]): Post[] {
+      shownCount$.get();
+      return posts.filter(isUnshown);
+    },
+
+    /** Where a half-read thread was left, or else its first unread post. Undefined for its top. */
+    resumeAt(thread: Thread): Position | undefined {
+      const [firstNew] = newPosts(thread);
+      const exists =
+        position && (position.postKey === SUMMARY_KEY || findPost(thread, position.postKey));
+      if (exists && !(finished && firstNew)) return position;
+      finished = false;
+      // The body is best read under its title.
+      return firstNew && postKey(firstNew) !== BODY_KEY ? topOf(postKey(firstNew)) : undefined;
+    },
+
+    /** Marks the thread read once all of it has been shown. */
+    see(thread: Thread, sight: Sight) {
+      finished ||= sight.atEnd;
+      if (sight.atTop || sight.atEnd) position = undefined;
+      else if (sight.scrolled) position = sight.position;
+      show(thread, sight.reached);
+    },
+    markAllRead: (thread: Thread) => show(thread, postsOf(thread)),
+
+    /** Stores the place, and moves the read mark up to the oldest post that was not shown. */
+    save() {
+      if (!last) return;
+      const { beyondMark, isMarkedRead } = last;
+      const limit = Math.min(...beyondMark.filter(isUnshown).map(timeOf));
+      const read = beyondMark.map(timeOf).filter((time) => time < limit);
+      if (!isMarkedRead && read.length > 0) readMarks.markReadUpTo(ref, Math.max(...read));
+      const ahead = beyondMark.filter((post) => timeOf(post) >= limit && !isUnshown(post));
+      bookmarks.set(ref, { position, finished, shown: ahead.map(postKey) });
+    },
+  };
+}
