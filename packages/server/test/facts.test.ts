@@ -130,3 +130,33 @@ test.each([
     error,
   );
 });
+
+test("an event names the item or repository that is not its own", async () => {
+  const at = { createdAt: "2026-01-01T00:00:00Z", actor: null };
+  const [own, other] = [
+    { id: "A", ...link(9), title: "Own" },
+    { id: "B", ...link(3), title: "Other" },
+  ];
+  const fork = { oid: "abc", repository: { nameWithOwner: "bo/fork" } };
+  const unlinked = {
+    oid: "def",
+    messageHeadline: "Fix",
+    committedDate: at.createdAt,
+    author: { name: "Bo B" },
+  };
+  const timelineItems = nodes(
+    { ...at, __typename: "MarkedAsDuplicateEvent", canonical: own, duplicate: other },
+    { ...at, __typename: "ConnectedEvent", source: own, subject: other },
+    { ...at, __typename: "ReferencedEvent", eventCommit: fork },
+    { __typename: "PullRequestCommit", commit: unlinked },
+    { ...at, __typename: "EventOfTheFuture" },
+    null,
+  );
+  const { api } = scriptedGitHub(json({ data: nodes(pull({ timelineItems })) }));
+  expect((await api.details(request))[0].events).toMatchObject([
+    { kind: "duplicate_added", source: { number: 3, title: "Other" } },
+    { kind: "connected", source: { number: 3 } },
+    { kind: "referenced", commitId: "abc", repoName: "bo/fork" },
+    { kind: "committed", actorLogin: "Bo B" },
+  ]);
+});

@@ -91,11 +91,12 @@ test("a repository list that lacks single-sign-on organisations says so", async 
   expect((await api.repositories()).data.partial).toBe(false);
 });
 
-test("the timeline keeps the kinds that the app shows", async () => {
+test("the REST timeline keeps to the kinds that an app of 0.2.0 knows", async () => {
   const at = { created_at: "2027-01-02T00:00:00Z" };
   const { api } = scriptedGitHub(
     json([
       { event: "committed" },
+      { ...at, event: "review_requested" },
       { ...at, event: "closed", actor: null, state_reason: "not_planned", commit_id: null },
       { ...at, event: "cross-referenced", source: {} },
       { ...at, event: "cross-referenced", actor: { login: "b" }, source: { issue: githubIssue() } },
