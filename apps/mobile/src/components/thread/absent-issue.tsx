@@ -28,9 +28,13 @@ function Frame({ repoName, number, children }: FrameProps) {
   );
 }
 
+function openOnGitHub(repoName: string, number: string | number) {
+  const path = [...repoName.split("/"), "issues", number].map(encodeURIComponent).join("/");
+  return { label: "Open on GitHub", onPress: () => openExternal(`https://github.com/${path}`) };
+}
+
 export function UnknownRepository({ repoName, number }: { repoName: string; number: string }) {
   const listing = useSyncState((state) => state.running && state.total === null);
-  const path = [...repoName.split("/"), "issues", number].map(encodeURIComponent).join("/");
   return (
     <Frame repoName={repoName} number={number}>
       {listing ? (
@@ -40,10 +44,7 @@ export function UnknownRepository({ repoName, number }: { repoName: string; numb
           glyph={SearchX}
           title="Not on this device"
           message="This link leads to no issue in your repositories."
-          action={{
-            label: "Open on GitHub",
-            onPress: () => openExternal(`https://github.com/${path}`),
-          }}
+          action={openOnGitHub(repoName, number)}
         />
       )}
     </Frame>
@@ -61,15 +62,22 @@ interface AbsentIssueProps {
 export function AbsentIssue({ repository, number, refresh, waiting }: AbsentIssueProps) {
   return (
     <Frame repoName={repository.fullName} number={number}>
-      {!waiting && <Reason refresh={refresh} />}
+      {!waiting && <Reason repository={repository} number={number} refresh={refresh} />}
     </Frame>
   );
 }
 
-function Reason({ refresh }: { refresh: Refresh }) {
+function Reason({ repository, number, refresh }: Omit<AbsentIssueProps, "waiting">) {
+  const elsewhere = openOnGitHub(repository.fullName, number);
   const departure = departureOf(refresh);
   if (departure)
-    return <EmptyState glyph={SearchX} title={departure.message} action={departure.action} />;
+    return (
+      <EmptyState
+        glyph={SearchX}
+        title={departure.message}
+        action={departure.action ?? elsewhere}
+      />
+    );
   if (!refresh.error || refresh.isFetching) return <Loading label="Fetching the issue" />;
   const offline = isUnanswered(refresh.error);
   return (
@@ -78,6 +86,7 @@ function Reason({ refresh }: { refresh: Refresh }) {
       title="Not downloaded yet"
       message={offline ? "Connect to the internet to read this issue." : refresh.error.message}
       action={{ label: "Retry", onPress: () => void refresh.refetch() }}
+      alternative={elsewhere}
     />
   );
 }

@@ -74,7 +74,7 @@ export function FoldRow({ foldKey, count }: { foldKey: string; count: number }) 
     <View style={styles.row}>
       <Touchable aria-label={text} style={styles.line} onPress={() => open(foldKey)}>
         <Icon glyph={UnfoldVertical} size={ICON} tone="secondary" />
-        <Text tone="soft" style={[styles.text, styles.words]}>
+        <Text tone="soft" style={[styles.text, styles.fills]}>
           {text}
         </Text>
       </Touchable>
@@ -88,10 +88,11 @@ const GAP = 6;
 const styles = StyleSheet.create((theme) => ({
   row: { paddingHorizontal: theme.space.gutter },
   line: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 4 },
-  words: { flex: 1, flexDirection: "row", alignItems: "center", overflow: "hidden" },
+  words: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4, overflow: "hidden" },
+  fills: { flex: 1 },
   text: { fontSize: 12, lineHeight: 20, flexShrink: 0 },
-  label: { flexDirection: "row", flexShrink: 1, marginRight: 4 },
-  object: { flexShrink: 4 },
-  actor: { flexShrink: 1 },
+  label: { flexDirection: "row", flexShrink: 1 },
+  object: { flexShrink: 1 },
+  actor: { maxWidth: "45%" },
   title: { marginTop: -6, marginLeft: ICON + GAP },
 }));

@@ -6,6 +6,7 @@ import { TITLE_KEY } from "@issue-client/core/thread/rows";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Lock from "lucide-react-native/icons/lock";
+import MessageSquare from "lucide-react-native/icons/message-square";
 import Milestone from "lucide-react-native/icons/milestone";
 import Shapes from "lucide-react-native/icons/shapes";
 import Tag from "lucide-react-native/icons/tag";
@@ -14,15 +15,16 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Avatar } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
 import { stateLook } from "@/components/ui/issue-state";
 import { LabelPill, Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { titleText } from "@/components/ui/title-text";
 import { Touchable } from "@/components/ui/touchable";
-import { humanize, plural, shortReference } from "@/lib/format";
+import { formatCount, humanize, plural, shortReference } from "@/lib/format";
 import { openIssue, searchFor } from "@/lib/navigation";
 
-import { FactLink, FactRow } from "./fact-row";
+import { FactLink, FactGroup } from "./fact-group";
 import { useThreadContext } from "./thread-context";
 import { useHeadingMatches } from "./use-heading-matches";
 
@@ -61,9 +63,17 @@ export function IssueSummary() {
             text={issue.lockReason ? `Locked as ${humanize(issue.lockReason)}` : "Locked"}
           />
         )}
-        <Text variant="mono" tone="secondary">
-          {plural(issue.commentCount, "comment")}
-        </Text>
+        <View
+          accessible
+          role="img"
+          aria-label={plural(issue.commentCount, "comment")}
+          style={styles.count}
+        >
+          <Icon glyph={MessageSquare} size={13} tone="secondary" />
+          <Text variant="mono" tone="secondary">
+            {formatCount(issue.commentCount)}
+          </Text>
+        </View>
       </View>
       <Filing issue={issue} />
     </View>
@@ -74,10 +84,10 @@ export function IssueSummary() {
 function Filing({ issue }: { issue: Issue }) {
   const { fullName } = useThreadContext().repository;
   const { type, labels, assignees, milestone, parent, subIssues } = issue;
-  const rows = [
+  const groups = [
     labels.length > 0 && <Labels key="labels" labels={labels} />,
     assignees.length > 0 && (
-      <FactRow key="assignees" glyph={User}>
+      <FactGroup key="assignees" glyph={User}>
         {assignees.map(({ login, avatarUrl }) => (
           <FactLink
             key={login}
@@ -88,41 +98,41 @@ function Filing({ issue }: { issue: Issue }) {
             <Name>{login}</Name>
           </FactLink>
         ))}
-      </FactRow>
+      </FactGroup>
     ),
     type !== null && (
-      <FactRow key="type" glyph={Shapes}>
+      <FactGroup key="type" glyph={Shapes}>
         <FactLink label={`Type: ${type}`} onPress={narrowTo("type", type)}>
           <Name>{type}</Name>
         </FactLink>
-      </FactRow>
+      </FactGroup>
     ),
     milestone !== null && (
-      <FactRow key="milestone" glyph={Milestone}>
+      <FactGroup key="milestone" glyph={Milestone}>
         <FactLink
           label={`Milestone: ${withEmoji(milestone)}`}
           onPress={narrowTo("milestone", milestone)}
         >
           <Name>{withEmoji(milestone)}</Name>
         </FactLink>
-      </FactRow>
+      </FactGroup>
     ),
     parent && (
-      <FactRow key="parent" glyph={CornerLeftUp}>
+      <FactGroup key="parent" glyph={CornerLeftUp}>
         <FactLink onPress={() => openIssue(parent)}>
           <Name>{`Parent ${shortReference(parent, fullName)}`}</Name>
         </FactLink>
-      </FactRow>
+      </FactGroup>
     ),
     subIssues.total > 0 && (
-      <FactRow key="sub-issues" glyph={ListTree}>
+      <FactGroup key="sub-issues" glyph={ListTree}>
         <FactLink onPress={() => searchFor(`parent-issue:${fullName}#${issue.number}`)}>
           <Name>{`${subIssues.completed} of ${plural(subIssues.total, "sub-issue")} done`}</Name>
         </FactLink>
-      </FactRow>
+      </FactGroup>
     ),
   ];
-  return rows;
+  return <View style={styles.groups}>{groups}</View>;
 }
 
 function Labels({ labels }: { labels: Label[] }) {
@@ -131,7 +141,7 @@ function Labels({ labels }: { labels: Label[] }) {
   const shown = isFolded ? labels.slice(0, MOST_LABELS - 1) : labels;
   const more = labels.length - shown.length;
   return (
-    <FactRow glyph={Tag}>
+    <FactGroup glyph={Tag}>
       {shown.map((label) => (
         <FactLink
           key={label.name}
@@ -150,7 +160,7 @@ function Labels({ labels }: { labels: Label[] }) {
           <Pill text={`+${more}`} />
         </Touchable>
       )}
-    </FactRow>
+    </FactGroup>
   );
 }
 
@@ -172,6 +182,8 @@ const styles = StyleSheet.create((theme) => ({
     gap: theme.space.sm,
     paddingVertical: 11,
   },
+  groups: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.space.md },
+  count: { flexDirection: "row", alignItems: "center", gap: 5 },
   shrinks: { flexShrink: 1 },
   more: { alignItems: "flex-start" },
 }));

@@ -10,8 +10,11 @@ import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import ShareIcon from "lucide-react-native/icons/share";
+import TextSelect from "lucide-react-native/icons/square-dashed-text";
+import { useState } from "react";
 import { Platform, Share } from "react-native";
 
+import { SelectTextSheet } from "@/components/markdown/select-text";
 import type { Glyph } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
@@ -34,23 +37,28 @@ interface PostMenuProps {
 }
 
 export function PostMenu({ post, visible, onClose, ...thread }: PostMenuProps) {
+  const [selecting, setSelecting] = useState(false);
   return (
-    <Sheet
-      visible={visible}
-      onClose={onClose}
-      title={`${isComment(post) ? "Comment" : `#${post.number}`} by ${post.authorLogin}`}
-      subtitle={fullDate(Date.parse(post.createdAt))}
-    >
-      <Actions {...thread} post={post} onClose={onClose} />
-    </Sheet>
+    <>
+      <Sheet
+        visible={visible}
+        onClose={onClose}
+        title={`${isComment(post) ? "Comment" : `#${post.number}`} by ${post.authorLogin}`}
+        subtitle={fullDate(Date.parse(post.createdAt))}
+      >
+        <Actions {...thread} post={post} onSelect={() => setSelecting(true)} onClose={onClose} />
+      </Sheet>
+      <SelectTextSheet text={post.body} visible={selecting} onClose={() => setSelecting(false)} />
+    </>
   );
 }
 
-function Actions(props: Omit<PostMenuProps, "visible">) {
-  const { repository, post, onMarkRead, onJump, onRefresh, onClose } = props;
+function Actions(props: Omit<PostMenuProps, "visible"> & { onSelect: () => void }) {
+  const { repository, post, onMarkRead, onJump, onRefresh, onSelect, onClose } = props;
   const { cache } = useSession();
   const url = postUrl(repository.htmlUrl, post);
   const actions: [string, Glyph, () => unknown][] = [
+    ["Select text", TextSelect, onSelect],
     ["Copy as Markdown", Copy, () => copyText(post.body, "Markdown")],
     ["Copy link", Link, () => copyText(url, "Link")],
     ["Share", ShareIcon, () => share(url)],

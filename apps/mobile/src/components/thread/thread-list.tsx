@@ -41,7 +41,7 @@ export function ThreadList(props: ThreadListProps) {
   return (
     <View
       testID="thread"
-      style={styles.frame}
+      style={[styles.frame, inView?.atTop === false && styles.ruled]}
       onLayout={keeper.check}
       onStartShouldSetResponderCapture={() => {
         keeper.release();
@@ -103,4 +103,7 @@ function renderRow({ item: row }: { item: ThreadRow }) {
 
 const FILL = { flex: 1 };
 
-const styles = StyleSheet.create({ frame: { flex: 1 } });
+const styles = StyleSheet.create((theme) => ({
+  frame: { flex: 1, borderTopWidth: 1, borderColor: "transparent" },
+  ruled: { borderColor: theme.colors.hairline },
+}));

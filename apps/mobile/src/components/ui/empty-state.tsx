@@ -13,9 +13,11 @@ interface EmptyStateProps {
   /** What to do next. */
   message?: string;
   action?: { label: string; onPress: () => void };
+  /** A second way out, which is less likely. */
+  alternative?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ glyph, title, message, action }: EmptyStateProps) {
+export function EmptyState({ glyph, title, message, action, alternative }: EmptyStateProps) {
   return (
     <View style={styles.frame}>
       <Icon glyph={glyph} size={28} tone="secondary" />
@@ -28,6 +30,7 @@ export function EmptyState({ glyph, title, message, action }: EmptyStateProps) {
         </Text>
       ) : null}
       {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      {alternative && <Button kind="quiet" {...alternative} />}
     </View>
   );
 }

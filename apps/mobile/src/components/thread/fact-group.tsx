@@ -4,20 +4,18 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Icon, type Glyph } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import type { Tone } from "@/constants/theme";
 
-interface FactRowProps {
+interface FactGroupProps {
   glyph: Glyph;
-  tone?: Tone;
   children: ReactNode;
 }
 
-/** A row of the summary: an icon, then things of one kind, which wrap. */
-export function FactRow({ glyph, tone = "secondary", children }: FactRowProps) {
+/** A part of the summary: an icon, then things of one kind, which wrap. */
+export function FactGroup({ glyph, children }: FactGroupProps) {
   return (
-    <View style={styles.row}>
+    <View style={styles.group}>
       <View style={styles.icon}>
-        <Icon glyph={glyph} size={15} tone={tone} />
+        <Icon glyph={glyph} size={15} tone="secondary" />
       </View>
       <View style={styles.things}>{children}</View>
     </View>
@@ -39,12 +37,19 @@ export function FactLink({ label, onPress, children }: FactLinkProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: {
+  group: {
     flexDirection: "row",
-    gap: 10,
+    maxWidth: "100%",
+    gap: theme.space.sm,
   },
   icon: { height: theme.size.target, justifyContent: "center" },
-  things: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  things: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 6,
+  },
   link: {
     flexDirection: "row",
     alignItems: "center",
