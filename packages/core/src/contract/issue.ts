@@ -88,8 +88,8 @@ export type Comment = z.infer<typeof commentSchema>;
 export const POST_KINDS = ["comment", "review", "line-comment"] as const;
 export type PostKind = (typeof POST_KINDS)[number];
 
-/** Named as in GitHub's REST API, where it has a name for them. */
-export const ISSUE_EVENT_KINDS = [
+/** The events that change the item itself. */
+export const CHANGE_KINDS = [
   "closed",
   "reopened",
   "merged",
@@ -102,6 +102,11 @@ export const ISSUE_EVENT_KINDS = [
   "renamed",
   "locked",
   "unlocked",
+] as const;
+
+/** Named as in GitHub's REST API, where it has a name for them. */
+export const ISSUE_EVENT_KINDS = [
+  ...CHANGE_KINDS,
   "referenced",
   "cross-referenced",
   "review_requested",

@@ -1,25 +1,10 @@
-import { GHOST_LOGIN, type IssueEvent } from "@issue-client/core/contract/issue";
+import { CHANGE_KINDS, GHOST_LOGIN, type IssueEvent } from "@issue-client/core/contract/issue";
 
 import { toIssueLink, toLabel } from "./issues";
 import type { Schema } from "./rest";
 
-/** An app that reads events from REST knows only these, and would refuse a page with any other. */
-const KINDS: IssueEvent["kind"][] = [
-  "closed",
-  "reopened",
-  "merged",
-  "labeled",
-  "unlabeled",
-  "assigned",
-  "unassigned",
-  "milestoned",
-  "demilestoned",
-  "renamed",
-  "locked",
-  "unlocked",
-  "referenced",
-  "cross-referenced",
-];
+/** An app of 0.2.0 knows only these, and would refuse a page with any other. */
+const KINDS = [...CHANGE_KINDS, "referenced", "cross-referenced"] as const;
 
 /** The fields that we read, across the three dozen shapes of a timeline entry. */
 export interface TimelineEntry {

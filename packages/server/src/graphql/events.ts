@@ -1,4 +1,4 @@
-import { GHOST_LOGIN, type IssueEvent } from "@issue-client/core/contract/issue";
+import { CHANGE_KINDS, GHOST_LOGIN, type IssueEvent } from "@issue-client/core/contract/issue";
 
 import { toLabel } from "../github/issues";
 import { ACTOR, LINK, loginOf, REVIEWER, toLink, type Actor, type LinkNode } from "./nodes";
@@ -75,21 +75,7 @@ export const EVENT_TYPES: Record<string, EventType> = {
   BlockingRemovedEvent: { kind: "blocking_removed", fields: otherIssue("blockedIssue") },
 };
 
-/** The events that change the item itself. REST's lists do not say who made them. */
-export const CHANGE_KINDS: Kind[] = [
-  "closed",
-  "reopened",
-  "merged",
-  "labeled",
-  "unlabeled",
-  "assigned",
-  "unassigned",
-  "milestoned",
-  "demilestoned",
-  "renamed",
-  "locked",
-  "unlocked",
-];
+export const isChange = ({ kind }: { kind: Kind }) => CHANGE_KINDS.some((each) => each === kind);
 
 const ON_THE_ORIGINAL: Partial<Record<Kind, Kind>> = {
   marked_as_duplicate: "duplicate_added",

@@ -2,7 +2,7 @@ import type { RelatedItem, Relation } from "@issue-client/core/contract/details"
 import type { IssueFacts } from "@issue-client/core/contract/facts";
 import type { IssueEvent } from "@issue-client/core/contract/issue";
 
-import { CHANGE_KINDS } from "./events";
+import { isChange } from "./events";
 import { ACTOR, loginsOf, nodesOf, REVIEWER, type Actor, type Connection } from "./nodes";
 
 /** GitHub refuses a whole query that names these without the scope for them. */
@@ -57,7 +57,7 @@ function checkStatusOf({ statusCheckRollup }: FactsNode): IssueFacts["checkStatu
 
 function lastChangesOf(events: IssueEvent[]): IssueFacts["lastChanges"] {
   const [latest, ...earlier] = events
-    .filter(({ kind }) => CHANGE_KINDS.includes(kind))
+    .filter(isChange)
     .map(({ actorLogin, createdAt }) => ({ actorLogin, createdAt }))
     .reverse();
   const byAnother = earlier.find(({ actorLogin }) => actorLogin !== latest?.actorLogin);

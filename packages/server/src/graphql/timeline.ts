@@ -7,7 +7,7 @@ import {
   toCommitEvent,
   toEvents,
   EVENT_TYPES,
-  CHANGE_KINDS,
+  isChange,
   type CommitNode,
   type EventNode,
   type Subject,
@@ -44,7 +44,7 @@ function timelineItems(range: string, selections: Selection[], directive = ""): 
 
 /** Only as much of a timeline as tells who last changed the item. */
 export function lastChanges(item: ItemType): string {
-  const changes = eventTypesOn(item).filter(([, { kind }]) => CHANGE_KINDS.includes(kind));
+  const changes = eventTypesOn(item).filter(([, type]) => isChange(type));
   return timelineItems(
     "last: 10",
     changes.map(([type]) => [type, STAMP]),
