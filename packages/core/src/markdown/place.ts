@@ -1,3 +1,4 @@
+import type { Viewer } from "../contract/auth";
 import type { Readme, Repository } from "../contract/repository";
 
 export type ReadmeLocation = Omit<Readme, "text">;
@@ -46,4 +47,8 @@ export function decoded(part: string): string {
     // A lone `%` is part of the name.
     return part;
   }
+}
+
+export function standInOriginOf({ mode, avatarUrl }: Viewer): string | undefined {
+  return mode === "demo" ? new URL(avatarUrl).origin : undefined;
 }

@@ -10,7 +10,13 @@ export const securityHeaders = secureHeaders({
     styleSrc: ["'self'", "'unsafe-inline'"],
     imgSrc: ["'self'", "https:", "data:", "blob:"],
     fontSrc: ["'self'"],
-    connectSrc: ["'self'"],
+    // Pictures are fetched ahead for reading offline.
+    connectSrc: [
+      "'self'",
+      "https://*.githubusercontent.com",
+      "https://*.githubassets.com",
+      "https://github.com",
+    ],
     manifestSrc: ["'self'"],
     formAction: ["'self'"],
     baseUri: ["'none'"],

@@ -1,4 +1,8 @@
-import type { Place, ReadmeLocation } from "@issue-client/core/markdown/place";
+import {
+  standInOriginOf,
+  type Place,
+  type ReadmeLocation,
+} from "@issue-client/core/markdown/place";
 import { createContext, use } from "react";
 
 import type { Matches } from "@/components/ui/marked-text";
@@ -37,7 +41,6 @@ const NO_REPOSITORY = { fullName: "-/-", htmlUrl: "https://github.com/-/-" };
 export function usePlace(): Place {
   const { repoId, issueNumber, readme } = use(ScopeContext);
   const repository = useCacheValue((cache) => cache.repository(repoId)) ?? NO_REPOSITORY;
-  const { mode, avatarUrl } = useSession().account;
-  const standInOrigin = mode === "demo" ? new URL(avatarUrl).origin : undefined;
+  const standInOrigin = standInOriginOf(useSession().account);
   return { repository, issueNumber, readme, standInOrigin };
 }

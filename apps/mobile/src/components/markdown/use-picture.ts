@@ -12,6 +12,7 @@ import { viewPicture } from "@/components/image-viewer/viewed-picture";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { openExternal } from "@/lib/navigation";
+import { offlinePicturesOf } from "@/lib/offline-pictures";
 import { useSession } from "@/state/session";
 
 import { useFollow, useLinkTarget } from "./links";
@@ -47,19 +48,24 @@ function useSignedUrl(attachmentId: string | undefined, offline: boolean) {
 /** Whether and from where a picture loads, what a tap on it does, and the room that it takes. */
 export function usePicture(picture: Picture) {
   const name = picture.alt || "Image";
-  const memory = pictureMemoryOf(useSession());
+  const session = useSession();
+  const [memory, onDevice] = [pictureMemoryOf(session), offlinePicturesOf(session)];
   const scope = use(ScopeContext);
   const place = usePlace();
   const source = pictureSource(picture.src, place);
   const { url = "", host = "" } = source ?? {};
   const offline = useSyncState((state) => state.offline);
-  const { signedUrl, signing } = useSignedUrl(source?.attachmentId, offline);
+  const storedUri = useSelector(() => onDevice.uriOf(url));
+  const { signedUrl, signing } = useSignedUrl(
+    storedUri ? undefined : source?.attachmentId,
+    offline,
+  );
   const size = useSelector(() => memory.sizeOf(url));
   const allowed = useSelector(() => memory.isAllowed(textId(scope), host));
   const follow = useFollow(useLinkTarget(picture.href === picture.src ? undefined : picture.href));
 
   // A new signature or a change of connection is a reason to try again.
-  const attempt = `${signedUrl ?? url} ${offline}`;
+  const attempt = `${storedUri ?? signedUrl ?? url} ${offline}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   const openOnGitHub = () => {
@@ -78,8 +84,8 @@ export function usePicture(picture: Picture) {
     if (signing) return { status: "signing" };
     if (attempt === failedAttempt) return offline && !isLink ? { status: "offline" } : failed;
     const file = {
-      source: { uri: signedUrl ?? url, cacheKey: url },
-      cachePolicy: signedUrl ? "memory" : "memory-disk",
+      source: { uri: storedUri ?? signedUrl ?? url, cacheKey: url },
+      cachePolicy: storedUri || signedUrl ? "memory" : "memory-disk",
     } as const;
     return {
       status: "shown",
@@ -88,7 +94,7 @@ export function usePicture(picture: Picture) {
         recyclingKey: url,
         contentFit: "contain",
         onLoad: (event) => memory.rememberSize(url, event.source),
-        onError: () => setFailedAttempt(attempt),
+        onError: () => (storedUri ? onDevice.discard(url) : setFailedAttempt(attempt)),
       },
       isLink,
       onPress: follow ?? (() => viewPicture({ ...file, accessibilityLabel: name })),

@@ -26,6 +26,7 @@ import { useSession } from "@/state/session";
 import { orToast, showFailure } from "@/state/toast";
 
 import { DiagnosticsRow } from "./diagnostics-row";
+import { OfflineImagesSection } from "./offline-images";
 import { clearCacheWarning, signOutWarning } from "./warnings";
 
 const INTERVALS = SYNC_MINUTES.map((value) => ({ value, label: `${value} min` }));
@@ -76,6 +77,7 @@ export function SettingsScreen() {
             </Text>
           </Card>
         </Section>
+        <OfflineImagesSection />
         <Section label="GitHub">
           <Card>
             <Row

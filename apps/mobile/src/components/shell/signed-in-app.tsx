@@ -11,6 +11,7 @@ import { InitialSyncScreen } from "@/components/sign-in/initial-sync-screen";
 import { UnderSheets } from "@/components/ui/sheet-stack";
 import { colors } from "@/constants/theme";
 import { useDeviceSignals } from "@/hooks/use-device-signals";
+import { usePicturesAhead } from "@/hooks/use-pictures-ahead";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { SessionContext } from "@/state/session";
 import { hideToast, toast$ } from "@/state/toast";
@@ -26,6 +27,7 @@ export function SignedInApp({ session }: { session: Session }) {
   useEffect(() => keepFaults(session.userStore), [session]);
   useDeviceSignals(session.sync);
   useDraftUpkeep(session);
+  usePicturesAhead(session);
 
   return (
     <SessionContext value={session}>

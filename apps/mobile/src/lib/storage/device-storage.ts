@@ -3,6 +3,7 @@ import type { DeviceStorage } from "@issue-client/core/storage/storage";
 
 import { bulkStore, destroyBulkStores } from "./bulk";
 import { destroyInstances, instance, put, remove } from "./instances";
+import { destroyPictureFolders } from "./picture-folder";
 
 export const deviceStorage: DeviceStorage = {
   small: (name, salvage) => ({
@@ -12,5 +13,6 @@ export const deviceStorage: DeviceStorage = {
     keys: () => instance(name, salvage).getAllKeys(),
   }),
   bulk: bulkStore,
-  destroy: (prefix) => finishAll([destroyInstances(prefix), destroyBulkStores(prefix)]),
+  destroy: (prefix) =>
+    finishAll([destroyInstances(prefix), destroyBulkStores(prefix), destroyPictureFolders(prefix)]),
 };

@@ -1,0 +1,22 @@
+import type { Session } from "@issue-client/core/session/client";
+import NetInfo from "@react-native-community/netinfo";
+import { useEffect } from "react";
+
+import { offlinePicturesOf } from "@/lib/offline-pictures";
+
+/** Fetches the pictures of open items ahead, while the connection costs nothing. */
+export function usePicturesAhead(session: Session): void {
+  useEffect(() => {
+    const pictures = offlinePicturesOf(session);
+    const stopListening = NetInfo.addEventListener(({ isConnected, type, details }) =>
+      pictures.setUnmetered(
+        isConnected === true && type !== "cellular" && !details?.isConnectionExpensive,
+      ),
+    );
+    const stop = pictures.start();
+    return () => {
+      stopListening();
+      stop();
+    };
+  }, [session]);
+}

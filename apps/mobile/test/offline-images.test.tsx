@@ -1,0 +1,59 @@
+import NetInfo from "@react-native-community/netinfo";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Directory, Paths } from "expo-file-system";
+
+import { pictureFolder } from "@/lib/storage/picture-folder";
+
+import { launch } from "./support/app";
+
+const WORLD = {
+  repos: [
+    { name: "acme/tool", issues: [{ body: "![](https://user-images.githubusercontent.com/a)" }] },
+  ],
+};
+const root = new Directory(Paths.cache, "pictures");
+const files = () => (root.exists ? root.list().flatMap((folder) => folder.list()) : []);
+const connect = (type, isConnectionExpensive) =>
+  act(async () => {
+    const state = { type, isConnected: true, details: { isConnectionExpensive } };
+    for (const [listener] of NetInfo.addEventListener.mock.calls) listener(state);
+  });
+
+beforeEach(() => {
+  NetInfo.addEventListener.mockClear();
+  global.fetch = jest.fn(async () => ({
+    ok: true,
+    status: 200,
+    headers: new Map([["content-type", "image/png"]]),
+    arrayBuffer: async () => new ArrayBuffer(150_000),
+  }));
+});
+
+test("images wait for an unmetered connection, and go with the switch", async () => {
+  await launch(WORLD, "/settings");
+  await connect("cellular", true);
+  await connect("wifi", true);
+  await screen.findByText(/^Waiting for Wi-Fi/);
+  expect(fetch).not.toHaveBeenCalled();
+
+  await connect("wifi", false);
+  await screen.findByText("0.2 MB of 200 MB · 1 image");
+  expect(files()).toHaveLength(1);
+
+  await fireEvent.press(screen.getByRole("switch", { checked: true }));
+  await screen.findByText("0 MB of 200 MB · 0 images");
+  expect(files()).toEqual([]);
+});
+
+test.each(["clearCache", "signOut"])("%s wipes them, and a late one is not kept", async (wipe) => {
+  const { client } = await launch(WORLD, "/settings");
+  await connect("wifi", false);
+  await screen.findByText("Up to date.");
+  const folder = pictureFolder(root.list()[0].name);
+  expect(await folder.list()).toMatchObject([{ bytes: 150_000 }]);
+
+  await screen.unmount();
+  await client[wipe]();
+  await expect(folder.write("late", new ArrayBuffer(1), "image/png")).rejects.toThrow("wiped");
+  expect(files()).toEqual([]);
+});

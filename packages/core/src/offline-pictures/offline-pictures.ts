@@ -1,0 +1,105 @@
+import { observable, observe } from "@legendapp/state";
+import { z } from "zod";
+
+import { logFault } from "../faults";
+import { takeTurns } from "../scheduling/concurrency";
+import type { Session } from "../session/client";
+import { persisted } from "../storage/persisted";
+import type { Fetch } from "./download";
+import { fileNameOf, type PictureFolder } from "./folder";
+import { runRound, type RoundResult } from "./round";
+import { openShelf } from "./shelf";
+
+export const PICTURE_BUDGET = 200_000_000;
+
+export type PictureProgress =
+  | { step: "off" | "no connection" | "after sync" | "fetching" | "failed" }
+  | ({ step: "done" } & RoundResult);
+
+export interface PictureDevice {
+  folder: PictureFolder;
+  fetch: Fetch;
+  budget?: number;
+}
+
+export type OfflinePictures = ReturnType<typeof openOfflinePictures>;
+
+/** Keeps the pictures of open items on the device. A selector follows each of its reads. */
+export function openOfflinePictures(session: Session, device: PictureDevice) {
+  const { folder, fetch, budget = PICTURE_BUDGET } = device;
+  const { state$ } = session.sync;
+  const shelf = openShelf(folder);
+  const enabled = persisted(session.userStore, "offline-pictures", z.boolean(), true);
+  const unmetered$ = observable(false);
+  const revision$ = observable(0);
+  let progress: PictureProgress = { step: "after sync" };
+
+  const inTurn = takeTurns();
+  const inBackground = (task: () => Promise<void>) =>
+    void inTurn(task).catch((error: unknown) => logFault("offline pictures", error));
+  inBackground(shelf.load);
+
+  function report(next: PictureProgress) {
+    progress = next;
+    revision$.set((revision) => revision + 1);
+  }
+
+  async function removeAll() {
+    for (const name of shelf.names()) await shelf.remove(name);
+  }
+
+  async function fetchAhead(signal: AbortSignal) {
+    if (signal.aborted) return;
+    try {
+      await session.cache.ready;
+      const result = await runRound({ session, shelf, fetch, budget, signal });
+      if (!signal.aborted) report({ step: "done", ...result });
+    } catch (error) {
+      if (signal.aborted) return;
+      report({ step: "failed" });
+      throw error;
+    }
+  }
+
+  function nextStep(): Exclude<PictureProgress["step"], "done" | "failed"> {
+    const { offline, running, syncedAt } = state$.get();
+    if (!enabled.get()) return "off";
+    if (!unmetered$.get() || offline) return "no connection";
+    // Text comes first, and what is wanted is known only once it is there.
+    return running || syncedAt === null ? "after sync" : "fetching";
+  }
+
+  return {
+    /** Where the picture of this address is on the device, if it is. */
+    uriOf: shelf.uriOf,
+    usage: shelf.usage,
+    isEnabled: enabled.get,
+    /** Switching off removes what was fetched. */
+    setEnabled: enabled.set,
+    setUnmetered: (unmetered: boolean) => void unmetered$.set(unmetered),
+    /** For a file that cannot be shown, since the system may clear the folder at any time. */
+    discard(url: string): void {
+      shelf.remove(fileNameOf(url)).catch((error: unknown) => logFault("offline pictures", error));
+    },
+    progress(): PictureProgress {
+      revision$.get();
+      return progress;
+    },
+
+    /** Runs a round after each sync, for as long as it may. Returns what stops it. */
+    start(): () => void {
+      let round = new AbortController();
+      const stop = observe(nextStep, ({ value: step }) => {
+        round.abort();
+        const { signal } = (round = new AbortController());
+        report({ step: step! });
+        if (step === "off") inBackground(removeAll);
+        if (step === "fetching") inBackground(() => fetchAhead(signal));
+      });
+      return () => {
+        stop();
+        round.abort();
+      };
+    },
+  };
+}
