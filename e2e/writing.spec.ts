@@ -92,7 +92,7 @@ test("a new issue's labels follow GitHub, and its toast leads to it", async ({ p
   await expect(button(page, "Labels: docs")).toBeVisible();
   await page.getByRole("textbox", { name: "Title" }).fill("Broken link");
   await button(page, "Submit").click();
-  await button(page, "Open").click();
+  await button(page, "View").click();
   await expect(page).toHaveURL(/issue\/acme\/site\/1$/);
 });
 

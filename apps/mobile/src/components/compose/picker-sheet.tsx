@@ -44,9 +44,11 @@ const SHOWN_LIMIT = 50;
 /** Whatever is ticked can be unticked: also what GitHub no longer offers, or lists past the limit. */
 function withChosenOnTop(options: Option[], chosenFirst: string[], chosen: string[]): Option[] {
   const offered = new Map(options.map((option) => [option.name, option]));
+  // An empty list may never have been downloaded.
+  const subtitle = options.length > 0 ? "Not offered any more" : undefined;
   const onTop = new Set([...chosenFirst, ...chosen.filter((name) => !offered.has(name))]);
   return [
-    ...[...onTop].map((name) => offered.get(name) ?? { name, subtitle: "Not offered any more" }),
+    ...[...onTop].map((name) => offered.get(name) ?? { name, subtitle }),
     ...options.filter(({ name }) => !onTop.has(name)),
   ];
 }

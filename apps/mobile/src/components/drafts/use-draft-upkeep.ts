@@ -24,7 +24,7 @@ export function useDraftUpkeep(session: Session): void {
     // The list lacks the new issue under a filter, or when its repository is excluded from sync.
     const repoName = session.cache.repository(repoId)?.fullName;
     const open = repoName
-      ? { label: "Open", onPress: () => openIssue({ repoName, number }) }
+      ? { label: "View", onPress: () => openIssue({ repoName, number }) }
       : undefined;
     const created = `Issue #${number} created`;
     showToast(notice ? `${created}. ${notice}` : created, notice ? "error" : "info", open);
