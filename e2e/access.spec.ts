@@ -127,24 +127,34 @@ for (const [device, viewport] of Object.entries(SIZES)) {
       await row.click({ delay: 900 });
       await checkSheet(/^Crash/);
       await press(/^Sort/);
+      await atRest(page).then(() => page.getByRole("radio", { name: "Reactions" }).first().click());
       await checkSheet("Sort");
+      for (const picker of ["Label", "Milestone", "Assignee", "Author", "Repository"]) {
+        await press(picker);
+        await sheet(picker).getByRole("checkbox").first().waitFor();
+        await checkSheet(picker);
+      }
+      await field("Search issues").focus();
+      await press("Examples");
+      await checkSheet("Examples");
       await press("List actions");
       await checkSheet("This list");
       await press("Open menu");
       await check("drawer", page.getByTestId("drawer"));
-      await press(/^All/);
+      await press(/^Review requested/);
+      await check("an empty view, with its query", button("Show all issues"));
+      await press("Show all issues");
     });
 
     await test.step("filters", async () => {
       await press("Filter");
-      await check("empty builder", button("Add condition"));
-      await press("Add condition");
-      await check("fields", button("State"));
+      await check("empty builder", button("State"));
       await press("Label");
       const label = page.getByRole("radio", { name: LABEL });
       await check("names", label);
       await label.click();
       await press("Add group");
+      await check("fields", button("State"));
       await press("Updated");
       await field("Date").fill("someday");
       await field("Date").press("Enter");

@@ -29,16 +29,16 @@ const button = (within, name) => within.getByRole("button", { name, exact: true 
 const sheet = (page, name) => page.getByRole("dialog", { name, exact: true });
 
 async function pick(page, opener, field, value) {
-  await button(sheet(page, "Filter"), opener).click();
   const picker = sheet(page, "Condition");
-  await button(picker, field).click();
+  if (opener) await button(sheet(page, "Filter"), opener).click();
+  await button(opener ? picker : sheet(page, "Filter"), field).click();
   await picker.getByRole("radio", { name: new RegExp(`^${value}(,|$)`) }).click();
   await picker.waitFor({ state: "detached" });
 }
 
 async function buildTriage(page) {
   await button(page, "Filter").click();
-  await pick(page, "Add condition", "State", "open");
+  await pick(page, null, "State", "open");
   await pick(page, "Add group", "Label", "bug");
   await pick(page, "Add to group", "Assignee", "me");
 }
@@ -46,6 +46,12 @@ async function buildTriage(page) {
 async function apply(page) {
   await button(page, "Apply").click();
   await sheet(page, "Filter").waitFor({ state: "detached" });
+}
+
+async function sortBy(page, ...names) {
+  for (const name of names) await page.getByRole("radio", { name, exact: true }).click();
+  await button(sheet(page, "Sort"), "Dismiss").click();
+  await sheet(page, "Sort").waitFor({ state: "detached" });
 }
 
 async function saveAs(page, name) {
@@ -59,13 +65,12 @@ async function saveAs(page, name) {
 test("acceptance check 3: complex filter", async ({ page, launch }) => {
   await launch(world);
   await page.getByRole("button", { name: /^Sort:/ }).click();
-  await page.getByRole("radio", { name: "Oldest" }).click();
-  await sheet(page, "Sort").waitFor({ state: "detached" });
+  await sortBy(page, "Created", "Oldest");
 
   await buildTriage(page);
   await expect(page.getByTestId("filter-count")).toHaveText("3 matches");
   await button(sheet(page, "Filter"), "Sort: Oldest").click();
-  await page.getByRole("radio", { name: "Recently updated", exact: true }).click();
+  await sortBy(page, "Updated");
   await apply(page);
 
   await expect(page.getByTestId("issue-row")).toHaveText(TRIAGE);
@@ -97,9 +102,8 @@ test("acceptance check 4: saved filter", async ({ page, launch }) => {
 test("typed values are checked, and edits outlive a dismissed sheet", async ({ page, launch }) => {
   await launch(world);
   await button(page, "Filter").click();
-  await button(page, "Add condition").click();
+  await button(page, "Updated").click();
   const picker = sheet(page, "Condition");
-  await button(picker, "Updated").click();
   await picker.getByRole("radio", { name: "before" }).click();
   const date = picker.getByRole("textbox", { name: "Date" });
   await date.pressSequentially("3/4/2026\n");

@@ -87,7 +87,7 @@ test("a half-typed search keeps its rows when one is opened", async ({ page, lau
 
 test("chips that are on stay in view beside recent searches", async ({ page, launch }) => {
   await launch(small);
-  const chip = page.getByRole("checkbox", { name: "Open" });
+  const chip = page.getByRole("checkbox", { name: "Mine" });
   await chip.click();
   for (const query of ["a long search for a cold start", "another one for the kumquat switch"]) {
     await field(page).fill(query);
@@ -102,7 +102,7 @@ test("Escape closes the top sheet alone", async ({ page, launch }) => {
   await launch(small);
   const sheets = page.locator("[role=dialog]");
   await button(page, /^Filter$/).click();
-  await button(page, "Add condition").click();
+  await button(page, /^State$/).click();
   await expect(sheets).toHaveCount(2);
   await page.keyboard.press("Escape");
   await expect(sheets).toHaveCount(1);
@@ -125,7 +125,9 @@ test("searching, filtering and sorting make no request", async ({ page, launch }
   await page.getByRole("checkbox", { name: "Open" }).click();
   await expect(count(page)).toHaveText("3 results");
   await button(page, /^Sort/).click();
+  await page.getByRole("radio", { name: "Created" }).click();
   await page.getByRole("radio", { name: "Oldest" }).click();
+  await page.keyboard.press("Escape");
   await expect(button(page, "Sort: Oldest")).toBeVisible();
   expect(requests).toEqual([]);
 });
@@ -254,7 +256,7 @@ test("activity by others is unread until it is read or marked", async ({ page, l
 
   await button(page, "List actions").click();
   await button(page, /Mark all as read/).click();
-  await expect(page.getByText("No issues match")).toBeVisible();
+  await expect(page.getByText("All is read")).toBeVisible();
 });
 
 test("the drawer finds a repository, and is out of reach while closed", async ({

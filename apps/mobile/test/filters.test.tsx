@@ -38,7 +38,6 @@ async function openBuilder(items = []) {
 describe("the Filter Builder", () => {
   test("Apply waits for a value, which is found by searching the cache", async () => {
     const views = await openBuilder();
-    await press("Add condition");
     await press("Label");
     await press("Dismiss");
     expect(button("Apply")).toBeDisabled();
@@ -85,7 +84,8 @@ describe("the Filter Builder", () => {
     const views = await openBuilder([OPEN]);
     views.saved.save("Triage", { ...views.current(), text: "old" });
     await press(/^Sort:/);
-    await press("Most comments", "radio");
+    await press("Comments", "radio");
+    await press("Dismiss");
     await press("Save");
     await press("Save filter");
     expect(screen.getByRole("alert")).toHaveTextContent("Give the filter a name.");
@@ -102,7 +102,7 @@ describe("the Filter Builder", () => {
 test("a screen reader reaches only the topmost sheet", async () => {
   const reachable = () =>
     ["Open menu", "Apply", "State"].filter((name) => screen.queryByRole("button", { name }));
-  await openBuilder();
+  await openBuilder([OPEN]);
   expect(reachable()).toEqual(["Apply"]);
   await press("Add condition");
   expect(reachable()).toEqual(["State"]);

@@ -3,7 +3,7 @@ import { viewsOf } from "@issue-client/core/list-criteria/views";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { caretAfterEdit } from "@/components/issue-list/use-search-field";
+import { editBetween } from "@/components/issue-list/use-search-field";
 
 import { launch, layOutLists, renderApp, signIn } from "./support/app";
 
@@ -27,7 +27,9 @@ async function openList(url) {
 
 test("rows say all that they show, and a search marks its match in an excerpt", async () => {
   await openList();
-  await button(/^Crash on launch Issue, Open bug ui p1 ios acme\/tool #1 Assigned to demo-m/);
+  await button(
+    /^Crash on launch Issue, Open Updated .* #1 by \S+ bug ui p1 ios Assigned to demo-m/,
+  );
   await button(/^Old idea Issue, Closed as not planned/);
   await button(/^Faster export Pull request, Draft/);
   expect(screen.getByText("+1")).toBeOnTheScreen();
@@ -145,5 +147,5 @@ test.each([
   ["al", "all", 3],
   ["crash", "", 0],
 ])("after %j becomes %j, the caret is at %i", (before, after, caret) => {
-  expect(caretAfterEdit(before, after)).toBe(caret);
+  expect(editBetween(before, after).caret).toBe(caret);
 });

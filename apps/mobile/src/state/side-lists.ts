@@ -1,5 +1,6 @@
 import { homeListOf, openSideList, type List } from "@issue-client/core/list-results/lists";
-import { useNavigation, useRoute } from "expo-router";
+import { useRoute } from "expo-router";
+import { useNavigationState } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 
 import { useSession } from "./session";
@@ -22,12 +23,11 @@ export function useSideList(query: string): List {
 /** The nearest list under the calling screen. */
 export function useListBeneath(): List {
   const session = useSession();
-  const navigation = useNavigation();
   const { key } = useRoute();
-  const [list] = useState(() => {
-    const keys = navigation.getState()?.routes.map((route) => route.key) ?? [];
-    const nearest = keys.slice(0, keys.indexOf(key)).findLast((it) => sideLists.has(it));
-    return sideLists.get(nearest ?? "") ?? homeListOf(session);
+  const nearest = useNavigationState(({ routes }) => {
+    const keys = routes.map((route) => route.key);
+    return keys.slice(0, keys.indexOf(key)).findLast((it) => sideLists.has(it));
   });
+  const [list] = useState(() => sideLists.get(nearest ?? "") ?? homeListOf(session));
   return list;
 }

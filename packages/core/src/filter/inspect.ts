@@ -19,6 +19,16 @@ export function wantedTerms(filter: Filter, scopes: TextScope[]): string[] {
   );
 }
 
+const POST_FIELDS: string[] = ["commenter", "lastCommenter", "mention"];
+
+/** Whether an item's replies can decide that it matches. */
+export function readsPosts(filter: Filter): boolean {
+  return leaves(filter).some(({ filter: leaf }) => {
+    if (leaf.kind === "text") return leaf.scopes.includes("comments");
+    return (leaf.kind === "name" || leaf.kind === "has") && POST_FIELDS.includes(leaf.field);
+  });
+}
+
 const FACT_SUBJECTS: Record<FactField | "queued", string> = {
   linked: "Links",
   project: "Projects",

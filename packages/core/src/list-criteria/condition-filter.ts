@@ -7,6 +7,7 @@ import { above, below, exactly, plainDigits, readCount, readDate } from "../quer
 import { MAX_QUERY_LENGTH } from "../query-syntax/syntax";
 import { loginsMeant } from "../query-syntax/values";
 import { textFilter } from "../query-syntax/words";
+import { formatCount } from "../text/numbers";
 import { conditionsOf, FIELD_RULES, isGroup, MAX_CONDITIONS } from "./conditions";
 import type { Condition, ConditionGroup, Operator } from "./conditions";
 
@@ -64,7 +65,9 @@ function conditionFilter(condition: Condition, context: Context): Filter {
   const text = String(value).trim();
   if (text === "") throw new QueryProblem(`${label} needs a value.`, true);
   if (text.length > MAX_QUERY_LENGTH) {
-    throw new QueryProblem(`A value can be at most ${MAX_QUERY_LENGTH} characters long.`);
+    throw new QueryProblem(
+      `A value can be at most ${formatCount(MAX_QUERY_LENGTH)} characters long.`,
+    );
   }
   const filter = matching(condition, text, context);
   return operator === "isNot" ? not(filter) : filter;

@@ -123,3 +123,8 @@ export const FIELD_RULES: Record<ConditionField, FieldRules> = {
     presets: verbatim("1", "5", "10", "25", "50"),
   },
 };
+
+/** "Contains" looks for letters, so nothing stands for something else there. */
+export function presetsOf(field: ConditionField, operator: Operator): Preset[] {
+  return operator === "contains" ? [] : FIELD_RULES[field].presets;
+}

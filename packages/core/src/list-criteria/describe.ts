@@ -1,5 +1,6 @@
 import type { IssueCache } from "../cache/cache";
-import { FIELD_RULES, isGroup } from "./conditions";
+import { withEmoji } from "../markdown/emoji";
+import { FIELD_RULES, isGroup, presetsOf } from "./conditions";
 import type { Condition, ConditionField, ConditionGroup, Operator } from "./conditions";
 import { BUILT_IN_VIEWS, CHIPS, type Criteria, type Scope } from "./list-view";
 
@@ -21,9 +22,10 @@ export function operatorLabel(field: ConditionField, operator: Operator): string
   return OPERATOR_LABELS[operator];
 }
 
-export function valueLabel({ field, value }: Condition): string {
+export function valueLabel({ field, operator, value }: Condition): string {
   const text = String(value);
-  return FIELD_RULES[field].presets.find((preset) => preset.value === text)?.label ?? text;
+  const preset = presetsOf(field, operator).find((it) => it.value === text);
+  return preset?.label ?? (field === "text" ? text : withEmoji(text));
 }
 
 export function describeCondition(condition: Condition): string {

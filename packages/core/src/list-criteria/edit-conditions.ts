@@ -1,5 +1,5 @@
-import { FIELD_RULES, isGroup } from "./conditions";
-import type { Condition, ConditionField, ConditionGroup } from "./conditions";
+import { FIELD_RULES, isGroup, presetsOf } from "./conditions";
+import type { Condition, ConditionField, ConditionGroup, Operator } from "./conditions";
 
 type Item = Condition | ConditionGroup;
 
@@ -29,6 +29,14 @@ export function withItem(group: ConditionGroup, path: ItemPath, item: Item | nul
   const items = [...group.items];
   items.splice(position, 1, ...(replacement ? [replacement] : []));
   return { ...group, items };
+}
+
+/** The value stays, unless it is a preset that the new operator lacks. */
+export function withOperator(condition: Condition, operator: Operator): Condition {
+  const isPreset = (of: Operator) =>
+    presetsOf(condition.field, of).some(({ value }) => value === condition.value);
+  const isLost = isPreset(condition.operator) && !isPreset(operator);
+  return { ...condition, operator, value: isLost ? "" : condition.value };
 }
 
 export function newCondition(field: ConditionField): Condition {

@@ -1,7 +1,8 @@
 import { z } from "zod";
 
+import { withAddressesRead } from "../query-syntax/address";
 import { withoutSort } from "../query-syntax/edit";
-import { DEFAULT_SORT, type Sort } from "../filter/filter";
+import type { Sort } from "../filter/filter";
 import { SORT_FIELDS } from "../query-syntax/sorts";
 import { conditionGroupSchema, NO_CONDITIONS } from "./conditions";
 
@@ -9,7 +10,7 @@ const chipSchema = z.enum(["open", "issues", "mine", "unread"]);
 export type ChipId = z.infer<typeof chipSchema>;
 export const CHIP_IDS = chipSchema.options;
 
-/** The one-tap filters under the search field. */
+/** The one-tap filters. `open` has no chip of its own: the count of open items shows it. */
 export const CHIPS: Record<ChipId, { label: string; query: string }> = {
   open: { label: "Open", query: "is:open" },
   issues: { label: "Issues", query: "is:issue" },
@@ -17,17 +18,33 @@ export const CHIPS: Record<ChipId, { label: string; query: string }> = {
   unread: { label: "Unread", query: "is:unread" },
 };
 
-const builtInSchema = z.enum(["all", "assigned", "mentioned", "created", "unread"]);
+const builtInSchema = z.enum(["all", "unread", "review", "assigned", "mentioned", "created"]);
 export type BuiltInId = z.infer<typeof builtInSchema>;
 export const BUILT_IN_IDS = builtInSchema.options;
 
-/** `chips` are on when the view is chosen, and can be turned off. */
-export const BUILT_IN_VIEWS: Record<BuiltInId, { name: string; query: string; chips: ChipId[] }> = {
-  all: { name: "All issues", query: "", chips: [] },
-  assigned: { name: "Assigned to me", query: "assignee:@me", chips: ["open"] },
-  mentioned: { name: "Mentioning me", query: "mentions:@me", chips: ["open"] },
-  created: { name: "Created by me", query: "author:@me", chips: ["open"] },
-  unread: { name: "Unread", query: "is:unread", chips: [] },
+interface BuiltInView {
+  name: string;
+  query: string;
+  /** On when the view is chosen. They can be turned off. */
+  chips: ChipId[];
+  /** What its empty list says. */
+  whenEmpty: string;
+}
+
+const openItems = (name: string, query: string, whenEmpty: string): BuiltInView => ({
+  name,
+  query,
+  chips: ["open"],
+  whenEmpty,
+});
+
+export const BUILT_IN_VIEWS: Record<BuiltInId, BuiltInView> = {
+  all: { name: "All issues", query: "", chips: [], whenEmpty: "No issues yet" },
+  unread: { name: "Unread", query: "is:unread", chips: [], whenEmpty: "All is read" },
+  review: openItems("Review requested", "review-requested:@me", "No review waits for you"),
+  assigned: openItems("Assigned to me", "assignee:@me", "Nothing open is assigned to you"),
+  mentioned: openItems("Mentioning me", "mentions:@me", "Nothing open mentions you"),
+  created: openItems("Created by me", "author:@me", "Nothing of yours is open"),
 };
 
 /** Everything that decides what a list holds. Its parts are ANDed. */
@@ -38,14 +55,19 @@ export const criteriaSchema = z.object({
   root: conditionGroupSchema,
   /** The search field. */
   text: z.string(),
-  /** Where in the text the typing stopped. A value that ends there may be half typed. */
+  /**
+   * Where the last key went in, until the search is submitted. A value that ends there may be half
+   * typed. Only a filter that was saved in format 1 has one.
+   */
   typedTo: z.number().optional(),
   chips: z.array(chipSchema),
-  /** A `sort:` in the text comes before it. */
-  sort: z.object({
-    field: z.literal(SORT_FIELDS.map(({ field }) => field)),
-    dir: z.enum(["asc", "desc"]),
-  }),
+  /** Null until the user chooses one. A `sort:` in the text comes before it. */
+  sort: z
+    .object({
+      field: z.literal(SORT_FIELDS.map(({ field }) => field)),
+      dir: z.enum(["asc", "desc"]),
+    })
+    .nullable(),
 });
 export type Criteria = z.infer<typeof criteriaSchema>;
 export type Scope = Criteria["scope"];
@@ -59,20 +81,39 @@ export type ListView = z.infer<typeof listViewSchema>;
 /** What choosing a built-in view or a repository shows. */
 export function viewOfScope(scope: Scope): ListView {
   const chips = typeof scope === "number" ? [] : BUILT_IN_VIEWS[scope].chips;
-  return { scope, chips, root: NO_CONDITIONS, text: "", sort: DEFAULT_SORT, savedId: null };
+  return { scope, chips, root: NO_CONDITIONS, text: "", sort: null, savedId: null };
 }
 
 export function criteriaOf({ scope, root, text, typedTo, chips, sort }: Criteria): Criteria {
   return { scope, root, text, typedTo, chips, sort };
 }
 
-/** For text that a menu wrote. A half-typed value keeps its reading, unless it has moved. */
-export function withText(view: ListView, text: string): ListView {
-  const inPlace = text.startsWith(view.text.slice(0, view.typedTo));
-  return { ...view, text, typedTo: inPlace ? view.typedTo : undefined };
+/** Whether they ask for the same items, in whatever order. */
+export function asksTheSame(one: Criteria, other: Criteria): boolean {
+  const asked = ({ scope, root, text, chips }: Criteria) =>
+    JSON.stringify([scope, root.items.length > 0 && root, text.trim(), [...chips].sort()]);
+  return asked(one) === asked(other);
+}
+
+/** Nothing was added to its view or repository, or taken from it. */
+export const isBareScope = (view: Criteria): boolean => asksTheSame(view, viewOfScope(view.scope));
+
+/** For text that a control rewrote. A half-typed value keeps its reading, unless it was touched. */
+export function withText<View extends Criteria>(view: View, text: string): View {
+  const { typedTo } = view;
+  if (typedTo === undefined || text.startsWith(view.text.slice(0, typedTo)))
+    return { ...view, text };
+  const typedOnward = view.text.slice(view.text.lastIndexOf(" ", typedTo - 1) + 1);
+  const moved = typedTo + text.length - view.text.length;
+  return { ...view, text, typedTo: text.endsWith(typedOnward) ? moved : undefined };
+}
+
+/** Neither the menu nor the search text has chosen an order. */
+export function isAutomaticSort({ sort, text }: Criteria): boolean {
+  return sort === null && withoutSort(text) === withAddressesRead(text);
 }
 
 /** Also takes any `sort:` out of the search text, which would override it. */
-export function withSort(view: ListView, sort: Sort): ListView {
+export function withSort(view: ListView, sort: Sort | null): ListView {
   return { ...withText(view, withoutSort(view.text)), sort };
 }

@@ -1,4 +1,3 @@
-import type { ObservableReadable } from "@legendapp/state";
 import { z } from "zod";
 
 import { MAX_QUERY_LENGTH } from "../query-syntax/syntax";
@@ -9,7 +8,7 @@ const MAX_RECENT_SEARCHES = 12;
 
 export interface RecentSearches {
   /** Latest first. */
-  readonly all$: ObservableReadable<string[]>;
+  all(): string[];
   add(query: string): void;
   remove(query: string): void;
 }
@@ -18,7 +17,7 @@ export function openRecentSearches(userStore: SmallStore): RecentSearches {
   const stored = persisted(userStore, "recent-searches", z.array(z.string()), []);
   const without = (query: string) => stored.get().filter((recent) => recent !== query);
   return {
-    all$: stored.value$,
+    all: stored.get,
     add(query) {
       const text = query.trim();
       if (text === "" || text.length > MAX_QUERY_LENGTH) return;

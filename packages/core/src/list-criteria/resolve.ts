@@ -1,11 +1,16 @@
 import { mayReadProjects } from "../contract/facts";
 import { allOf, named, NOTHING } from "../filter/build";
-import { queryContext, type QuerySession } from "../query-syntax/context";
-import type { Filter, Sort } from "../filter/filter";
+import { absenceNotice, exclusionNotice } from "../query-syntax/absence";
+import { queryContext, type QueryContext, type QuerySession } from "../query-syntax/context";
+import { DEFAULT_SORT, type Filter, type Sort } from "../filter/filter";
 import { factsUsed, wantedTerms } from "../filter/inspect";
 import { parseQuery } from "../query-syntax/parse";
 import { QueryProblem } from "../query-syntax/problem";
+import { foldTerm } from "../text/fold";
+import { plural } from "../text/numbers";
 import { toFilter } from "./condition-filter";
+import { conditionsOf, FIELD_RULES, type Condition } from "./conditions";
+import { chosenValues } from "./facets";
 import { BUILT_IN_VIEWS, CHIPS, type Criteria } from "./list-view";
 
 export interface ResolvedView {
@@ -31,15 +36,37 @@ function factsNotice(filter: Filter, { account, cache }: QuerySession): string |
   }
   const missing = used[0] ? cache.missingFactsCount(usesProjects) : 0;
   if (missing === 0) return null;
-  const items = missing === 1 ? "1 item" : `${missing} items`;
-  return `${used[0]?.subject} are not synced yet for ${items}, so these results may change.`;
+  return `${used[0]?.subject} are not synced yet for ${plural(missing, "item")}, so these results may change.`;
+}
+
+/** Points out the name of a condition that nothing has, as after a rename on GitHub. */
+export function goneNameNotice(condition: Condition, context: QueryContext): string | null {
+  const { field, operator, value } = condition;
+  const { label, names, presets } = FIELD_RULES[field];
+  const name = String(value).trim();
+  const comparesName = (operator === "is" || operator === "isNot") && /^[^@]/.test(name);
+  if (!names || !comparesName || presets.some((preset) => preset.value === name)) return null;
+  const wanted = foldTerm(name);
+  if (context.names(names).some(({ folded }) => folded === wanted)) return null;
+  return absenceNotice(label.toLowerCase(), name, context, names);
+}
+
+/** The one repository that all of a view's results are in, if there is one. It needs no `ready`. */
+export function repositoryInView(view: Criteria, { cache, settings }: QuerySession): number | null {
+  if (typeof view.scope === "number") return view.scope;
+  const [name, ...others] = chosenValues(view, "repo");
+  const chosen = name && others.length === 0 && cache.repositoryNamed(name);
+  if (chosen) return chosen.id;
+  const excluded = new Set(settings.get().excludedRepoIds);
+  const [only, another] = cache.repositories().filter(({ id }) => !excluded.has(id));
+  return only && !another ? only.id : null;
 }
 
 /** Needs `session.cache.ready`. */
 export function resolveView(view: Criteria, session: QuerySession): ResolvedView {
   const context = queryContext(session);
   const typed = parseQuery(view.text, context, view.typedTo);
-  const sort = typed.sort ?? view.sort;
+  const sort = typed.sort ?? view.sort ?? DEFAULT_SORT;
   const refused = (error: string) => ({
     filter: NOTHING,
     sort,
@@ -59,7 +86,7 @@ export function resolveView(view: Criteria, session: QuerySession): ResolvedView
     const repository = session.cache.repository(view.scope);
     if (!repository) return refused("This view's repository is not in the cache.");
     if (session.settings.get().excludedRepoIds.includes(repository.id)) {
-      return refused(`${repository.fullName} is left out of sync, so it is not searched.`);
+      return refused(exclusionNotice(repository.fullName));
     }
     parts.unshift(named("repo", repository.fullName));
   } else {
@@ -67,13 +94,14 @@ export function resolveView(view: Criteria, session: QuerySession): ResolvedView
   }
 
   const filter = allOf(parts);
-  const notices = [factsNotice(filter, session) ?? [], typed.notices].flat();
+  const gone = conditionsOf(view.root).map((condition) => goneNameNotice(condition, context));
+  const notices = [...new Set([factsNotice(filter, session), ...gone, ...typed.notices])];
   return {
     filter,
     sort,
     titleTerms: wantedTerms(filter, ["title"]),
     excerptTerms: wantedTerms(filter, ["body", "comments"]),
     error: null,
-    notice: notices.slice(0, MAX_NOTICES).join(" ") || null,
+    notice: notices.filter(Boolean).slice(0, MAX_NOTICES).join(" ") || null,
   };
 }

@@ -1,4 +1,3 @@
-import type { ObservableReadable } from "@legendapp/state";
 import { v4 as uuid } from "uuid";
 import { z } from "zod";
 
@@ -18,8 +17,7 @@ export type SavedFilter = z.infer<typeof savedFilterSchema>;
 
 /** Each write throws, and changes nothing, if it is invalid or cannot be stored. */
 export interface SavedFilters {
-  /** In the user's order, as is `all()`. */
-  readonly all$: ObservableReadable<SavedFilter[]>;
+  /** In the user's order. */
   all(): SavedFilter[];
   /** Ignores case and spacing. */
   named(name: string): SavedFilter | undefined;
@@ -28,6 +26,7 @@ export interface SavedFilters {
   rename(id: string, name: string): void;
   remove(id: string): void;
   move(id: string, position: number): void;
+  rewriteAll(rewrite: (filter: SavedFilter) => SavedFilter): void;
 }
 
 const tidy = (name: string) => name.trim().replace(/\s+/g, " ");
@@ -57,13 +56,18 @@ export function openSavedFilters(userStore: SmallStore): SavedFilters {
   }
 
   return {
-    all$: stored.value$,
     all: stored.get,
     named,
     save(name, criteria) {
       refuse(nameProblem(name) ?? problemOf(criteria.root));
       const { id, position } = named(name) ?? { id: uuid(), position: stored.get().length };
-      const filter = { ...criteriaOf(criteria), id, name: tidy(name), position };
+      const filter = {
+        ...criteriaOf(criteria),
+        typedTo: undefined,
+        id,
+        name: tidy(name),
+        position,
+      };
       place(filter, position);
       return filter;
     },
@@ -74,6 +78,7 @@ export function openSavedFilters(userStore: SmallStore): SavedFilters {
       store(stored.get().map((it) => (it.id === id ? { ...it, name: tidy(name) } : it)));
     },
     remove: (id) => store(without(id)),
+    rewriteAll: (rewrite) => store(stored.get().map(rewrite)),
     move(id, position) {
       const filter = stored.get().find((it) => it.id === id);
       if (filter) place(filter, position);

@@ -1,7 +1,8 @@
 import type { NameCount } from "../search-index/names";
+import { withEmoji } from "../markdown/emoji";
 import { bestMatches } from "../query-syntax/suggest";
 import { foldTerm } from "../text/fold";
-import { FIELD_RULES, type Condition, type Preset } from "./conditions";
+import { presetsOf, type Condition, type Preset } from "./conditions";
 
 const MAX_NAMES = 40;
 
@@ -17,14 +18,14 @@ export function valueOptions(
   search: string,
 ): { options: ValueOption[]; more: boolean } {
   const typed = search.trim();
-  const presets = FIELD_RULES[field].presets.map((it) => ({ ...it, folded: it.label }));
+  const presets = presetsOf(field, operator).map((it) => ({ ...it, folded: it.label }));
   const names = bestMatches(known, typed, MAX_NAMES + 1);
   const found = [
     ...bestMatches(presets, typed.replace(/^@/, ""), presets.length),
     ...names
       .slice(0, MAX_NAMES)
       .filter(({ name }) => !presets.some(({ value }) => value === name))
-      .map(({ name, count, folded }) => ({ value: name, label: name, count, folded })),
+      .map(({ name, count, folded }) => ({ value: name, label: withEmoji(name), count, folded })),
   ];
   const more = names.length > MAX_NAMES;
   const folded = foldTerm(typed);

@@ -1,43 +1,64 @@
 import type { ObservableReadable } from "@legendapp/state";
 
-import { perSession } from "../session/per-session";
+import { logFault } from "../faults";
 import type { Sort } from "../filter/filter";
-import { ignoreFullDisk, type SmallStore } from "../storage/storage";
+import { narrowQuery } from "../query-syntax/edit";
+import { perSession } from "../session/per-session";
 import { persisted, type Persisted } from "../storage/persisted";
+import { ignoreFullDisk, type SmallStore } from "../storage/storage";
 import { NO_CONDITIONS } from "./conditions";
 import { describeGroup } from "./describe";
-import { criteriaOf, listViewSchema, viewOfScope, withSort, withText } from "./list-view";
-import type { ChipId, ListView, Scope } from "./list-view";
+import { holdsOnlyChoices, withChoice, withoutChoice, type Choice, type Facet } from "./facets";
+import { asksTheSame, BUILT_IN_VIEWS, criteriaOf, isBareScope, listViewSchema } from "./list-view";
+import { viewOfScope, withSort, type ChipId, type ListView, type Scope } from "./list-view";
 import { openRecentSearches, type RecentSearches } from "./recent-searches";
+import { openRenames } from "./renames";
 import { openSavedFilters, type SavedFilter, type SavedFilters } from "./saved-filters";
 
-/** What the issue list shows, kept across restarts, and every way to change it. */
+/** What a list shows, and every way to change it. */
 export interface Views {
   readonly current$: ObservableReadable<ListView>;
   current(): ListView;
   readonly saved: SavedFilters;
   readonly recent: RecentSearches;
-  /** Give `typedTo` for text from the keyboard. */
+  /** Give `typedTo` for a key press. Any other text is read exactly as it stands. */
   setText(text: string, typedTo?: number): void;
+  /** A value that was half typed is read as it stands from now on. */
+  finishTyping(): void;
   toggleChip(chip: ChipId): void;
-  setSort(sort: Sort): void;
-  /** Shows an edited copy of the current view. With other conditions, it is no longer the saved filter. */
+  choose(choice: Choice): void;
+  /** Takes back one choice of a facet, or else all of them. */
+  unchoose(facet: Facet, value?: Choice["value"]): void;
+  setSort(sort: Sort | null): void;
+  /** Shows an edited copy of the current view. */
   apply(edited: ListView): void;
   showScope(scope: Scope): void;
   showSaved(filter: SavedFilter): void;
   /** Shows a query over everything cached. */
   showQuery(text: string): void;
+  /** Moves a built-in view's query into the search field, where it can be changed. */
+  editScope(): void;
   /** Drops what `filterLabel` names: a saved filter with all that it set, or else the conditions. */
   dropFilter(): void;
-  /** Back to everything cached, in the same order. */
+  /** Drops all that narrows the view or repository, and stays in it. */
   clear(): void;
   /** Views that start at a query and are not stored. They share the saved filters and recent searches. */
   aside(query: string): Views;
 }
 
-/** The text of the active filter's chip, or null when there is no such filter. */
+/** The saved filter that a view came from. One that was emptied comes from none. */
+export function originOf(view: ListView, saved: SavedFilter[]) {
+  const filter = saved.find(({ id }) => id === view.savedId);
+  const edited = filter !== undefined && !asksTheSame(view, filter);
+  if (!filter || (edited && isBareScope(view))) return undefined;
+  return { filter, edited, name: edited ? `${filter.name} (edited)` : filter.name };
+}
+
+/** The text of the active filter's chip, or null when the other controls say it all. */
 export function filterLabel(view: ListView, saved: SavedFilter[]): string | null {
-  return saved.find(({ id }) => id === view.savedId)?.name ?? (describeGroup(view.root) || null);
+  const origin = originOf(view, saved);
+  if (origin) return origin.name;
+  return holdsOnlyChoices(view.root) ? null : describeGroup(view.root) || null;
 }
 
 /** Searching must go on with a full disk, at the price of a restart showing an earlier view. */
@@ -58,24 +79,33 @@ function evenWhenFull(store: SmallStore): SmallStore {
 
 const KEEPS_NOTHING: SmallStore = { get: () => undefined, keys: () => [], set() {}, delete() {} };
 
+/** The home list's views, which a restart brings back. */
 export function openViews(userStore: SmallStore): Views {
   const view = persisted(evenWhenFull(userStore), "list-view", listViewSchema, viewOfScope("all"));
-  return viewsOver(view, openSavedFilters(userStore), openRecentSearches(evenWhenFull(userStore)));
+  const saved = openSavedFilters(userStore);
+  const views = viewsOver(view, saved, openRecentSearches(evenWhenFull(userStore)));
+  views.finishTyping();
+  return views;
 }
 
 function viewsOver(view: Persisted<ListView>, saved: SavedFilters, recent: RecentSearches): Views {
-  const change = (changes: Partial<ListView>) => view.set({ ...view.get(), ...changes });
+  function show(next: ListView) {
+    view.set(originOf(next, saved.all()) ? next : { ...next, savedId: null });
+  }
+  const change = (changes: Partial<ListView>) => show({ ...view.get(), ...changes });
   const showScope = (scope: Scope, text = "") =>
-    view.set({ ...viewOfScope(scope), text, sort: view.get().sort });
+    show({ ...viewOfScope(scope), text, sort: view.get().sort });
 
   return {
     current$: view.value$,
     current: view.get,
     saved,
     recent,
-    setText(text, typedTo) {
-      if (typedTo === undefined) view.set(withText(view.get(), text));
-      else change({ text, typedTo });
+    setText: (text, typedTo) => change({ text, typedTo }),
+    finishTyping() {
+      const origin = originOf(view.get(), saved.all());
+      const typedTo = origin?.edited === false ? origin.filter.typedTo : undefined;
+      if (typedTo !== view.get().typedTo) change({ typedTo });
     },
     toggleChip(chip) {
       const { chips } = view.get();
@@ -83,19 +113,24 @@ function viewsOver(view: Persisted<ListView>, saved: SavedFilters, recent: Recen
         chips: chips.includes(chip) ? chips.filter((it) => it !== chip) : [...chips, chip],
       });
     },
-    setSort: (sort) => view.set(withSort(view.get(), sort)),
-    apply(edited) {
-      const sameConditions = JSON.stringify(edited.root) === JSON.stringify(view.get().root);
-      view.set(sameConditions ? edited : { ...edited, savedId: null });
-    },
+    choose: (choice) => show(withChoice(view.get(), choice)),
+    unchoose: (facet, value) => show(withoutChoice(view.get(), facet, value)),
+    setSort: (sort) => show(withSort(view.get(), sort)),
+    apply: show,
     showScope: (scope) => showScope(scope),
-    showSaved: (filter) => view.set({ ...criteriaOf(filter), savedId: filter.id }),
+    showSaved: (filter) => show({ ...criteriaOf(filter), savedId: filter.id }),
     showQuery: (text) => showScope("all", text),
-    dropFilter() {
-      if (saved.all().some(({ id }) => id === view.get().savedId)) showScope("all");
-      else change({ root: NO_CONDITIONS, savedId: null });
+    editScope() {
+      const { scope, text } = view.get();
+      if (typeof scope === "number") return;
+      const terms = BUILT_IN_VIEWS[scope].query.split(" ");
+      change({ scope: "all", text: terms.reduce(narrowQuery, text), typedTo: undefined });
     },
-    clear: () => showScope("all"),
+    dropFilter() {
+      if (originOf(view.get(), saved.all())) showScope("all");
+      else change({ root: NO_CONDITIONS });
+    },
+    clear: () => showScope(view.get().scope),
     aside(text) {
       const start = { ...viewOfScope("all"), text };
       return viewsOver(persisted(KEEPS_NOTHING, "", listViewSchema, start), saved, recent);
@@ -103,4 +138,22 @@ function viewsOver(view: Persisted<ListView>, saved: SavedFilters, recent: Recen
   };
 }
 
-export const viewsOf = perSession(({ userStore }) => openViews(userStore));
+export const viewsOf = perSession(({ userStore, cache }) => {
+  const views = openViews(userStore);
+  const noteNames = openRenames(userStore, (rewrite) => {
+    const view = rewrite(views.current());
+    views.saved.rewriteAll(rewrite);
+    views.apply(view);
+  });
+  function followRenames() {
+    try {
+      noteNames(cache.repositories());
+    } catch (error) {
+      // The old names stay on record, so the next change tries again.
+      logFault("following a renamed repository", error);
+    }
+  }
+  followRenames();
+  cache.revision$.onChange(followRenames);
+  return views;
+});

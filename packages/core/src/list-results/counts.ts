@@ -1,6 +1,9 @@
 import { perSession } from "../session/per-session";
 import { messageOf } from "../api/error";
-import type { Sort } from "../filter/filter";
+import { allOf } from "../filter/build";
+import { DEFAULT_SORT, type Sort } from "../filter/filter";
+import { chosenValues, withoutChoice } from "../list-criteria/facets";
+import { STATES } from "../query-syntax/qualifiers";
 import type { Session } from "../session/client";
 import type { Criteria } from "../list-criteria/list-view";
 import { resolveView } from "../list-criteria/resolve";
@@ -14,6 +17,29 @@ export interface MatchCount {
   /** The order that the list would have, which the search text can override. */
   sort: Sort;
   error: string | null;
+  notice: string | null;
+}
+
+export interface StateCounts {
+  /** The view's matches. */
+  count: number;
+  /** What the view would hold with each state chosen. */
+  open: number;
+  closed: number;
+}
+
+/** Counts the two states apart, which costs no more than counting them together. */
+export async function countByState(
+  session: Session,
+  view: Criteria,
+  signal: AbortSignal,
+): Promise<StateCounts> {
+  const { filter } = resolveView(withoutChoice(view, "state"), session);
+  const open = await session.cache.count(allOf([filter, STATES.open]), signal);
+  const closed = await session.cache.count(allOf([filter, STATES.closed]), signal);
+  const chosen = chosenValues(view, "state");
+  const count = (chosen.includes("closed") ? 0 : open) + (chosen.includes("open") ? 0 : closed);
+  return { count, open, closed };
 }
 
 /** Counts start one per turn, since the drawer asks for dozens at once. */
@@ -39,8 +65,8 @@ export function watchCount(
   async function measure(): Promise<MatchCount> {
     await turnsOf(session)();
     stamp = inputs.stamp();
-    const { filter, sort, error } = resolveView(view, session);
-    return { count: await cache.count(filter, stop.signal), sort, error };
+    const { filter, sort, error, notice } = resolveView(view, session);
+    return { count: await cache.count(filter, stop.signal), sort, error, notice };
   }
 
   async function catchUp() {
@@ -48,7 +74,7 @@ export function watchCount(
     busy = true;
     const matches = await measure().catch((error) => {
       stamp = inputs.stamp();
-      return { count: 0, sort: view.sort, error: messageOf(error) };
+      return { count: 0, sort: view.sort ?? DEFAULT_SORT, error: messageOf(error), notice: null };
     });
     if (stop.signal.aborted) return;
     const json = JSON.stringify(matches);

@@ -7,12 +7,15 @@ import { readFirstScreen, saveFirstScreen } from "../cache/first-screen";
 import { issueKey, type IssueRef } from "../contract/issue";
 import { AbortedError } from "../scheduling/pacer";
 import type { Session } from "../session/client";
-import { criteriaOf } from "../list-criteria/list-view";
-import { resolveView } from "../list-criteria/resolve";
+import { DEFAULT_SORT } from "../filter/filter";
+import { criteriaOf, isBareScope } from "../list-criteria/list-view";
+import { repositoryInView, resolveView } from "../list-criteria/resolve";
+import { withoutSort } from "../query-syntax/edit";
 import type { Views } from "../list-criteria/views";
+import { countByState } from "./counts";
 import { inputsOf } from "./inputs";
 import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
-import { blankPage, describeView, type Page } from "./page";
+import { BLANK_PAGE, describeView, type Page } from "./page";
 import { stableRows } from "./rows";
 
 /**
@@ -27,6 +30,11 @@ export interface Feed {
   page(): Page;
   /** The same object for as long as the row is unchanged. */
   row(ref: IssueRef): IssueRow | undefined;
+  /**
+   * Whether a row has the line that says why it is unread. One that turns unread while the list is
+   * being read gets it later, since it would push the rows below it down.
+   */
+  showsNews(ref: IssueRef): boolean;
   /** A feed starts hidden, and a hidden one holds no timer or listener. */
   setAttention(attention: Attention): void;
   /** Holds a row in the list until the next `restart`, even if it stops matching. */
@@ -82,8 +90,9 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   const { cache, clock } = session;
   const inputs = inputsOf(session);
   const revision$ = observable(0);
-  const cachedRow = stableRows(cache);
-  let page = blankPage(views.current().sort);
+  const withheldNews = new Set<string>();
+  const cachedRow = stableRows(cache, (key) => attention !== "top" && withheldNews.add(key));
+  let page = BLANK_PAGE;
   let attention: Attention = "hidden";
   let stopWatching: (() => void) | undefined;
   let run: Run | undefined;
@@ -109,7 +118,13 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
 
   function reportFailure({ stop }: Run, error: unknown) {
     if (stop.signal.aborted) return;
-    publish({ ...NO_ROWS, refs: [], count: 0, error: `The search failed. ${messageOf(error)}` });
+    publish({
+      ...NO_ROWS,
+      refs: [],
+      count: 0,
+      states: null,
+      error: `The search failed. ${messageOf(error)}`,
+    });
   }
 
   function rowsOf({ size, kept }: Run, results: SearchResults, count: number | null) {
@@ -126,48 +141,56 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   }
 
   async function ask(current: Run) {
-    const resolved = resolveView(views.current(), session);
+    const view = views.current();
+    const resolved = resolveView(view, session);
     const { signal } = current.stop;
     current.stamp = inputs.stamp();
     const results = await during(current, cache.search(resolved.filter, resolved.sort, signal));
-    const countAll = async () =>
-      results.complete ? results.length : during(current, cache.count(resolved.filter, signal));
-    return { resolved, results, countAll };
+    const described = {
+      ...describeView(resolved, page),
+      bareScope: isBareScope({ ...view, text: withoutSort(view.text) }) ? view.scope : null,
+      repoId: repositoryInView(view, session),
+    };
+    const counting = during(current, countByState(session, view, signal));
+    return { described, results, counting };
   }
 
   async function begin(current: Run) {
     // The key that was typed is drawn first, and a burst of keys makes one search.
     await during(current, Promise.all([cache.ready, clock.yield()]));
-    const { resolved, results, countAll } = await ask(current);
-    const counting = countAll();
+    const { described, results, counting } = await ask(current);
     // Most counts take no time, and come with the rows. One that reads text follows.
-    const count = await during(current, Promise.race([counting, clock.yield().then(() => null)]));
+    const counts = await during(current, Promise.race([counting, clock.yield().then(() => null)]));
+    const count = counts?.count ?? (results.complete ? results.length : null);
     Object.assign(current, { results, count });
     publish({
-      ...describeView(resolved, page),
+      ...described,
       ...rowsOf(current, results, count),
       // Whoever scrolled the launch rows stays there.
       edition: page.launchRows ? page.edition : page.edition + 1,
       launchRows: null,
       lastRead: null,
       count,
+      states: counts,
       outdated: false,
     });
-    if (count !== null) return;
-    current.count = await counting;
-    publish({ ...rowsOf(current, results, current.count), count: current.count });
+    if (counts) return;
+    const states = await counting;
+    current.count = states.count;
+    publish({ ...rowsOf(current, results, states.count), count: states.count, states });
   }
 
   async function follow(current: Run) {
-    const { resolved, results, countAll } = await ask(current);
-    const count = await countAll();
+    const { described, results, counting } = await ask(current);
+    const states = await counting;
+    const { count } = states;
     // After the count, during which more rows may have been asked for.
     if (current.size > results.length) await during(current, results.finish());
 
     const rows = rowsOf(current, results, count);
     const outdated = attention !== "top" && !movesNothing(page.refs ?? [], rows.refs);
     if (!outdated) Object.assign(current, { results, count });
-    publish({ ...describeView(resolved, page), ...(!outdated && rows), count, outdated });
+    publish({ ...described, ...(!outdated && rows), count, states, outdated });
   }
 
   /** Runs one search at a time, and rests after each. */
@@ -196,7 +219,14 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   function showLaunchRows() {
     const screen = readFirstScreen(cache, viewKey());
     const rows = screen?.rows.length ? { refs: screen.rows, launchRows: screen.rows } : null;
-    publish({ ...NO_ROWS, ...rows, count: rows && screen!.count, sort: views.current().sort });
+    const view = views.current();
+    publish({
+      ...NO_ROWS,
+      ...rows,
+      count: rows && screen!.count,
+      sort: view.sort ?? DEFAULT_SORT,
+      repoId: repositoryInView(view, session),
+    });
   }
 
   function catchUp() {
@@ -208,6 +238,7 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   function restart() {
     run?.stop.abort();
     run = newRun();
+    withheldNews.clear();
     if (showsAtLaunch && (page.refs === null || page.launchRows)) showLaunchRows();
     search(run, begin);
   }
@@ -225,16 +256,23 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   views.current$.onChange(restart);
   restart();
 
+  function row(ref: IssueRef) {
+    const { launchRows } = trackedPage();
+    return launchRows ? launchRows.find((it) => sameIssue(it, ref)) : cachedRow(ref);
+  }
+
   return {
     page: trackedPage,
-    row(ref) {
-      const { launchRows } = trackedPage();
-      return launchRows ? launchRows.find((row) => sameIssue(row, ref)) : cachedRow(ref);
-    },
+    row,
+    showsNews: (ref) => row(ref)?.unread === true && !withheldNews.has(issueKey(ref)),
     setAttention(next) {
       attention = next;
       stopWatching?.();
       stopWatching = next === "hidden" ? undefined : inputs.watch(catchUp);
+      if (next === "top" && withheldNews.size > 0) {
+        withheldNews.clear();
+        publish({});
+      }
       catchUp();
     },
     keep: (ref) => void run?.kept.add(issueKey(ref)),

@@ -11,7 +11,10 @@ interface Known {
 const MAX_KNOWN = 400;
 
 /** Reads rows so that an unchanged one stays the same object, and a sync redraws only what it changed. */
-export function stableRows(cache: IssueCache): (ref: IssueRef) => IssueRow | undefined {
+export function stableRows(
+  cache: IssueCache,
+  onTurnedUnread: (key: string) => void,
+): (ref: IssueRef) => IssueRow | undefined {
   const known = new Map<string, Known>();
   return (ref) => {
     const key = issueKey(ref);
@@ -22,6 +25,7 @@ export function stableRows(cache: IssueCache): (ref: IssueRef) => IssueRow | und
     const fresh = cache.row(ref);
     const json = JSON.stringify(fresh);
     const row = last && last.json === json ? last.row : fresh;
+    if (row?.unread && last?.row?.unread === false) onTurnedUnread(key);
     known.delete(key);
     known.set(key, { revision, json, row });
     if (known.size > MAX_KNOWN) known.delete(known.keys().next().value!);

@@ -1,20 +1,32 @@
 import { issueKey, type IssueRef } from "../contract/issue";
 import { sameIssue } from "./order";
-import type { Terms } from "./page";
+import type { Page } from "./page";
 
-/** A place in the list, with all that decides how its row is drawn. */
-export interface Slot extends IssueRef {
-  terms: Terms;
+/** What decides how every row of a page is drawn. */
+export interface RowLook {
+  terms: Page["terms"];
+  sortedBy: Page["sort"]["field"];
+  /** False while all rows are of one repository. */
+  namesRepository: boolean;
 }
+
+/** A place in the list. */
+export type Slot = IssueRef & RowLook;
 
 export const ROWS_PER_FRAME = 3;
 
-export function slotsOf(refs: IssueRef[], terms: Terms): Slot[] {
-  return refs.map(({ repoId, number }) => ({ repoId, number, terms }));
+export function slotsOf(refs: IssueRef[], look: RowLook): Slot[] {
+  return refs.map(({ repoId, number }) => ({ repoId, number, ...look }));
+}
+
+export function sameLook(a: RowLook, b: RowLook): boolean {
+  return (
+    a.terms === b.terms && a.sortedBy === b.sortedBy && a.namesRepository === b.namesRepository
+  );
 }
 
 export function sameSlot(a: Slot, b: Slot): boolean {
-  return a.terms === b.terms && sameIssue(a, b);
+  return sameLook(a, b) && sameIssue(a, b);
 }
 
 /**

@@ -1,9 +1,33 @@
 import { isQualifierKey } from "./qualifiers";
-import { tokenize } from "./tokens";
+import { quoteValue, tokenize } from "./tokens";
 
 /** A list or search page of the website, or the end of its address. */
 const SEARCH_PAGE =
   /^(?:https?:\/\/)?(?:(?:www\.)?github\.com)?(?:\/(?:issues|pulls)(?:\/[\w-]+)?|\/search|\/([\w.-]+\/[\w.-]+)\/(?:issues|pulls|search))?\/?\?(\S+)$/i;
+/** Any page of the website, or the dashboard's tabs alone. Other bare paths may be words of a report. */
+const PAGE =
+  /^(?:(?:https?:\/\/)?(?:www\.)?github\.com|(?=\/(?:issues|pulls)\/[a-z-]+$))(\/[^?#]+?)\/?(?:\?([^#]*))?(?:#.*)?$/i;
+const IN_REPOSITORY = /^\/([\w.-]+\/[\w.-]+)\/(issues|pulls|labels|milestone)(?:\/(.+))?$/;
+
+/** What the website lists on each tab of its dashboard. */
+const DASHBOARD = new Map([
+  ["/issues", "is:issue assignee:@me"],
+  ["/issues/assigned", "is:issue assignee:@me"],
+  ["/issues/created", "is:issue author:@me"],
+  ["/issues/mentioned", "is:issue mentions:@me"],
+  ["/issues/recent", "is:issue involves:@me"],
+  ["/pulls", "is:pr author:@me"],
+  ["/pulls/assigned", "is:pr assignee:@me"],
+  ["/pulls/mentioned", "is:pr mentions:@me"],
+  ["/pulls/review-requested", "is:pr review-requested:@me"],
+]);
+const PERSON_TABS = new Map([
+  ["created_by", "author"],
+  ["assigned", "assignee"],
+  ["mentioned", "mentions"],
+  ["review-requested", "review-requested"],
+]);
+
 /** `is%3Aopen` or `is:open+label:bug`, as they stand after `q=`. */
 const ENCODED = /^(?:q=)?[a-z-]+(?:%3A|:[^"“]*\+-?[a-z-]+:)/i;
 
@@ -40,6 +64,39 @@ function searchOfPage(address: string): string | undefined {
     .join(" ");
 }
 
+/** What a repository's page narrows its open items to. `rest` is the path after `section`. */
+function termsOfSection(repoName: string, section: string, rest: string): string | undefined {
+  if (section === "labels") {
+    // In a path, a plus is a plus.
+    const label = decode(rest.replaceAll("+", "%2B"));
+    return label ? `label:${quoteValue(label)}` : undefined;
+  }
+  if (section === "milestone")
+    return /^\d+$/.test(rest) ? `milestone:${repoName}#${rest}` : undefined;
+
+  const kind = section === "pulls" ? "is:pr" : "is:issue";
+  if (rest === "") return kind;
+  const [, tab = "", login = ""] = /^([\w-]+)\/(.+)$/.exec(rest) ?? [];
+  const key = PERSON_TABS.get(tab);
+  if (key) return `${kind} ${key}:${quoteValue(decode(login) ?? login)}`;
+  return section === "pulls" && /^(?!\d+$)[\w-]+$/.test(rest)
+    ? `${kind} author:${rest}`
+    : undefined;
+}
+
+/** The search that a list page stands for when its address holds none. */
+function defaultOfPage(address: string): string | undefined {
+  const [, path = "", parameters = ""] = PAGE.exec(address) ?? [];
+  if (/(^|&)q=[^&]/.test(parameters)) return undefined;
+  const tab = DASHBOARD.get(path);
+  if (tab) return `is:open ${tab} archived:false`;
+
+  const [, repoName, section = "", rest = ""] = IN_REPOSITORY.exec(path) ?? [];
+  const terms = repoName && termsOfSection(repoName, section, rest);
+  const state = parameter(parameters, "closed") === "1" ? "is:closed" : "is:open";
+  return terms && `repo:${repoName} ${state} ${terms}`;
+}
+
 function encodedSearch(word: string): string | undefined {
   if (!ENCODED.test(word) || word.includes("://")) return undefined;
   const query = parameter(`q=${word.replace(/^q=/, "")}`, "q");
@@ -48,10 +105,10 @@ function encodedSearch(word: string): string | undefined {
 
 /** Writes out each search that was pasted from the browser's address bar. */
 export function withAddressesRead(query: string): string {
-  if (!/[%+?]/.test(query)) return query;
+  if (!/[%+?/]/.test(query)) return query;
   return tokenize(query, isQualifierKey).reduceRight((text, { start, end }) => {
     const word = query.slice(start, end);
-    const search = searchOfPage(word) ?? encodedSearch(word);
+    const search = searchOfPage(word) ?? defaultOfPage(word) ?? encodedSearch(word);
     return search ? text.slice(0, start) + search + text.slice(end) : text;
   }, query);
 }

@@ -12,17 +12,22 @@ export interface QueryContext {
   /** Most used first. */
   names(field: NameField): NameCount[];
   fieldNames(): string[];
+  /** The full names of the repositories that are left out of sync, and so of every search. */
+  excludedRepositories(): string[];
 }
 
 export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory" | "settings">;
 
 /** Reads names from the cache, so it needs `cache.ready`. */
-export function queryContext({ account, cache, clock, directory }: QuerySession): QueryContext {
+export function queryContext(session: QuerySession): QueryContext {
+  const { account, cache, clock, directory, settings } = session;
   return {
     login: account.login,
     now: clock.now(),
     teams: () => directory.teams(),
     fieldNames: () => cache.fieldNames(),
     names: (field) => cache.names(field),
+    excludedRepositories: () =>
+      settings.get().excludedRepoIds.flatMap((id) => cache.repository(id)?.fullName ?? []),
   };
 }

@@ -1,10 +1,10 @@
 import { withAddressesRead } from "./address";
 import { filterQualifier, isQualifierKey, SORT_QUALIFIER } from "./qualifiers";
-import { quoteValue, tokenize, type Token } from "./tokens";
+import { quoteValue, tokenize, type Span, type Token } from "./tokens";
 
 /** The query for one name, such as `label:"help wanted"`. */
 export function qualifierText(
-  key: "author" | "assignee" | "label" | "milestone" | "repo" | "type",
+  key: "author" | "assignee" | "label" | "milestone" | "repo" | "state" | "type",
   name: string,
 ): string {
   return `${key}:${quoteValue(name)}`;
@@ -36,12 +36,45 @@ export function narrowQuery(query: string, term: string): string {
   return at >= 0 && !mayBeNegated ? current : `${current} ${term}`.trim();
 }
 
+/** The qualifiers that every result must meet, each from its `AND` or its minus, if it has one. */
+export function requiredQualifiers(query: string): Span[] {
+  const spans: Span[] = [];
+  let depth = 0;
+  let start: number | undefined;
+  for (const token of tokenize(query, isQualifierKey)) {
+    start ??= token.start;
+    if (token.kind === "and" || token.kind === "not") continue;
+    if (token.kind === "or" && depth === 0) return [];
+    if (token.kind === "open") depth++;
+    if (token.kind === "close") depth = Math.max(0, depth - 1);
+    if (token.kind === "qualifier" && depth === 0) spans.push({ start, end: token.end });
+    start = undefined;
+  }
+  return spans;
+}
+
+/** Takes a term out with the space after it, or the space before a last one. */
+export function withoutSpan(query: string, { start, end }: Span): string {
+  const rest = query.slice(end).trimStart();
+  return rest === "" ? query.slice(0, start).trimEnd() : query.slice(0, start) + rest;
+}
+
+/** Rewrites each name that follows `repo:`, for which `rename` has another. */
+export function withRepositoriesRenamed(
+  query: string,
+  rename: (fullName: string) => string | undefined,
+): string {
+  return tokenize(query, isQualifierKey)
+    .flatMap((token) => (token.kind === "qualifier" && token.key === "repo" ? token.values : []))
+    .reduceRight((text, { text: name, start, end }) => {
+      const renamed = rename(name);
+      return renamed ? text.slice(0, start) + renamed + text.slice(end) : text;
+    }, query);
+}
+
 export function withoutSort(query: string): string {
   const read = withAddressesRead(query);
   return tokenize(read, isQualifierKey)
     .filter((token) => token.kind === "qualifier" && token.key === SORT_QUALIFIER.key)
-    .reduceRight(
-      (text, { start, end }) => (text.slice(0, start) + text.slice(end).trimStart()).trimEnd(),
-      read,
-    );
+    .reduceRight(withoutSpan, read);
 }

@@ -1,4 +1,5 @@
 import { foldTerm } from "../text/fold";
+import { formatCount } from "../text/numbers";
 import { withAddressesRead } from "./address";
 import { allOf, anyOf, not, NOTHING } from "../filter/build";
 import type { QueryContext } from "./context";
@@ -42,7 +43,7 @@ export function parseQuery(query: string, context: QueryContext, caret?: number)
 function refuseTooLong({ length }: string): void {
   if (length <= MAX_QUERY_LENGTH) return;
   throw new QueryProblem(
-    `A search can be at most ${MAX_QUERY_LENGTH} characters long, and this one has ${length}.`,
+    `A search can be at most ${formatCount(MAX_QUERY_LENGTH)} characters long, and this one has ${formatCount(length)}.`,
   );
 }
 

@@ -7,11 +7,13 @@ export interface SortField {
   /** What follows `sort:`. */
   keyword: string;
   field: Sort["field"];
+  name: string;
   labels: Record<Sort["dir"], string>;
 }
 
 function byAmount(keyword: string, field: Sort["field"], things: string): SortField {
-  return { keyword, field, labels: { desc: `Most ${things}`, asc: `Fewest ${things}` } };
+  const name = things.replace(/^[a-z]/, (initial) => initial.toUpperCase());
+  return { keyword, field, name, labels: { desc: `Most ${things}`, asc: `Fewest ${things}` } };
 }
 
 const REACTION_SORTS: [keyword: string, kind: ReactionKind, emoji: string][] = [
@@ -33,20 +35,37 @@ export const SORT_FIELDS: SortField[] = [
   {
     keyword: "updated",
     field: "updated",
+    name: "Updated",
     labels: { desc: "Recently updated", asc: "Least recently updated" },
   },
-  { keyword: "created", field: "created", labels: { desc: "Newest", asc: "Oldest" } },
+  {
+    keyword: "created",
+    field: "created",
+    name: "Created",
+    labels: { desc: "Newest", asc: "Oldest" },
+  },
   byAmount("comments", "comments", "comments"),
-  { keyword: "number", field: "number", labels: { desc: "Highest number", asc: "Lowest number" } },
-  { keyword: "relevance", field: "relevance", labels: { desc: "Best match", asc: "Worst match" } },
+  {
+    keyword: "number",
+    field: "number",
+    name: "Number",
+    labels: { desc: "Highest number", asc: "Lowest number" },
+  },
+  {
+    keyword: "relevance",
+    field: "relevance",
+    name: "Best match",
+    labels: { desc: "Best match", asc: "Worst match" },
+  },
   byAmount("interactions", "interactions", "interactions"),
   byAmount("reactions", "reactions", "reactions"),
   ...REACTION_SORT_FIELDS,
 ];
 
-export function sortLabel({ field, dir }: Sort): string {
-  return SORT_FIELDS.find((it) => it.field === field)?.labels[dir] ?? field;
-}
+export const sortFieldOf = (field: Sort["field"]): SortField =>
+  SORT_FIELDS.find((it) => it.field === field)!;
+
+export const sortLabel = ({ field, dir }: Sort): string => sortFieldOf(field).labels[dir];
 
 const sortsEndingIn = (suffix: string, dir: Sort["dir"]) =>
   SORT_FIELDS.map(({ keyword, field }): [string, Sort] => [keyword + suffix, { field, dir }]);

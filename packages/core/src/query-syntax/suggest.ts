@@ -1,5 +1,6 @@
 import type { NameCount } from "../search-index/names";
 import { foldTerm } from "../text/fold";
+import { formatCount } from "../text/numbers";
 import type { QueryContext } from "./context";
 import type { NameField } from "../filter/filter";
 import {
@@ -100,7 +101,7 @@ function suggestValues(
     return bestMatches(known, current.text.replace(/^@/, ""), MAX_SUGGESTIONS).map((it) => ({
       ...it,
       written: quoteValue(it.name),
-      hint: values.fields?.length === 1 ? String(it.count) : undefined,
+      hint: values.fields?.length === 1 ? formatCount(it.count) : undefined,
     }));
   });
 

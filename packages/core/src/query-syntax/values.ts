@@ -1,6 +1,7 @@
 import { foldTerm } from "../text/fold";
 import { anyOf, has, inRange, named, NOTHING } from "../filter/build";
 import { withEmoji } from "../markdown/emoji";
+import { absenceNotice } from "./absence";
 import type { QueryContext } from "./context";
 import type { CountField, DateField, Filter, NameField } from "../filter/filter";
 import type { NameCount } from "../search-index/names";
@@ -73,8 +74,6 @@ const inAny = (fields: NameField[], name: string, match?: "prefix") =>
 const prefixNotice = (noun: string, text: string) =>
   `Matching every ${noun} that starts with “${text}”.`;
 
-const absenceNotice = (noun: string, text: string) => `Nothing cached has the ${noun} “${text}”.`;
-
 function readName(noun: string, fields: NameField[], reading: Reading): Filter {
   const { text, typing, context, notify } = reading;
   if (isAny(reading)) return anyOf(fields.map(has));
@@ -87,7 +86,7 @@ function readName(noun: string, fields: NameField[], reading: Reading): Filter {
     notify(prefixNotice(noun, text));
     return inAny(fields, text, "prefix");
   }
-  notify(absenceNotice(noun, text));
+  notify(absenceNotice(noun, text, context, fields[0]));
   return inAny(fields, text);
 }
 
@@ -171,7 +170,11 @@ export function ownedNames(noun: string, field: NameField, separator: "/" | "#")
       }
       if (text.includes(separator)) return readName(noun, [field], { ...reading, text });
       const owned = known.filter((it) => reading.typing && it.folded.startsWith(foldTerm(text)));
-      reading.notify((owned.length > 0 ? prefixNotice : absenceNotice)(noun, text));
+      reading.notify(
+        owned.length > 0
+          ? prefixNotice(noun, text)
+          : absenceNotice(noun, text, reading.context, field),
+      );
       // No name is a bare ending. Unlike `NOTHING`, it still tells which facts the query needs.
       return owned.length > 0
         ? anyOf(owned.map(({ name }) => named(field, name)))
@@ -215,7 +218,7 @@ export function fieldValues(writtenName: string): Values {
       const { text, quoted, context, notify } = reading;
       const field = context.fieldNames().find((it) => spelling(it) === spelling(writtenName));
       if (field === undefined) {
-        notify(absenceNotice("field", writtenName));
+        notify(absenceNotice("field", writtenName, context));
         return NOTHING;
       }
       if (isAny(reading)) return { kind: "field", field, value: null };

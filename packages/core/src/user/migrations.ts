@@ -1,4 +1,5 @@
 import type { SmallStore } from "../storage/storage";
+import { parseStored } from "../storage/stored-json";
 
 const FORMAT_KEY = "format";
 
@@ -11,7 +12,18 @@ export interface Migration {
 }
 
 /** In order. To change the shape of anything that the user made, add an entry here. */
-const MIGRATIONS: Migration[] = [{ format: 1, name: "start with an empty store", run() {} }];
+const MIGRATIONS: Migration[] = [
+  { format: 1, name: "start with an empty store", run() {} },
+  { format: 2, name: "tell a chosen sort from none", run: forgetDefaultSort },
+];
+
+/** The list's view held "recently updated" until another sort was chosen. A saved filter's stands. */
+function forgetDefaultSort(store: SmallStore): void {
+  type View = { savedId: string | null; sort?: { field: string; dir: string } | null };
+  const view = parseStored<View>(store.get("list-view"));
+  if (view?.savedId !== null || view.sort?.field !== "updated" || view.sort.dir !== "desc") return;
+  store.set("list-view", JSON.stringify({ ...view, sort: null }));
+}
 
 /** Brings what the user made up to the current format. A newer format is left as it is. */
 export function migrateUserStore(store: SmallStore, migrations = MIGRATIONS): void {

@@ -12,6 +12,12 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+export function withIncluded(settings: Settings, repoIds: number[], included: boolean): Settings {
+  const changing = new Set(repoIds);
+  const others = settings.excludedRepoIds.filter((id) => !changing.has(id));
+  return { ...settings, excludedRepoIds: included ? others : [...others, ...changing] };
+}
+
 export function openSettings(userStore: SmallStore): Persisted<Settings> {
   return persisted(userStore, "settings", settingsSchema, { syncMinutes: 5, excludedRepoIds: [] });
 }

@@ -71,7 +71,7 @@ test.each([
   [condition("state", "is", "stale"), "“stale” is not a state"],
   [condition("comments", "gt", "1.5"), "whole number"],
   [condition("created", "after", "5/1/2026"), "ambiguous"],
-  [condition("text", "contains", "x".repeat(1001)), "at most 1000"],
+  [condition("text", "contains", "x".repeat(1001)), "at most 1,000"],
 ])("invalid conditions are explained %#", (item, problem) => {
   expect(problemOf(item)).toContain(problem);
 });

@@ -20,13 +20,27 @@ test.each([
   ["/issues?q=state:open+is:issue", "state:open is:issue"],
   ["-label%3Abug+is%3Aopen", "-label:bug is:open"],
   ["label:bug,bugfix+-is:open", "label:bug,bugfix -is:open"],
+  ["https://github.com/acme/tool/issues?page=2", "repo:acme/tool is:open is:issue"],
+  ["github.com/acme/tool/pulls/", "repo:acme/tool is:open is:pr"],
+  ["https://github.com/acme/tool/pulls/ana", "repo:acme/tool is:open is:pr author:ana"],
+  ["https://github.com/acme/tool/labels/c++%20ui", 'repo:acme/tool is:open label:"c++ ui"'],
+  ["https://github.com/acme/tool/milestone/3", "repo:acme/tool is:open milestone:acme/tool#3"],
+  ["github.com/acme/tool/milestone/3?closed=1", "repo:acme/tool is:closed milestone:acme/tool#3"],
+  ["github.com/acme/tool/issues/created_by/ana", "repo:acme/tool is:open is:issue author:ana"],
+  ["github.com/acme/tool/issues/assigned/%40me", "repo:acme/tool is:open is:issue assignee:@me"],
+  ["https://github.com/issues/assigned", "is:open is:issue assignee:@me archived:false"],
+  ["/pulls/review-requested", "is:open is:pr review-requested:@me archived:false"],
 ])("%s is read as %s", (address, query) => {
   expect(withAddressesRead(address)).toBe(query);
 });
 
 test.each([
   "https://github.com/acme/tool/issues/12",
-  "https://github.com/acme/tool/issues?page=2",
+  "https://github.com/acme/tool/issues/new",
+  "https://github.com/acme/tool/pulls/12",
+  "https://github.com/acme/tool/labels",
+  "https://github.com/acme/tool/blob/main/issues",
+  "GET /api/v1/issues /issues",
   "https://example.com/issues?q=is%3Aopen",
   "“see https://github.com/issues?q=is%3Aopen”",
   "https://github.com/issues?q=100%",

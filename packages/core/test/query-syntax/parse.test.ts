@@ -235,7 +235,7 @@ describe("refusals", () => {
     expect(parse(nested(10)).error).toBeNull();
     expect(parse(nested(11)).error).toContain("10 levels");
     expect(parse("a OR ".repeat(200)).filter.items).toHaveLength(200);
-    expect(parse("a".repeat(1001)).error).toContain("1000 characters");
+    expect(parse("a".repeat(1001)).error).toContain("1,000 characters");
   });
 });
 

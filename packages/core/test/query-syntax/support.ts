@@ -20,6 +20,7 @@ export const context = {
   login: "viewer",
   now: NOW,
   teams: () => ["acme/core"],
+  excludedRepositories: () => [],
   fieldNames: () => ["Priority", "Target date", "Story Points"],
   names: (field) =>
     (NAMES[field] ?? []).map((name) => ({ name, count: 1, folded: name.toLowerCase() })),

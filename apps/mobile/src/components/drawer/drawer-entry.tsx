@@ -4,12 +4,14 @@ import {
   type BuiltInId,
   type Criteria,
 } from "@issue-client/core/list-criteria/list-view";
+import { originOf } from "@issue-client/core/list-criteria/views";
 import { router } from "expo-router";
 import AtSign from "lucide-react-native/icons/at-sign";
 import BookMarked from "lucide-react-native/icons/book-marked";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import FilePen from "lucide-react-native/icons/file-pen";
+import GitPullRequestArrow from "lucide-react-native/icons/git-pull-request-arrow";
 import Inbox from "lucide-react-native/icons/inbox";
 import Library from "lucide-react-native/icons/library";
 import Lock from "lucide-react-native/icons/lock";
@@ -33,6 +35,7 @@ import type { Entry } from "./entries";
 
 const VIEW_GLYPHS: Record<BuiltInId, Glyph> = {
   all: Inbox,
+  review: GitPullRequestArrow,
   assigned: UserCheck,
   mentioned: AtSign,
   created: SquarePen,
@@ -48,7 +51,7 @@ const repositoryGlyph = (repository: Repository) => (repository.private ? Lock :
 export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => void }) {
   const views = useViews();
   const view = useListView();
-  const savedId = useSavedFilters().find(({ id }) => id === view.savedId)?.id;
+  const origin = originOf(view, useSavedFilters());
   const choose = (show: () => void) => () => {
     onClose();
     show();
@@ -82,7 +85,7 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
           entry={entry}
           glyph={Bookmark}
           criteria={entry.filter}
-          selected={savedId === entry.filter.id}
+          selected={origin?.filter.id === entry.filter.id && !origin.edited}
           onPress={choose(() => views.showSaved(entry.filter))}
         />
       );
@@ -93,7 +96,7 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
           entry={entry}
           glyph={entry.kind === "view" ? VIEW_GLYPHS[entry.id] : repositoryGlyph(entry.repository)}
           criteria={viewOfScope(scope)}
-          selected={savedId === undefined && view.scope === scope}
+          selected={origin === undefined && view.scope === scope}
           onPress={choose(() => views.showScope(scope))}
         />
       );

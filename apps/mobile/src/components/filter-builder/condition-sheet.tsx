@@ -1,20 +1,15 @@
-import {
-  CONDITION_FIELDS,
-  FIELD_RULES,
-  type Condition,
-} from "@issue-client/core/list-criteria/conditions";
+import { FIELD_RULES, type Condition } from "@issue-client/core/list-criteria/conditions";
 import { operatorLabel } from "@issue-client/core/list-criteria/describe";
-import { newCondition } from "@issue-client/core/list-criteria/edit-conditions";
+import { newCondition, withOperator } from "@issue-client/core/list-criteria/edit-conditions";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Chip } from "@/components/ui/chip";
-import { Row } from "@/components/ui/row";
 import { Sheet, SheetScroll } from "@/components/ui/sheet";
 
-import { FIELD_GLYPHS } from "./field-glyphs";
+import { FieldList } from "./field-list";
 import { ValuePicker } from "./value-picker";
 
 interface ConditionSheetProps {
@@ -40,18 +35,13 @@ function ConditionEditor({ condition, onChange, onClose }: Omit<ConditionSheetPr
   if (!condition || changingField) {
     return (
       <SheetScroll key="fields">
-        {CONDITION_FIELDS.map((field) => (
-          <Row
-            key={field}
-            title={FIELD_RULES[field].label}
-            glyph={FIELD_GLYPHS[field]}
-            selected={field === condition?.field}
-            onPress={() => {
-              if (field !== condition?.field) onChange(newCondition(field));
-              setChangingField(false);
-            }}
-          />
-        ))}
+        <FieldList
+          chosen={condition?.field}
+          onChoose={(field) => {
+            if (field !== condition?.field) onChange(newCondition(field));
+            setChangingField(false);
+          }}
+        />
       </SheetScroll>
     );
   }
@@ -75,7 +65,7 @@ function ConditionEditor({ condition, onChange, onClose }: Omit<ConditionSheetPr
               label={operatorLabel(field, operator)}
               selected={operator === condition.operator}
               onPress={() => {
-                onChange({ ...condition, operator });
+                onChange(withOperator(condition, operator));
                 if (operator === "none") onClose();
               }}
             />

@@ -1,4 +1,5 @@
 import { sortLabel } from "@issue-client/core/query-syntax/sorts";
+import { DEFAULT_SORT } from "@issue-client/core/filter/filter";
 import { problemOf } from "@issue-client/core/list-criteria/condition-filter";
 import {
   conditionsOf,
@@ -7,7 +8,13 @@ import {
   NO_CONDITIONS,
 } from "@issue-client/core/list-criteria/conditions";
 import { describeCriteria } from "@issue-client/core/list-criteria/describe";
-import { itemAt, withItem, type ItemPath } from "@issue-client/core/list-criteria/edit-conditions";
+import {
+  itemAt,
+  newCondition,
+  withItem,
+  type ItemPath,
+} from "@issue-client/core/list-criteria/edit-conditions";
+import { isAutomaticSort } from "@issue-client/core/list-criteria/list-view";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import Bookmark from "lucide-react-native/icons/bookmark";
 import { useState } from "react";
@@ -27,6 +34,7 @@ import { plural } from "@/lib/format";
 import { useSession } from "@/state/session";
 
 import { ConditionSheet } from "./condition-sheet";
+import { FieldList } from "./field-list";
 import { GroupEditor } from "./group-editor";
 import { SortSheet } from "./sort-sheet";
 import { useFilterDraft } from "./use-filter-draft";
@@ -62,6 +70,10 @@ function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps)
   const [above, setAbove] = useState<"condition" | "sort" | "save" | null>(null);
   const [path, setPath] = useState<ItemPath>([0]);
   const closeAbove = () => setAbove(null);
+  function edit(at: ItemPath) {
+    setPath(at);
+    setAbove("condition");
+  }
 
   const { root } = draft;
   const item = itemAt(root, path);
@@ -69,7 +81,7 @@ function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps)
   const full = used >= MAX_CONDITIONS;
   const problem = problemOf(root);
   const error = problem ?? matches?.error;
-  const sort = matches?.sort ?? draft.sort;
+  const sort = matches?.sort ?? draft.sort ?? DEFAULT_SORT;
   const besides = describeCriteria({ ...draft, root: NO_CONDITIONS }, cache);
 
   return (
@@ -81,24 +93,36 @@ function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps)
               Within: {besides}
             </Text>
           )}
-          <GroupEditor
-            group={root}
-            path={[]}
-            full={full}
-            onChange={(at, changed) => setRoot(withItem(root, at, changed))}
-            onEdit={(at) => {
-              setPath(at);
-              setAbove("condition");
-            }}
-          />
+          {used > 0 && (
+            <GroupEditor
+              group={root}
+              path={[]}
+              full={full}
+              onChange={(at, changed) => setRoot(withItem(root, at, changed))}
+              onEdit={edit}
+            />
+          )}
           {(full || used === 0) && (
             <Text variant="small" tone="secondary">
               {full
                 ? `A filter holds up to ${MAX_CONDITIONS} conditions. Remove one to add another.`
-                : "Conditions narrow the list by state, label, people, dates and more. A group mixes AND with OR, as in: open, and either a bug or assigned to me."}
+                : "Choose the first condition"}
             </Text>
           )}
+          {!error && matches?.notice ? (
+            <Text variant="small" tone="amber">
+              {matches.notice}
+            </Text>
+          ) : null}
         </SheetForm>
+        {used === 0 && (
+          <FieldList
+            onChoose={(field) => {
+              setRoot(withItem(NO_CONDITIONS, [0], newCondition(field)));
+              edit([0]);
+            }}
+          />
+        )}
       </SheetScroll>
 
       <View style={styles.footer}>
@@ -148,7 +172,13 @@ function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps)
         onChange={(condition) => setRoot(withItem(root, path, condition))}
         onClose={closeAbove}
       />
-      <SortSheet visible={above === "sort"} sort={sort} onChange={setSort} onClose={closeAbove} />
+      <SortSheet
+        visible={above === "sort"}
+        sort={sort}
+        automatic={isAutomaticSort(draft)}
+        onChange={setSort}
+        onClose={closeAbove}
+      />
       <SaveFilterSheet
         visible={above === "save"}
         view={draft}

@@ -1,64 +1,111 @@
 import type { Sort } from "@issue-client/core/filter/filter";
-import {
-  REACTION_SORT_FIELDS,
-  SORT_FIELDS,
-  type SortField,
-} from "@issue-client/core/query-syntax/sorts";
+import { REACTION_SORT_FIELDS, sortFieldOf } from "@issue-client/core/query-syntax/sorts";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Check from "lucide-react-native/icons/check";
+import Clock from "lucide-react-native/icons/clock";
+import Flame from "lucide-react-native/icons/flame";
+import Hash from "lucide-react-native/icons/hash";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import Smile from "lucide-react-native/icons/smile";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import Target from "lucide-react-native/icons/target";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Section } from "@/components/ui/card";
 import { Chip } from "@/components/ui/chip";
+import { Icon, type Glyph } from "@/components/ui/icon";
+import { Row, type RowProps } from "@/components/ui/row";
+import { Segmented } from "@/components/ui/segmented";
 import { Sheet } from "@/components/ui/sheet";
 import { SheetForm } from "@/components/ui/sheet-form";
 
 interface SortSheetProps {
   visible: boolean;
+  /** The order that applies. */
   sort: Sort;
-  onChange: (sort: Sort) => void;
+  /** The user has not chosen it. */
+  automatic: boolean;
+  onChange: (sort: Sort | null) => void;
   onClose: () => void;
 }
 
-const MAIN_FIELDS = SORT_FIELDS.filter((it) => !REACTION_SORT_FIELDS.includes(it));
+const FIELDS: [Sort["field"], Glyph][] = [
+  ["relevance", Target],
+  ["updated", Clock],
+  ["created", CalendarPlus],
+  ["comments", MessageSquare],
+  ["interactions", Flame],
+  ["number", Hash],
+  ["reactions", Smile],
+];
 
-/** Every order is one tap away. */
-export function SortSheet({ visible, sort, onChange, onClose }: SortSheetProps) {
-  const option = ({ field, labels }: SortField, dir: Sort["dir"]) => (
-    <Chip
-      key={`${field} ${dir}`}
-      radio
-      wraps
-      label={labels[dir]}
-      selected={sort.field === field && sort.dir === dir}
-      onPress={() => {
-        onChange({ field, dir });
-        onClose();
-      }}
-    />
-  );
+/** A field and a direction. Each tap takes effect at once, and the sheet stays for the other. */
+export function SortSheet({ visible, sort, automatic, onChange, onClose }: SortSheetProps) {
+  const { labels } = sortFieldOf(sort.field);
+  const byReactions = sort.field.startsWith("reactions");
+  const row = byReactions ? "reactions" : sort.field;
   return (
     <Sheet visible={visible} onClose={onClose} title="Sort">
+      <View role="radiogroup" aria-label="Sort by">
+        <Option
+          glyph={Sparkles}
+          title="Automatic"
+          selected={automatic}
+          onPress={() => onChange(null)}
+        />
+        {FIELDS.map(([field, glyph]) => (
+          <Option
+            key={field}
+            glyph={glyph}
+            title={sortFieldOf(field).name}
+            selected={!automatic && field === row}
+            onPress={() => onChange({ field, dir: field === row ? sort.dir : "desc" })}
+          />
+        ))}
+      </View>
       <SheetForm>
-        <View role="radiogroup" aria-label="Order">
-          {MAIN_FIELDS.map((it) => (
-            <View key={it.field} style={styles.line}>
-              <View style={styles.half}>{option(it, "desc")}</View>
-              {it.field !== "relevance" && <View style={styles.half}>{option(it, "asc")}</View>}
-            </View>
-          ))}
-        </View>
-        <Section label="By one reaction">
-          <View role="radiogroup" aria-label="By one reaction" style={[styles.line, styles.wrap]}>
-            {REACTION_SORT_FIELDS.map((it) => option(it, "desc"))}
+        {byReactions && (
+          <View role="radiogroup" aria-label="Reaction" style={styles.reactions}>
+            {[sortFieldOf("reactions"), ...REACTION_SORT_FIELDS].map(({ field, name }) => (
+              <Chip
+                key={field}
+                radio
+                label={field === "reactions" ? "Any" : name}
+                selected={field === sort.field}
+                onPress={() => onChange({ ...sort, field })}
+              />
+            ))}
           </View>
-        </Section>
+        )}
+        {sort.field !== "relevance" && (
+          <Segmented<Sort["dir"]>
+            label="Direction"
+            options={[
+              { value: "desc", label: labels.desc },
+              { value: "asc", label: labels.asc },
+            ]}
+            value={sort.dir}
+            onChange={(dir) => onChange({ ...sort, dir })}
+          />
+        )}
       </SheetForm>
     </Sheet>
   );
 }
 
+function Option(row: RowProps) {
+  return (
+    <Row
+      {...row}
+      role="radio"
+      aria-checked={row.selected}
+      trailing={row.selected && <Icon glyph={Check} />}
+      style={styles.option}
+    />
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
-  line: { flexDirection: "row", columnGap: theme.space.sm },
-  half: { flex: 1 },
-  wrap: { flexWrap: "wrap" },
+  option: { minHeight: theme.size.target },
+  reactions: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
 }));

@@ -9,7 +9,8 @@ interface Edits {
   /** The view that they were made on. */
   base: ListView;
   root: ConditionGroup;
-  sort: Sort | null;
+  /** Undefined while it is as in the view. */
+  sort?: Sort | null;
 }
 
 /**
@@ -20,12 +21,12 @@ export function useFilterDraft() {
   const view = useListView();
   const [kept, setKept] = useState<Edits | null>(null);
   const edited = kept?.base === view;
-  const edits: Edits = edited ? kept : { base: view, root: view.root, sort: null };
+  const edits: Edits = edited ? kept : { base: view, root: view.root };
   const filtered = { ...view, root: edits.root };
   return {
-    draft: edits.sort ? withSort(filtered, edits.sort) : filtered,
+    draft: edits.sort === undefined ? filtered : withSort(filtered, edits.sort),
     edited,
     setRoot: (root: ConditionGroup) => setKept({ ...edits, root }),
-    setSort: (sort: Sort) => setKept({ ...edits, sort }),
+    setSort: (sort: Sort | null) => setKept({ ...edits, sort }),
   };
 }

@@ -1,6 +1,7 @@
 import { problemOf } from "@issue-client/core/list-criteria/condition-filter";
 import {
   FIELD_RULES,
+  presetsOf,
   type Condition,
   type FieldRules,
 } from "@issue-client/core/list-criteria/conditions";
@@ -45,7 +46,9 @@ export function ValuePicker({ condition, onChange, onDone }: ValuePickerProps) {
   const known = useKnownNames(rules.names);
   // Names are searched for; anything else is the value as it is typed.
   const searching = rules.input === "name";
-  const isPreset = rules.presets.some(({ value }) => value === current);
+  const isPreset = presetsOf(condition.field, condition.operator).some(
+    ({ value }) => value === current,
+  );
   const isWhole = searching && condition.operator !== "contains";
   const [typed, setTyped] = useState(isWhole || isPreset ? "" : current);
   const [submitted, setSubmitted] = useState(false);

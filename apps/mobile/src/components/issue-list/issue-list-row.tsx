@@ -1,24 +1,26 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import type { Label } from "@issue-client/core/contract/issue";
 import { termsBeyondTitle } from "@issue-client/core/list-results/excerpts";
+import { sameIssue } from "@issue-client/core/list-results/order";
 import type { Slot } from "@issue-client/core/list-results/sweep";
+import { plainTitle } from "@issue-client/core/markdown/title";
 import { findMatches } from "@issue-client/core/text/fold";
-import MessageSquare from "lucide-react-native/icons/message-square";
+import { useSelector } from "@legendapp/state/react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Avatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { stateLook } from "@/components/ui/issue-state";
-import { markedText } from "@/components/ui/marked-text";
-import { LabelPill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { titleText } from "@/components/ui/title-text";
 import { Touchable } from "@/components/ui/touchable";
 import { useNow } from "@/hooks/use-now";
-import { plural, shortAge, timeAgo } from "@/lib/format";
-import { useRow } from "@/state/list-feed";
+import { shortAge, timeAgo } from "@/lib/format";
+import { useFeed, usePage, useRow } from "@/state/list-feed";
 
 import { RowExcerpt } from "./row-excerpt";
+import { RowFacts } from "./row-facts";
+import { RowNews } from "./row-news";
+import { SwipeToMark } from "./swipe-to-mark";
 import { toggleReadLabel, type RowActions } from "./use-row-actions";
 
 interface IssueListRowProps {
@@ -27,8 +29,9 @@ interface IssueListRowProps {
   onMenu: (row: IssueRow) => void;
 }
 
-const MAX_LABELS = 3;
-const MAX_ASSIGNEES = 3;
+const TITLE_SIZE = 15;
+/** The column of the state's icon. */
+const INDENT = 26;
 
 /**
  * Named by its content, so that what is heard holds what is seen. Its parts therefore stand in
@@ -36,40 +39,35 @@ const MAX_ASSIGNEES = 3;
  */
 export function IssueListRow({ slot, actions, onMenu }: IssueListRowProps) {
   const row = useRow(slot);
+  const feed = useFeed();
+  const showsNews = useSelector(() => feed.showsNews(slot));
+  const wasLastRead = usePage(({ lastRead }) => lastRead !== null && sameIssue(lastRead, slot));
   if (!row) return null;
-  const { terms } = slot;
-  const { glyph, tone, text } = stateLook(row);
-  const excerptTerms = termsBeyondTitle(row.title, terms);
-  const matches = findMatches(row.title, terms.title);
-  // A cut could hide the match.
-  const titleLines = matches.length > 0 ? undefined : 2;
+  const excerptTerms = termsBeyondTitle(row.title, slot.terms);
 
   return (
-    <Touchable
-      testID="issue-row"
-      feedback="highlight"
-      accessibilityActions={row.unread ? ACTIONS.unread : ACTIONS.read}
-      onAccessibilityAction={({ nativeEvent }) =>
-        nativeEvent.actionName === "toggleRead" ? actions.toggleRead(row) : onMenu(row)
-      }
-      onPress={() => actions.open(row)}
-      onLongPress={() => onMenu(row)}
-      style={styles.row}
-    >
-      {row.unread && <View testID="unread-dot" aria-label="Unread" style={styles.dot} />}
-      <Text variant="label" numberOfLines={titleLines} style={!row.unread && styles.readTitle}>
-        {markedText(row.title, 0, { matches })}
-      </Text>
-      <View
-        aria-label={`${row.isPullRequest ? "Pull request" : "Issue"}, ${text}`}
-        style={styles.state}
-      >
-        <Icon glyph={glyph} size={16} tone={tone} />
-      </View>
-      {excerptTerms.length > 0 && <RowExcerpt row={row} terms={excerptTerms} />}
-      {row.labels.length > 0 && <Labels labels={row.labels} />}
-      <Facts row={row} />
-    </Touchable>
+    <SwipeToMark row={row} onSwiped={actions.toggleRead}>
+      {(swiping) => (
+        <Touchable
+          testID="issue-row"
+          feedback="highlight"
+          accessibilityActions={row.unread ? ACTIONS.unread : ACTIONS.read}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === "toggleRead" ? actions.toggleRead(row) : onMenu(row)
+          }
+          // A browser takes the end of a drag for a click.
+          onPress={() => swiping || actions.open(row)}
+          onLongPress={() => swiping || onMenu(row)}
+          style={[styles.row, wasLastRead && styles.lastRead]}
+        >
+          {row.unread && <View testID="unread-dot" aria-label="Unread" style={styles.dot} />}
+          <TitleLine row={row} terms={slot.terms.title} />
+          {showsNews && <RowNews row={row} />}
+          {excerptTerms.length > 0 && <RowExcerpt row={row} terms={excerptTerms} />}
+          <RowFacts row={row} sortedBy={slot.sortedBy} namesRepository={slot.namesRepository} />
+        </Touchable>
+      )}
+    </SwipeToMark>
   );
 }
 
@@ -79,80 +77,48 @@ const actionsWhen = (unread: boolean) => [
 ];
 const ACTIONS = { unread: actionsWhen(true), read: actionsWhen(false) };
 
-// Children are keyed by position, so that a recycled row reuses its views.
-function Labels({ labels }: { labels: Label[] }) {
-  const others = labels.slice(MAX_LABELS).map(({ name }) => name);
-  return (
-    <View style={styles.labels}>
-      {labels.slice(0, MAX_LABELS).map((label, position) => (
-        <LabelPill key={position} label={label} />
-      ))}
-      {others.length > 0 && (
-        <Text variant="mono" tone="secondary" aria-label={others.join(", ")}>
-          {`+${others.length}`}
-        </Text>
-      )}
-    </View>
-  );
-}
-
-function Facts({ row }: { row: IssueRow }) {
-  return (
-    <View style={styles.facts}>
-      {/* A long name gives way; the number never does. */}
-      <Text variant="mono" tone="secondary" numberOfLines={1} style={styles.repo}>
-        {row.repoName}
-      </Text>
-      <Text variant="mono" tone="secondary" style={styles.number}>{`#${row.number}`}</Text>
-      {row.assignees.length > 0 && <Assignees assignees={row.assignees} />}
-      {row.commentCount > 0 && <CommentCount count={row.commentCount} />}
-      <Age time={row.updatedAt} />
-    </View>
-  );
-}
-
-function Assignees({ assignees }: Pick<IssueRow, "assignees">) {
-  const logins = assignees.map(({ login }) => login).join(", ");
-  return (
-    <View aria-label={`Assigned to ${logins}`} style={styles.facts}>
-      {assignees.slice(0, MAX_ASSIGNEES).map(({ login, avatarUrl }, position) => (
-        <Avatar key={position} login={login} url={avatarUrl} size={16} />
-      ))}
-    </View>
-  );
-}
-
-function CommentCount({ count }: { count: number }) {
-  return (
-    <View aria-label={plural(count, "comment")} style={styles.comments}>
-      <Icon glyph={MessageSquare} size={12} tone="secondary" />
-      <Text variant="mono" tone="secondary">
-        {count}
-      </Text>
-    </View>
-  );
-}
-
-function Age({ time }: { time: number }) {
+function TitleLine({ row, terms }: { row: IssueRow; terms: string[] }) {
   const now = useNow();
-  const spoken = `Updated ${timeAgo(time, now)}`;
+  const { glyph, tone, text } = stateLook(row);
+  const matches = findMatches(plainTitle(row.title), terms);
   return (
-    <Text variant="mono" tone="secondary" aria-label={spoken} style={styles.age}>
-      {shortAge(time, now)}
-    </Text>
+    <View style={styles.titleLine}>
+      <Text
+        variant="label"
+        // A cut could hide the match.
+        numberOfLines={matches.length > 0 ? undefined : 2}
+        style={[styles.title, !row.unread && styles.readTitle]}
+      >
+        {titleText(row.title, { matches }, TITLE_SIZE)}
+      </Text>
+      <View
+        aria-label={`${row.isPullRequest ? "Pull request" : "Issue"}, ${text}`}
+        style={styles.state}
+      >
+        <Icon glyph={glyph} size={16} tone={tone} />
+      </View>
+      <Text
+        variant="mono"
+        tone="secondary"
+        aria-label={`Updated ${timeAgo(row.updatedAt, now)}`}
+        style={styles.age}
+      >
+        {shortAge(row.updatedAt, now)}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   row: {
-    gap: theme.space.xs,
-    paddingLeft: theme.space.gutter + 26,
+    gap: 3,
+    paddingLeft: theme.space.gutter + INDENT,
     paddingRight: theme.space.gutter,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderColor: theme.colors.hairline,
   },
-  state: { position: "absolute", top: 12, left: theme.space.gutter },
+  lastRead: { backgroundColor: theme.colors.raised },
   dot: {
     position: "absolute",
     top: 17,
@@ -162,11 +128,9 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.round,
     backgroundColor: theme.colors.blue,
   },
+  titleLine: { flexDirection: "row", gap: theme.space.sm },
+  title: { flex: 1 },
   readTitle: { fontWeight: "400" },
-  labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.space.xs },
-  facts: { flexDirection: "row", alignItems: "center" },
-  repo: { flexShrink: 1 },
-  number: { flexGrow: 1, paddingRight: theme.space.sm },
-  comments: { flexDirection: "row", alignItems: "center", gap: 3, marginLeft: 10 },
-  age: { minWidth: 30, marginLeft: 6, textAlign: "right" },
+  state: { position: "absolute", top: 2, left: -INDENT },
+  age: { paddingTop: 2 },
 }));

@@ -1,14 +1,11 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { sleep } from "@issue-client/core/scheduling/clock";
 import { issueKey } from "@issue-client/core/contract/issue";
 import { sameSlot } from "@issue-client/core/list-results/sweep";
+import { sleep } from "@issue-client/core/scheduling/clock";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 
-import { Chip } from "@/components/ui/chip";
 import { Loading } from "@/components/ui/empty-state";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { HomeBarGap } from "@/components/ui/screen";
@@ -16,25 +13,28 @@ import { tick } from "@/lib/haptics";
 import { useFeed, usePage } from "@/state/list-feed";
 import { useSession } from "@/state/session";
 
-import { COMPOSE_CLEARANCE } from "./compose-button";
 import { IssueListRow } from "./issue-list-row";
 import { ListEmpty } from "./list-empty";
 import { RowMenu } from "./row-menu";
-import { useAttention } from "./use-attention";
 import { useLastReadInView } from "./use-last-read";
 import { useRowActions } from "./use-row-actions";
 import { useSlots } from "./use-slots";
 
+interface IssueRowsProps {
+  /** What the controls cover. */
+  topRoom: number;
+  scrolled: boolean;
+  onOffset: (offset: number) => void;
+}
+
 /** The spinner says that a sync began; the header follows one that takes longer. */
 const MAX_SPIN_MS = 3000;
 
-export function IssueRows() {
+export function IssueRows({ topRoom, scrolled, onOffset }: IssueRowsProps) {
   const { sync, clock } = useSession();
   const feed = useFeed();
   const hasMore = usePage((page) => page.hasMore);
-  const outdated = usePage((page) => page.outdated);
   const actions = useRowActions();
-  const { scrolled, onOffset, touchHandlers } = useAttention();
   const { slots, edition, complete } = useSlots(scrolled);
   const growing = complete && hasMore;
   const [menu, setMenu] = useState<{ row: IssueRow; visible: boolean }>();
@@ -62,7 +62,7 @@ export function IssueRows() {
   }
 
   return (
-    <View testID="issue-list" {...touchHandlers} style={styles.frame}>
+    <>
       <LegendList
         ref={list}
         data={slots}
@@ -70,42 +70,37 @@ export function IssueRows() {
         itemsAreEqual={sameSlot}
         renderItem={({ item }) => <IssueListRow slot={item} actions={actions} onMenu={openMenu} />}
         recycleItems
-        estimatedItemSize={88}
+        estimatedItemSize={80}
         drawDistance={200}
         onEndReached={() => growing && feed.loadMore()}
         onEndReachedThreshold={1.5}
-        onScroll={({ nativeEvent }) => onOffset(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+          // The bounce at the end is no scroll back.
+          onOffset(
+            Math.min(contentOffset.y, Math.max(0, contentSize.height - layoutMeasurement.height)),
+          )
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
-        refreshControl={<PullToRefresh onRefresh={refresh} />}
+        refreshControl={<PullToRefresh onRefresh={refresh} progressViewOffset={topRoom} />}
+        ListHeaderComponent={<View style={{ height: topRoom }} />}
         ListEmptyComponent={ListEmpty}
         ListFooterComponent={<ListFoot loading={growing} />}
         style={FILL}
       />
-      {outdated && scrolled && (
-        <View style={styles.offer}>
-          <Chip label="New activity" glyph={ArrowUp} onPress={feed.restart} />
-        </View>
-      )}
       {menu && <RowMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
-    </View>
+    </>
   );
 }
 
 function ListFoot({ loading }: { loading: boolean }) {
   return (
     <>
-      <View style={styles.foot}>{loading && <Loading label="Loading more issues" />}</View>
+      {loading && <Loading label="Loading more issues" />}
       <HomeBarGap />
     </>
   );
 }
 
 const FILL = { flex: 1 };
-
-const styles = StyleSheet.create((theme) => ({
-  frame: { flex: 1 },
-  offer: { position: "absolute", top: theme.space.xs, alignSelf: "center" },
-  foot: { height: COMPOSE_CLEARANCE },
-}));

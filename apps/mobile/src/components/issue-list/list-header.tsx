@@ -1,7 +1,9 @@
 import { BUILT_IN_VIEWS } from "@issue-client/core/list-criteria/list-view";
-import { useNavigation } from "expo-router";
+import { originOf } from "@issue-client/core/list-criteria/views";
+import { router, useNavigation } from "expo-router";
 import type { DrawerNavigationProp } from "expo-router/drawer";
 import Menu from "lucide-react-native/icons/menu";
+import Plus from "lucide-react-native/icons/plus";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { Keyboard } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,6 +16,7 @@ import { useNow } from "@/hooks/use-now";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { useSavedFilters, useViewPart } from "@/hooks/use-views";
 import { useList } from "@/state/list";
+import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
 
 import { syncLine } from "./sync-line";
@@ -26,7 +29,13 @@ export function ListHeader() {
       title={isHome ? name : "Search"}
       subtitle={<SyncSubtitle />}
       left={isHome ? <MenuButton /> : undefined}
-      right={<SyncButton />}
+      slots={2}
+      right={
+        <>
+          <SyncButton />
+          <ComposeButton />
+        </>
+      }
     />
   );
 }
@@ -42,12 +51,12 @@ function MenuButton() {
 
 function useViewName(): string {
   const scope = useViewPart((view) => view.scope);
-  const savedId = useViewPart((view) => view.savedId);
-  const saved = useSavedFilters().find(({ id }) => id === savedId);
+  const saved = useSavedFilters();
+  const savedName = useViewPart((view) => originOf(view, saved)?.name);
   const scopeName = useCacheValue((cache) =>
     typeof scope === "number" ? cache.repository(scope)?.fullName : BUILT_IN_VIEWS[scope].name,
   );
-  return saved?.name ?? scopeName ?? "Repository";
+  return savedName ?? scopeName ?? "Repository";
 }
 
 function SyncSubtitle() {
@@ -85,6 +94,15 @@ function SyncButton() {
       onPress={() => void sync.run()}
     />
   );
+}
+
+function ComposeButton() {
+  const feed = useFeed();
+  const compose = () => {
+    const { repoId } = feed.page();
+    router.push({ pathname: "/compose", params: repoId === null ? {} : { repoId } });
+  };
+  return <IconButton label="New issue" glyph={Plus} onPress={compose} />;
 }
 
 const styles = StyleSheet.create({ subtitle: { maxWidth: "100%" } });

@@ -1,37 +1,48 @@
+import { chosenValues } from "@issue-client/core/list-criteria/facets";
+import { isAutomaticSort } from "@issue-client/core/list-criteria/list-view";
 import { countLine } from "@issue-client/core/list-results/page";
-import { sortLabel } from "@issue-client/core/query-syntax/sorts";
-import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { sortFieldOf, sortLabel } from "@issue-client/core/query-syntax/sorts";
+import ArrowDown from "lucide-react-native/icons/arrow-down-wide-narrow";
+import ArrowUp from "lucide-react-native/icons/arrow-up-narrow-wide";
 import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { SortSheet } from "@/components/filter-builder/sort-sheet";
 import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useViews } from "@/hooks/use-views";
+import { useViewPart, useViews } from "@/hooks/use-views";
+import { formatCount } from "@/lib/format";
+import { tick } from "@/lib/haptics";
 import { usePage } from "@/state/list-feed";
 
-import { ListMenu } from "./list-menu";
+import { useMissingContent } from "./use-missing-content";
 
-/** The line above the rows: how many there are, and in what order. */
+/** The line above the rows: how many there are, in which state, and in what order. */
 export function ListSummary() {
-  const [menuOpen, setMenuOpen] = useState(false);
   const notice = usePage((page) => page.notice);
+  const incomplete = useMissingContent() !== null;
+  const line = usePage(countLine);
   return (
-    <View style={styles.summary}>
+    <>
       <View style={styles.line}>
-        <ResultCount />
+        {line !== null && (
+          <Text
+            testID="result-count"
+            variant="mono"
+            tone={incomplete ? "amber" : "soft"}
+            style={styles.count}
+          >
+            {incomplete ? `${line} so far` : line}
+          </Text>
+        )}
+        <StateCount state="open" />
+        <Text aria-hidden variant="mono" tone="secondary">
+          ·
+        </Text>
+        <StateCount state="closed" />
         <SortButton />
-        <IconButton
-          label="List actions"
-          kind="bare"
-          tone="soft"
-          glyph={Ellipsis}
-          onPress={() => setMenuOpen(true)}
-        />
       </View>
       {notice !== null && (
         <Text
@@ -44,24 +55,27 @@ export function ListSummary() {
           {notice}
         </Text>
       )}
-      <ListMenu visible={menuOpen} onClose={() => setMenuOpen(false)} />
-    </View>
+    </>
   );
 }
 
-function ResultCount() {
-  const line = usePage(countLine);
-  if (line === null) return <View style={styles.count} />;
+function StateCount({ state }: { state: "open" | "closed" }) {
+  const views = useViews();
+  const count = usePage((page) => page.states?.[state]);
+  const chosen = useViewPart((view) => chosenValues(view, "state").includes(state));
+  function toggle() {
+    tick();
+    if (chosen) views.unchoose("state");
+    else views.choose({ facet: "state", value: state });
+  }
   return (
-    <Text
-      testID="result-count"
-      variant="mono"
-      tone="secondary"
-      numberOfLines={1}
-      style={styles.count}
-    >
-      {line}
-    </Text>
+    <Touchable testID={`${state}-count`} role="checkbox" aria-checked={chosen} onPress={toggle}>
+      <View style={[styles.state, chosen && styles.chosen]}>
+        <Text variant="mono" tone={chosen ? "inverse" : "text"}>
+          {count === undefined ? state : `${formatCount(count)} ${state}`}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
@@ -70,18 +84,28 @@ function SortButton() {
   const [open, setOpen] = useState(false);
   const field = usePage((page) => page.sort.field);
   const dir = usePage((page) => page.sort.dir);
-  const label = sortLabel({ field, dir });
+  const automatic = useViewPart(isAutomaticSort);
   return (
     <>
-      <Touchable aria-label={`Sort: ${label}`} onPress={() => setOpen(true)} style={styles.sort}>
-        <Icon glyph={ArrowDownUp} size={14} tone="soft" />
-        <Text variant="small" tone="soft" numberOfLines={1} style={styles.sortLabel}>
-          {label}
-        </Text>
+      <Touchable
+        aria-label={`Sort: ${sortLabel({ field, dir })}`}
+        onPress={() => setOpen(true)}
+        style={styles.sort}
+      >
+        {/* Where room is short, the name wraps out of sight and leaves the arrow. */}
+        <View style={styles.sortLine}>
+          <View style={styles.sortIcon}>
+            <Icon glyph={dir === "desc" ? ArrowDown : ArrowUp} size={16} tone="soft" />
+          </View>
+          <Text variant="small" tone="soft" maxFontSizeMultiplier={1.2}>
+            {sortFieldOf(field).name}
+          </Text>
+        </View>
       </Touchable>
       <SortSheet
         visible={open}
         sort={{ field, dir }}
+        automatic={automatic}
         onChange={views.setSort}
         onClose={() => setOpen(false)}
       />
@@ -89,17 +113,32 @@ function SortButton() {
   );
 }
 
+const SORT_LINE = 22;
+
 const styles = StyleSheet.create((theme) => ({
-  summary: { borderBottomWidth: 1, borderColor: theme.colors.hairline },
   line: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: theme.space.xs,
-    paddingLeft: theme.space.gutter,
-    paddingRight: theme.space.gutter - 3,
+    paddingHorizontal: theme.space.gutter,
   },
-  count: { flexGrow: 1, flexShrink: 0 },
-  sort: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: 6 },
-  sortLabel: { flexShrink: 1 },
+  count: { marginRight: 6 },
+  state: {
+    alignItems: "center",
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: theme.radius.round,
+  },
+  chosen: { marginHorizontal: 3, backgroundColor: theme.colors.text },
+  sort: { flexGrow: 1, width: theme.size.target },
+  sortLine: {
+    flexDirection: "row-reverse",
+    flexWrap: "wrap",
+    alignItems: "center",
+    height: SORT_LINE,
+    columnGap: theme.space.xs,
+    overflow: "hidden",
+  },
+  sortIcon: { height: SORT_LINE, justifyContent: "center" },
   notice: { paddingHorizontal: theme.space.gutter, paddingBottom: theme.space.sm },
 }));

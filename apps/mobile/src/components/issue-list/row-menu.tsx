@@ -1,5 +1,7 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { narrowQuery, qualifierText } from "@issue-client/core/query-syntax/edit";
+import type { Facet } from "@issue-client/core/list-criteria/facets";
+import { withEmoji } from "@issue-client/core/markdown/emoji";
+import { plainTitle } from "@issue-client/core/markdown/title";
 import BookMarked from "lucide-react-native/icons/book-marked";
 import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";
@@ -10,6 +12,7 @@ import { Divider } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { useViews } from "@/hooks/use-views";
+import { usePage } from "@/state/list-feed";
 
 import { toggleReadLabel, useRowActions } from "./use-row-actions";
 
@@ -23,15 +26,16 @@ interface RowMenuProps {
 export function RowMenu({ row, visible, onClose }: RowMenuProps) {
   const views = useViews();
   const { toggleRead } = useRowActions();
-  const narrow = (key: "author" | "repo" | "label", name: string) => () => {
+  const hasManyRepositories = usePage((page) => page.repoId === null);
+  const narrow = (facet: Facet, value: string) => () => {
     onClose();
-    views.setText(narrowQuery(views.current().text, qualifierText(key, name)));
+    views.choose({ facet, value });
   };
   return (
     <Sheet
       visible={visible}
       onClose={onClose}
-      title={row.title}
+      title={plainTitle(row.title)}
       subtitle={`${row.repoName}#${row.number}`}
     >
       <Row
@@ -48,13 +52,20 @@ export function RowMenu({ row, visible, onClose }: RowMenuProps) {
         title={`Only by ${row.authorLogin}`}
         onPress={narrow("author", row.authorLogin)}
       />
-      <Row
-        glyph={BookMarked}
-        title={`Only in ${row.repoName}`}
-        onPress={narrow("repo", row.repoName)}
-      />
+      {hasManyRepositories && (
+        <Row
+          glyph={BookMarked}
+          title={`Only in ${row.repoName}`}
+          onPress={narrow("repo", row.repoName)}
+        />
+      )}
       {row.labels.map(({ name }) => (
-        <Row key={name} glyph={Tag} title={`Only with ${name}`} onPress={narrow("label", name)} />
+        <Row
+          key={name}
+          glyph={Tag}
+          title={`Only with ${withEmoji(name)}`}
+          onPress={narrow("label", name)}
+        />
       ))}
     </Sheet>
   );

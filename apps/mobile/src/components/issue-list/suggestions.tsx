@@ -1,7 +1,9 @@
+import { withEmoji } from "@issue-client/core/markdown/emoji";
 import { queryContext } from "@issue-client/core/query-syntax/context";
 import { suggest } from "@issue-client/core/query-syntax/suggest";
 import { useSelector } from "@legendapp/state/react";
 import History from "lucide-react-native/icons/history";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -18,6 +20,7 @@ interface SuggestionsProps {
   text: string;
   caret: number;
   onTake: (query: string, caret: number) => void;
+  onExamples: () => void;
 }
 
 /** More than anyone scrolls through; typing narrows them. */
@@ -25,8 +28,8 @@ const MAX_COMPLETIONS = 12;
 /** Enough to show that qualifiers exist, and leave the chips within reach. */
 const STARTING_QUALIFIERS = 4;
 
-/** Recent searches in an empty field, and otherwise what completes the word at the caret. */
-export function Suggestions({ text, caret, onTake }: SuggestionsProps) {
+/** Examples and recent searches in an empty field, and otherwise what completes the word at the caret. */
+export function Suggestions({ text, caret, onTake, onExamples }: SuggestionsProps) {
   const session = useSession();
   const loaded = usePage((page) => page.refs !== null && page.launchRows === null);
   const empty = text === "";
@@ -35,12 +38,13 @@ export function Suggestions({ text, caret, onTake }: SuggestionsProps) {
 
   return (
     <>
+      {empty && <Offer label="Examples" glyph={Lightbulb} onPress={onExamples} />}
       {empty && <RecentSearches onTake={onTake} />}
       {completions.slice(0, empty ? STARTING_QUALIFIERS : MAX_COMPLETIONS).map((it, position) => (
         // By position, since each key press replaces them all.
         <Offer
           key={position}
-          label={it.label}
+          label={withEmoji(it.label)}
           hint={it.kind === "value" ? it.hint : undefined}
           aria-label={it.hint ? `${it.label}, ${it.hint}` : it.label}
           onPress={() => onTake(it.query, it.caret)}
@@ -55,7 +59,7 @@ const FORGET = [{ name: "forget", label: "Remove from recent searches" }];
 
 function RecentSearches({ onTake }: Pick<SuggestionsProps, "onTake">) {
   const { recent } = useViews();
-  const queries = useSelector(recent.all$);
+  const queries = useSelector(() => recent.all());
   const forget = (query: string) => {
     recent.remove(query);
     showToast("Removed from recent searches");

@@ -25,7 +25,7 @@ export function useRowActions(): RowActions {
       const { terms } = feed.page();
       const inText = termsBeyondTitle(row.title, terms).length > 0;
       Keyboard.dismiss();
-      feed.keep(row);
+      feed.visit({ repoId: row.repoId, number: row.number });
       views.recent.add(views.current().text);
       openIssue(row, { terms: inText ? terms.text : [] });
     },

@@ -1,4 +1,5 @@
 import type { Repository } from "@issue-client/core/contract/repository";
+import { groupBy } from "@issue-client/core/group-by";
 import { LegendList } from "@legendapp/list/react-native";
 import FolderGit from "lucide-react-native/icons/folder-git-2";
 import { useState } from "react";
@@ -11,25 +12,36 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { HomeBarGap, Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
+import { Text } from "@/components/ui/text";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useGradually } from "@/hooks/use-gradually";
-import { plural } from "@/lib/format";
+import { formatCount, plural } from "@/lib/format";
 import { nameSearch } from "@/lib/name-search";
 import { openExternal } from "@/lib/navigation";
 import { useSession } from "@/state/session";
 
+import { OwnerRow } from "./owner-row";
 import { RepositoryRow } from "./repository-row";
+import { useInclusion } from "./use-inclusion";
 
-const nameOf = ({ fullName }: Repository) => fullName.toLowerCase();
+type Line = Repository | { owner: string; repoIds: number[] };
+
+const idsOf = (repositories: Repository[]) => repositories.map(({ id }) => id);
+
+/** Each owner heads its repositories, unless there is only one owner. */
+function byOwner(repositories: Repository[]): Line[] {
+  const owners = groupBy(repositories, ({ fullName }) => fullName.slice(0, fullName.indexOf("/")));
+  if (owners.size < 2) return repositories;
+  return [...owners].flatMap(([owner, owned]) => [{ owner, repoIds: idsOf(owned) }, ...owned]);
+}
 
 export function RepositoriesScreen() {
   const { account } = useSession();
   const repositories = useCacheValue((cache) => cache.repositories());
   const [query, setQuery] = useState("");
-  const sorted = [...repositories].sort((one, other) => (nameOf(one) < nameOf(other) ? -1 : 1));
   const isFound = nameSearch(query);
-  const found = sorted.filter(({ fullName }) => isFound(fullName));
-  const shown = useGradually(found, 3);
+  const found = repositories.filter(({ fullName }) => isFound(fullName));
+  const shown = useGradually(byOwner(found), 3);
 
   return (
     <Screen>
@@ -41,6 +53,7 @@ export function RepositoriesScreen() {
         <SingleSignOnNotice />
         <SearchField label="Find a repository" value={query} onChangeText={setQuery} />
       </View>
+      {found.length > 1 && <AllOrNone repoIds={idsOf(found)} />}
       {shown.length === 0 ? (
         <EmptyState
           glyph={FolderGit}
@@ -50,8 +63,11 @@ export function RepositoriesScreen() {
       ) : (
         <LegendList
           data={shown}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item }) => <RepositoryRow repository={item} />}
+          keyExtractor={(line) => ("owner" in line ? `${line.owner}/` : String(line.id))}
+          getItemType={(line) => ("owner" in line ? "owner" : "repository")}
+          renderItem={({ item }) =>
+            "owner" in item ? <OwnerRow {...item} /> : <RepositoryRow repository={item} />
+          }
           estimatedItemSize={80}
           recycleItems
           keyboardShouldPersistTaps="handled"
@@ -72,13 +88,44 @@ export function RepositoriesScreen() {
   );
 }
 
+/** Acts on the repositories that the search field leaves. */
+function AllOrNone({ repoIds }: { repoIds: number[] }) {
+  const { includedCount, setIncluded } = useInclusion(repoIds);
+  return (
+    <View style={styles.all}>
+      <Text role="status" variant="mono" tone="secondary" style={styles.count}>
+        {`${formatCount(includedCount)} of ${formatCount(repoIds.length)} sync`}
+      </Text>
+      <Button
+        kind="quiet"
+        label="Include all"
+        disabled={includedCount === repoIds.length}
+        onPress={() => setIncluded(true)}
+      />
+      <Button
+        kind="quiet"
+        label="Exclude all"
+        disabled={includedCount === 0}
+        onPress={() => setIncluded(false)}
+      />
+    </View>
+  );
+}
+
 const FILL = { flex: 1 };
 
 const styles = StyleSheet.create((theme) => ({
   search: {
     gap: theme.space.sm,
     paddingHorizontal: theme.space.gutter,
-    paddingBottom: theme.space.sm,
   },
+  all: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingLeft: theme.space.gutter,
+    paddingRight: theme.space.sm,
+  },
+  count: { flexGrow: 1 },
   foot: { borderTopWidth: 1, borderColor: theme.colors.hairline },
 }));

@@ -1,29 +1,28 @@
 import type { Repository } from "@issue-client/core/contract/repository";
-import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { View } from "react-native";
-import BouncyCheckbox from "react-native-bouncy-checkbox";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { colors, theme } from "@/constants/theme";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useNow } from "@/hooks/use-now";
 import { useSyncState } from "@/hooks/use-sync-state";
 import { formatCount, timeAgo } from "@/lib/format";
 import { useSession } from "@/state/session";
-import { orToast } from "@/state/toast";
+
+import { SyncCheckbox } from "./sync-checkbox";
+import { useInclusion } from "./use-inclusion";
 
 export function RepositoryRow({ repository }: { repository: Repository }) {
   const { id, fullName } = repository;
-  const { settings, sync } = useSession();
+  const { sync } = useSession();
   const now = useNow();
-  const included = useSelector(() => !settings.value$.get().excludedRepoIds.includes(id));
+  const { includedCount, setIncluded } = useInclusion([id]);
+  const included = includedCount > 0;
   const open = useCacheValue((cache) => cache.issueCounts(id).open);
   const total = useCacheValue((cache) => cache.issueCounts(id).total);
   const syncedAt = useSyncState(() => sync.lastSyncedAt(id));
@@ -32,25 +31,12 @@ export function RepositoryRow({ repository }: { repository: Repository }) {
   );
   const synced = syncedAt === null ? "Not synced yet" : `Synced ${timeAgo(syncedAt, now)}`;
 
-  function toggle() {
-    const others = settings.get().excludedRepoIds.filter((other) => other !== id);
-    settings.set({ ...settings.get(), excludedRepoIds: included ? [...others, id] : others });
-  }
-
   return (
     <View testID="repository-row" style={styles.row}>
-      <BouncyCheckbox
-        role="checkbox"
-        aria-label={`Sync ${fullName}`}
-        aria-checked={included}
-        isChecked={included}
-        useBuiltInState={false}
-        disableText
-        size={22}
-        fillColor={included ? colors.mint : colors.secondary}
-        iconComponent={included && <Icon glyph={Check} size={14} tone="inverse" />}
-        style={CHECKBOX}
-        onPress={() => orToast(toggle)}
+      <SyncCheckbox
+        label={`Sync ${fullName}`}
+        checked={included}
+        onPress={() => setIncluded(!included)}
       />
       <Touchable
         feedback="highlight"
@@ -83,8 +69,6 @@ export function RepositoryRow({ repository }: { repository: Repository }) {
     </View>
   );
 }
-
-const CHECKBOX = { width: theme.size.target, justifyContent: "center" } as const;
 
 const styles = StyleSheet.create(({ colors, space }) => ({
   row: {

@@ -1,6 +1,7 @@
 import { sortLabel } from "@issue-client/core/query-syntax/sorts";
 import { describeCriteria } from "@issue-client/core/list-criteria/describe";
 import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -23,12 +24,20 @@ interface SavedFilterRowProps {
 export function SavedFilterRow({ filter, active, onSelect, children }: SavedFilterRowProps) {
   const { cache } = useSession();
   const matches = useMatchCount(filter);
-  const summary = `${describeCriteria(filter, cache) || "Everything"} · ${sortLabel(filter.sort)}`;
+  // The order comes with the count, since the filter's text may override the one that was saved.
+  const summary = [
+    describeCriteria(filter, cache) || "Everything",
+    matches && sortLabel(matches.sort),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  const remark = matches?.error ?? matches?.notice;
   return (
     <View testID="saved-filter" style={[styles.line, active && styles.active]}>
       <Row
         title={filter.name}
-        subtitle={matches?.error ?? summary}
+        subtitle={remark ? `${summary}\n${remark}` : summary}
+        {...(remark && { glyph: TriangleAlert })}
         selected={active}
         style={styles.main}
         trailing={

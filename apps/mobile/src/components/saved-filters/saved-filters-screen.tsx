@@ -1,4 +1,5 @@
 import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
+import { originOf } from "@issue-client/core/list-criteria/views";
 import { router } from "expo-router";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
@@ -26,7 +27,7 @@ const showList = () => router.dismissTo("/");
 export function SavedFiltersScreen() {
   const views = useViews();
   const filters = useSavedFilters();
-  const { savedId } = useListView();
+  const origin = originOf(useListView(), filters);
   const [reordering, setReordering] = useState(false);
   // A new key opens the menu afresh, also for the same filter.
   const [menu, setMenu] = useState<{ filter: SavedFilter; key: number } | null>(null);
@@ -71,7 +72,7 @@ export function SavedFiltersScreen() {
                 {filter.position > 0 && <Divider />}
                 <SavedFilterRow
                   filter={filter}
-                  active={filter.id === savedId}
+                  active={filter.id === origin?.filter.id && !origin.edited}
                   onSelect={() => select(filter)}
                 >
                   {reordering ? (

@@ -1,0 +1,24 @@
+import type { IssueRef } from "../contract/issue";
+import type { Thread } from "../records/record";
+import { perSession } from "../session/per-session";
+
+/**
+ * Reads the threads behind rows one per turn, in the order asked, so that a screenful never holds
+ * up a key or a scroll. Asking returns what withdraws the request.
+ */
+export const threadReaderOf = perSession(({ cache, clock }) => {
+  let queue = Promise.resolve();
+  return (ref: IssueRef, deliver: (thread: Thread | undefined) => void): (() => void) => {
+    let wanted = true;
+    queue = queue.then(async () => {
+      if (!wanted) return;
+      await clock.yield();
+      // A row is whole without its text, and opening it reports text that cannot be read.
+      const thread = wanted ? await cache.thread(ref).catch(() => undefined) : undefined;
+      if (wanted) deliver(thread);
+    });
+    return () => {
+      wanted = false;
+    };
+  };
+});
