@@ -1,120 +1,100 @@
 import { issueKey, type IssueRef } from "../contract/issue";
-import { buildSegment, entriesOf, type Entry } from "../search-index/build-segment";
-import type { Pace, Work } from "../scheduling/pacer";
-import type { Segment } from "../search-index/segment";
 import { groupBy } from "../group-by";
-import { emptyRecord, textParts, type IssueRecord } from "../records/record";
-import { dropDamaged, inBatches, reindex, type Stores } from "./recovery";
-import { shardOf, type RecordWrite } from "./shards";
-import { parseStored } from "../storage/stored-json";
+import { revise, type Head } from "../records/head";
+import type { IssueRecord } from "../records/record";
+import type { Pace, Work } from "../scheduling/pacer";
+import { buildRows } from "../search-index/build-rows";
+import type { TextChange } from "../search-index/search-index";
+import { readCurrent, type Current } from "./read-records";
+import { reindex, sweepShardsOf } from "./recovery";
+import { textAddressAt } from "./rows";
+import { removalOf, writeOf, type ItemWrite } from "./shards";
+import { inBatches, type Stores } from "./stores";
 
 export interface Change {
   ref: IssueRef;
-  /** Returns the record that it was given to leave the issue alone. */
+  /** Whether it may alter text, posts or history that are stored. If not, none of them is read. */
+  mayAlter(head: Head): boolean;
+  /** Returns the record that it was given to leave the item alone. */
   apply(record: IssueRecord): IssueRecord;
 }
 
-interface Current {
-  record: IssueRecord;
-  /** Undefined when the issue is not cached. */
-  json?: string;
+interface Prepared {
+  head: Head;
+  write: ItemWrite;
+  text: TextChange;
 }
 
-/** Applies changes, those of one issue in their order. Those that change nothing cost no write. */
+/** Applies changes, those of one item in their order. Those that change nothing cost no write. */
 export async function update(stores: Stores, changes: Change[], pace: Pace): Promise<void> {
   const listed = changes.filter(({ ref }) => stores.repositories.get(ref.repoId));
-  const joined = Array.from(groupBy(listed, ({ ref }) => issueKey(ref)).values(), (group) => ({
-    ref: group[0]!.ref,
-    apply: (record: IssueRecord) => group.reduce((next, { apply }) => apply(next), record),
-  }));
-  for (const batch of inBatches(joined)) {
-    const refs = batch.map(({ ref }) => ref);
-    const current = await readCurrent(stores, refs, pace);
-    const { writes, entries } = await pace.run(prepare(batch, current));
-    if (writes.length === 0) continue;
-    await commit(stores, writes, await pace.run(buildSegment(entries, stores.viewerLogin)), pace);
+  const byItem = Array.from(groupBy(listed, ({ ref }) => issueKey(ref)).values());
+  for (const batch of inBatches(byItem)) {
+    const current = await readCurrent(
+      stores,
+      batch.map((ofItem) => ofItem[0]!.ref),
+      (head, at) => batch[at]!.some(({ mayAlter }) => mayAlter(head)),
+      pace,
+    );
+    const prepared = await pace.run(prepare(batch, current));
+    if (prepared.length === 0) continue;
+
+    const heads = prepared.map(({ head }) => head);
+    const rows = await pace.run(buildRows(heads, stores.viewerLogin));
+    const texts = prepared.map(({ text }) => text);
+    await store(
+      stores,
+      prepared.map(({ write }) => write),
+      texts,
+      pace,
+    );
+    stores.index.put(texts, rows);
   }
 }
 
 export async function remove(stores: Stores, refs: IssueRef[], pace: Pace): Promise<void> {
   for (const batch of inBatches(refs)) {
-    const writes = batch.filter((ref) => stores.segments.find(ref)).map((ref) => ({ ref }));
-    if (writes.length > 0) await commit(stores, writes, undefined, pace);
+    const cached = batch.flatMap((ref) => stores.index.rows.find(ref) ?? []).map(textAddressAt);
+    if (cached.length === 0) continue;
+    const texts = cached.map((ref) => ({ ref, rewritten: true, texts: [] }));
+    await store(stores, cached.map(removalOf), texts, pace);
+    stores.index.remove(cached);
   }
 }
 
-/** An issue whose record turns out to be lost or damaged is dropped, and read as not cached. */
-export async function readCurrent(stores: Stores, refs: IssueRef[], pace: Pace) {
-  const current: Current[] = refs.map((ref) => ({ record: emptyRecord(ref) }));
-  const cached = Array.from(refs.keys()).filter((at) => stores.segments.find(refs[at]!));
-  const stored = await stores.shards.readRecords(
-    cached.map((at) => refs[at]!),
-    pace,
-  );
-  const damaged: IssueRef[] = [];
-  await pace.run(
-    (function* () {
-      for (const [index, at] of cached.entries()) {
-        const record = parseStored<IssueRecord>(stored[index]);
-        if (record) current[at] = { record, json: stored[index] as string };
-        else damaged.push(refs[at]!);
-        yield;
-      }
-    })(),
-  );
-  if (damaged.length > 0) await dropDamaged(stores, damaged, pace);
-  return current;
-}
-
-function* prepare(
-  changes: Change[],
-  current: Current[],
-): Work<{ writes: RecordWrite[]; entries: Entry[] }> {
-  const writes: RecordWrite[] = [];
-  const entries: Entry[] = [];
-  for (const [at, { ref, apply }] of changes.entries()) {
+function* prepare(changesByItem: Change[][], current: Current[]): Work<Prepared[]> {
+  const prepared: Prepared[] = [];
+  for (let at = 0; at < changesByItem.length; at++) {
     yield;
     const before = current[at]!;
-    const record = apply(before.record);
+    const record = changesByItem[at]!.reduce((next, { apply }) => apply(next), before.record);
     if (record === before.record) continue;
-    const textChanged = before.json === undefined || !haveSameText(before.record, record);
-    const version = record.textVersion + (textChanged ? 1 : 0);
-    const next = { ...record, textVersion: version };
-    const json = JSON.stringify(next);
-    if (json === before.json) continue;
 
-    const [entry] = (yield* entriesOf([next])) as [Entry];
-    entries.push(entry);
-    writes.push({ ref, json, text: textChanged ? { folded: entry.folded, version } : undefined });
+    const revision = yield* revise(before.head, before.record, record);
+    const { head, part, history, rewritten } = revision;
+    const json = JSON.stringify(head);
+    if (before.json === undefined ? !part : json === before.json && !history) continue;
+    prepared.push({
+      head,
+      write: writeOf(before.head, revision, json),
+      text: { ref: head, rewritten, texts: part ? [part.searchedText] : [] },
+    });
   }
-  return { writes, entries };
+  return prepared;
 }
 
-function haveSameText(a: IssueRecord, b: IssueRecord): boolean {
-  const parts = textParts(b);
-  return (
-    a.comments.length === b.comments.length && textParts(a).every((text, at) => text === parts[at])
-  );
-}
-
-/** Journal, records, then index: wherever this stops, the journal tells what to index again. */
-async function commit(
-  stores: Stores,
-  writes: RecordWrite[],
-  segment: Segment | undefined,
-  pace: Pace,
-) {
-  const refs = writes.map(({ ref }) => ref);
-  await stores.index.announce(refs);
+/** The journal comes first: wherever this stops, it tells the next launch what to index again. */
+async function store(stores: Stores, writes: ItemWrite[], texts: TextChange[], pace: Pace) {
+  const touched = texts.map(({ ref, rewritten, texts: added }) => ({
+    ref,
+    withText: rewritten || added.length > 0,
+  }));
+  await stores.indexStore.announce(touched);
   try {
-    for (const [shard, group] of groupBy(writes, ({ ref }) => shardOf(ref))) {
-      await pace.breathe();
-      await stores.shards.write(shard, group);
-    }
+    await stores.shards.write(writes, pace);
   } catch (error) {
-    await reindex(stores, refs, pace);
+    await reindex(stores, touched, pace);
+    await sweepShardsOf(stores, touched, pace);
     throw error;
   }
-  stores.segments.replace(refs, segment);
-  await stores.index.save(pace);
 }

@@ -1,4 +1,5 @@
-import type { IssueCache, IssueRow } from "./cache";
+import type { IssueCache } from "./cache";
+import type { IssueRow } from "./rows";
 import { parseStored } from "../storage/stored-json";
 
 export interface FirstScreen {
@@ -28,7 +29,15 @@ export function saveFirstScreen(cache: Source, viewKey: string, screen: FirstScr
 /** Readable before `ready`, at a cost that does not grow with the cache. */
 export function readFirstScreen(cache: Source, viewKey: string): FirstScreen | undefined {
   const stored = parseStored<FirstScreen & { viewKey: string }>(cache.extras.get(KEY));
-  return stored?.viewKey === viewKey ? { rows: stored.rows, count: stored.count } : undefined;
+  return stored?.viewKey === viewKey
+    ? { rows: stored.rows.map(upgradeRow), count: stored.count }
+    : undefined;
+}
+
+/** The first release's rows lack some fields. They lead to threads while its cache is converted. */
+function upgradeRow(row: IssueRow): IssueRow {
+  if (row.createdAt !== undefined) return row;
+  return { ...row, createdAt: row.updatedAt, reactions: {}, review: null, checkStatus: null };
 }
 
 export function forgetFirstScreen(cache: Source): void {

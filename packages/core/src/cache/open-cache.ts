@@ -1,27 +1,27 @@
 import { observable } from "@legendapp/state";
 
+import type { IssueRef } from "../contract/issue";
 import type { Clock } from "../scheduling/clock";
-import { type IssueRef } from "../contract/issue";
-import { foldText } from "../text/fold";
-import { createPacer, type Pace } from "../scheduling/pacer";
-import { count, search, type Searchable, type TextRequest } from "../search-index/search";
-import { SegmentSet } from "../search-index/segment-set";
+import { createPacer } from "../scheduling/pacer";
+import { countBits } from "../search-index/bits";
+import { matchingItems, search, type Searchable } from "../search-index/search";
+import { SearchIndex } from "../search-index/search-index";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
 import type { IssueCache } from "./cache";
-import { readCurrent, remove } from "./commit";
 import { forgetFirstScreen } from "./first-screen";
-import { groupBy } from "../group-by";
 import { openIndexStore } from "./index-store";
+import { openInstances } from "./instances";
 import { openReadMarks } from "./read-marks";
-import { textParts, withComments, withFacts, withIssue, type IssueRecord } from "../records/record";
-import type { Stores } from "./recovery";
+import { openReader, placeOf, readTexts } from "./reader";
 import { openRepositoryList } from "./repository-list";
-import { digestAt, digestsOf, holdsIssue, rowAt } from "./rows";
+import { activityAt, digestAt } from "./rows";
 import { openShards } from "./shards";
-import { parseStored } from "../storage/stored-json";
+import type { Stores } from "./stores";
 import { openTallies } from "./tallies";
+import { openUpkeep } from "./upkeep";
 import { bulkWhileOpen, whileOpen } from "./while-open";
-import { ignoreRefusal, openWriteQueue } from "./write-queue";
+import { openWriteQueue } from "./write-queue";
+import { openWriter } from "./writer";
 
 export interface CacheOptions {
   storage: DeviceStorage;
@@ -36,66 +36,54 @@ export interface CacheOptions {
 /** Returns at once; rows and index load in the background, until `ready`. */
 export function openCache(options: CacheOptions): IssueCache {
   const { storage, prefix, userStore, viewerLogin, clock } = options;
-  // Unlike `queue.isClosed`, this lets the last write through.
+  // The queue closes at once, but storage only after the write that is under way.
   let released = false;
-  const bulk = (name: string) => bulkWhileOpen(storage.bulk(prefix + name), () => released);
+  const instances = openInstances(storage, prefix, () => released);
   const catalog = whileOpen(storage.small(`${prefix}catalog`), () => released);
   const repositories = openRepositoryList(catalog);
-  const shards = openShards(bulk, catalog);
-  const segments = new SegmentSet();
-  const index = openIndexStore(bulk, segments);
-  const rebuilt$ = observable<number | null>(null);
-  const stores: Stores = { repositories, shards, segments, index, viewerLogin, rebuilt$ };
+  const index = new SearchIndex();
+  const stores: Stores = {
+    catalog,
+    repositories,
+    shards: openShards(instances.bulk, catalog),
+    index,
+    indexStore: openIndexStore(instances.bulk, index),
+    viewerLogin,
+    rebuilt$: observable<number | null>(null),
+  };
 
   const revision$ = observable(0);
   let lateCounts = 0;
   const publish = () =>
-    revision$.set(segments.version + repositories.version() + marks.version() + lateCounts);
+    revision$.set(index.rows.version + repositories.version() + marks.version() + lateCounts);
   const pacer = createPacer(clock);
-  const queue = openWriteQueue(stores, catalog, pacer, publish);
+  const queue = openWriteQueue(stores, pacer, publish);
+  const upkeep = openUpkeep(stores, queue, instances, pacer, clock);
   const activityOf = (ref: IssueRef) => {
-    const place = placeOf(ref);
-    return (
-      place && { ...digestAt(place), byOthers: place.member.segment.columns.activity[place.doc]! }
-    );
+    const place = placeOf(stores, ref);
+    return place && { ...digestAt(place), ...activityAt(place) };
   };
   const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, publish);
-  const { readPairs } = index;
-  const source: Searchable = { repositories, marks, segments, pacer, readTexts, readPairs };
   const extras = whileOpen(storage.small(`${prefix}extras`), queue.isClosed);
-
-  function placeOf(ref: IssueRef) {
-    const place = segments.find(ref);
-    return place && holdsIssue(place) && repositories.get(ref.repoId) ? place : undefined;
-  }
-
-  async function readRecord(ref: IssueRef): Promise<IssueRecord | undefined> {
-    if (queue.isClosed() || !segments.find(ref)) return undefined;
-    const record = parseStored<IssueRecord>((await shards.readRecords([ref], pacer.begin()))[0]);
-    if (record) return record;
-    // Damaged, or being removed: only the queue can tell which.
-    const check = queue.enqueue(async (pace) => void (await readCurrent(stores, [ref], pace)));
-    await check.catch(ignoreRefusal);
-    return undefined;
-  }
-
-  async function readTexts(requests: TextRequest[], pace: Pace) {
-    const texts = await shards.readTexts(requests, pace);
-    for (let at = 0; at < requests.length; at++) {
-      if (texts[at] !== undefined) continue;
-      const record = await readRecord(requests[at]!);
-      texts[at] = record && `${textParts(record).map(foldText).join("\n")}\n`;
-    }
-    return texts;
-  }
+  const source: Searchable = {
+    index,
+    repositories,
+    marks,
+    pacer,
+    readTexts: (slots, pace) => readTexts(stores, queue, slots, pace),
+    readPairs: stores.indexStore.readPairs,
+  };
+  index.matches.onKeep = upkeep.restSoon;
 
   return {
     revision$,
     ready: queue.ready,
-    rebuilt$,
+    rebuilt$: stores.rebuilt$,
+    settle: upkeep.settle,
+    close: () => upkeep.close().finally(() => (released = true)),
     readMarks: marks.readMarks,
     extras,
-    documents: bulkWhileOpen(bulk("documents"), queue.isClosed),
+    documents: bulkWhileOpen(instances.bulk("documents"), queue.isClosed),
 
     repositories: repositories.all,
     repository: repositories.get,
@@ -112,13 +100,12 @@ export function openCache(options: CacheOptions): IssueCache {
         forgetFirstScreen({ extras });
         repositories.remove(repoId);
         publish();
-        return queue.removeIssuesOf(repoId, pace);
+        return upkeep.removeIssuesOf(repoId, pace);
       }),
     setExcluded(repoIds) {
       repositories.exclude(repoIds);
       publish();
     },
-    issueCounts: (repoId) => segments.counts(repoId),
 
     checkpoint: repositories.checkpoint,
     async putCheckpoint(repoId, checkpoint) {
@@ -128,61 +115,17 @@ export function openCache(options: CacheOptions): IssueCache {
       if (!queue.isClosed()) write();
     },
 
-    putIssues: (issues) =>
-      queue.change(
-        issues.map((issue) => ({ ref: issue, apply: (record) => withIssue(record, issue) })),
-      ),
-    removeIssues: (refs) => queue.enqueue((pace) => remove(stores, refs, pace)),
-    putComments: (repoId, comments) =>
-      queue.change(
-        Array.from(
-          groupBy(comments, (comment) => comment.issueNumber),
-          ([number, added]) => ({
-            ref: { repoId, number },
-            apply: (record) => withComments(record, added),
-          }),
-        ),
-      ),
-    replaceComments: (ref, replace) =>
-      queue.change([
-        {
-          ref,
-          apply: (record) => withComments({ ...record, comments: [] }, replace(record.comments)),
-        },
-      ]),
-    putFacts: (entries, time) =>
-      queue.change(
-        entries.map((entry) => ({
-          ref: entry.ref,
-          apply: (record) => withFacts(record, entry, time),
-        })),
-      ),
-
-    row(ref) {
-      const place = placeOf(ref);
-      return place && rowAt(place, source);
-    },
-    digest(ref) {
-      const place = placeOf(ref);
-      return place && digestAt(place);
-    },
-    async digests(repoId) {
-      await queue.ready;
-      return pacer.begin().run(digestsOf(segments, repoId));
-    },
-    async thread(ref) {
-      await queue.ready;
-      const record = placeOf(ref) && (await readRecord(ref));
-      return record?.issue ? { issue: record.issue, comments: record.comments } : undefined;
-    },
+    ...openWriter(stores, queue, upkeep),
+    ...openReader(stores, queue, pacer, source),
 
     search: (filter, sort, signal) => queue.ready.then(() => search(source, filter, sort, signal)),
-    count: (filter, signal) => queue.ready.then(() => count(source, filter, signal)),
-    ...openTallies(stores, source, () => {
+    async count(filter, signal) {
+      await queue.ready;
+      return countBits(await matchingItems(source, filter, pacer.begin(signal)));
+    },
+    ...openTallies(source, () => {
       lateCounts++;
       publish();
     }),
-
-    close: () => queue.close().finally(() => (released = true)),
   };
 }

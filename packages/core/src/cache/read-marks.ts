@@ -1,10 +1,29 @@
-import type { IssueRef } from "../contract/issue";
+import type { IssueRef, PostKind } from "../contract/issue";
+import type { Activity } from "../search-index/fields";
 import type { SmallStore } from "../storage/storage";
-import type { IssueDigest, ReadMarks } from "./cache";
+import type { IssueDigest } from "./rows";
 import { groupBy } from "../group-by";
 import { parseStored } from "../storage/stored-json";
 
-const BASELINE = "readBaseline.";
+/** Times are GitHub's, in epoch milliseconds. All but `readUpTo` and the baselines need `ready`. */
+export interface ReadMarks {
+  /** Activity by others after this time is unread. Reviews and line comments may have a later one. */
+  readUpTo(ref: IssueRef, kind?: PostKind): number;
+  /** Counts a repository's activity up to `time` as read. Only its first call has effect. */
+  setBaseline(repoId: number, time: number): void;
+  /**
+   * The same for reviews and line comments, none of which is unread before this call. They reach an
+   * older cache long after its marks were set, and would else make its read threads unread.
+   */
+  setReviewBaseline(repoId: number, time: number): void;
+  /** Returns what undoes it, as does `markUnread`. */
+  markRead(refs: IssueRef[]): () => void;
+  /** For a thread that was read in part. The mark never moves back. */
+  markReadUpTo(ref: IssueRef, time: number): void;
+  markUnread(refs: IssueRef[]): () => void;
+}
+
+const BASELINE_KEYS = { baseline: "readBaseline.", reviewBaseline: "reviewBaseline." };
 const MARKS = "readMarks.";
 /** Issue numbers to a key, so that marking one issue rewrites little. */
 const PAGE_SIZE = 512;
@@ -18,19 +37,26 @@ type Marks = Map<number, number>;
 interface RepositoryMarks {
   /** Infinite until it is set, since what exists at first sync counts as read. */
   baseline: number;
+  reviewBaseline: number;
   marks: Marks;
 }
 
-/** `byOthers` is the time of the last activity that is known not to be the viewer's. */
-type Activity = IssueDigest & { byOthers: number };
+/** A new mark for an issue; undefined for none. */
+type MarkChange = IssueRef & { mark: number | undefined };
 
 /**
- * A change shows at once, but who made it is known only with the next facts, so reading has to cover
- * it in advance. That must not cover a comment which is still to arrive.
+ * The time up to which reading an item counts as read. A change of state or labels shows at once,
+ * but its author is known only with the next facts, so reading covers it in advance. It does not
+ * while comments are missing, since one of those could then pass for read.
  */
-function timeSeen({ byOthers, factsAt, updatedAt, commentCount, cachedCommentCount }: Activity) {
+function timeSeen(digest: IssueDigest, byOthers: number): number {
+  const { factsAt, updatedAt, commentCount, cachedCommentCount } = digest;
   const showsChange = factsAt === null && cachedCommentCount >= commentCount;
   return showsChange ? Math.max(byOthers, updatedAt) : byOthers;
+}
+
+function latestActivity({ reviewBaseline }: RepositoryMarks, activity: number, reviews: number) {
+  return reviews > reviewBaseline && reviews > activity ? reviews : activity;
 }
 
 /**
@@ -39,7 +65,7 @@ function timeSeen({ byOthers, factsAt, updatedAt, commentCount, cachedCommentCou
  */
 export function openReadMarks(
   store: SmallStore,
-  activityOf: (ref: IssueRef) => Activity | undefined,
+  activityOf: (ref: IssueRef) => (IssueDigest & Activity) | undefined,
   afterChange: () => void,
 ) {
   const repositories = new Map<number, RepositoryMarks>();
@@ -58,14 +84,20 @@ export function openReadMarks(
       const pairs = parseStored<number[]>(store.get(key)) ?? [];
       for (let at = 0; at < pairs.length; at += 2) marks.set(pairs[at]!, pairs[at + 1]!);
     }
-    repository = { baseline: parseStored<number>(store.get(BASELINE + repoId)) ?? Infinity, marks };
+    const stored = (key: string) => parseStored<number>(store.get(key + repoId)) ?? Infinity;
+    repository = {
+      baseline: stored(BASELINE_KEYS.baseline),
+      reviewBaseline: stored(BASELINE_KEYS.reviewBaseline),
+      marks,
+    };
     repositories.set(repoId, repository);
     return repository;
   }
 
-  function isUnread(repoId: number, number: number, activity: number): boolean {
-    const { baseline, marks } = marksOf(repoId);
-    return activity > (marks.get(number) ?? baseline);
+  function isUnread(repoId: number, number: number, activity: number, reviewActivity = 0): boolean {
+    const repository = marksOf(repoId);
+    const latest = latestActivity(repository, activity, reviewActivity);
+    return latest > (repository.marks.get(number) ?? repository.baseline);
   }
 
   /** Stores first, so that a refused write throws and changes nothing of that page. */
@@ -85,24 +117,12 @@ export function openReadMarks(
     version++;
   }
 
-  function mark(refs: IssueRef[], unread: boolean) {
-    const changing = refs.flatMap((ref) => {
-      const activity = activityOf(ref);
-      if (!activity) return [];
-      const time = unread ? activity.byOthers : timeSeen(activity);
-      const { repoId, number } = ref;
-      return isUnread(repoId, number, time) === unread ? [] : { repoId, number, time };
-    });
+  function write(changes: MarkChange[]) {
     try {
-      for (const [repoId, ofRepository] of groupBy(changing, (ref) => ref.repoId)) {
-        const { baseline, marks } = marksOf(repoId);
-        const markFor = ({ number, time }: { number: number; time: number }) => {
-          if (unread) return -1 - (marks.get(number) ?? 0);
-          return time > baseline ? time : undefined;
-        };
+      for (const [repoId, ofRepository] of groupBy(changes, (change) => change.repoId)) {
         const pages = groupBy(ofRepository, ({ number }) => Math.floor(number / PAGE_SIZE));
         for (const [page, onPage] of pages) {
-          writePage(repoId, page, new Map(onPage.map((ref) => [ref.number, markFor(ref)])));
+          writePage(repoId, page, new Map(onPage.map(({ number, mark }) => [number, mark])));
         }
       }
     } finally {
@@ -110,27 +130,50 @@ export function openReadMarks(
     }
   }
 
-  const readMarks: ReadMarks = {
-    readUpTo(ref) {
-      const { baseline, marks } = marksOf(ref.repoId);
-      const mark = marks.get(ref.number) ?? 0;
-      return Math.max(baseline, mark < 0 ? -1 - mark : mark);
-    },
-    setBaseline(repoId, time) {
+  function setUnread(refs: IssueRef[], unread: boolean): () => void {
+    const changes = refs.flatMap(({ repoId, number }) => {
+      const item = activityOf({ repoId, number });
+      if (!item) return [];
       const repository = marksOf(repoId);
-      if (repository.baseline !== Infinity) return;
-      store.set(BASELINE + repoId, JSON.stringify(time));
-      repository.baseline = time;
-      version++;
-      afterChange();
+      const byOthers = latestActivity(repository, item.activity, item.reviewActivity);
+      const time = unread ? byOthers : timeSeen(item, byOthers);
+      if (isUnread(repoId, number, time) === unread) return [];
+      const former = repository.marks.get(number);
+      const mark = unread ? -1 - (former ?? 0) : time > repository.baseline ? time : undefined;
+      return { repoId, number, mark, former };
+    });
+    write(changes);
+    return () =>
+      write(
+        changes
+          .filter(({ repoId, number, mark }) => marksOf(repoId).marks.get(number) === mark)
+          .map((change) => ({ ...change, mark: change.former })),
+      );
+  }
+
+  function setOnce(name: keyof typeof BASELINE_KEYS, repoId: number, time: number) {
+    const repository = marksOf(repoId);
+    if (repository[name] !== Infinity) return;
+    store.set(BASELINE_KEYS[name] + repoId, JSON.stringify(time));
+    repository[name] = time;
+    version++;
+    afterChange();
+  }
+
+  const readMarks: ReadMarks = {
+    readUpTo(ref, kind = "comment") {
+      const { baseline, reviewBaseline, marks } = marksOf(ref.repoId);
+      const mark = marks.get(ref.number) ?? 0;
+      const time = Math.max(baseline, mark < 0 ? -1 - mark : mark);
+      return kind === "comment" ? time : Math.max(time, reviewBaseline);
     },
-    markRead: (refs) => mark(refs, false),
+    setBaseline: (repoId, time) => setOnce("baseline", repoId, time),
+    setReviewBaseline: (repoId, time) => setOnce("reviewBaseline", repoId, time),
+    markRead: (refs) => setUnread(refs, false),
     markReadUpTo({ repoId, number }, time) {
-      if (time <= readMarks.readUpTo({ repoId, number })) return;
-      writePage(repoId, Math.floor(number / PAGE_SIZE), new Map([[number, time]]));
-      afterChange();
+      if (time > readMarks.readUpTo({ repoId, number })) write([{ repoId, number, mark: time }]);
     },
-    markUnread: (refs) => mark(refs, true),
+    markUnread: (refs) => setUnread(refs, true),
   };
 
   return { readMarks, isUnread, version: () => version };

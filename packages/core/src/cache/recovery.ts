@@ -1,116 +1,162 @@
-import type { Observable } from "@legendapp/state";
-
 import { issueKey, type IssueRef } from "../contract/issue";
-import { buildSegment, entriesOf } from "../search-index/build-segment";
-import type { Pace, Work } from "../scheduling/pacer";
-import type { SegmentSet } from "../search-index/segment-set";
-import { ignoreFullDisk } from "../storage/storage";
 import { groupBy } from "../group-by";
-import type { IndexStore } from "./index-store";
-import type { IssueRecord } from "../records/record";
-import type { RepositoryList } from "./repository-list";
-import { shardOf, type Shards } from "./shards";
+import { emptyHead, revise, type Head } from "../records/head";
+import { emptyRecord } from "../records/record";
+import { searchedTextOf } from "../records/text-part";
+import { upgradeFirstRecord, type FirstRecord } from "../records/upgrade";
+import { RECORD_FORMAT } from "../records/versions";
+import type { Pace, Work } from "../scheduling/pacer";
+import { buildRows } from "../search-index/build-rows";
+import type { RowSet } from "../search-index/row-set";
+import type { TextChange } from "../search-index/search-index";
+import { BATCH_CHARACTERS } from "../search-index/word-set";
+import { ignoreFullDisk } from "../storage/storage";
 import { parseStored } from "../storage/stored-json";
+import type { Touched } from "./journal";
+import { textAddressAt } from "./rows";
+import { removalOfFoldedCopy, shardOf, writeOf, type ItemWrite } from "./shards";
+import { inBatches, type Stores } from "./stores";
 
-/** The parts of a cache that must be kept in agreement. */
-export interface Stores {
-  repositories: RepositoryList;
-  shards: Shards;
-  segments: SegmentSet;
-  index: IndexStore;
-  viewerLogin: string;
-  rebuilt$: Observable<number | null>;
-}
+/** Fills the index from what is stored. Returns the items whose writes may have been cut short. */
+export async function load(stores: Stores, pace: Pace): Promise<Touched[]> {
+  const { indexStore, shards, repositories } = stores;
+  const stored = await indexStore.load(pace);
+  if (!stored) await indexStore.abandon(pace);
+  const { touched, unindexed } = stored ?? { touched: [], unindexed: shards.inUse() };
 
-/** How many issues are read, indexed and committed together. */
-const BATCH_SIZE = 400;
-
-export function inBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batch) =>
-    items.slice(batch * BATCH_SIZE, (batch + 1) * BATCH_SIZE),
-  );
-}
-
-/** Fills the segments from what is stored. Returns whether the stored index needs saving. */
-export async function load(stores: Stores, pace: Pace): Promise<boolean> {
-  const { index, shards } = stores;
-  const stored = await index.load(pace);
-  if (!stored) await index.abandon();
-  const { journal, unindexed } = stored ?? { journal: [], unindexed: shards.inUse() };
-
-  for (const shard of new Set(journal.map(shardOf))) {
-    // Else a record that went with its shard would pass for one that was being removed.
-    if (!(await shards.isSealed(shard))) await dropMissing(stores, shard, pace);
+  const inUse = shards.inUse();
+  for (const [shard, items] of groupBy(touched, ({ ref }) => shardOf(ref))) {
+    if (!inUse.includes(shard) || (await shards.isSealed(shard))) continue;
+    // A head that went with its shard must not pass for one that was being removed.
+    for (const { ref } of items) repositories.forgetCheckpoint(ref.repoId);
+    await dropMissing(stores, shard, pace);
   }
-  await reindex(stores, journal, pace);
+  await reindex(stores, touched, pace);
   await rebuild(stores, unindexed, pace).finally(() => stores.rebuilt$.set(null));
-  return journal.length + unindexed.length > 0;
+  // A new cache needs a manifest, or a kill before its first save would look like a loss.
+  if (!stored && unindexed.length === 0) await indexStore.save(pace).catch(ignoreFullDisk);
+  return touched;
 }
 
 /** It takes minutes in a large cache, so each shard is saved, and the next launch goes on from there. */
 async function rebuild(stores: Stores, unindexed: number[], pace: Pace): Promise<void> {
-  const { index, shards, repositories, rebuilt$ } = stores;
+  const { index, indexStore, shards, repositories, rebuilt$ } = stores;
+  const total = Math.max(shards.inUse().length, unindexed.length);
   for (const [at, shard] of unindexed.entries()) {
-    rebuilt$.set(1 - (unindexed.length - at) / Math.max(shards.inUse().length, unindexed.length));
+    rebuilt$.set(1 - (unindexed.length - at) / total);
     if (!(await shards.isSealed(shard))) {
       // Only the index could have told whose issues the shard held.
       for (const { id } of repositories.all()) repositories.forgetCheckpoint(id);
     }
-    await reindex(stores, await shards.refsIn(shard), pace);
-    await index.save(pace, unindexed.slice(at + 1)).catch(ignoreFullDisk);
+    const items = (await shards.refsIn(shard)).map((ref) => ({ ref, withText: true }));
+    for (const batch of inBatches(items)) {
+      await reindex(stores, batch, pace);
+      if (index.words.backlogCharacters >= BATCH_CHARACTERS)
+        await pace.run(index.words.indexBatch());
+    }
+    await index.rows.mergeOnce(false, pace);
+    await sweepShard(stores, shard, pace);
+    await indexStore.save(pace, unindexed.slice(at + 1)).catch(ignoreFullDisk);
   }
 }
 
-/** Makes the segments agree with the stored records of these issues. */
-export async function reindex(stores: Stores, refs: IssueRef[], pace: Pace): Promise<void> {
-  const { shards, segments, repositories, viewerLogin } = stores;
-  for (const batch of inBatches(refs)) {
-    const stored = await shards.readRecords(batch, pace);
-    const records: IssueRecord[] = [];
-    for (const [at, ref] of batch.entries()) {
-      await pace.breathe();
-      const record = parseStored<IssueRecord>(stored[at]);
-      if (record) records.push(record);
-      else if (stored[at] !== undefined) repositories.forgetCheckpoint(ref.repoId);
+/** Makes the index agree with what is stored of these items. */
+export async function reindex(stores: Stores, items: Touched[], pace: Pace): Promise<void> {
+  const { shards, index, repositories, viewerLogin } = stores;
+  for (const batch of inBatches(items)) {
+    const stored = await readHeads(
+      stores,
+      batch.map(({ ref }) => ref),
+      pace,
+    );
+    const found = batch.flatMap(({ withText }, at) => {
+      const head = stored[at];
+      return head ? { head, withText } : [];
+    });
+    const parts = await shards.readParts(
+      found.map(({ head, withText }) => (withText ? head : { ...head, partCount: 0 })),
+      pace,
+    );
+    const heads: Head[] = [];
+    const changes: TextChange[] = [];
+    for (const [at, { head, withText }] of found.entries()) {
+      const texts = parts[at]!.map(searchedTextOf);
+      if (texts.every((text) => text !== undefined)) {
+        heads.push(head);
+        changes.push({ ref: head, rewritten: withText, texts });
+      } else repositories.forgetCheckpoint(head.repoId);
     }
-    const segment = await pace.run(buildSegment(await pace.run(entriesOf(records)), viewerLogin));
-    segments.replace(batch, segment);
-    if (refs.length > BATCH_SIZE) await segments.mergeOnce(stores.index.readPairs, pace);
+    const rows = await pace.run(buildRows(heads, viewerLogin));
+    const kept = new Set(heads.map(issueKey));
+    index.remove(batch.map(({ ref }) => ref).filter((ref) => !kept.has(issueKey(ref))));
+    index.put(changes, rows);
   }
+}
+
+/** Stores the records of an earlier format again in the present one. */
+async function readHeads({ shards, repositories }: Stores, refs: IssueRef[], pace: Pace) {
+  const stored = await shards.readHeads(refs, pace);
+  const heads: (Head | undefined)[] = [];
+  const upgrades: ItemWrite[] = [];
+  for (const [at, ref] of refs.entries()) {
+    await pace.breathe();
+    const head = parseStored<Head | FirstRecord>(stored[at]);
+    if (!head && stored[at] !== undefined) repositories.forgetCheckpoint(ref.repoId);
+    if (!head || head.format === RECORD_FORMAT) heads.push(head);
+    else {
+      const none = emptyHead(ref);
+      const revision = await pace.run(revise(none, emptyRecord(ref), upgradeFirstRecord(head)));
+      upgrades.push(writeOf(none, revision, JSON.stringify(revision.head)));
+      heads.push(revision.head);
+    }
+  }
+  // Deleting first makes room on a disk that is nearly full.
+  await shards.write([...upgrades.map(({ ref }) => removalOfFoldedCopy(ref)), ...upgrades], pace);
+  return heads;
 }
 
 /** Drops the damaged issues, and all others that their shards have lost, so that sync refetches them. */
 export async function dropDamaged(stores: Stores, damaged: IssueRef[], pace: Pace): Promise<void> {
   forget(stores, damaged);
-  for (const [shard, refs] of groupBy(damaged, shardOf)) {
-    await stores.shards.write(
-      shard,
-      refs.map((ref) => ({ ref })),
-    );
-    await repairShard(stores, shard, pace);
-  }
+  for (const shard of groupBy(damaged, shardOf).keys()) await repairShard(stores, shard, pace);
 }
 
 /** The seal comes last, so that a repair that is cut short is begun again. */
 export async function repairShard(stores: Stores, shard: number, pace: Pace): Promise<void> {
   await dropMissing(stores, shard, pace);
-  await stores.index.save(pace);
+  await sweepShard(stores, shard, pace);
+  await stores.indexStore.save(pace);
   await stores.shards.seal(shard);
+}
+
+/** Deletes what writes to these items may have left behind. The index must agree with the heads. */
+export async function sweepShardsOf(stores: Stores, items: Touched[], pace: Pace): Promise<void> {
+  for (const shard of new Set(items.map(({ ref }) => shardOf(ref)))) {
+    await sweepShard(stores, shard, pace);
+  }
+}
+
+function sweepShard({ shards, index }: Stores, shard: number, pace: Pace): Promise<void> {
+  const addressOf = (ref: IssueRef) => {
+    const place = index.rows.find(ref);
+    return place && textAddressAt(place);
+  };
+  return shards.sweep(shard, addressOf, pace);
 }
 
 async function dropMissing(stores: Stores, shard: number, pace: Pace) {
   const present = new Set((await stores.shards.refsIn(shard)).map(issueKey));
-  const expected = await pace.run(refsOfShard(stores.segments, shard));
+  const expected = await pace.run(refsOfShard(stores.index.rows, shard));
   forget(
     stores,
     expected.filter((ref) => !present.has(issueKey(ref))),
   );
 }
 
-function* refsOfShard(segments: SegmentSet, shard: number): Work<IssueRef[]> {
+function* refsOfShard(rows: RowSet, shard: number): Work<IssueRef[]> {
   const refs: IssueRef[] = [];
-  for (const repoId of segments.repoIds()) {
-    for (const number of segments.numbersIn(repoId)) {
+  for (const repoId of rows.repoIds()) {
+    for (const number of rows.numbersIn(repoId)) {
       if (shardOf({ repoId, number }) === shard) refs.push({ repoId, number });
       yield;
     }
@@ -118,7 +164,7 @@ function* refsOfShard(segments: SegmentSet, shard: number): Work<IssueRef[]> {
   return refs;
 }
 
-function forget({ repositories, segments }: Stores, lost: IssueRef[]) {
+function forget({ repositories, index }: Stores, lost: IssueRef[]) {
   for (const id of new Set(lost.map(({ repoId }) => repoId))) repositories.forgetCheckpoint(id);
-  segments.replace(lost);
+  index.remove(lost);
 }

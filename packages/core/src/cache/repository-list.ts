@@ -63,7 +63,7 @@ export function openRepositoryList(store: SmallStore) {
       const isNew = !byId().has(repository.id);
       const json = JSON.stringify(repository);
       if (!isNew && json === store.get(REPOSITORY + repository.id)) return;
-      // One is left behind if the repository's own value was damaged, and its issues dropped.
+      // A damaged repository value loses its issues, but leaves its checkpoint behind.
       if (isNew) deleteCheckpoint(repository.id);
       store.set(REPOSITORY + repository.id, json);
       byId().set(repository.id, repository);

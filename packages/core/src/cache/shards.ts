@@ -1,8 +1,8 @@
 import { issueKey, type IssueRef } from "../contract/issue";
-import type { Pace, Work } from "../scheduling/pacer";
-import type { TextRequest } from "../search-index/search";
-import type { BulkStore, BulkValue, SmallStore } from "../storage/storage";
 import { groupBy } from "../group-by";
+import type { Head, Revision, TextAddress } from "../records/head";
+import type { Pace, Work } from "../scheduling/pacer";
+import type { BulkStore, BulkValue, SmallStore } from "../storage/storage";
 
 const SHARD_COUNT = 64;
 /** Issues with neighbouring numbers share a shard, so that a page of them is one write. */
@@ -10,25 +10,58 @@ const NEIGHBOURS = 256;
 /** In every shard that is in use. Without it, the shard was discarded. */
 const SEAL = "seal";
 const IN_USE = "shard.";
-const RECORD_KEY = /^(\d+)-(\d+)$/;
 
-/** A record as it is stored, or its deletion. */
-export interface RecordWrite {
+type Entry = [key: string, value: string | undefined];
+type Stored = BulkValue | undefined;
+
+/** The values to set and delete for one item, in an order that a kill may stop at any point. */
+export interface ItemWrite {
   ref: IssueRef;
-  json?: string;
-  /** Left out when the text has not changed. */
-  text?: { folded: string[]; version: number };
+  entries: Entry[];
 }
 
 export function shardOf({ repoId, number }: IssueRef): number {
   return (repoId * 29 + Math.floor(number / NEIGHBOURS)) % SHARD_COUNT;
 }
 
+const historyKey = (ref: IssueRef) => `${issueKey(ref)}.history`;
+
+function partKeys(address: TextAddress): string[] {
+  const prefix = `${issueKey(address)}.${address.textVersion}.`;
+  const keys: string[] = [];
+  for (let part = 0; part < address.partCount; part++) keys[part] = prefix + part;
+  return keys;
+}
+
+const deletion = (key: string): Entry => [key, undefined];
+
+/** The head comes after what it points to, and before the deletion of what it no longer does. */
+export function writeOf(former: Head, revision: Revision, json: string): ItemWrite {
+  const { head, part, history, rewritten } = revision;
+  const entries: Entry[] = [];
+  if (part) entries.push([partKeys(head).pop()!, part.value]);
+  if (history) entries.push([historyKey(head), history]);
+  entries.push([issueKey(head), json]);
+  return {
+    ref: head,
+    entries: rewritten ? entries.concat(partKeys(former).map(deletion)) : entries,
+  };
+}
+
+export function removalOf(ref: TextAddress): ItemWrite {
+  return { ref, entries: [issueKey(ref), historyKey(ref), ...partKeys(ref)].map(deletion) };
+}
+
+/** The first release kept a folded copy of each item's text. */
+export function removalOfFoldedCopy(ref: IssueRef): ItemWrite {
+  return { ref, entries: [deletion(`${issueKey(ref)}.text`)] };
+}
+
 export type Shards = ReturnType<typeof openShards>;
 
 /**
- * Each issue's record, and beside it its folded text for the searches that the index cannot settle.
- * `catalog` knows the shards in use, so that none is opened only to be found empty.
+ * Each item's head, parts and history. `catalog` knows the shards in use, so that none is opened
+ * only to be found empty.
  */
 export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStore) {
   const stores: BulkStore[] = [];
@@ -36,13 +69,21 @@ export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStor
   const isInUse = (shard: number) => catalog.get(IN_USE + shard) !== undefined;
   const seal = (shard: number) => storeOf(shard).write([[SEAL, SEAL]]);
 
-  /** On a phone, starting a read does all of it and may open the shard, so there are pauses between. */
-  async function read(refs: IssueRef[], keyOf: (ref: IssueRef) => string, pace: Pace) {
-    const values: (BulkValue | undefined)[] = refs.map(() => undefined);
-    const readShard = (shard: number, positions: number[]) =>
-      storeOf(shard)
-        .read(positions.map((at) => keyOf(refs[at]!)))
-        .then((found) => positions.forEach((at, index) => (values[at] = found[index])));
+  /** For each item, the values of its keys. */
+  async function read<Ref extends IssueRef>(
+    refs: Ref[],
+    keysOf: (ref: Ref) => string[],
+    pace: Pace,
+  ) {
+    const values: Stored[][] = [];
+    async function readShard(shard: number, positions: number[]) {
+      const keys = positions.map((at) => keysOf(refs[at]!));
+      const found = await storeOf(shard).read(([] as string[]).concat(...keys));
+      for (let index = 0, start = 0; index < positions.length; index++) {
+        values[positions[index]!] = found.slice(start, (start += keys[index]!.length));
+      }
+    }
+    // On a phone, starting a read does all of it and may open the shard, so there are pauses between.
     function* startReads(): Work<Promise<void>[]> {
       const reads: Promise<void>[] = [];
       for (const [shard, positions] of groupBy(refs.keys(), (at) => shardOf(refs[at]!))) {
@@ -55,12 +96,21 @@ export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStor
     return values;
   }
 
-  /** Whatever the shard holds is from a cache that was lost. */
+  /** Empties a shard before its first use: whatever it holds is left from a cache that was lost. */
   async function claim(shard: number) {
-    const leftovers = await storeOf(shard).keys();
-    await storeOf(shard).write(leftovers.map((key) => [key, undefined]));
+    await storeOf(shard).write((await storeOf(shard).keys()).map(deletion));
     await seal(shard);
     catalog.set(IN_USE + shard, "yes");
+  }
+
+  async function keysByItem(shard: number) {
+    const keys = (await storeOf(shard).keys()).filter((key) => key !== SEAL);
+    return groupBy(keys, (key) => key.split(".", 1)[0]!);
+  }
+
+  function refOf(key: string): IssueRef {
+    const [repoId, number] = key.split("-");
+    return { repoId: Number(repoId), number: Number(number) };
   }
 
   return {
@@ -70,44 +120,38 @@ export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStor
       const [value] = await storeOf(shard).read([SEAL]);
       return value !== undefined;
     },
+    /** The items that have a head. */
     async refsIn(shard: number): Promise<IssueRef[]> {
-      return (await storeOf(shard).keys()).flatMap((key) => {
-        const match = RECORD_KEY.exec(key);
-        return match ? { repoId: Number(match[1]), number: Number(match[2]) } : [];
-      });
+      const keys = await storeOf(shard).keys();
+      return keys.filter((key) => key !== SEAL && !key.includes(".")).map(refOf);
     },
 
-    readRecords: (refs: IssueRef[], pace: Pace) => read(refs, issueKey, pace),
-    /** Undefined where the text is missing, cut short or of another version. */
-    async readTexts(requests: TextRequest[], pace: Pace): Promise<(string | undefined)[]> {
-      return (await read(requests, textKey, pace)).map((text, at) =>
-        typeof text === "string" && text.endsWith(versionMark(requests[at]!.textVersion))
-          ? text
-          : undefined,
-      );
+    async readHeads(refs: IssueRef[], pace: Pace): Promise<Stored[]> {
+      return (await read(refs, (ref) => [issueKey(ref)], pace)).map((values) => values[0]);
     },
+    readParts: (addresses: TextAddress[], pace: Pace) => read(addresses, partKeys, pace),
+    /** For each head, its history and then its parts. */
+    readRest: (heads: Head[], pace: Pace) =>
+      read(heads, (head) => [historyKey(head), ...partKeys(head)], pace),
 
-    /** Text goes first: if the record then fails to follow, the versions tell. */
-    async write(shard: number, writes: RecordWrite[]) {
-      if (!isInUse(shard)) await claim(shard);
-      const entries: [string, string | undefined][] = [];
-      for (const { ref, json, text } of writes) {
-        if (text) entries.push([textKey(ref), text.folded.join("\n") + versionMark(text.version)]);
-        else if (json === undefined) entries.push([textKey(ref), undefined]);
-        entries.push([issueKey(ref), json]);
+    async write(writes: ItemWrite[], pace: Pace) {
+      for (const [shard, group] of groupBy(writes, ({ ref }) => shardOf(ref))) {
+        await pace.breathe();
+        if (!isInUse(shard)) await claim(shard);
+        await storeOf(shard).write(group.flatMap(({ entries }) => entries));
       }
-      await storeOf(shard).write(entries);
+    },
+
+    /** Deletes the values that belong to no cached item, as a write that was cut short leaves them. */
+    async sweep(shard: number, addressOf: (ref: IssueRef) => TextAddress | undefined, pace: Pace) {
+      const strays: string[] = [];
+      for (const [key, keys] of await keysByItem(shard)) {
+        await pace.breathe();
+        const address = addressOf(refOf(key));
+        const own = address ? [key, historyKey(address), ...partKeys(address)] : [];
+        strays.push(...keys.filter((other) => !own.includes(other)));
+      }
+      if (strays.length > 0) await storeOf(shard).write(strays.map(deletion));
     },
   };
-}
-
-function textKey(ref: IssueRef): string {
-  return `${issueKey(ref)}.text`;
-}
-
-/** In capitals alone, which folded text never has, so that no term is found in it. */
-function versionMark(version: number): string {
-  let mark = "\nVERSION";
-  for (let rest = version; rest > 0; rest >>= 4) mark += String.fromCharCode(65 + (rest & 15));
-  return `${mark}Z`;
 }

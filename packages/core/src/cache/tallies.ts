@@ -1,20 +1,25 @@
 import type { NameField } from "../filter/filter";
-import { both, countBits, without } from "../search-index/bits";
-import { byFlag, byRepository } from "../search-index/conditions";
+import { groupBy } from "../group-by";
+import { runAtOnce, type Work } from "../scheduling/pacer";
+import { both, countBits, without, type Bits } from "../search-index/bits";
+import { byFlag, byRepository, searchableItems } from "../search-index/conditions";
 import {
   FIELD_SEPARATOR,
   isRepositoryField,
   REPOSITORY_NAMES,
   type IssueField,
 } from "../search-index/fields";
+import {
+  addName,
+  mostUsedFirst,
+  tallyNames,
+  type NameCount,
+  type NameTally,
+} from "../search-index/names";
+import { matchingItems, type Searchable } from "../search-index/search";
+import { docsIn } from "../search-index/segment-set";
 import { foldTerm } from "../text/fold";
-import { addName, mostUsedFirst, tallyNames, type NameTally } from "../search-index/names";
-import { runAtOnce, type Work } from "../scheduling/pacer";
-import type { Searchable } from "../search-index/search";
-import { searchableDocs } from "../search-index/selection";
-import type { IssueCache } from "./cache";
-import type { NameCount } from "../search-index/names";
-import type { Stores } from "./recovery";
+import type { Tallies } from "./cache";
 
 interface NameList {
   names: NameCount[];
@@ -23,44 +28,57 @@ interface NameList {
   counting: boolean;
 }
 
-/** The cache's tallies over all issues. */
-export function openTallies(
-  { segments, repositories }: Stores,
-  surroundings: Searchable,
-  afterLateCount: () => void,
-): Pick<IssueCache, "names" | "countNames" | "fieldNames" | "missingFactsCount"> {
-  const searchable = searchableDocs(surroundings);
+export function openTallies(source: Searchable, afterLateCount: () => void): Tallies {
+  const { index, repositories, pacer } = source;
+  const { rows } = index;
   const lists = new Map<string, NameList>();
   let fields: { entries: NameCount[]; names: string[] } | undefined;
 
-  function* count(field: NameField | IssueField, repoId?: number): Work<NameCount[]> {
+  function* tally(field: NameField | IssueField, items: Bits): Work<NameCount[]> {
     const names: NameTally = new Map();
+    for (const member of rows.segments.snapshot()) {
+      yield;
+      const docs = docsIn(member.slots, items);
+      if (docs.length === 0) continue;
+      if (field === "field" || !isRepositoryField(field)) {
+        yield* tallyNames(names, member, field, items);
+        continue;
+      }
+      for (const [id, { length }] of groupBy(docs, (doc) => member.segment.columns.repoId[doc]!)) {
+        const repository = repositories.get(id);
+        for (const name of repository ? REPOSITORY_NAMES[field](repository) : []) {
+          addName(names, foldTerm(name), name, length);
+        }
+      }
+    }
+    return yield* mostUsedFirst(names);
+  }
+
+  /** Repositories' names count even where they have no items. */
+  function* count(field: NameField | IssueField, repoId?: number): Work<NameCount[]> {
     if (field !== "field" && isRepositoryField(field)) {
+      const names: NameTally = new Map();
       for (const repository of repositories.all()) {
         const { id } = repository;
         if (repoId === undefined ? !repositories.isSearchable(id) : id !== repoId) continue;
         for (const name of REPOSITORY_NAMES[field](repository)) {
-          addName(names, foldTerm(name), name, segments.counts(id).total);
+          addName(names, foldTerm(name), name, rows.counts(id).total);
         }
       }
       return yield* mostUsedFirst(names);
     }
-    const inRepository = byRepository(`id${repoId}`, surroundings, (id) => id === repoId);
-    for (const member of segments.members.map((it) => ({ ...it }))) {
-      const docs =
-        repoId === undefined
-          ? yield* searchable(member)
-          : both(member.live, yield* inRepository(member.segment));
-      if (countBits(docs, 0) > 0) yield* tallyNames(names, member.segment, field, docs);
-    }
-    return yield* mostUsedFirst(names);
+    const items =
+      repoId === undefined
+        ? yield* searchableItems(source)
+        : both(rows.present, yield* byRepository(`id${repoId}`, source, (id) => id === repoId));
+    return yield* tally(field, items);
   }
 
   /** Counts for one slice at once. If that is not enough, the old names stand until the rest is done. */
   function recount(list: NameList, work: Work<NameCount[]>) {
     let late = false;
     list.counting = true;
-    void surroundings.pacer.begin().run(
+    void pacer.begin().run(
       (function* () {
         list.names = yield* work;
         list.counting = false;
@@ -71,7 +89,7 @@ export function openTallies(
   }
 
   function names(field: NameField | IssueField, repoId?: number): NameCount[] {
-    const version = segments.version + repositories.version();
+    const version = rows.version + repositories.version();
     let list = lists.get(field + repoId);
     if (!list) {
       list = { version, names: runAtOnce(count(field, repoId)), counting: false };
@@ -85,18 +103,19 @@ export function openTallies(
 
   return {
     names,
-    countNames: (field) => surroundings.pacer.begin().run(count(field)),
+    async countNames(field, filter, signal) {
+      const pace = pacer.begin(signal);
+      if (!filter) return pace.run(count(field));
+      return pace.run(tally(field, await matchingItems(source, filter, pace)));
+    },
     fieldNames() {
       const entries = names("field");
       if (fields?.entries !== entries) fields = { entries, names: fieldNamesOf(entries) };
       return fields.names;
     },
     missingFactsCount(withProjects) {
-      const known = byFlag(withProjects ? "hasProjects" : "hasFacts");
-      return segments.members.reduce((sum, member) => {
-        const docs = without(runAtOnce(searchable(member)), runAtOnce(known(member.segment)));
-        return sum + countBits(docs);
-      }, 0);
+      const known = runAtOnce(byFlag(index, withProjects ? "hasProjects" : "hasFacts"));
+      return countBits(without(runAtOnce(searchableItems(source)), known));
     },
   };
 }

@@ -1,47 +1,42 @@
 import { AbortedError, type Pace, type Pacer } from "../scheduling/pacer";
-import type { SmallStore } from "../storage/storage";
-import { remove, update, type Change } from "./commit";
-import { load, repairShard, type Stores } from "./recovery";
+import { update, type Change } from "./commit";
+import { load } from "./recovery";
+import type { Stores } from "./stores";
 
-/** Opening a shard reads all of it, so each launch checks only this many, in rotation. */
-const SHARDS_CHECKED_AT_LAUNCH = 16;
-const NEXT_CHECK = "nextCheck";
+export type WriteQueue = ReturnType<typeof openWriteQueue>;
 
-/** Loads the cache, then runs its writes one at a time, with upkeep in between. */
-export function openWriteQueue(
-  stores: Stores,
-  catalog: SmallStore,
-  pacer: Pacer,
-  afterWrite: () => void,
-) {
-  const { repositories, segments, shards, index } = stores;
+/** Loads the cache, then runs its writes one at a time. */
+export function openWriteQueue(stores: Stores, pacer: Pacer, afterWrite: () => void) {
   const closing = { aborted: false };
   let loaded = false;
   /** The last write in the queue, if it is of changes and has not begun. */
   let waiting: { changes: Change[]; done: Promise<void> } | undefined;
-  let merging: Promise<void> | undefined;
 
-  const loading = load(stores, pacer.begin(closing)).then((unsaved) => {
+  const loading = load(stores, pacer.begin(closing)).then((touched) => {
     loaded = true;
-    return unsaved;
+    return touched;
   }, ignoreAbort);
   const ready = loading.then(afterWrite);
-  let last = ready.catch(ignoreRefusal);
+  /** A failure is the business of whoever asked for that write, and stops none of the next. */
+  let last = ready.catch(() => {});
 
-  function enqueue(write: (pace: Pace) => Promise<void> | void): Promise<void> {
-    if (closing.aborted) return Promise.resolve();
+  /** Resolves to undefined when the cache is closed. */
+  function enqueue<Result>(write: (pace: Pace) => Promise<Result>): Promise<Result | undefined> {
+    if (closing.aborted) return Promise.resolve(undefined);
     waiting = undefined;
     const done = last.then(async () => {
       await ready;
-      if (!loaded) return;
+      if (!loaded) return undefined;
       try {
-        await write(pacer.begin());
+        return await write(pacer.begin());
       } finally {
-        merging ??= merge().catch(ignoreRefusal);
         afterWrite();
       }
     });
-    last = done.catch(ignoreRefusal);
+    last = done.then(
+      () => {},
+      () => {},
+    );
     return done;
   }
 
@@ -60,61 +55,18 @@ export function openWriteQueue(
     return waiting.done;
   }
 
-  /** Beside the queue, since a large merge would hold a write up for a second. */
-  async function merge() {
-    const pace = pacer.begin(closing);
-    await pace.pause();
-    try {
-      while (await segments.mergeOnce(index.readPairs, pace)) {
-        await enqueue(index.save).catch(ignoreRefusal);
-      }
-    } finally {
-      merging = undefined;
-    }
-  }
-
-  async function removeIssuesOf(repoId: number, pace: Pace) {
-    const refs = segments.numbersIn(repoId).map((number) => ({ repoId, number }));
-    await remove(stores, refs, pace);
-    segments.purge(repoId);
-  }
-
-  async function checkShards(pace: Pace) {
-    const inUse = shards.inUse();
-    const first = Number(catalog.get(NEXT_CHECK)) || 0;
-    const count = Math.min(inUse.length, SHARDS_CHECKED_AT_LAUNCH);
-    for (let turn = first; turn < first + count; turn++) {
-      await pace.breathe();
-      const shard = inUse[turn % inUse.length]!;
-      if (!(await shards.isSealed(shard))) await repairShard(stores, shard, pace);
-    }
-    if (count < inUse.length) catalog.set(NEXT_CHECK, String((first + count) % inUse.length));
-  }
-
-  /** Finishes what the last run left undone, once the first search has had its turn. */
-  async function tidyUp(pace: Pace) {
-    await pace.pause();
-    await checkShards(pace);
-    if (await loading) await index.save(pace);
-    for (const repoId of await pace.run(segments.heldRepoIds())) {
-      if (!repositories.get(repoId)) await removeIssuesOf(repoId, pace);
-    }
-    await index.sweep(pace);
-    segments.gather();
-  }
-
-  enqueue(tidyUp).catch(ignoreRefusal);
-
   return {
     ready,
+    /** The items whose writes the last run may have cut short. */
+    unfinished: async () => (await loading) ?? [],
+    closing,
     enqueue,
     change,
-    removeIssuesOf,
+    isLoaded: () => loaded,
     isClosed: () => closing.aborted,
-    async close() {
+    close() {
       closing.aborted = true;
-      await last;
-      await merging;
+      return last;
     },
   };
 }
@@ -123,6 +75,3 @@ function ignoreAbort(error: unknown): undefined {
   if (!(error instanceof AbortedError)) throw error;
   return undefined;
 }
-
-/** Upkeep that storage refuses is done later, and the next write reports the cause. */
-export function ignoreRefusal(): void {}

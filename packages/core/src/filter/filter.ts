@@ -1,5 +1,6 @@
 import type { ReactionKind } from "../contract/issue";
 
+/** `comments` covers posts of every kind: comments, reviews and line comments. */
 export type TextScope = "title" | "body" | "comments";
 
 /** What an issue has none, one or several names of. Names compare without regard to case. */
@@ -13,7 +14,9 @@ export type NameField =
   | "assignee"
   | "commenter"
   | "lastCommenter"
-  /** Logins and `ORG/TEAM` names that the body or a comment mentions outside code. */
+  /** The last commenter, or the author of an item that has no reply. */
+  | "lastSpeaker"
+  /** Logins and `ORG/TEAM` names that the body or a post mentions outside code. */
   | "mention"
   | "label"
   | "milestone"
@@ -49,6 +52,10 @@ export type Flag =
   | "blocking"
   | "hasSubIssues"
   | "unread"
+  /** The last speaker is a bot. */
+  | "botSpokeLast"
+  /** A member of the repository who is no bot has replied. */
+  | "answered"
   | "queued";
 
 /** In epoch milliseconds. An issue without the date is in no range. */

@@ -1,88 +1,130 @@
+import type { ItemDetails } from "../contract/details";
 import type { IssueFacts } from "../contract/facts";
-import type { Comment, Issue, IssueRef } from "../contract/issue";
+import type { Issue, IssueRef, PostKind } from "../contract/issue";
+import { allPosts, LIST_OF_KIND, mergePosts, NO_POSTS, type PostOf, type Posts } from "./posts";
+import { DETAILS_VERSION } from "./versions";
 
-export interface FactsEntry {
-  ref: IssueRef;
-  /** Null records that GitHub had none to give. */
-  facts: IssueFacts | null;
-  /** The issue's update time when they were asked for. If it has moved since, they stay due. */
-  askedAt?: string;
-}
+/** The details that only an opened thread shows, and no search reads. */
+export type History = Pick<ItemDetails, "events" | "conversations" | "related">;
 
-export interface Thread {
+export interface Thread extends Posts, History {
   issue: Issue;
-  /** Oldest first. */
-  comments: Comment[];
+  facts: IssueFacts | null;
+  /** False until its reviews, events and related items have been fetched. */
+  hasDetails: boolean;
 }
 
-/** All that is cached of one issue. Rows and the index are derived from it. */
-export interface IssueRecord extends IssueRef {
-  /** Null while comments wait for their issue. */
-  issue: Issue | null;
-  /** Oldest first. */
-  comments: Comment[];
+/** An item's facts, and how current they are. */
+export interface FactsState {
   facts: IssueFacts | null;
   /** When facts were last stored; null if never. */
   factsAt: number | null;
   /** The issue has changed since `factsAt`. */
   factsStale: boolean;
-  /** Counts the changes of its text, so that a folded copy can be told to be the current one. */
-  textVersion: number;
+  /** The `DETAILS_VERSION` under which its details were fetched; 0 if they never were. */
+  detailsVersion: number;
 }
+
+/** All that is cached of one item. */
+export interface IssueRecord extends IssueRef, Posts, FactsState {
+  /** Null while posts wait for their issue. */
+  issue: Issue | null;
+  history: History;
+}
+
+interface Answer {
+  ref: IssueRef;
+  /** The issue's update time when GitHub was asked. If it has moved since, the item stays due. */
+  askedAt?: string;
+}
+
+export interface FactsEntry extends Answer {
+  /** Null records that GitHub had none to give. */
+  facts: IssueFacts | null;
+}
+
+export interface DetailsEntry extends Answer {
+  /** Null records that GitHub had none to give. The stored reviews and events then stay. */
+  details: ItemDetails | null;
+}
+
+export const NO_HISTORY: History = { events: [], conversations: [], related: [] };
 
 export function emptyRecord({ repoId, number }: IssueRef): IssueRecord {
   return {
     repoId,
     number,
     issue: null,
-    comments: [],
     facts: null,
     factsAt: null,
     factsStale: false,
-    textVersion: 0,
+    detailsVersion: 0,
+    history: NO_HISTORY,
+    ...NO_POSTS,
   };
 }
 
+/** A copy older than the cached one is ignored. */
 export function withIssue(record: IssueRecord, issue: Issue): IssueRecord {
-  const newerBy = record.issue ? timeBetween(record.issue.updatedAt, issue.updatedAt) : 1;
+  const newerBy = record.issue
+    ? Date.parse(issue.updatedAt) - Date.parse(record.issue.updatedAt)
+    : 1;
   if (newerBy < 0) return record;
   return { ...record, issue, factsStale: record.factsStale || newerBy > 0 };
 }
 
-/** Merges by id. A copy older than the cached one is ignored. */
-export function withComments(record: IssueRecord, comments: Comment[]): IssueRecord {
-  const byId = new Map(record.comments.map((comment) => [comment.id, comment]));
-  for (const comment of comments) {
-    const cached = byId.get(comment.id);
-    if (!cached || timeBetween(cached.updatedAt, comment.updatedAt) >= 0) {
-      byId.set(comment.id, comment);
-    }
-  }
-  const ordered = Array.from(byId.values(), (comment) => ({
-    comment,
-    time: Date.parse(comment.createdAt),
-  })).sort((a, b) => a.time - b.time || a.comment.id - b.comment.id);
-  return { ...record, comments: ordered.map(({ comment }) => comment) };
+export function withPosts<Kind extends PostKind>(
+  record: IssueRecord,
+  kind: Kind,
+  posts: PostOf<Kind>[],
+): IssueRecord {
+  const list = LIST_OF_KIND[kind];
+  return { ...record, [list]: mergePosts(record[list], posts) };
+}
+
+export function withPostsReplaced<Kind extends PostKind>(
+  record: IssueRecord,
+  kind: Kind,
+  replace: (cached: PostOf<Kind>[]) => PostOf<Kind>[],
+): IssueRecord {
+  const list = LIST_OF_KIND[kind];
+  return { ...record, [list]: mergePosts([], replace(record[list])) };
 }
 
 export function withFacts(record: IssueRecord, entry: FactsEntry, time: number): IssueRecord {
   if (!record.issue) return record;
   const { facts, askedAt = record.issue.updatedAt } = entry;
   const factsStale = askedAt !== record.issue.updatedAt;
-  // Most refreshes find nothing new, and a write would index all of the issue's text again.
+  // Most refreshes find nothing new, and a new time alone is not worth a write.
   const isKnown = hasCurrentFacts(record) && JSON.stringify(facts) === JSON.stringify(record.facts);
   return isKnown ? record : { ...record, facts, factsAt: time, factsStale };
 }
 
-export function hasCurrentFacts({ factsAt, factsStale }: IssueRecord): boolean {
+export function withDetails(record: IssueRecord, entry: DetailsEntry, time: number): IssueRecord {
+  if (!record.issue) return record;
+  const { ref, askedAt, details } = entry;
+  const next = {
+    ...withFacts(record, { ref, askedAt, facts: details?.facts ?? null }, time),
+    detailsVersion: DETAILS_VERSION,
+  };
+  if (!details) return next;
+  const { events, conversations, related, reviews } = details;
+  return { ...next, history: { events, conversations, related }, reviews: mergePosts([], reviews) };
+}
+
+export function hasCurrentFacts({ factsAt, factsStale }: FactsState): boolean {
   return factsAt !== null && !factsStale;
 }
 
-/** The title, the body, then each comment. */
-export function textParts({ issue, comments }: IssueRecord): string[] {
-  return [issue?.title ?? "", issue?.body ?? "", ...comments.map((comment) => comment.body)];
+export function threadOf(record: IssueRecord): Thread | undefined {
+  const { issue, comments, reviews, lineComments, history, facts, detailsVersion } = record;
+  if (!issue) return undefined;
+  const hasDetails = detailsVersion > 0;
+  return { issue, comments, reviews, lineComments, ...history, facts, hasDetails };
 }
 
-function timeBetween(from: string, to: string): number {
-  return Date.parse(to) - Date.parse(from);
+/** All that a search reads: the title, the body, then each post. */
+export function textParts(record: Posts & { issue: Issue | null }): string[] {
+  const { title = "", body = "" } = record.issue ?? {};
+  return [title, body, ...allPosts(record).map((post) => post.body)];
 }

@@ -1,4 +1,4 @@
-/** A set of a segment's documents, one bit each. */
+/** A set of small whole numbers, a bit each. Nearly all are sets of slots. */
 export type Bits = Int32Array;
 
 export function noBits(size: number): Bits {
@@ -11,23 +11,23 @@ export function allBits(size: number): Bits {
   return bits;
 }
 
-export function bitsWhere(values: ArrayLike<number>, test: (value: number) => boolean): Bits {
-  const size = values.length;
-  const bits = noBits(size);
-  for (let doc = 0; doc < size; doc++) if (test(values[doc]!)) bits[doc >> 5]! |= 1 << doc;
-  return bits;
+/** A copy with room for `size` bits. */
+export function resized(bits: Bits, size: number): Bits {
+  const copy = noBits(size);
+  copy.set(bits.subarray(0, copy.length));
+  return copy;
 }
 
-export function hasBit(bits: Bits, doc: number): boolean {
-  return (bits[doc >> 5]! & (1 << doc)) !== 0;
+export function hasBit(bits: Bits, index: number): boolean {
+  return (bits[index >> 5]! & (1 << index)) !== 0;
 }
 
-export function setBit(bits: Bits, doc: number): void {
-  bits[doc >> 5]! |= 1 << doc;
+export function setBit(bits: Bits, index: number): void {
+  bits[index >> 5]! |= 1 << index;
 }
 
-export function clearBit(bits: Bits, doc: number): void {
-  bits[doc >> 5]! &= ~(1 << doc);
+export function clearBit(bits: Bits, index: number): void {
+  bits[index >> 5]! &= ~(1 << index);
 }
 
 export function both(a: Bits, b: Bits): Bits {
@@ -63,11 +63,11 @@ export function countBits(bits: Bits, enough = Infinity): number {
 
 /** In ascending order. */
 export function listBits(bits: Bits): number[] {
-  const docs: number[] = [];
+  const indexes: number[] = [];
   for (let at = 0, end = bits.length; at < end; at++) {
     for (let word = bits[at]!; word !== 0; word &= word - 1) {
-      docs.push(at * 32 + 31 - Math.clz32(word & -word));
+      indexes.push(at * 32 + 31 - Math.clz32(word & -word));
     }
   }
-  return docs;
+  return indexes;
 }

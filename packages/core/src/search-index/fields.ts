@@ -1,14 +1,19 @@
-import type { IssueRecord } from "../records/record";
-import { REACTION_KINDS, type Issue, type IssueLink } from "../contract/issue";
+import type { IssueFacts } from "../contract/facts";
+import { isBot, REACTION_KINDS, type IssueLink } from "../contract/issue";
 import type { Repository } from "../contract/repository";
 import type { CountField, DateField, Flag, NameField } from "../filter/filter";
+import type { IssueOutline } from "../records/head";
+import { lastAuthor, type Signature, type TextSummary } from "../records/summary";
 import { foldTerm } from "../text/fold";
-import { mentionsOf } from "./mentions";
-import { runAtOnce } from "../scheduling/pacer";
 
 /** What each field of a filter means: the index and the plain scan both read it here. */
 
-export type FullRecord = IssueRecord & { issue: Issue };
+/** All that a filter reads of an item, besides its text. */
+export interface Item {
+  issue: IssueOutline;
+  facts: IssueFacts | null;
+  summary: TextSummary;
+}
 
 export const REPOSITORY_NAMES = {
   repo: ({ fullName }) => [fullName],
@@ -25,13 +30,14 @@ export function isRepositoryField(field: NameField): field is RepositoryField {
   return field in REPOSITORY_NAMES;
 }
 
-export const ISSUE_NAMES: Record<IssueField, (record: FullRecord) => string[]> = {
+export const ISSUE_NAMES: Record<IssueField, (item: Item) => string[]> = {
   author: ({ issue }) => [issue.authorLogin],
   association: ({ issue }) => [issue.authorAssociation],
   assignee: ({ issue }) => issue.assignees.map(({ login }) => login),
-  commenter: ({ comments }) => comments.map(({ authorLogin }) => authorLogin),
-  lastCommenter: ({ comments }) => optional(comments[comments.length - 1]?.authorLogin),
-  mention: (record) => runAtOnce(mentionsOf(record)),
+  commenter: ({ summary }) => summary.authors,
+  lastCommenter: ({ summary }) => optional(lastAuthor(summary)),
+  lastSpeaker: (item) => [lastSpeaker(item)],
+  mention: ({ summary }) => summary.mentions,
   label: ({ issue }) => issue.labels.map(({ name }) => name),
   milestone: ({ issue }) => optional(issue.milestone),
   type: ({ issue }) => optional(issue.type),
@@ -45,7 +51,7 @@ export const ISSUE_NAMES: Record<IssueField, (record: FullRecord) => string[]> =
   head: ({ facts }) => optional(facts?.headBranch),
   base: ({ facts }) => optional(facts?.baseBranch),
   review: ({ facts }) => optional(facts?.review),
-  reviewedBy: ({ facts }) => facts?.reviewedBy ?? [],
+  reviewedBy: ({ facts, summary }) => summary.reviewers.concat(facts?.reviewedBy ?? []),
   requestedUser: ({ facts }) => facts?.requestedUsers ?? [],
   requestedTeam: ({ facts }) => facts?.requestedTeams ?? [],
   checkStatus: ({ facts }) => optional(facts?.checkStatus),
@@ -54,7 +60,7 @@ export const ISSUE_NAMES: Record<IssueField, (record: FullRecord) => string[]> =
 
 export type IssueFlag = Exclude<Flag, "archived" | "unread">;
 
-export const ISSUE_FLAGS: Record<IssueFlag, (record: FullRecord) => boolean> = {
+export const ISSUE_FLAGS: Record<IssueFlag, (item: Item) => boolean> = {
   open: ({ issue }) => issue.state === "open",
   pullRequest: ({ issue }) => issue.isPullRequest,
   draft: ({ issue }) => issue.draft,
@@ -64,10 +70,14 @@ export const ISSUE_FLAGS: Record<IssueFlag, (record: FullRecord) => boolean> = {
   blocking: ({ issue }) => issue.dependencies.blocking > 0,
   hasSubIssues: ({ issue }) => issue.subIssues.total > 0,
   queued: ({ facts }) => facts?.queued === true,
+  botSpokeLast: (item) => isBot(lastSpeaker(item)),
+  answered: ({ summary }) => summary.answered,
 };
 
+export const REACTION_FIELDS = REACTION_KINDS.map((kind) => `reactions:${kind}` as const);
+
 /** A missing date is NaN, which lies in no range. */
-export function numbersOf(issue: Issue): Record<DateField | CountField, number> {
+export function numbersOf(issue: IssueOutline): Record<DateField | CountField, number> {
   const numbers = {
     created: Date.parse(issue.createdAt),
     updated: Date.parse(issue.updatedAt),
@@ -77,24 +87,38 @@ export function numbersOf(issue: Issue): Record<DateField | CountField, number> 
     comments: issue.commentCount,
     reactions: 0,
   } as Record<DateField | CountField, number>;
-  for (const kind of REACTION_KINDS) {
-    numbers.reactions += numbers[`reactions:${kind}`] = issue.reactions[kind] ?? 0;
+  for (let at = 0; at < REACTION_KINDS.length; at++) {
+    numbers.reactions += numbers[REACTION_FIELDS[at]!] = issue.reactions[REACTION_KINDS[at]!] ?? 0;
   }
   numbers.interactions = numbers.reactions + numbers.comments;
   return numbers;
 }
 
-/** When somebody else last opened, commented on or changed the issue, or 0. */
-export function activityByOthers(
-  { issue, comments, facts }: FullRecord,
-  viewerLogin: string,
-): number {
+/** When somebody other than the viewer was last active on an item; 0 if nobody was. */
+export interface Activity {
+  /** Opened it, commented on it or changed it. */
+  activity: number;
+  /** Wrote a review or a line comment. These have a read baseline of their own. */
+  reviewActivity: number;
+}
+
+export function activityByOthers({ issue, facts, summary }: Item, viewerLogin: string): Activity {
   const viewer = viewerLogin.toLowerCase();
   const isOther = (login: string) => login.toLowerCase() !== viewer;
-  const post = [issue, ...comments].findLast(({ authorLogin }) => isOther(authorLogin));
-  // Facts stored in format 1 have no `lastChanges`.
-  const change = facts?.lastChanges?.find(({ actorLogin }) => isOther(actorLogin));
-  return Math.max(post ? Date.parse(post.createdAt) : 0, change ? Date.parse(change.createdAt) : 0);
+  const latest = (posts: Signature[]) => posts.find((post) => isOther(post[0]))?.[1] ?? 0;
+  const change = facts?.lastChanges.find(({ actorLogin }) => isOther(actorLogin));
+  return {
+    activity: Math.max(
+      isOther(issue.authorLogin) ? Date.parse(issue.createdAt) : 0,
+      latest(summary.lastComments),
+      change ? Date.parse(change.createdAt) : 0,
+    ),
+    reviewActivity: latest(summary.lastReviews),
+  };
+}
+
+function lastSpeaker({ issue, summary }: Item): string {
+  return lastAuthor(summary) ?? issue.authorLogin;
 }
 
 export function nameMatcher(

@@ -17,18 +17,18 @@ const CHARACTERS_PER_POSTING = 30;
 const SECTIONS_IN_A_STEP = 128;
 
 /**
- * Undefined if finding the terms and reading their postings would cost more than `budget`. Where the
- * piece is `optional`, since others have narrowed the search, the walk itself counts too.
+ * The terms that hold a piece, and what it costs to read their postings. It stops early once that
+ * passes `budget`. For an `optional` piece, the walk through the dictionary counts as well.
  */
 export function* termsWithPiece(
   table: TermTable,
   piece: Piece,
   budget: number,
   optional: boolean,
-): Work<number[] | undefined> {
+): Work<Pick<Finding, "terms" | "cost">> {
   const finding: Finding = { terms: [], section: piece.section, cost: 0, optional };
   while (findMore(table, piece, finding, budget)) yield;
-  return finding.cost > budget ? undefined : finding.terms;
+  return finding;
 }
 
 /** Goes on through the piece's sections for one step. Returns whether there is more to do. */

@@ -1,9 +1,10 @@
 import type { Bits } from "./bits";
 import type { IssueField } from "./fields";
 import type { Work } from "../scheduling/pacer";
-import { NAME_SECTIONS, type Segment } from "./segment";
+import { NAME_SECTIONS } from "./row-segment";
+import type { RowMember } from "./row-set";
 import { sortInSteps } from "./sort";
-import { countDocs, termsOf } from "./term-table";
+import { countSlots, termsOf } from "./term-table";
 
 export interface NameCount {
   name: string;
@@ -23,19 +24,19 @@ export function addName(tally: NameTally, folded: string, name: string, count: n
   else tally.set(folded, { name, folded, count });
 }
 
-/** Adds the names that the given documents have. */
+/** Adds the names that the given items have. */
 export function* tallyNames(
   tally: NameTally,
-  segment: Segment,
+  { segment, slots }: RowMember,
   field: IssueField,
-  docs: Bits,
+  items: Bits,
 ): Work {
   const section = NAME_SECTIONS.indexOf(field);
   const first = segment.names.sectionStarts[section]!;
   const terms = termsOf(segment.names, section);
   for (let at = 0; at < terms.length; at++) {
     if (at % NAMES_IN_A_STEP === 0) yield;
-    const count = countDocs(segment.names, first + at, docs);
+    const count = countSlots(segment.names, slots, first + at, items);
     if (count === 0) continue;
     const term = terms[at]!;
     const tab = term.indexOf("\t");

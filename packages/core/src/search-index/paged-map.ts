@@ -1,28 +1,26 @@
 const PAGE_SIZE = 128;
 
-/** Maps whole numbers that lie close together to positive ones, in an eighth of a `Map`'s memory. */
+/** Maps issue numbers to slots. Numbers lie close together, so arrays take far less than a `Map`. */
 export class PagedMap {
-  private readonly pages = new Map<number, Float64Array>();
+  private readonly pages = new Map<number, Int32Array>();
 
   get(key: number): number | undefined {
-    const slot = key % PAGE_SIZE;
-    return this.pages.get(key - slot)?.[slot] || undefined;
+    const offset = key % PAGE_SIZE;
+    return this.pages.get(key - offset)?.[offset] || undefined;
   }
 
-  /** Returns whether the key had no value before. */
-  put(key: number, value: number | undefined): boolean {
-    const slot = key % PAGE_SIZE;
-    let page = this.pages.get(key - slot);
-    if (!page) this.pages.set(key - slot, (page = new Float64Array(PAGE_SIZE)));
-    const wasFree = page[slot] === 0;
-    page[slot] = value ?? 0;
-    return wasFree;
+  put(key: number, value: number | undefined): void {
+    const offset = key % PAGE_SIZE;
+    let page = this.pages.get(key - offset);
+    if (!page) this.pages.set(key - offset, (page = new Int32Array(PAGE_SIZE)));
+    page[offset] = value ?? 0;
   }
 
   keys(): number[] {
     const keys: number[] = [];
     this.pages.forEach((page, first) => {
-      for (let slot = 0; slot < PAGE_SIZE; slot++) if (page[slot]) keys[keys.length] = first + slot;
+      for (let offset = 0; offset < PAGE_SIZE; offset++)
+        if (page[offset]) keys[keys.length] = first + offset;
     });
     return keys;
   }

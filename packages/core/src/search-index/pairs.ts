@@ -1,5 +1,6 @@
 import type { BulkValue } from "../storage/storage";
 import { countBits, type Bits } from "./bits";
+import type { Slots } from "./segment-set";
 import { isPunctuation, isSpelled } from "./words";
 
 /**
@@ -123,22 +124,24 @@ export function filterAt(filters: PairFilters | undefined, doc: number): Bits {
   return filters ? filters.subarray(filters[doc], filters[doc + 1]) : Int32Array.of(-1);
 }
 
-/** Those of the documents that may have all of the keys. */
-export function sieve(filters: PairFilters, keys: number[], docs: Bits): Bits {
-  const kept = docs.slice();
+/** Adds to `passed` the slots of those of the documents that may have all of the keys. */
+export function sieve(
+  filters: PairFilters,
+  keys: number[],
+  docs: number[],
+  slots: Slots,
+  passed: Bits,
+): void {
   const keyCount = keys.length;
-  for (let at = 0; at < docs.length; at++) {
-    for (let rest = docs[at]!; rest !== 0; rest &= rest - 1) {
-      const doc = at * 32 + 31 - Math.clz32(rest & -rest);
-      const start = filters[doc]!;
-      const mask = filters[doc + 1]! - start - 1;
-      for (let next = 0; next < keyCount; next++) {
-        const key = keys[next]!;
-        if (filters[start + ((key >> 5) & mask)]! & (1 << key)) continue;
-        kept[at]! ^= rest & -rest;
-        break;
-      }
+  for (let at = docs.length - 1; at >= 0; at--) {
+    const doc = docs[at]!;
+    const start = filters[doc]!;
+    const mask = filters[doc + 1]! - start - 1;
+    let next = 0;
+    for (; next < keyCount; next++) {
+      const key = keys[next]!;
+      if ((filters[start + ((key >> 5) & mask)]! & (1 << key)) === 0) break;
     }
+    if (next === keyCount) passed[slots[doc]! >> 5]! |= 1 << slots[doc]!;
   }
-  return kept;
 }

@@ -1,60 +1,66 @@
 import type { Filter, Sort } from "../filter/filter";
-import { allBits, countBits, listBits, type Bits } from "./bits";
-import { segmentMemo } from "./memo";
 import type { Work } from "../scheduling/pacer";
+import { countBits, listBits, type Bits } from "./bits";
+import { segmentMemo } from "./memo";
 import { scoredWords, scoresOf } from "./relevance";
-import { compareByUpdate, type OrderedColumn, type Segment } from "./segment";
+import { compareByUpdate, type Columns, type OrderedColumn } from "./row-segment";
+import type { RowMember, RowSet } from "./row-set";
+import type { SearchIndex } from "./search-index";
+import type { Slots } from "./segment-set";
 import type { Selection } from "./selection";
 import { sortInSteps } from "./sort";
 
 export interface Candidate {
-  selection: Selection;
-  doc: number;
+  slot: number;
+  repoId: number;
+  number: number;
 }
 
-/** A walk through one segment's candidates, standing at `doc`. */
-interface Cursor extends Candidate {
+/** A walk through one row segment's candidates, standing at `doc`. */
+interface Cursor {
+  columns: Columns;
+  slots: Slots;
+  /** What is sorted by, for each document. */
   values: ArrayLike<number>;
   /** Ascending, and may hold documents that are no candidates. */
   order: ArrayLike<number>;
   position: number;
+  doc: number;
 }
 
-/** Gives the candidates of all segments in the order of a sort, one at a time. */
+/** Gives a selection's candidates in the order of a sort, one at a time. */
 export class Ranking {
   /** The cursor at the next candidate is the last. */
   private readonly cursors: Cursor[] = [];
 
-  private constructor(private readonly step: 1 | -1) {}
+  private constructor(
+    private readonly selection: Selection,
+    private readonly step: 1 | -1,
+  ) {}
 
-  static *of(selections: Selection[], filter: Filter, sort: Sort): Work<Ranking> {
-    const ranking = new Ranking(sort.dir === "asc" ? 1 : -1);
-    for (const selection of selections) {
-      const { segment, maybe } = selection;
-      const few = 8 + (segment.size >> 7);
-      const count = countBits(maybe, few);
-      if (count === 0) continue;
-
-      const { field } = sort;
-      const values =
-        field === "relevance"
-          ? yield* scoresOf(segment, scoredWords(filter))
-          : segment.columns[field];
+  static *of(index: SearchIndex, selection: Selection, filter: Filter, sort: Sort): Work<Ranking> {
+    const { field, dir } = sort;
+    const ranking = new Ranking(selection, dir === "asc" ? 1 : -1);
+    const scores = field === "relevance" ? yield* scoresOf(index, scoredWords(filter)) : undefined;
+    for (const { member, docs } of candidateRows(index.rows, selection.maybe)) {
+      const { segment, slots } = member;
+      const { columns } = segment;
+      const values = field === "relevance" ? byDocument(scores!, slots) : columns[field];
       let order: ArrayLike<number>;
-      if (count <= few) {
-        order = listBits(maybe).sort(
-          (a, b) =>
-            values[a]! - values[b]! || compareByUpdate(segment.columns, a, segment.columns, b),
+      if (docs && docs.length <= 8 + (segment.size >> 7)) {
+        order = docs.sort(
+          (a, b) => values[a]! - values[b]! || compareByUpdate(columns, a, columns, b),
         );
       } else if (field === "relevance") {
-        order = yield* orderBy(segment, values, maybe);
+        order = yield* orderBy(member, values, selection.maybe);
       } else if (field in segment.orders) {
         order = segment.orders[field as OrderedColumn];
       } else {
-        order = yield* rememberOrder(segment, field, () => orderBy(segment, values));
+        order = yield* rememberOrder(segment, field, () => orderBy(member, values));
       }
-      const position = sort.dir === "asc" ? -1 : order.length;
-      ranking.advance({ selection, doc: -1, values, order, position });
+      const position = dir === "asc" ? -1 : order.length;
+      ranking.advance({ columns, slots, values, order, position, doc: -1 });
+      yield;
     }
     return ranking;
   }
@@ -68,7 +74,12 @@ export class Ranking {
     while (candidates.length < count) {
       const cursor = this.cursors.pop();
       if (!cursor) break;
-      candidates.push({ selection: cursor.selection, doc: cursor.doc });
+      const { columns, slots, doc } = cursor;
+      candidates.push({
+        slot: slots[doc]!,
+        repoId: columns.repoId[doc]!,
+        number: columns.number[doc]!,
+      });
       this.advance(cursor);
     }
     return candidates;
@@ -76,26 +87,25 @@ export class Ranking {
 
   private advance(cursor: Cursor) {
     const { cursors, step } = this;
-    const { order, values } = cursor;
-    const { maybe, segment } = cursor.selection;
+    const { maybe } = this.selection;
+    const { order, values, slots, columns } = cursor;
     const end = step > 0 ? order.length : -1;
     let position = cursor.position;
-    let doc;
+    let slot;
     do {
       position += step;
       if (position === end) return;
-      doc = order[position]!;
-    } while ((maybe[doc >> 5]! & (1 << doc)) === 0);
+      slot = slots[order[position]!]!;
+    } while ((maybe[slot >> 5]! & (1 << slot)) === 0);
+    const doc = (cursor.doc = order[position]!);
     cursor.position = position;
-    cursor.doc = doc;
 
     const value = values[doc]!;
     let at = cursors.length;
     for (; at > 0; at--) {
       const other = cursors[at - 1]!;
       const difference =
-        value - other.values[other.doc]! ||
-        compareByUpdate(segment.columns, doc, other.selection.segment.columns, other.doc);
+        value - other.values[other.doc]! || compareByUpdate(columns, doc, other.columns, other.doc);
       if (difference * step < 0) break;
       cursors[at] = other;
     }
@@ -103,31 +113,53 @@ export class Ranking {
   }
 }
 
+/**
+ * The members to walk, as they are now. Where the candidates are few, only the members that have
+ * some, each with its candidates' documents.
+ */
+function candidateRows(rows: RowSet, candidates: Bits): { member: RowMember; docs?: number[] }[] {
+  const few = 32 + (rows.slotCount >> 7);
+  if (countBits(candidates, few) > few)
+    return rows.segments.snapshot().map((member) => ({ member }));
+  const byMember = new Map<RowMember, number[]>();
+  for (const slot of listBits(candidates)) {
+    const place = rows.at(slot);
+    if (!place) continue;
+    const docs = byMember.get(place.member);
+    if (docs) docs.push(place.doc);
+    else byMember.set(place.member, [place.doc]);
+  }
+  return Array.from(byMember, ([member, docs]) => ({ member: { ...member }, docs }));
+}
+
+function byDocument(scores: Uint32Array, slots: Slots): Uint32Array {
+  const values = new Uint32Array(slots.length);
+  for (let doc = slots.length - 1; doc >= 0; doc--) values[doc] = scores[slots[doc]!]!;
+  return values;
+}
+
 const rememberOrder = segmentMemo<Uint16Array>(6);
 
 /** These sorts have few distinct values, so only those are sorted. */
-function* orderBy(
-  segment: Segment,
-  values: ArrayLike<number>,
-  wanted = allBits(segment.size),
-): Work<Uint16Array> {
-  const docsByValue = groupByValue(segment.orders.updated, values, wanted);
+function* orderBy(member: RowMember, values: ArrayLike<number>, wanted?: Bits): Work<Uint16Array> {
+  const docsByValue = groupByValue(member, values, wanted);
   yield;
-  const order = new Uint16Array(countBits(wanted));
+  const order = new Uint16Array(member.segment.size);
   let filled = 0;
   for (const value of yield* sortInSteps(Array.from(docsByValue.keys()), (a, b) => a - b)) {
     const docs = docsByValue.get(value)!;
     order.set(docs, filled);
     filled += docs.length;
   }
-  return order;
+  return order.subarray(0, filled);
 }
 
-function groupByValue(order: ArrayLike<number>, values: ArrayLike<number>, wanted: Bits) {
+function groupByValue({ segment, slots }: RowMember, values: ArrayLike<number>, wanted?: Bits) {
+  const order = segment.orders.updated;
   const docsByValue = new Map<number, number[]>();
   for (let at = 0; at < order.length; at++) {
     const doc = order[at]!;
-    if ((wanted[doc >> 5]! & (1 << doc)) === 0) continue;
+    if (wanted && (wanted[slots[doc]! >> 5]! & (1 << slots[doc]!)) === 0) continue;
     const docs = docsByValue.get(values[doc]!);
     if (docs) docs[docs.length] = doc;
     else docsByValue.set(values[doc]!, [doc]);

@@ -3,8 +3,9 @@ import { wantedTerms } from "../filter/inspect";
 import { listBits } from "./bits";
 import { foldTerm } from "../text/fold";
 import type { Work } from "../scheduling/pacer";
-import type { Segment } from "./segment";
-import { matchText, narrow, termOf } from "./text-match";
+import type { SearchIndex } from "./search-index";
+import { termOf } from "./term";
+import { matchText, narrow } from "./text-match";
 import { wordsOf } from "./words";
 
 /** An issue's score is the sum of these, for each word of the query that is found there. */
@@ -22,13 +23,14 @@ export function scoredWords(filter: Filter): string[] {
   return Array.from(new Set(words)).slice(0, MAX_WORDS);
 }
 
-export function* scoresOf(segment: Segment, words: string[]): Work<Uint32Array> {
-  const scores = new Uint32Array(segment.size);
+/** By slot. */
+export function* scoresOf(index: SearchIndex, words: string[]): Work<Uint32Array> {
+  const scores = new Uint32Array(index.rows.slotCount);
   for (const word of words) {
     for (const [scope, weight] of WEIGHTS) {
-      const match = yield* matchText(segment, termOf(word, [scope]));
-      yield* narrow(segment, match);
-      for (const doc of listBits(match.sure)) scores[doc]! += weight;
+      const match = yield* matchText(index, termOf(word, [scope]));
+      yield* narrow(index.words, match);
+      for (const slot of listBits(match.sure)) scores[slot]! += weight;
       yield;
     }
   }

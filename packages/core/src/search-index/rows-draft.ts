@@ -5,8 +5,8 @@ import {
   emptyColumns,
   NARROW_COLUMNS,
   type Columns,
-  type Segment,
-} from "./segment";
+  type RowSegment,
+} from "./row-segment";
 import { sortInSteps } from "./sort";
 import { StringsDraft } from "./strings";
 
@@ -25,7 +25,7 @@ export function* finishRows({
   size,
   columns,
   strings,
-}: RowsDraft): Work<Pick<Segment, "size" | "columns" | "strings" | "orders">> {
+}: RowsDraft): Work<Pick<RowSegment, "size" | "columns" | "strings" | "orders">> {
   for (const name of NARROW_COLUMNS) columns[name] = yield* narrowed(columns[name]);
   const byUpdate = yield* sortInSteps(
     Array.from({ length: size }, (_, doc) => doc),

@@ -1,3 +1,4 @@
+import type { IssueRef } from "../contract/issue";
 import type { Repository } from "../contract/repository";
 import { ALL_SCOPES, type Bounds, type Filter, type NameField, type Sort } from "../filter/filter";
 import {
@@ -8,10 +9,29 @@ import {
   nameMatcher,
   type numbersOf,
   REPOSITORY_NAMES,
-  type FullRecord,
+  type Item,
 } from "./fields";
+import { wholeText } from "../records/head";
+import { allPosts, NO_POSTS, type Posts } from "../records/posts";
+import type { Thread } from "../records/record";
+import { EMPTY_SUMMARY, extendSummary } from "../records/summary";
+import { runAtOnce } from "../scheduling/pacer";
 import { foldTerm, foldText } from "../text/fold";
 import { scoredWords, WEIGHTS } from "./relevance";
+
+type FullRecord = IssueRef & Posts & Pick<Thread, "issue" | "facts">;
+
+const knownItems = new WeakMap<FullRecord, Item>();
+
+/** What the index would hold of a record that was stored in one write. */
+export function itemOf(record: FullRecord): Item {
+  let item = knownItems.get(record);
+  if (!item) {
+    const summary = runAtOnce(extendSummary(EMPTY_SUMMARY, wholeText({ ...NO_POSTS, ...record })));
+    knownItems.set(record, (item = { issue: record.issue, facts: record.facts, summary }));
+  }
+  return item;
+}
 
 export interface ScanItem {
   record: FullRecord;
@@ -69,11 +89,11 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
         filter.scopes.includes(scope),
       );
       const holds = ({ body }: { body: string }) => fold(body).includes(term);
-      return ({ record: { issue, comments } }) =>
+      return ({ record }) =>
         term === "" ||
-        (inTitle! && fold(issue.title).includes(term)) ||
-        (inBody! && holds(issue)) ||
-        (inComments! && comments.some(holds));
+        (inTitle! && fold(record.issue.title).includes(term)) ||
+        (inBody! && holds(record.issue)) ||
+        (inComments! && allPosts({ ...NO_POSTS, ...record }).some(holds));
     }
     case "name": {
       const matches = nameMatcher(filter.name, filter.match);
@@ -85,7 +105,7 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
       const { flag } = filter;
       if (flag === "unread") return (item) => item.unread;
       if (flag === "archived") return (item) => item.repository.archived;
-      return (item) => ISSUE_FLAGS[flag](item.record);
+      return (item) => ISSUE_FLAGS[flag](itemOf(item.record));
     }
     case "range":
       return ({ numbers }) => within(filter.bounds, numbers[filter.field]);
@@ -105,7 +125,7 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
 function namesOf({ record, repository }: ScanItem, field: NameField): string[] {
   return isRepositoryField(field)
     ? REPOSITORY_NAMES[field](repository)
-    : ISSUE_NAMES[field](record);
+    : ISSUE_NAMES[field](itemOf(record));
 }
 
 function within({ min, max }: Bounds, value: number): boolean {

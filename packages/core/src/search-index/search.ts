@@ -1,11 +1,11 @@
 import type { IssueRef } from "../contract/issue";
 import type { Filter, Sort } from "../filter/filter";
-import { countBits } from "./bits";
-import type { Surroundings } from "./conditions";
 import type { Pace, Pacer } from "../scheduling/pacer";
+import { countBits, type Bits } from "./bits";
+import type { Surroundings } from "./conditions";
 import { Ranking, type Candidate } from "./ranking";
-import type { ReadPairs, SegmentSet } from "./segment-set";
 import { select, type Selection } from "./selection";
+import type { ReadPairs } from "./word-set";
 
 /** The matches of one search, in the order they had when it ran. Later writes never reorder them. */
 export interface SearchResults {
@@ -17,15 +17,10 @@ export interface SearchResults {
   finish(): Promise<void>;
 }
 
-export interface TextRequest extends IssueRef {
-  textVersion: number;
-}
-
 export interface Searchable extends Surroundings {
-  segments: SegmentSet;
   pacer: Pacer;
-  /** Each issue's folded title, body and comments, a line each; undefined where it is gone. */
-  readTexts(requests: TextRequest[], pace: Pace): Promise<(string | undefined)[]>;
+  /** For each slot, the searched text of each of the item's parts; none where the item is gone. */
+  readTexts(slots: number[], pace: Pace): Promise<string[][]>;
   readPairs: ReadPairs;
 }
 
@@ -42,16 +37,16 @@ export async function search(
   signal?: AbortSignal,
 ): Promise<SearchResults> {
   const pace = source.pacer.begin(signal);
-  const selections = await pace.run(select(source.segments.members, filter, source));
-  const ranking = await pace.run(Ranking.of(selections, filter, sort));
+  const selection = await pace.run(select(filter, source));
+  const ranking = await pace.run(Ranking.of(source.index, selection, filter, sort));
   const repoIds: number[] = [];
   const numbers: number[] = [];
 
   function keepMatches(candidates: Candidate[]) {
-    for (const { selection, doc } of candidates) {
-      if (!selection.verdict(doc)) continue;
-      repoIds.push(selection.segment.columns.repoId[doc]!);
-      numbers.push(selection.segment.columns.number[doc]!);
+    for (const { slot, repoId, number } of candidates) {
+      if (!selection.verdict(slot)) continue;
+      repoIds.push(repoId);
+      numbers.push(number);
     }
   }
 
@@ -61,23 +56,23 @@ export async function search(
     if (
       tried > 0 &&
       !narrowed &&
-      expected > FIRST_ROWS + candidateCount(selections) / CANDIDATES_PER_READ
+      expected > FIRST_ROWS + countBits(selection.maybe) / CANDIDATES_PER_READ
     ) {
-      for (const selection of selections) await selection.narrow(source.readPairs, pace);
+      await selection.narrow(source.readPairs, pace);
       narrowed = true;
     }
     const candidates = ranking.take(Math.min(Math.ceil(expected), READ_BATCH));
-    const doubtful = candidates.filter(
-      ({ selection, doc }) => selection.verdict(doc) === undefined,
-    );
-    if (doubtful.length > 0) await readAll(source, doubtful, pace);
+    const doubtful = candidates
+      .map(({ slot }) => slot)
+      .filter((slot) => selection.verdict(slot) === undefined);
+    if (doubtful.length > 0) await readAll(source, selection, doubtful, pace);
     keepMatches(candidates);
     tried += candidates.length;
   }
 
   async function findTheRest() {
     const rest = source.pacer.begin(signal);
-    await settle(source, selections, rest);
+    await settle(source, selection, rest);
     while (!ranking.done) {
       await rest.breathe();
       keepMatches(ranking.take(WALK_BATCH));
@@ -97,46 +92,30 @@ export async function search(
   };
 }
 
-export async function count(
-  source: Searchable,
-  filter: Filter,
-  signal?: AbortSignal,
-): Promise<number> {
-  const pace = source.pacer.begin(signal);
-  const selections = await pace.run(select(source.segments.members, filter, source));
-  await settle(source, selections, pace);
-  return selections.reduce((sum, { sure }) => sum + countBits(sure), 0);
+/** The slots of all exact matches. */
+export async function matchingItems(source: Searchable, filter: Filter, pace: Pace): Promise<Bits> {
+  const selection = await pace.run(select(filter, source));
+  await settle(source, selection, pace);
+  return selection.sure;
 }
 
-function candidateCount(selections: Selection[]): number {
-  return selections.reduce((sum, { maybe }) => sum + countBits(maybe), 0);
-}
-
-/** Leaves nothing in doubt. Texts are read in a segment's order, in which neighbours share a shard. */
-async function settle(source: Searchable, selections: Selection[], pace: Pace) {
-  for (const selection of selections) {
-    if (selection.sure === selection.maybe) continue;
-    await selection.narrow(source.readPairs, pace);
-    const doubtful = selection.doubtful().map((doc) => ({ selection, doc }));
-    for (let at = 0; at < doubtful.length; at += READ_BATCH) {
-      await readAll(source, doubtful.slice(at, at + READ_BATCH), pace);
-    }
-    selection.update();
+/** Leaves nothing in doubt. Texts are read in the order of their slots, as neighbours share a shard. */
+async function settle(source: Searchable, selection: Selection, pace: Pace) {
+  if (selection.sure === selection.maybe) return;
+  await selection.narrow(source.readPairs, pace);
+  const doubtful = selection.doubtful();
+  for (let at = 0; at < doubtful.length; at += READ_BATCH) {
+    await readAll(source, selection, doubtful.slice(at, at + READ_BATCH), pace);
   }
+  selection.update();
 }
 
-async function readAll(source: Searchable, candidates: Candidate[], pace: Pace) {
-  const texts = await source.readTexts(
-    candidates.map(({ selection, doc }) => {
-      const { repoId, number, textVersion } = selection.segment.columns;
-      return { repoId: repoId[doc]!, number: number[doc]!, textVersion: textVersion[doc]! };
-    }),
-    pace,
-  );
+async function readAll(source: Searchable, selection: Selection, slots: number[], pace: Pace) {
+  const texts = await source.readTexts(slots, pace);
   await pace.run(
     (function* () {
-      for (let at = 0; at < candidates.length; at++) {
-        candidates[at]!.selection.read(candidates[at]!.doc, texts[at] ?? "\n\n");
+      for (let at = 0; at < slots.length; at++) {
+        selection.read(slots[at]!, texts[at]!);
         if (at % 8 === 7) yield;
       }
     })(),

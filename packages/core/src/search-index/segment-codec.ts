@@ -5,76 +5,97 @@ import {
   ORDERED_COLUMNS,
   WIDE_COLUMNS,
   type Columns,
-  type Segment,
-} from "./segment";
+  type RowSegment,
+} from "./row-segment";
+import type { Segment } from "./segment-set";
 import { NON_ASCII } from "./strings";
 import type { TermTable } from "./term-table";
-import { NON_ASCII_SECTION } from "./words";
+import type { WordSegment } from "./word-set";
 
-/**
- * A segment is stored as three values. ASCII is kept apart, so that it loads at a byte a character.
- */
+/** A segment is stored as three values. ASCII is kept apart, so that it loads at a byte a character. */
 export const SEGMENT_PARTS = ["numbers", "ascii", "text"] as const;
+
+export interface Codec<Of extends Segment> {
+  encode(segment: Of): BulkValue[];
+  /** Undefined when a part is missing or cut short. */
+  decode(parts: (BulkValue | undefined)[]): Of | undefined;
+}
+
+/** Gives back what was packed, in the same order. */
+interface Reader {
+  array(): NumberArray;
+  strings(count: number): string[];
+}
 
 const COLUMNS = [...WIDE_COLUMNS, ...NARROW_COLUMNS];
 
-export function encodeSegment(segment: Segment): BulkValue[] {
-  const { columns, words, names } = segment;
-  const [asciiPool, widePool] = segment.strings;
-  const strings = [...words.sections, ...names.sections, asciiPool.text, widePool.text];
-  const isWide = strings.map(
-    (text, at) => at >= NON_ASCII_SECTION && text !== asciiPool.text && NON_ASCII.test(text),
-  );
-  const numbers = packArrays([
-    new Uint32Array(strings.map((text, at) => text.length * 2 + Number(isWide[at]))),
-    ...COLUMNS.map((name) => columns[name]),
-    ...ORDERED_COLUMNS.map((name) => segment.orders[name]),
-    ...[words, names].flatMap((table) => [
-      table.sectionStarts,
-      table.termOffsets,
-      table.postingStarts,
-      table.postings,
-    ]),
-    asciiPool.starts,
-    widePool.starts,
-  ]);
-  const joined = (wide: boolean) => strings.filter((_, at) => isWide[at] === wide).join("");
-  return [numbers, joined(false), joined(true)];
+export const ROW_CODEC: Codec<RowSegment> = {
+  encode: ({ columns, orders, names, strings }) =>
+    pack(
+      [
+        ...COLUMNS.map((name) => columns[name]),
+        ...ORDERED_COLUMNS.map((name) => orders[name]),
+        ...tableArrays(names),
+        ...strings.map(({ starts }) => starts),
+      ],
+      [...names.sections, ...strings.map(({ text }) => text)],
+    ),
+  decode(parts) {
+    const read = unpack(parts);
+    if (!read) return undefined;
+    const arrays = (names: readonly string[]) =>
+      Object.fromEntries(names.map((name) => [name, read.array()]));
+    const pool = () => ({ text: read.strings(1)[0]!, starts: read.array() });
+    const columns = arrays(COLUMNS) as Columns;
+    return {
+      size: columns.number.length,
+      columns,
+      orders: arrays(ORDERED_COLUMNS) as RowSegment["orders"],
+      names: readTable(read),
+      strings: [pool(), pool()],
+    };
+  },
+};
+
+export const WORD_CODEC: Codec<WordSegment> = {
+  encode: ({ size, characters, words }) =>
+    pack([Float64Array.of(size, characters), ...tableArrays(words)], words.sections),
+  decode(parts) {
+    const read = unpack(parts);
+    if (!read) return undefined;
+    const [size, characters] = read.array();
+    return { size: size!, characters: characters!, words: readTable(read) };
+  },
+};
+
+function tableArrays(table: TermTable): NumberArray[] {
+  return [table.sectionStarts, table.termOffsets, table.postingStarts, table.postings];
 }
 
-/** Undefined when a part is missing or cut short. */
-export function decodeSegment(parts: (BulkValue | undefined)[]): Segment | undefined {
-  const [numbers, ascii, text] = parts;
+function readTable(read: Reader): TermTable {
+  const sectionStarts = read.array();
+  return {
+    sections: read.strings(sectionStarts.length - 1),
+    sectionStarts,
+    termOffsets: read.array(),
+    postingStarts: read.array(),
+    postings: read.array(),
+  };
+}
+
+function pack(arrays: NumberArray[], strings: string[]): BulkValue[] {
+  const isWide = strings.map((text) => NON_ASCII.test(text));
+  const lengths = Uint32Array.from(strings.map((text, at) => text.length * 2 + Number(isWide[at])));
+  const joined = (wide: boolean) => strings.filter((_, at) => isWide[at] === wide).join("");
+  return [packArrays([lengths, ...arrays]), joined(false), joined(true)];
+}
+
+function unpack([numbers, ascii, text]: (BulkValue | undefined)[]): Reader | undefined {
   if (typeof numbers !== "object" || typeof ascii !== "string" || typeof text !== "string") return;
   if (numbers.byteLength < 8 || new Float64Array(numbers, 0, 1)[0] !== numbers.byteLength) return;
-
-  const next = arrayReader(numbers);
-  const strings = cutStrings(next(), ascii, text);
-  if (!strings) return;
-
-  const nextTable = (): TermTable => {
-    const sectionStarts = next();
-    const sections = strings.splice(0, sectionStarts.length - 1);
-    return {
-      sections,
-      sectionStarts,
-      termOffsets: next(),
-      postingStarts: next(),
-      postings: next(),
-    };
-  };
-  const columns = Object.fromEntries(COLUMNS.map((name) => [name, next()])) as Columns;
-  return {
-    size: columns.number.length,
-    columns,
-    orders: Object.fromEntries(ORDERED_COLUMNS.map((name) => [name, next()])) as Segment["orders"],
-    words: nextTable(),
-    names: nextTable(),
-    strings: [
-      { text: strings[0]!, starts: next() },
-      { text: strings[1]!, starts: next() },
-    ],
-  };
+  const array = arrayReader(numbers);
+  const strings = cutStrings(array(), ascii, text);
+  return strings && { array, strings: (count) => strings.splice(0, count) };
 }
 
 /** The buffer's size, then each array behind its type and length, all on multiples of eight bytes. */

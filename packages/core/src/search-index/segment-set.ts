@@ -1,215 +1,153 @@
-import type { IssueRef } from "../contract/issue";
-import {
-  allBits,
-  clearBit,
-  countBits,
-  hasBit,
-  listBits,
-  noBits,
-  setBit,
-  without,
-  type Bits,
-} from "./bits";
-import { mergeSegments } from "./merge-segments";
-import type { Pace, Work } from "../scheduling/pacer";
-import type { PairFilters } from "./pairs";
-import { PagedMap } from "./paged-map";
-import { hasFlag, type Segment } from "./segment";
+import type { Work } from "../scheduling/pacer";
+import type { Bits } from "./bits";
 
-/** A segment, and which of its documents are still the current copy of their issue. */
-export interface Member {
+/**
+ * For each document of a segment, the slot of its item. A slot is a small number that an item keeps
+ * for as long as it is cached. It joins rows to words, and is the item's bit in a search's sets.
+ */
+export type Slots = Int32Array<ArrayBuffer>;
+
+/** No item has this slot. It marks a document that was replaced or removed. */
+export const DEAD = 0;
+
+/** A part of the index. It never changes, and holds `size` documents, numbered from 0. */
+export interface Segment {
+  size: number;
+}
+
+/** A segment in use. */
+export interface Member<Of extends Segment> {
   readonly id: number;
-  readonly segment: Segment;
-  /** Replaced, never changed, so that a running search keeps the state that it began with. */
-  live: Bits;
+  readonly segment: Of;
+  /** The version of the set at which its newest documents came. */
+  readonly addedAt: number;
+  /** Copied before a change, so that a running search keeps the state that it began with. */
+  slots: Slots;
   liveCount: number;
+  /** Its dead documents hold something that must not stay on the device. */
+  purge: boolean;
 }
 
-/** Undefined when the filters are lost, or went with a merge. */
-export type ReadPairs = (member: Member) => Promise<PairFilters | undefined>;
-
-export interface Place {
-  member: Member;
-  doc: number;
+export interface MergeSource<Of> {
+  segment: Of;
+  /** The live documents, in order. */
+  docs: number[];
 }
 
-interface RepositoryDocs {
-  /** By issue number: the member's id times `MAX_DOCS`, plus the document. */
-  places: PagedMap;
-  open: number;
-  total: number;
-}
-
-const MAX_DOCS = 8192;
-/** A segment this large is merged again only to shed dead documents. */
-const FULL_SIZE = 2000;
-/** Smaller segments weigh this much, so that single writes do not pile up. */
+/** A segment of this weight is merged again only to shed dead documents. */
+const FULL_WEIGHT = 2000;
+/** Smaller segments count as this much, so that single writes do not pile up. */
 const LEAST_WEIGHT = 32;
-/** A merge must multiply its largest source by this, which bounds how often an issue is copied. */
+/** A merge must multiply its largest source by this, which bounds how often a document is copied. */
 const GROWTH = 3;
-/** Enough once in a while, to gather what a burst of writes left: every segment slows a search. */
-const GROWTH_WHEN_GATHERING = 1.25;
+/** The same once writes have stopped. It is worth more work then, as every segment slows a search. */
+const GROWTH_AT_REST = 1.25;
 const LEAST_LIVE_SHARE = 0.7;
 
-/** The current rows and index of every cached issue. */
-export class SegmentSet {
-  /** Replaced, never changed. */
-  members: Member[] = [];
-  /** Changes with the issues, and not with merges. */
-  version = 0;
-  private readonly byId = new Map<number, Member>();
-  private readonly repositories = new Map<number, RepositoryDocs>();
-  private readonly purged = new Set<number>();
-  private growth = GROWTH;
+/** Segments of one kind: adds them, marks documents dead, and tells which to merge. */
+export class SegmentSet<Of extends Segment> {
+  /** Copied before a change. */
+  members: Member<Of>[] = [];
   private lastId = 0;
+  private purgeCount = 0;
 
-  find({ repoId, number }: IssueRef): Place | undefined {
-    const place = this.repositories.get(repoId)?.places.get(number);
-    if (place === undefined) return undefined;
-    return { member: this.byId.get(Math.floor(place / MAX_DOCS))!, doc: place % MAX_DOCS };
+  /** `weightOf` counts a segment's content in typical items. */
+  constructor(private readonly weightOf: (segment: Of) => number) {}
+
+  /** Copies that later changes leave alone. */
+  snapshot(): Member<Of>[] {
+    return this.members.map((member) => ({ ...member }));
   }
 
-  repoIds(): number[] {
-    return Array.from(this.repositories.keys());
+  add(segment: Of, slots: Slots, addedAt: number, id = this.lastId + 1): Member<Of> {
+    const member = { id, segment, slots, addedAt, liveCount: countLive(slots), purge: false };
+    this.lastId = Math.max(this.lastId, id);
+    if (member.liveCount > 0) this.members = [...this.members, member];
+    return member;
   }
 
-  numbersIn(repoId: number): number[] {
-    return this.repositories.get(repoId)?.places.keys() ?? [];
+  kill(member: Member<Of>, docs: number[]): void {
+    if (docs.length === 0) return;
+    member.slots = member.slots.slice();
+    for (const doc of docs) member.slots[doc] = DEAD;
+    member.liveCount -= docs.length;
+    if (member.liveCount === 0) this.members = this.members.filter((other) => other !== member);
   }
 
-  counts(repoId: number): { open: number; total: number } {
-    const { open = 0, total = 0 } = this.repositories.get(repoId) ?? {};
-    return { open, total };
+  /** Has the next merges erase all that is dead now. */
+  purge(): void {
+    this.purgeCount++;
+    for (const member of this.members) member.purge = member.liveCount < member.segment.size;
   }
 
-  /** Takes back a stored member. */
-  restore(id: number, segment: Segment, live: Bits): void {
-    this.admit(segment, live, id);
-    this.version++;
-  }
-
-  /** Removes the issues, then adds the segment, which holds new copies of any of them. */
-  replace(refs: IssueRef[], segment?: Segment): void {
-    const touched = new Set<Member>();
-    for (const ref of refs) {
-      const place = this.find(ref);
-      if (!place) continue;
-      const { member, doc } = place;
-      if (!touched.has(member)) member.live = member.live.slice();
-      touched.add(member);
-      clearBit(member.live, doc);
-      member.liveCount--;
-      const repository = this.repositories.get(ref.repoId)!;
-      repository.places.put(ref.number, undefined);
-      tally(repository, member.segment, doc, -1);
+  /** Empty when no merge is due. */
+  dueForMerge(atRest: boolean): Member<Of>[] {
+    const growth = atRest ? GROWTH_AT_REST : GROWTH;
+    const weightOf = ({ segment, liveCount }: Member<Of>) =>
+      Math.max((this.weightOf(segment) * liveCount) / segment.size, LEAST_WEIGHT);
+    const small = this.members
+      .filter((member) => weightOf(member) < FULL_WEIGHT)
+      .sort((a, b) => weightOf(a) - weightOf(b));
+    let count = 0;
+    // The sum stays below `(GROWTH + 1) * FULL_WEIGHT`.
+    for (let at = 0, sum = 0; at < small.length && sum < GROWTH * FULL_WEIGHT; at++) {
+      sum += weightOf(small[at]!);
+      if (at > 0 && sum >= growth * weightOf(small[at]!)) count = at + 1;
     }
-    this.dismiss(this.members.filter((member) => member.liveCount === 0));
-    if (segment?.size) this.admit(segment, allBits(segment.size));
-    if (segment?.size || touched.size > 0) this.version++;
+    if (count > 0) return small.slice(0, count);
+    const worn = this.members.find(
+      ({ purge, liveCount, segment }) => purge || liveCount < segment.size * LEAST_LIVE_SHARE,
+    );
+    return worn ? [worn] : [];
   }
 
-  /** Has the next merges erase what dead documents still hold of a repository. */
-  purge(repoId: number): void {
-    this.purged.add(repoId);
-  }
-
-  /** Has the next merge leave as few segments as is worth the work. */
-  gather(): void {
-    this.growth = GROWTH_WHEN_GATHERING;
-  }
-
-  /** The repositories that the segments hold anything of, in dead documents too. */
-  *heldRepoIds(): Work<Set<number>> {
-    const ids = new Set<number>();
-    for (const { segment } of this.members) {
-      const { repoId } = segment.columns;
-      for (let doc = 0; doc < segment.size; doc++) {
-        if (repoId[doc] !== repoId[doc - 1]) ids.add(repoId[doc]!);
-      }
-      yield;
-    }
-    return ids;
-  }
-
-  /** Makes one merge, if one is due. Issues may be added and removed meanwhile. */
-  async mergeOnce(readPairs: ReadPairs, pace: Pace): Promise<boolean> {
-    const group = dueForMerge(this.members, this.purged, this.growth);
-    this.growth = GROWTH;
-    if (group.length === 0) this.purged.clear();
-    else await pace.run(this.merge(group, await Promise.all(group.map(readPairs))));
-    return group.length > 0;
-  }
-
-  private *merge(group: Member[], pairs: (PairFilters | undefined)[]): Work {
-    const sources = group.map(({ segment, live }, at) => ({ segment, live, pairs: pairs[at] }));
-    const segment = yield* mergeSegments(sources);
+  /** Replaces the group by one segment. Its documents may die meanwhile. */
+  *merge(group: Member<Of>[], merge: (sources: MergeSource<Of>[]) => Work<Of>): Work<Member<Of>> {
+    const sources = group.map(({ segment, slots }) => ({ segment, docs: liveDocs(slots) }));
+    const { purgeCount } = this;
+    const segment = yield* merge(sources);
     yield;
 
-    const live = noBits(segment.size);
-    let doc = 0;
+    const slots = new Int32Array(segment.size);
+    let filled = 0;
     group.forEach((member, at) => {
-      for (const former of listBits(sources[at]!.live)) {
-        if (hasBit(member.live, former)) setBit(live, doc);
-        doc++;
-      }
+      for (const doc of sources[at]!.docs) slots[filled++] = member.slots[doc]!;
     });
-    this.dismiss(group);
-    this.admit(segment, live);
-  }
-
-  private admit(segment: Segment, live: Bits, id = this.lastId + 1) {
-    const member = { id, segment, live, liveCount: countBits(live) };
-    this.lastId = Math.max(this.lastId, id);
-    const { repoId, number } = segment.columns;
-    let repository: RepositoryDocs | undefined;
-    let currentId: number | undefined;
-    for (const doc of listBits(member.live)) {
-      if (!repository || repoId[doc] !== currentId) {
-        currentId = repoId[doc]!;
-        repository = this.repositories.get(currentId) ?? {
-          places: new PagedMap(),
-          open: 0,
-          total: 0,
-        };
-        this.repositories.set(currentId, repository);
-      }
-      const isNew = repository.places.put(number[doc]!, id * MAX_DOCS + doc);
-      if (isNew) tally(repository, segment, doc, 1);
-    }
-    this.byId.set(id, member);
-    this.members = [...this.members, member];
-  }
-
-  private dismiss(group: Member[]) {
-    for (const { id } of group) this.byId.delete(id);
-    this.members = this.members.filter(({ id }) => this.byId.has(id));
+    this.members = this.members.filter((member) => !group.includes(member));
+    const merged = this.add(segment, slots, Math.max(...group.map(({ addedAt }) => addedAt)));
+    merged.purge = merged.liveCount < segment.size && this.purgeCount > purgeCount;
+    return merged;
   }
 }
 
-function tally(repository: RepositoryDocs, segment: Segment, doc: number, change: number) {
-  if (hasFlag(segment, doc, "hasIssue")) repository.total += change;
-  if (hasFlag(segment, doc, "open")) repository.open += change;
+/** The documents whose slots are in `bits`, which must not hold `DEAD`. */
+export function docsIn(slots: Slots, bits: Bits): number[] {
+  const docs: number[] = [];
+  for (let doc = 0, count = 0, size = slots.length; doc < size; doc++) {
+    const slot = slots[doc]!;
+    if (bits[slot >> 5]! & (1 << slot)) docs[count++] = doc;
+  }
+  return docs;
 }
 
-function dueForMerge(members: Member[], purged: Set<number>, growth: number): Member[] {
-  const small = members
-    .filter(({ liveCount }) => liveCount < FULL_SIZE)
-    .sort((a, b) => a.liveCount - b.liveCount);
-  let group: Member[] = [];
-  let weight = 0;
-  for (const [at, { liveCount }] of small.entries()) {
-    weight += Math.max(liveCount, LEAST_WEIGHT);
-    if (at > 0 && weight >= growth * Math.max(liveCount, LEAST_WEIGHT)) {
-      group = small.slice(0, at + 1);
-    }
-    // Stopping here keeps the result below `MAX_DOCS`.
-    if (weight >= GROWTH * FULL_SIZE) break;
-  }
-  if (group.length > 0) return group;
-  const worn = members.find(({ segment: { size, columns }, live, liveCount }) => {
-    if (liveCount < size * LEAST_LIVE_SHARE) return true;
-    const dead = purged.size > 0 ? listBits(without(allBits(size), live)) : [];
-    return dead.some((doc) => purged.has(columns.repoId[doc]!));
+/** For `mergeTables`: where each source's documents come to lie in the merged segment. */
+export function movesOf(sources: MergeSource<Segment>[]): Int32Array[] {
+  let next = 0;
+  return sources.map(({ segment, docs }) => {
+    const moves = new Int32Array(segment.size).fill(-1);
+    for (let at = 0; at < docs.length; at++) moves[docs[at]!] = next++;
+    return moves;
   });
-  return worn ? [worn] : [];
+}
+
+function liveDocs(slots: Slots): number[] {
+  const docs: number[] = [];
+  for (let doc = 0; doc < slots.length; doc++) if (slots[doc] !== DEAD) docs[docs.length] = doc;
+  return docs;
+}
+
+function countLive(slots: Slots): number {
+  let count = slots.length;
+  for (let at = slots.indexOf(DEAD); at >= 0; at = slots.indexOf(DEAD, at + 1)) count--;
+  return count;
 }

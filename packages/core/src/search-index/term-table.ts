@@ -1,5 +1,6 @@
 import type { Bits } from "./bits";
 import type { NumberArray } from "./number-array";
+import type { Slots } from "./segment-set";
 import { STEP, type Work } from "../scheduling/pacer";
 
 export const SCOPE_BITS = { title: 1, body: 2, comments: 4 };
@@ -56,41 +57,52 @@ export function findTerms(
   return found;
 }
 
-/** Adds to `bits` the documents that have any of the terms in any of the scopes. */
-export function* addDocs(table: TermTable, terms: number[], scopes: number, bits: Bits): Work {
-  for (let next = 0; next < terms.length;) {
-    if (next > 0) yield;
-    next = addSomeDocs(table, terms, next, scopes, bits);
-  }
-}
-
-function addSomeDocs(table: TermTable, terms: number[], from: number, scopes: number, bits: Bits) {
+/** Adds to `bits` the slots of the documents that have any of the terms in any of the scopes. */
+export function* addSlots(
+  table: TermTable,
+  slots: Slots,
+  terms: number[],
+  scopes: number,
+  bits: Bits,
+): Work {
   const { postings, postingStarts } = table;
-  let next = from;
-  for (let handled = 0; next < terms.length && handled < STEP; next++) {
-    const term = terms[next]!;
-    const start = postingStarts[term]!;
-    const end = postingStarts[term + 1]!;
-    for (let at = start, doc = 0; at < end; at++) {
-      const posting = postings[at]!;
-      if (posting & scopes) {
-        doc += posting >> 3;
-        bits[doc >> 5]! |= 1 << doc;
-      } else doc += posting & 7 ? posting >> 3 : posting << 2;
-    }
+  for (let next = 0, handled = 0; next < terms.length; next++) {
+    const start = postingStarts[terms[next]!]!;
+    const end = postingStarts[terms[next]! + 1]!;
+    addPostings(postings, start, end, slots, scopes, bits);
     handled += end - start;
+    if (handled < STEP) continue;
+    handled = 0;
+    yield;
   }
-  return next;
 }
 
-/** How many of the documents have the term. */
-export function countDocs({ postings, postingStarts }: TermTable, term: number, docs: Bits) {
+function addPostings(
+  postings: NumberArray,
+  start: number,
+  end: number,
+  slots: Slots,
+  scopes: number,
+  bits: Bits,
+) {
+  for (let at = start, doc = 0; at < end; at++) {
+    const posting = postings[at]!;
+    if (posting & scopes) {
+      const slot = slots[(doc += posting >> 3)]!;
+      bits[slot >> 5]! |= 1 << slot;
+    } else doc += posting & 7 ? posting >> 3 : posting << 2;
+  }
+}
+
+/** How many of the slots in `bits` have the term. */
+export function countSlots(table: TermTable, slots: Slots, term: number, bits: Bits): number {
+  const { postings, postingStarts } = table;
   let count = 0;
   for (let at = postingStarts[term]!, end = postingStarts[term + 1]!, doc = 0; at < end; at++) {
     const posting = postings[at]!;
     if (posting & 7) {
-      doc += posting >> 3;
-      count += (docs[doc >> 5]! >>> doc) & 1;
+      const slot = slots[(doc += posting >> 3)]!;
+      count += (bits[slot >> 5]! >>> slot) & 1;
     } else doc += posting << 2;
   }
   return count;

@@ -1,133 +1,127 @@
-import type { TextScope } from "../filter/filter";
-import { allBits, both, clearBit, countBits, noBits, setBit, type Bits } from "./bits";
+import type { Pace, Work } from "../scheduling/pacer";
+import { both, clearBit, countBits, either, hasBit, noBits, setBit, without } from "./bits";
 import { termsWithPiece } from "./find-piece";
-import { foldTerm } from "../text/fold";
-import { segmentMemo } from "./memo";
-import type { Work } from "../scheduling/pacer";
-import { pairKeysOf, sieve, type PairFilters } from "./pairs";
-import type { Segment } from "./segment";
-import { addDocs, ANY_SCOPE, SCOPE_BITS } from "./term-table";
-import { piecesOf, wordsOf, type Piece } from "./words";
+import type { TextMatch } from "./match-memory";
+import { sieve } from "./pairs";
+import type { SearchIndex } from "./search-index";
+import { DEAD, docsIn } from "./segment-set";
+import { holdsTerm, type Term } from "./term";
+import { addSlots } from "./term-table";
+import type { ReadPairs, WaitingText, WordMember, WordSet } from "./word-set";
+import type { Piece } from "./words";
 
-export interface Term {
-  key: string;
-  folded: string;
-  scopes: number;
-  /** Those that are likely to rule out the most come first. */
-  pieces: Piece[];
-  /** Empty for a single word. The last come first, since addresses and paths begin alike. */
-  pairKeys: number[];
-  /** Lone letters, and the pieces that proved too common in one segment to try in the others. */
-  common: Set<Piece>;
-}
-
-/** What is known so far of where a term occurs in a segment. It narrows as texts are read. */
-export interface TextMatch {
-  readonly term: Term;
-  sure: Bits;
-  /** Includes `sure`. */
-  maybe: Bits;
-  /** The pieces that were not worth looking up yet. */
-  deferred: Piece[];
-  /** The pair filters could still rule documents out. */
-  unsieved: boolean;
-}
-
-/** More than this many rule out little more. */
-const MAX_PIECES = 10;
-const MAX_PAIR_KEYS = 32;
-/** What reading a text costs, counted in postings. */
+/** What reading an item's text costs, counted in postings. */
 const READ_COST = 300;
-
-export function termOf(text: string, scopes: TextScope[]): Term {
-  const folded = foldTerm(text);
-  const words = wordsOf(folded);
-  const mask = scopes.reduce((bits, scope) => bits | SCOPE_BITS[scope], 0);
-  const pieces = piecesOf(words).sort((a, b) => rarityOf(b) - rarityOf(a));
-  return {
-    key: mask + folded,
-    folded,
-    scopes: mask,
-    pieces: pieces.slice(0, MAX_PIECES),
-    pairKeys: words.length > 1 ? pairKeysOf(words).reverse().slice(0, MAX_PAIR_KEYS) : [],
-    common: new Set(pieces.filter(({ needle, spreads }) => spreads && needle.trim().length === 1)),
-  };
-}
-
-function rarityOf({ needle }: Piece): number {
-  return needle.length + (/\d\d/.test(needle) ? 8 : 0);
-}
-
-const remember = segmentMemo<TextMatch>(24);
+/** The backlog is scanned in steps of about this many characters. */
+const SCAN_STEP = 200_000;
 
 /** Looks up all but the pieces so common that reading a screenful of texts is quicker. */
-export function matchText(segment: Segment, term: Term): Work<TextMatch> {
-  return remember(segment, term.key, function* () {
-    const maybe = allBits(segment.size);
-    const sure = term.folded === "" ? maybe : noBits(segment.size);
-    const match = { term, sure, maybe, deferred: term.pieces, unsieved: term.pairKeys.length > 0 };
-    for (const piece of term.pieces) {
-      if (term.common.has(piece)) continue;
-      const worth = worthOfNarrowing(match);
-      const most = 1000 + (term.pieces.length === 1 ? 3 : 1) * segment.size;
-      if (worth < READ_COST) break;
-      const done = yield* lookUp(segment, match, piece, Math.min(most, worth));
-      if (!done && worth > most) term.common.add(piece);
-    }
-    return match;
-  });
+export function* matchText({ rows, words, matches }: SearchIndex, term: Term): Work<TextMatch> {
+  const match = matches.matchOf(term, rows.slotCount);
+  if (match.deferred) return match;
+  match.deferred = term.pieces;
+  const perItem = term.pieces.length === 1 ? 3 : 1;
+  const most = 1000 * (words.segments.members.length + 1) + perItem * rows.slotCount;
+  for (const piece of term.pieces) {
+    if (piece.spreads && piece.needle.trim().length === 1) continue;
+    const worth = worthOfNarrowing(match);
+    if (worth < READ_COST) break;
+    yield* lookUp(words, match, piece, Math.min(most, worth));
+  }
+  return match;
 }
 
 /** Looks up the deferred pieces where that is quicker than reading. This settles a single word. */
-export function* narrow(segment: Segment, match: TextMatch): Work {
-  for (const piece of match.deferred) yield* lookUp(segment, match, piece, worthOfNarrowing(match));
+export function* narrow(words: WordSet, match: TextMatch): Work {
+  for (const piece of match.deferred ?? []) {
+    const worth = worthOfNarrowing(match);
+    if (worth >= READ_COST) yield* lookUp(words, match, piece, worth);
+  }
 }
 
 /** The most to spend on one more piece, which may well rule out only a share of the candidates. */
-function worthOfNarrowing({ term, maybe }: TextMatch): number {
-  return term.pieces.length === 1 ? Infinity : (countBits(maybe) * READ_COST) / 4;
+function worthOfNarrowing({ term, maybe, sure }: TextMatch): number {
+  if (term.pieces.length === 1) return Infinity;
+  return (countBits(without(maybe, sure)) * READ_COST) / 4;
 }
 
-/** Reading a segment's filters costs about as much as reading a few of its texts. */
-export function needsSieve({ unsieved, maybe }: TextMatch, { size }: Segment): boolean {
-  const few = 2 + size / 400;
-  return unsieved && countBits(maybe, few) > few;
+/** Leaves the piece deferred if it would cost more than `budget`. */
+function* lookUp(words: WordSet, match: TextMatch, piece: Piece, budget: number): Work {
+  const { term } = match;
+  const { members, backlog, version } = snapshotOf(words);
+  const optional = match.deferred!.length < term.pieces.length;
+  const size = members.reduce((sum, { segment }) => sum + segment.characters, 0);
+  const found: number[][] = [];
+  for (let at = 0, spent = 0, passed = 0; at < members.length; at++) {
+    const { segment } = members[at]!;
+    passed += segment.characters;
+    // A piece that is far too common in the first segments is not tried in the others.
+    const allowed = budget * Math.min(1, (1.5 * passed + 1) / size) - spent;
+    const { terms, cost } = yield* termsWithPiece(segment.words, piece, allowed, optional);
+    if (cost > allowed) return;
+    found.push(terms);
+    spent += cost;
+  }
+  const items = noBits(match.maybe.length * 32);
+  for (const [at, { segment, slots }] of members.entries()) {
+    yield* addSlots(segment.words, slots, found[at]!, term.scopes, items);
+    yield;
+  }
+  yield* scanBacklog(match, backlog, version);
+
+  match.deferred = match.deferred!.filter((other) => other !== piece);
+  if (term.pieces.length === 1) match.sure = match.maybe = either(items, match.sure);
+  else match.maybe = both(match.maybe, either(items, match.sure));
 }
 
-export function sieveMatch(match: TextMatch, filters: PairFilters): void {
-  match.maybe = sieve(filters, match.term.pairKeys, match.maybe);
-  match.unsieved = false;
+/** Rules out the items in which the term's words never follow each other. */
+export async function sieveMatch(words: WordSet, match: TextMatch, read: ReadPairs, pace: Pace) {
+  const { pairKeys } = match.term;
+  if (match.sieved || pairKeys.length === 0) return;
+  const { members, backlog, version } = snapshotOf(words);
+  const doubtful = without(match.maybe, match.sure);
+  clearBit(doubtful, DEAD);
+  if (countBits(doubtful, members.length) <= members.length) return;
+
+  const passed = noBits(doubtful.length * 32);
+  for (const member of members) {
+    await pace.breathe();
+    const docs = docsIn(member.slots, doubtful);
+    // Reading a segment's filters costs about as much as reading a few of its texts.
+    const filters = docs.length > 2 + member.segment.size / 400 && (await read(member));
+    if (filters) sieve(filters, pairKeys, docs, member.slots, passed);
+    else for (const doc of docs) setBit(passed, member.slots[doc]!);
+  }
+  await pace.run(scanBacklog(match, backlog, version));
+  match.maybe = both(match.maybe, either(passed, match.sure));
+  match.sieved = true;
 }
 
-/** Gives up, and returns false, if it would cost more than `budget`. */
-function* lookUp({ words, size }: Segment, match: TextMatch, piece: Piece, budget: number) {
-  const narrowed = match.deferred.length < match.term.pieces.length;
-  const terms = yield* termsWithPiece(words, piece, budget, narrowed);
-  if (!terms) return false;
-
-  const docs = noBits(size);
-  yield* addDocs(words, terms, match.term.scopes, docs);
-  match.deferred = match.deferred.filter((other) => other !== piece);
-  if (match.term.pieces.length === 1) match.sure = match.maybe = docs;
-  else match.maybe = both(match.maybe, docs);
-  return true;
+/** The largest segment comes first. */
+function snapshotOf({ segments, backlog, version }: WordSet) {
+  const bySize = (a: WordMember, b: WordMember) => b.segment.characters - a.segment.characters;
+  return { members: segments.snapshot().sort(bySize), backlog, version };
 }
 
-/** Settles one document from its folded title, body and comments, given a line each. */
-export function checkText(match: TextMatch, doc: number, text: string): void {
-  if (holds(text, match.term)) setBit(match.sure, doc);
-  else clearBit(match.maybe, doc);
+/** The segments know nothing of the backlog, so this must precede ruling anything out by them. */
+function* scanBacklog(match: TextMatch, backlog: WaitingText[], version: number): Work {
+  if (match.scannedAt === version) return;
+  for (let at = 0, scanned = 0; at < backlog.length; at++) {
+    const { slot, text } = backlog[at]!;
+    if (!hasBit(match.maybe, slot) || hasBit(match.sure, slot)) continue;
+    if (holdsTerm(text, match.term)) setBit(match.sure, slot);
+    scanned += text.length;
+    if (scanned < SCAN_STEP) continue;
+    scanned = 0;
+    yield;
+  }
+  match.scannedAt = version;
 }
 
-function holds(text: string, { folded, scopes }: Term): boolean {
-  if (scopes === ANY_SCOPE) return text.includes(folded);
-  const bodyAt = text.indexOf("\n");
-  const commentsAt = text.indexOf("\n", bodyAt + 1);
-  const within = (scope: number, start: number, end?: number) =>
-    (scopes & scope) !== 0 && text.slice(start, end).includes(folded);
-  return (
-    within(SCOPE_BITS.title, 0, bodyAt) ||
-    within(SCOPE_BITS.body, bodyAt, commentsAt) ||
-    within(SCOPE_BITS.comments, commentsAt)
-  );
+/** Settles one item from the searched text of all its parts. */
+export function checkText(match: TextMatch, slot: number, texts: string[]): void {
+  if (!hasBit(match.maybe, slot) || hasBit(match.sure, slot)) return;
+  match.reads++;
+  if (texts.some((text) => holdsTerm(text, match.term))) setBit(match.sure, slot);
+  else clearBit(match.maybe, slot);
 }

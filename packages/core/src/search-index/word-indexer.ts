@@ -11,6 +11,7 @@ interface Word extends DraftTerm {
 
 /** Text is indexed in steps of about this many characters, with a chance to pause after each. */
 const TEXT_STEP = 1500;
+const SCOPE_OF_LINE = [SCOPE_BITS.title, SCOPE_BITS.body];
 
 /** Collects the words of a segment's documents, and the pairs that they make. */
 export class WordIndexer {
@@ -22,16 +23,19 @@ export class WordIndexer {
   private last = edgesOf("a");
   private beforeLast = this.last;
 
-  /** Adds the next document, given its folded title, body and comments. */
-  *add(parts: string[]): Work {
-    const filter = roomyFilter(parts.reduce((sum, { length }) => sum + length, 0));
-    for (let part = 0; part < parts.length; part++) {
-      const text = parts[part]!;
-      const scope = [SCOPE_BITS.title, SCOPE_BITS.body][part] ?? SCOPE_BITS.comments;
-      for (let start = 0, end; start < text.length; start = end) {
-        end = endOfWord(text, start + TEXT_STEP);
-        this.addText(text.slice(start, end), (this.filters.length << 3) | scope, filter);
-        yield;
+  /** Adds the next document, given the searched text of each of its parts. */
+  *add(texts: string[]): Work {
+    const filter = roomyFilter(texts.reduce((sum, { length }) => sum + length, 0));
+    for (const text of texts) {
+      const lines = text.split("\n");
+      for (let at = 0; at < lines.length; at++) {
+        const line = lines[at]!;
+        const posting = (this.filters.length << 3) | (SCOPE_OF_LINE[at] ?? SCOPE_BITS.comments);
+        for (let start = 0, end; start < line.length; start = end) {
+          end = endOfWord(line, start + TEXT_STEP);
+          this.addText(line.slice(start, end), posting, filter);
+          yield;
+        }
       }
     }
     this.filters.push(fitted(filter));

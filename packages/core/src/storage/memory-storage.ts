@@ -79,6 +79,7 @@ function mount(disk: Disk): MemoryStorage {
         for (const [key, value] of entries) put(name, key, value);
       },
       keys: async () => keysOf(name),
+      trim() {},
     }),
     async destroy(prefix) {
       for (const name of Array.from(disk.keys())) {

@@ -14,6 +14,8 @@ export interface BulkStore {
   /** An undefined value deletes its key. */
   write(entries: [key: string, value: BulkValue | undefined][]): Promise<void>;
   keys(): Promise<string[]>;
+  /** Gives back the room that the instance has reserved, and drops the bytes of deleted values. */
+  trim(): void;
 }
 
 /** Each name is an instance of its own, so damage to one leaves the others whole. */

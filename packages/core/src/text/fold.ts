@@ -1,5 +1,3 @@
-import { STEP, type Work } from "../scheduling/pacer";
-
 export interface MatchRange {
   start: number;
   end: number;
@@ -14,7 +12,7 @@ const IGNORED = /[\u00ad\u0300-\u036f\u200b\ufe0e\ufe0f]/g;
 const WHITE_SPACE = /\s{2,}|[^\S ]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 
-/** Starts with what Unicode does not decompose, and learns the rest as it is met. */
+/** A cache of `plainForm`, seeded with the letters that Unicode cannot decompose. */
 const plainForms = new Map([
   ...Object.entries({ ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ħ: "h", ı: "i", ς: "σ" }),
   ...Array.from("‘’‚‛", (quote) => [quote, "'"] as const),
@@ -35,25 +33,9 @@ function plainForm(letter: string): string {
   return plain;
 }
 
-/** `foldText` with white space left as it is. */
-function foldLetters(text: string): string {
-  return text.toLowerCase().replace(VARIANTS, plainForm);
-}
-
 /** Text as search compares it: without case, Latin accents or curly quotes, and with single spaces. */
 export function foldText(text: string): string {
-  return foldLetters(text).replace(WHITE_SPACE, " ");
-}
-
-/** `foldText`, with pauses. */
-export function* foldInSteps(text: string): Work<string> {
-  const parts: string[] = [];
-  for (let start = 0, end; start < text.length; start = end) {
-    end = text.indexOf(" ", start + STEP) + 1 || text.length;
-    parts.push(foldLetters(text.slice(start, end)));
-    yield;
-  }
-  return parts.join("").replace(WHITE_SPACE, " ");
+  return text.toLowerCase().replace(VARIANTS, plainForm).replace(WHITE_SPACE, " ");
 }
 
 /** A word or phrase as it is looked for in folded text. */

@@ -1,7 +1,17 @@
 import * as fc from "fast-check";
 
 import { ISSUE_FLAGS, ISSUE_NAMES, REPOSITORY_NAMES } from "../../src/search-index/fields";
-import { at, comment, facts, issue, labels, VIEWER } from "./fixtures";
+import {
+  at,
+  comment,
+  details,
+  facts,
+  issue,
+  labels,
+  lineComment,
+  review,
+  VIEWER,
+} from "./fixtures";
 
 /** Few enough that random terms match, and awkward enough to reach every kind of word. */
 const FRAGMENTS = [
@@ -15,7 +25,19 @@ const FRAGMENTS = [
   "  ",
   "\r\n",
 ];
-const NAMES = ["ada", "Ada", "bob", VIEWER, "bug", "Bug Fix", "é\tx", "__proto__", "崩溃", "3"];
+const NAMES = [
+  "ada",
+  "Ada",
+  "bob",
+  VIEWER,
+  "bug",
+  "Bug Fix",
+  "é\tx",
+  "__proto__",
+  "崩溃",
+  "3",
+  "ci[bot]",
+];
 
 export const prose = (maxLength) =>
   fc.array(fc.constantFrom(...FRAGMENTS), { maxLength, size: "max" }).map((all) => all.join(""));
@@ -55,12 +77,31 @@ export const anyIssue = fc
   })
   .map((fields) => issue(fields.number, fields));
 
-export const anyComment = fc
-  .record({ ...authored, id: fc.nat(5), issueNumber: number })
-  .map((fields) => comment(fields.id, fields.issueNumber, fields));
+const post = {
+  ...authored,
+  id: fc.nat(5),
+  issueNumber: number,
+  authorAssociation: fc.constantFrom("NONE", "MEMBER"),
+};
+const postBy = (make, more = {}) =>
+  fc.record({ ...post, ...more }).map((fields) => make(fields.id, fields.issueNumber, fields));
 
-export const anyFacts = maybe(
-  fc.record({ reviewedBy: names, headBranch: maybe(name), queued: fc.boolean() }).map(facts),
+export const anyComment = postBy(comment);
+export const anyLineComment = postBy(lineComment);
+const anyReview = postBy(review, { verdict: fc.constantFrom("approved", "commented") });
+
+export const anyDetails = maybe(
+  fc
+    .record({
+      facts: fc
+        .record({ reviewedBy: names, headBranch: maybe(name), queued: fc.boolean() })
+        .map(facts),
+      reviews: fc.array(anyReview, { maxLength: 3 }),
+      events: names.map((all) =>
+        all.map((actorLogin) => ({ kind: "closed", actorLogin, createdAt: at(1) })),
+      ),
+    })
+    .map(details),
 );
 
 /** Cut anywhere, so that terms begin and end inside words and surrogate pairs. */

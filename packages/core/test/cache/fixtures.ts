@@ -66,6 +66,21 @@ export const comment = (id, issueNumber, more = {}) => ({
   ...more,
 });
 
+export const review = (id, issueNumber, more = {}) =>
+  comment(id, issueNumber, { verdict: "commented", ...more });
+
+export const lineComment = (id, issueNumber, more = {}) =>
+  comment(id, issueNumber, { reviewId: null, replyToId: null, anchor: null, ...more });
+
+export const details = (more = {}) => ({
+  facts: facts(),
+  related: [],
+  events: [],
+  reviews: [],
+  conversations: [],
+  ...more,
+});
+
 export const facts = (more = {}) => ({
   nodeId: "I",
   linked: [],
@@ -76,11 +91,15 @@ export const facts = (more = {}) => ({
   baseBranch: null,
   review: null,
   reviewedBy: [],
+  approvedBy: [],
+  changesRequestedBy: [],
   requestedUsers: [],
   requestedTeams: [],
   checkStatus: null,
+  hasChecks: false,
   queued: false,
   commitIds: [],
+  lastChanges: [],
   ...more,
 });
 

@@ -11,14 +11,14 @@ test("values that differ only in a line break are all found after a merge", asyn
   const filter = { kind: "field", field: "Notes", value: "a b" };
   expect(await numbers(cache, filter)).toEqual([3, 2, 1]);
   for (const number of range(3, 4)) await cache.putIssues([issue(number)]);
-  await drained();
+  await cache.settle();
   expect(await numbers(cache, filter)).toEqual([3, 2, 1]);
 });
 
 test("a removed repository leaves the index even if the cache closes before the next merge", async () => {
   const secret = issue(1, { repoId: 2, title: "Confidential" });
   const { cache, storage } = await cacheOf([secret, ...range(20).map((number) => issue(number))]);
-  await drained();
+  await cache.settle();
   await cache.removeRepository(2);
   await cache.close();
 
@@ -41,8 +41,11 @@ test("merges go on after one read of the pair filters has failed", async () => {
   });
   const cache = open({ ...memory, bulk });
   await cache.putRepositories([repository(1)]);
-  for (const number of range(40)) await cache.putIssues([issue(number)]);
-  await drained();
+  for (const number of range(40)) {
+    await cache.putIssues([issue(number)]);
+    await cache.settle();
+  }
+  expect(failures).toBeLessThan(0);
   expect(memory.values().filter(({ key }) => key.endsWith(".numbers")).length).toBeLessThan(5);
 });
 

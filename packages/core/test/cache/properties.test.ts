@@ -1,12 +1,22 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { emptyRecord, withComments, withFacts, withIssue } from "../../src/records/record";
+import {
+  emptyRecord,
+  threadOf,
+  withDetails,
+  withIssue,
+  withPosts,
+  withPostsReplaced,
+} from "../../src/records/record";
+import { readRecord } from "../../src/cache/read-records";
+import { openShards } from "../../src/cache/shards";
+import { createPacer } from "../../src/scheduling/pacer";
 import { issueKey } from "../../src/contract/issue";
 import { DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
 import { activityByOthers, numbersOf } from "../../src/search-index/fields";
 import { foldTerm } from "../../src/text/fold";
-import { scan } from "../../src/search-index/scan";
+import { itemOf, scan } from "../../src/search-index/scan";
 import { createMemoryStorage, KilledError } from "../../src/storage/memory-storage";
 import { StorageFullError } from "../../src/storage/storage";
 import * as any from "./arbitraries";
@@ -14,47 +24,61 @@ import { at, drained, hastyClock, open, refsOf, repository, VIEWER } from "./fix
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 100);
 const BASELINE = Date.parse(at(6));
+const REVIEW_BASELINE = Date.parse(at(9));
 const REPOSITORIES = any.REPO_IDS.map((id) => repository(id, { archived: id === 2 }));
 
 const list = (item, maxLength = 8) => fc.array(item, { maxLength, size: "max" });
 const step = (name, ...args) => fc.tuple(fc.constant(name), ...args);
 const anyWrite = fc.oneof(
   { weight: 3, arbitrary: step("putIssues", list(any.anyIssue, 25)) },
-  { weight: 2, arbitrary: step("putComments", any.repoId, list(any.anyComment, 25)) },
+  {
+    weight: 2,
+    arbitrary: step("putPosts", fc.constant("comment"), any.repoId, list(any.anyComment, 25)),
+  },
+  step("putPosts", fc.constant("line-comment"), any.repoId, list(any.anyLineComment, 25)),
   step(
-    "replaceComments",
+    "replacePosts",
+    fc.constant("comment"),
     any.anyRef,
     list(any.anyComment, 2).map((comments) => () => comments),
   ),
   step("removeIssues", list(any.anyRef, 20)),
-  step("putFacts", list(fc.record({ ref: any.anyRef, facts: any.anyFacts })), fc.nat()),
+  step("putDetails", list(fc.record({ ref: any.anyRef, details: any.anyDetails }), 20), fc.nat()),
 );
 const anyQuery = fc.tuple(any.anyFilter, any.anySort);
 
 /** The records that a write leads to, worked out with no storage and no index. */
-function afterWrite(records, [name, first, second]) {
+function afterWrite(records, [name, first, second, third]) {
   const next = new Map(records);
   const change = (ref, apply) =>
     next.set(issueKey(ref), apply(next.get(issueKey(ref)) ?? emptyRecord(ref)));
-  if (name === "replaceComments") {
-    change(first, (record) => withComments({ ...record, comments: [] }, second()));
-  } else if (name === "putComments") {
-    for (const comment of second) {
-      const ref = { repoId: first, number: comment.issueNumber };
-      change(ref, (record) => withComments(record, [comment]));
+  if (name === "replacePosts") {
+    change(second, (record) => withPostsReplaced(record, first, third));
+  } else if (name === "putPosts") {
+    for (const post of third) {
+      const ref = { repoId: second, number: post.issueNumber };
+      change(ref, (record) => withPosts(record, first, [post]));
     }
   } else {
     for (const item of first) {
       if (name === "putIssues") change(item, (record) => withIssue(record, item));
       else if (name === "removeIssues") next.delete(issueKey(item));
-      else change(item.ref, (record) => withFacts(record, item, second));
+      else change(item.ref, (record) => withDetails(record, item, second));
     }
   }
   return next;
 }
 
+/** All but the history, which is stored just ahead of the rest. */
 const essence = (record) =>
-  JSON.stringify([record?.issue ?? null, record?.comments ?? [], record?.factsAt ?? null]);
+  JSON.stringify(
+    ["issue", "comments", "reviews", "lineComments", "factsAt"].map(
+      (field) => (record ?? emptyRecord({}))[field],
+    ),
+  );
+
+const isUnread = ({ activity, reviewActivity }) =>
+  activity > BASELINE || reviewActivity > REVIEW_BASELINE;
 
 class Device {
   storage = createMemoryStorage();
@@ -65,7 +89,10 @@ class Device {
   async start() {
     this.cache = open(this.storage, hastyClock(this.pace));
     await this.cache.putRepositories(REPOSITORIES);
-    for (const id of any.REPO_IDS) this.cache.readMarks.setBaseline(id, BASELINE);
+    for (const id of any.REPO_IDS) {
+      this.cache.readMarks.setBaseline(id, BASELINE);
+      this.cache.readMarks.setReviewBaseline(id, REVIEW_BASELINE);
+    }
     return this;
   }
 
@@ -86,18 +113,19 @@ class Device {
         record,
         numbers: numbersOf(record.issue),
         repository: REPOSITORIES.find(({ id }) => id === record.repoId),
-        unread: activityByOthers(record, VIEWER) > BASELINE,
+        unread: isUnread(activityByOthers(itemOf(record), VIEWER)),
       }));
   }
 }
 
 /** After a write that was cut short, each issue is wholly as before it or as after it. */
-function expectBeforeOrAfter(device, write) {
+async function expectBeforeOrAfter(device, write) {
   const [before, after] = [device.records, afterWrite(device.records, write)];
-  const stored = new Map(device.storage.values().map(({ key, value }) => [key, value]));
+  const shards = openShards((name) => device.storage.bulk(`cache.${name}`));
   device.records = new Map();
   for (const key of new Set([...before.keys(), ...after.keys()])) {
-    const record = stored.has(key) ? JSON.parse(stored.get(key)) : undefined;
+    const ref = before.get(key) ?? after.get(key);
+    const record = await readRecord(shards, ref, createPacer(hastyClock()).begin());
     expect([essence(before.get(key)), essence(after.get(key))]).toContain(essence(record));
     if (record) device.records.set(key, record);
   }
@@ -127,7 +155,7 @@ async function expectScanResults(device, queries) {
   );
 }
 
-test("the index answers as a scan does, through writes, merges and restarts", async () => {
+test("the index answers as a scan does, with a backlog, and through merges and restarts", async () => {
   const rounds = list(fc.tuple(anyWrite, fc.nat(5), list(anyQuery, 4)), 12);
   await fc.assert(
     fc.asyncProperty(rounds, fc.constantFrom(0, 1, 6), async (all, pace) => {
@@ -135,7 +163,13 @@ test("the index answers as a scan does, through writes, merges and restarts", as
       for (const [write, dice, queries] of all) {
         await device.write(write);
         if (dice === 0) await device.restart();
+        if (dice === 1) await device.cache.settle();
+        // The searches then run while the backlog is indexed and segments are merged.
+        if (dice === 2) void device.cache.settle();
         await expectScanResults(device, queries);
+      }
+      for (const { record } of device.items()) {
+        expect(await device.cache.thread(record)).toEqual(threadOf(record));
       }
     }),
     { seed: 1, numRuns: RUNS },
@@ -151,11 +185,23 @@ test("the index answers as a scan does when words are too common to look up at o
     ...c,
     issueNumber: index,
   }));
-  await device.write(["putComments", 1, comments]);
-  await drained();
+  await device.cache.settle();
+  await device.write(["putPosts", "comment", 1, comments]);
+  await device.cache.settle();
   await device.restart();
   expect(await device.cache.count(EVERYTHING)).toBeGreaterThan(2000);
-  await expectScanResults(device, await sample(anyQuery, 3 * RUNS));
+  const queries = await sample(anyQuery, 2 * RUNS);
+  await expectScanResults(device, queries);
+
+  // What those searches learnt of the texts is kept, and must follow the changes.
+  const latest = queries.slice(-RUNS / 2);
+  const edited = (await fc.sample(any.anyIssue, { seed: 3, numRuns: 300 })).map(spread);
+  await device.write(["putIssues", edited.map((issue) => ({ ...issue, updatedAt: at(20) }))]);
+  await expectScanResults(device, latest);
+  await device.cache.settle();
+  await device.write(["putPosts", "line-comment", 2, comments]);
+  await device.restart();
+  await expectScanResults(device, latest);
 });
 
 test("a kill between any two writes leaves each issue whole, and the index true", async () => {
@@ -168,8 +214,9 @@ test("a kill between any two writes leaves each issue whole, and the index true"
         device.storage.killAfter(killAt);
         await device.write(write).catch((error) => {
           if (!(error instanceof KilledError)) throw error;
-          expectBeforeOrAfter(device, write);
+          return expectBeforeOrAfter(device, write);
         });
+        if (killAt % 2 === 0) await device.cache.settle();
         await drained();
 
         device.storage = device.storage.restart();
@@ -195,8 +242,9 @@ test("a full disk is reported, and leaves memory and storage in agreement", asyn
         device.storage.fillAfter(fullAt);
         await device.write(write).catch((error) => {
           if (!(error instanceof StorageFullError)) throw error;
-          expectBeforeOrAfter(device, write);
+          return expectBeforeOrAfter(device, write);
         });
+        if (fullAt % 2 === 0) await device.cache.settle();
         if (relaunch) {
           device.storage = device.storage.restart();
           device.storage.fillAfter(0);
@@ -217,7 +265,10 @@ test("whatever damage takes is rebuilt, or its repository's checkpoint is forgot
   await fc.assert(
     fc.asyncProperty(list(anyWrite), harms, list(anyQuery), async (writes, all, queries) => {
       const device = await new Device().start();
-      for (const write of writes) await device.write(write);
+      for (const [turn, write] of writes.entries()) {
+        await device.write(write);
+        if (turn % 3 === 0) await device.cache.settle();
+      }
       for (const id of any.REPO_IDS) await device.cache.putCheckpoint(id, "done");
       await drained();
       for (const [whole, pick] of all) {
@@ -232,9 +283,8 @@ test("whatever damage takes is rebuilt, or its repository's checkpoint is forgot
       for (const { record } of device.items())
         threads.set(record, await device.cache.thread(record));
       for (const [record, thread] of threads) {
-        const { issue, comments } = record;
         const outcome = thread ?? { checkpoint: device.cache.checkpoint(record.repoId) };
-        expect(outcome).toEqual(thread ? { issue, comments } : { checkpoint: undefined });
+        expect(outcome).toEqual(thread ? threadOf(record) : { checkpoint: undefined });
         if (!thread) device.records.delete(issueKey(record));
       }
       await expectScanResults(device, queries);

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { allBits, listBits } from "../../src/search-index/bits";
+import { listBits, noBits } from "../../src/search-index/bits";
 import { foldText } from "../../src/text/fold";
 import { runAtOnce } from "../../src/scheduling/pacer";
 import { decodeFilters, joinFilters, pairKeysOf, sieve } from "../../src/search-index/pairs";
@@ -11,12 +11,18 @@ import { prose } from "../cache/arbitraries";
 
 function filtersOf(texts) {
   const indexer = new WordIndexer();
-  for (const text of texts) runAtOnce(indexer.add([text]));
+  for (const text of texts) runAtOnce(indexer.add([`${text}\n`]));
   return joinFilters(indexer.filters);
 }
 
-const passing = (texts, phrase) =>
-  listBits(sieve(filtersOf(texts), pairKeysOf(wordsOf(phrase)), allBits(texts.length)));
+function sifted(filters, words, count) {
+  const docs = Array.from({ length: count }, (_, doc) => doc);
+  const passed = noBits(count);
+  sieve(filters, pairKeysOf(words), docs, docs, passed);
+  return listBits(passed);
+}
+
+const passing = (texts, phrase) => sifted(filtersOf(texts), wordsOf(phrase), texts.length);
 
 test("a text passes for every stretch of itself, wherever that is cut", async () => {
   await fc.assert(
@@ -31,7 +37,7 @@ test("a text passes for every stretch of itself, wherever that is cut", async ()
 test("a phrase passes across the steps in which a long text is indexed", () => {
   const words = Array.from({ length: 3000 }, (_, at) => (at * 7919).toString(36));
   const filters = filtersOf([words.join(" ")]);
-  expect(listBits(sieve(filters, pairKeysOf(words), allBits(1)))).toEqual([0]);
+  expect(sifted(filters, words, 1)).toEqual([0]);
 });
 
 test.each(["out of memory", "std::vector", "程序崩溃"])(

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { inlineSpans } from "../../src/editor/inline-spans";
 import { findEntities } from "../../src/markdown/entities";
-import { findMentions } from "../../src/search-index/mentions";
+import { findMentions } from "../../src/records/mentions";
 
 test.each([
   ["@ada, (@Bob-1). @cy.", ["ada", "Bob-1", "cy"]],

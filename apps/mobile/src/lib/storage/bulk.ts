@@ -25,6 +25,7 @@ export function bulkStore(name: string): BulkStore {
       instance(name)
         .getAllKeys()
         .map((key) => key.slice(1)),
+    trim: () => instance(name).trim(),
   };
 }
 

@@ -29,6 +29,8 @@ export function bulkStore(name: string): BulkStore {
         const keys = await promisifyRequest(store.getAllKeys(startingWith(prefix)));
         return keys.map((key) => (key as string).slice(prefix.length));
       }),
+    // IndexedDB manages its own files.
+    trim() {},
   };
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { findMentions } from "../../src/search-index/mentions";
+import { findMentions } from "../../src/records/mentions";
 
 test.each([
   ["@ada, (@Bob-1) and _@cy_. cc @acme/core-team.", ["ada", "Bob-1", "cy", "acme/core-team"]],

@@ -1,7 +1,12 @@
-import { REACTION_KINDS } from "../contract/issue";
-import { ISSUE_FLAGS, ISSUE_NAMES, type IssueField, type IssueFlag } from "./fields";
+import {
+  ISSUE_FLAGS,
+  ISSUE_NAMES,
+  REACTION_FIELDS,
+  type IssueField,
+  type IssueFlag,
+} from "./fields";
 import type { NumberArray } from "./number-array";
-import type { PairFilters } from "./pairs";
+import type { Segment } from "./segment-set";
 import { stringWithId, type Strings } from "./strings";
 import type { TermTable } from "./term-table";
 
@@ -13,20 +18,35 @@ export const WIDE_COLUMNS = [
   "closed",
   "merged",
   "activity",
+  "reviewActivity",
   "factsAt",
 ] as const;
 
 /** Columns that point into a segment's strings. The two lists are JSON. */
-export const STRING_COLUMNS = ["title", "author", "reason", "labels", "assignees"] as const;
+export const STRING_COLUMNS = [
+  "title",
+  "author",
+  "reason",
+  "labels",
+  "assignees",
+  "review",
+  "checkStatus",
+] as const;
 
 export const NARROW_COLUMNS = [
   "number",
   "comments",
   "reactions",
   "interactions",
-  ...REACTION_KINDS.map((kind) => `reactions:${kind}` as const),
+  ...REACTION_FIELDS,
   "cachedComments",
+  "lineComments",
+  "cachedLineComments",
   "textVersion",
+  "partCount",
+  "titleLength",
+  "bodyLength",
+  "postsLength",
   "flags",
   ...STRING_COLUMNS,
 ] as const;
@@ -40,10 +60,11 @@ export type StringColumn = (typeof STRING_COLUMNS)[number];
 export type Columns = Record<ColumnName, NumberArray>;
 
 /**
- * A document without `hasIssue` holds only comments that wait for their issue. `hasFacts` means
- * current ones, and `hasProjects` that the token could read projects when they were fetched.
+ * A row without `hasIssue` stands for posts that wait for their issue. `hasFacts` means current
+ * ones, and `hasProjects` that the token could read projects when they were fetched. `hasDetails`
+ * means that details of the present version were fetched at some time.
  */
-const CACHE_FLAGS = ["hasIssue", "hasFacts", "hasProjects"] as const;
+const CACHE_FLAGS = ["hasIssue", "hasFacts", "hasProjects", "hasDetails"] as const;
 export type StoredFlag = IssueFlag | (typeof CACHE_FLAGS)[number];
 
 export const FLAG_BITS = Object.fromEntries(
@@ -53,16 +74,12 @@ export const FLAG_BITS = Object.fromEntries(
 /** The sections of a segment's names, in order. */
 export const NAME_SECTIONS = Object.keys(ISSUE_NAMES) as IssueField[];
 
-/** The rows and the index of up to a few thousand issues, its documents. Its content never changes. */
-export interface Segment {
-  size: number;
+/** The rows of up to a few thousand items, and an index of their names. */
+export interface RowSegment extends Segment {
   columns: Columns;
   strings: Strings;
   /** The documents in ascending order. */
   orders: Record<OrderedColumn, NumberArray>;
-  words: TermTable;
-  /** Dropped once they are stored, as they are large and few searches need them. */
-  pairs?: PairFilters;
   /** Each term is a folded name, a tab, and GitHub's spelling where that differs. */
   names: TermTable;
 }
@@ -74,11 +91,11 @@ export function emptyColumns(size: number): Columns {
   ]) as Columns;
 }
 
-export function stringAt(segment: Segment, column: StringColumn, doc: number): string {
+export function stringAt(segment: RowSegment, column: StringColumn, doc: number): string {
   return stringWithId(segment.strings, segment.columns[column][doc]!);
 }
 
-export function hasFlag(segment: Segment, doc: number, flag: StoredFlag): boolean {
+export function hasFlag(segment: RowSegment, doc: number, flag: StoredFlag): boolean {
   return (segment.columns.flags[doc]! & FLAG_BITS[flag]) !== 0;
 }
 

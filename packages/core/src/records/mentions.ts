@@ -1,5 +1,3 @@
-import type { Thread } from "../records/record";
-import type { Work } from "../scheduling/pacer";
 import { MENTION } from "../text/mention";
 
 const FENCE = /^[\s>]*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?=[^`]*$)|~{3,})(.*)/;
@@ -8,18 +6,9 @@ const LIST_ITEM = /^\s*(?:[-*+]|\d+[.)])\s/;
 const CODE_START = /`+|<!--[^]*?(?:-->|$)|<(pre|code)[\s>][^]*?(?:<\/\1>|$)/gi;
 const MENTIONS = new RegExp(MENTION, "g");
 
-export function* mentionsOf({ issue, comments }: Thread): Work<string[]> {
-  const mentions: string[] = [];
-  for (const { body } of [issue, ...comments]) {
-    if (!body.includes("@")) continue;
-    for (const mention of findMentions(body)) mentions.push(mention);
-    yield;
-  }
-  return mentions;
-}
-
 /** The logins and `ORG/TEAM` names that Markdown mentions outside code, as written. */
 export function findMentions(markdown: string): string[] {
+  if (!markdown.includes("@")) return [];
   const prose = withoutInlineCode(withoutCodeBlocks(markdown));
   return (prose.match(MENTIONS) ?? []).map((mention) => mention.slice(1));
 }
@@ -37,7 +26,7 @@ function withoutInlineCode(text: string): string {
   return [...prose, text.slice(from)].join(" ");
 }
 
-/** By where a run of backticks starts, the end of the next one as long in its paragraph. */
+/** Maps the start of each run of backticks to the end of the run that would close its code span. */
 function codeSpanEnds(text: string): Map<number, number> {
   const ends = new Map<number, number>();
   const startsByRun = new Map<string, number>();

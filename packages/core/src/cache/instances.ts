@@ -1,0 +1,40 @@
+import type { Pace } from "../scheduling/pacer";
+import type { BulkStore, DeviceStorage } from "../storage/storage";
+import { bulkWhileOpen } from "./while-open";
+
+/** Trimming rewrites an instance, so it waits until this many characters or bytes were written. */
+const WORTH_TRIMMING = 100_000;
+
+export type Instances = ReturnType<typeof openInstances>;
+
+/** The cache's bulk instances. It notes which were written, to trim those. */
+export function openInstances(storage: DeviceStorage, prefix: string, isClosed: () => boolean) {
+  const written = new Map<string, number>();
+  const open = (name: string) => bulkWhileOpen(storage.bulk(prefix + name), isClosed);
+
+  return {
+    bulk(name: string): BulkStore {
+      const store = open(name);
+      return {
+        ...store,
+        write(entries) {
+          let size = written.get(name) ?? 0;
+          for (const [, value = ""] of entries) {
+            size += typeof value === "string" ? value.length : value.byteLength;
+          }
+          written.set(name, size);
+          return store.write(entries);
+        },
+      };
+    },
+    /** With `all`, even a deletion counts, so that no file keeps the bytes of what was removed. */
+    async trim(all: boolean, pace: Pace) {
+      for (const [name, size] of Array.from(written)) {
+        if (!all && size < WORTH_TRIMMING) continue;
+        await pace.breathe();
+        written.delete(name);
+        open(name).trim();
+      }
+    },
+  };
+}
