@@ -8,6 +8,7 @@ import type { PostOf } from "../records/posts";
 import type { DetailsEntry, FactsEntry, Thread } from "../records/record";
 import type { NameCount } from "../search-index/names";
 import type { IssueCounts } from "../search-index/row-set";
+import type { CloseMatches, LooseQuery } from "../search-index/relevance/close-matches";
 import type { SearchResults } from "../search-index/search";
 import type { BulkStore, SmallStore } from "../storage/storage";
 import type { ReadMarks } from "./read-marks";
@@ -76,6 +77,7 @@ export interface IssueSearch {
   /** Resolves once the first 30 matches are known. */
   search(filter: Filter, sort: Sort, signal?: AbortSignal): Promise<SearchResults>;
   count(filter: Filter, signal?: AbortSignal): Promise<number>;
+  closeMatches(query: LooseQuery, signal?: AbortSignal): Promise<CloseMatches>;
 }
 
 /** What the searchable items have in sum. It needs `ready`. */

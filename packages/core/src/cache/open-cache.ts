@@ -4,7 +4,9 @@ import type { IssueRef } from "../contract/issue";
 import type { Clock } from "../scheduling/clock";
 import { createPacer } from "../scheduling/pacer";
 import { countBits } from "../search-index/bits";
-import { matchingItems, search, type Searchable } from "../search-index/search";
+import { closeMatches } from "../search-index/relevance/close-matches";
+import { matchingItems, search } from "../search-index/search";
+import type { Searchable } from "../search-index/searchable";
 import { SearchIndex } from "../search-index/search-index";
 import type { DeviceStorage, SmallStore } from "../storage/storage";
 import type { IssueCache } from "./cache";
@@ -119,6 +121,7 @@ export function openCache(options: CacheOptions): IssueCache {
     ...openReader(stores, queue, pacer, source),
 
     search: (filter, sort, signal) => queue.ready.then(() => search(source, filter, sort, signal)),
+    closeMatches: (query, signal) => queue.ready.then(() => closeMatches(source, query, signal)),
     async count(filter, signal) {
       await queue.ready;
       return countBits(await matchingItems(source, filter, pacer.begin(signal)));

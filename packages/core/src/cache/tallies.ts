@@ -16,7 +16,8 @@ import {
   type NameCount,
   type NameTally,
 } from "../search-index/names";
-import { matchingItems, type Searchable } from "../search-index/search";
+import { matchingItems } from "../search-index/search";
+import type { Searchable } from "../search-index/searchable";
 import { docsIn } from "../search-index/segment-set";
 import { foldTerm } from "../text/fold";
 import type { Tallies } from "./cache";

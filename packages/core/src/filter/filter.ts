@@ -1,4 +1,4 @@
-import type { ReactionKind } from "../contract/issue";
+import type { IssueRef, ReactionKind } from "../contract/issue";
 
 /** `comments` covers posts of every kind: comments, reviews and line comments. */
 export type TextScope = "title" | "body" | "comments";
@@ -83,10 +83,14 @@ export type Filter =
   | { kind: "text"; text: string; scopes: TextScope[] }
   | { kind: "name"; field: NameField; name: string; match: "exact" | "prefix" | "contains" }
   | { kind: "has"; field: NameField }
+  /** Shares enough of this item's telling words. Best match puts the most alike first. */
+  | { kind: "similar"; to: IssueRef }
   | { kind: "flag"; flag: Flag }
   | { kind: "range"; field: DateField | CountField; bounds: Bounds }
   /** An organisation's issue field: any value (null), a name, or a range of numbers or of dates at UTC midnight. */
   | { kind: "field"; field: string; value: string | Bounds | null };
+
+export type TextFilter = Extract<Filter, { kind: "text" }>;
 
 export interface Sort {
   field: "created" | "updated" | "relevance" | CountField;
@@ -95,4 +99,5 @@ export interface Sort {
 
 export const EVERYTHING: Filter = { kind: "and", items: [] };
 export const DEFAULT_SORT: Sort = { field: "updated", dir: "desc" };
+export const BEST_MATCH: Sort = { field: "relevance", dir: "desc" };
 export const ALL_SCOPES: TextScope[] = ["title", "body", "comments"];

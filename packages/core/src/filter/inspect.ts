@@ -1,31 +1,49 @@
-import type { FactField, Filter, TextScope } from "./filter";
+import type { IssueRef } from "../contract/issue";
+import type { FactField, Filter, TextFilter, TextScope } from "./filter";
 
 interface Leaf {
   filter: Filter;
   negated: boolean;
 }
 
-function leaves(filter: Filter, negated = false): Leaf[] {
+export function leaves(filter: Filter, negated = false): Leaf[] {
   if ("items" in filter) return filter.items.flatMap((item) => leaves(item, negated));
   return filter.kind === "not" ? leaves(filter.item, !negated) : [{ filter, negated }];
 }
 
 /** The words and phrases that a match may hold in any of `scopes`, and not those that it must lack. */
-export function wantedTerms(filter: Filter, scopes: TextScope[]): string[] {
+export function wantedTexts(filter: Filter, scopes: TextScope[]): TextFilter[] {
   return leaves(filter).flatMap(({ filter: leaf, negated }) =>
-    leaf.kind === "text" && !negated && leaf.scopes.some((it) => scopes.includes(it))
-      ? [leaf.text]
-      : [],
+    leaf.kind === "text" && !negated && leaf.scopes.some((it) => scopes.includes(it)) ? [leaf] : [],
   );
 }
 
-const POST_FIELDS: string[] = ["commenter", "lastCommenter", "mention"];
+export function wantedTerms(filter: Filter, scopes: TextScope[]): string[] {
+  return wantedTexts(filter, scopes).map(({ text }) => text);
+}
+
+/** The items that a match should be like. */
+export function wantedLikes(filter: Filter): IssueRef[] {
+  return leaves(filter).flatMap(({ filter: leaf, negated }) =>
+    leaf.kind === "similar" && !negated ? [leaf.to] : [],
+  );
+}
+
+const FROM_POSTS = [
+  "commenter",
+  "lastCommenter",
+  "lastSpeaker",
+  "mention",
+  "botSpokeLast",
+  "answered",
+];
 
 /** Whether an item's replies can decide that it matches. */
 export function readsPosts(filter: Filter): boolean {
   return leaves(filter).some(({ filter: leaf }) => {
     if (leaf.kind === "text") return leaf.scopes.includes("comments");
-    return (leaf.kind === "name" || leaf.kind === "has") && POST_FIELDS.includes(leaf.field);
+    if (leaf.kind === "flag") return FROM_POSTS.includes(leaf.flag);
+    return (leaf.kind === "name" || leaf.kind === "has") && FROM_POSTS.includes(leaf.field);
   });
 }
 

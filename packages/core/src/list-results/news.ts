@@ -1,6 +1,6 @@
 import type { Comment, Issue } from "../contract/issue";
 import type { Thread } from "../records/record";
-import { findMentions } from "../search-index/mentions";
+import { findMentions } from "../records/mentions";
 import { plural } from "../text/numbers";
 import { firstWords } from "./first-words";
 

@@ -18,7 +18,7 @@ import type { Slots } from "./segment-set";
 import { addSlots, ANY_SCOPE, findTerms, termsOf } from "./term-table";
 
 /** The leaves of a filter that never need an issue's text. */
-export type Condition = Exclude<Filter, { kind: "and" | "or" | "not" | "text" }>;
+export type Condition = Exclude<Filter, { kind: "and" | "or" | "not" | "text" | "similar" }>;
 
 /** What conditions depend on. A version changes whenever its subject does. */
 export interface Surroundings {

@@ -75,6 +75,13 @@ export class RowSet {
     return { member: this.byId.get((place - doc) / MAX_DOCS)!, doc };
   }
 
+  refAt(slot: number): IssueRef | undefined {
+    const place = this.at(slot);
+    if (!place) return undefined;
+    const { repoId, number } = place.member.segment.columns;
+    return { repoId: repoId[place.doc]!, number: number[place.doc]! };
+  }
+
   find(ref: IssueRef): Place | undefined {
     return this.at(this.slotOf(ref) ?? DEAD);
   }

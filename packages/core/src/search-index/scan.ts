@@ -17,7 +17,6 @@ import type { Thread } from "../records/record";
 import { EMPTY_SUMMARY, extendSummary } from "../records/summary";
 import { runAtOnce } from "../scheduling/pacer";
 import { foldTerm, foldText } from "../text/fold";
-import { scoredWords, WEIGHTS } from "./relevance";
 
 type FullRecord = IssueRef & Posts & Pick<Thread, "issue" | "facts">;
 
@@ -46,19 +45,12 @@ export interface ScanItem {
  * tests' oracle and, with a cheaper `fold`, the benchmark's baseline.
  */
 export function scan(items: ScanItem[], filter: Filter, sort: Sort, fold = foldText): ScanItem[] {
-  const words = scoredWords(filter);
-  const scoreOf = ({ issue }: FullRecord) =>
-    WEIGHTS.reduce((score, [scope, weight]) => {
-      const text = fold(issue[scope]);
-      return score + weight * words.filter((word) => text.includes(word)).length;
-    }, 0);
-
+  // The ranking of Best match is not defined here: only which items it holds.
+  const field = sort.field === "relevance" ? "updated" : sort.field;
   const direction = sort.dir === "asc" ? 1 : -1;
-  const valueOf = ({ record, numbers }: ScanItem) =>
-    sort.field === "relevance" ? scoreOf(record) : numbers[sort.field];
   return items
     .filter(testOf(filter, fold))
-    .map((item) => ({ item, value: valueOf(item) }))
+    .map((item) => ({ item, value: item.numbers[field] }))
     .sort((a, b) => direction * (a.value - b.value || compareByUpdate(a.item, b.item)))
     .map(({ item }) => item);
 }
@@ -99,6 +91,8 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
       const matches = nameMatcher(filter.name, filter.match);
       return (item) => namesOf(item, filter.field).some(matches);
     }
+    case "similar":
+      throw new Error("Likeness is a ranking, which only the index defines.");
     case "has":
       return (item) => namesOf(item, filter.field).length > 0;
     case "flag": {

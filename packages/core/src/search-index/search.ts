@@ -1,11 +1,13 @@
 import type { IssueRef } from "../contract/issue";
 import type { Filter, Sort } from "../filter/filter";
-import type { Pace, Pacer } from "../scheduling/pacer";
+import { wantedLikes } from "../filter/inspect";
+import type { Pace } from "../scheduling/pacer";
 import { countBits, type Bits } from "./bits";
-import type { Surroundings } from "./conditions";
-import { Ranking, type Candidate } from "./ranking";
+import { FieldOrder, type Candidate, type Order } from "./field-order";
+import { BestFirst, wordsToScore } from "./relevance/best-first";
+import { likenessTo } from "./relevance/likeness";
+import type { Searchable } from "./searchable";
 import { select, type Selection } from "./selection";
-import type { ReadPairs } from "./word-set";
 
 /** The matches of one search, in the order they had when it ran. Later writes never reorder them. */
 export interface SearchResults {
@@ -15,13 +17,6 @@ export interface SearchResults {
   refAt(position: number): IssueRef;
   /** Resolves once `length` is exact, working in slices that never block a frame. */
   finish(): Promise<void>;
-}
-
-export interface Searchable extends Surroundings {
-  pacer: Pacer;
-  /** For each slot, the searched text of each of the item's parts; none where the item is gone. */
-  readTexts(slots: number[], pace: Pace): Promise<string[][]>;
-  readPairs: ReadPairs;
 }
 
 const FIRST_ROWS = 30;
@@ -37,8 +32,7 @@ export async function search(
   signal?: AbortSignal,
 ): Promise<SearchResults> {
   const pace = source.pacer.begin(signal);
-  const selection = await pace.run(select(filter, source));
-  const ranking = await pace.run(Ranking.of(source.index, selection, filter, sort));
+  const { selection, order } = await orderedSelection(source, filter, sort, pace);
   const repoIds: number[] = [];
   const numbers: number[] = [];
 
@@ -51,7 +45,7 @@ export async function search(
   }
 
   let narrowed = false;
-  for (let tried = 0; numbers.length < FIRST_ROWS && !ranking.done;) {
+  for (let tried = 0; numbers.length < FIRST_ROWS && !order.done;) {
     const expected = ((FIRST_ROWS - numbers.length) * (tried + 1)) / (numbers.length + 1);
     if (
       tried > 0 &&
@@ -61,7 +55,7 @@ export async function search(
       await selection.narrow(source.readPairs, pace);
       narrowed = true;
     }
-    const candidates = ranking.take(Math.min(Math.ceil(expected), READ_BATCH));
+    const candidates = await order.take(Math.min(Math.ceil(expected), READ_BATCH), pace);
     const doubtful = candidates
       .map(({ slot }) => slot)
       .filter((slot) => selection.verdict(slot) === undefined);
@@ -73,9 +67,9 @@ export async function search(
   async function findTheRest() {
     const rest = source.pacer.begin(signal);
     await settle(source, selection, rest);
-    while (!ranking.done) {
+    while (!order.done) {
       await rest.breathe();
-      keepMatches(ranking.take(WALK_BATCH));
+      keepMatches(await order.take(WALK_BATCH, rest));
     }
   }
 
@@ -85,16 +79,34 @@ export async function search(
       return numbers.length;
     },
     get complete() {
-      return ranking.done;
+      return order.done;
     },
     refAt: (position) => ({ repoId: repoIds[position]!, number: numbers[position]! }),
-    finish: () => (finished ??= ranking.done ? Promise.resolve() : findTheRest()),
+    finish: () => (finished ??= order.done ? Promise.resolve() : findTheRest()),
   };
+}
+
+async function orderedSelection(source: Searchable, filter: Filter, sort: Sort, pace: Pace) {
+  const { field, dir } = sort;
+  const ranked = field === "relevance";
+  const words = ranked ? await pace.run(wordsToScore(source, filter)) : [];
+  const selection = await select(filter, source, pace);
+  const likenesses = [];
+  for (const ref of ranked ? wantedLikes(filter) : []) {
+    likenesses.push(await likenessTo(source, ref, pace));
+  }
+  const order: Order =
+    words.length + likenesses.length > 0
+      ? new BestFirst(source, selection, { words, likenesses, sign: dir === "desc" ? 1 : -1 })
+      : await pace.run(
+          FieldOrder.of(source.index.rows, selection, ranked ? "updated" : field, dir),
+        );
+  return { selection, order };
 }
 
 /** The slots of all exact matches. */
 export async function matchingItems(source: Searchable, filter: Filter, pace: Pace): Promise<Bits> {
-  const selection = await pace.run(select(filter, source));
+  const selection = await select(filter, source, pace);
   await settle(source, selection, pace);
   return selection.sure;
 }

@@ -1,9 +1,12 @@
 import type { Filter } from "../filter/filter";
+import { leaves } from "../filter/inspect";
 import type { Pace, Work } from "../scheduling/pacer";
 import { both, either, hasBit, listBits, noBits, without, type Bits } from "./bits";
 import { itemsMeeting, searchableItems, type Surroundings } from "./conditions";
 import type { TextMatch } from "./match-memory";
+import { likenessTo } from "./relevance/likeness";
 import type { SearchIndex } from "./search-index";
+import type { Searchable } from "./searchable";
 import { termOf } from "./term";
 import { checkText, matchText, narrow, sieveMatch } from "./text-match";
 import type { ReadPairs } from "./word-set";
@@ -67,7 +70,20 @@ export class Selection implements Estimate {
   }
 }
 
-export function* select(filter: Filter, surroundings: Surroundings): Work<Selection> {
+export async function select(filter: Filter, source: Searchable, pace: Pace): Promise<Selection> {
+  // These come first, since they read stored text.
+  const alike = new Map<Filter, Bits>();
+  for (const { filter: leaf } of leaves(filter)) {
+    if (leaf.kind === "similar") alike.set(leaf, (await likenessTo(source, leaf.to, pace)).items);
+  }
+  return pace.run(selectNow(filter, source, alike));
+}
+
+function* selectNow(
+  filter: Filter,
+  surroundings: Surroundings,
+  alike: Map<Filter, Bits>,
+): Work<Selection> {
   const texts: TextMatch[] = [];
 
   function* planOf(node: Filter): Work<Plan> {
@@ -86,6 +102,8 @@ export function* select(filter: Filter, surroundings: Surroundings): Work<Select
         texts.push(found);
         return { kind: "leaf", found };
       }
+      case "similar":
+        return { kind: "leaf", found: exactly(alike.get(node)!) };
       default:
         return { kind: "leaf", found: exactly(yield* itemsMeeting(node, surroundings)) };
     }

@@ -29,6 +29,28 @@ export function termsOf(table: TermTable, section: number): string[] {
   return text === "" ? [] : text.slice(1, -1).split("\n");
 }
 
+export function wordAt({ sections, sectionStarts, termOffsets }: TermTable, term: number): string {
+  let section = 0;
+  for (let high = sections.length - 1; section < high;) {
+    const middle = (section + high + 1) >> 1;
+    if (sectionStarts[middle]! <= term) section = middle;
+    else high = middle - 1;
+  }
+  const text = sections[section]!;
+  const start = termOffsets[term]! + 1;
+  return text.slice(start, text.indexOf("\n", start));
+}
+
+/** Dead documents count too. Past a few, this is only about right, so that it costs nothing. */
+export function documentsWith({ postings, postingStarts }: TermTable, term: number): number {
+  const start = postingStarts[term]!;
+  const end = postingStarts[term + 1]!;
+  if (end - start > 100) return end - start;
+  let count = 0;
+  for (let at = start; at < end; at++) if (postings[at]! & ANY_SCOPE) count++;
+  return count;
+}
+
 /** Adds to `found` the terms of a section that hold `needle`, until it has `limit`. */
 export function findTerms(
   table: TermTable,

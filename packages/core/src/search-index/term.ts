@@ -19,10 +19,13 @@ export interface Term {
 const MAX_PIECES = 10;
 const MAX_PAIR_KEYS = 32;
 
+export const maskOf = (scopes: TextScope[]): number =>
+  scopes.reduce((bits, scope) => bits | SCOPE_BITS[scope], 0);
+
 export function termOf(text: string, scopes: TextScope[]): Term {
   const folded = foldTerm(text);
   const words = wordsOf(folded);
-  const mask = scopes.reduce((bits, scope) => bits | SCOPE_BITS[scope], 0);
+  const mask = maskOf(scopes);
   const pieces = piecesOf(words).sort((a, b) => rarityOf(b) - rarityOf(a));
   return {
     key: mask + folded,

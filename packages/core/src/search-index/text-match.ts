@@ -1,5 +1,15 @@
 import type { Pace, Work } from "../scheduling/pacer";
-import { both, clearBit, countBits, either, hasBit, noBits, setBit, without } from "./bits";
+import {
+  both,
+  clearBit,
+  countBits,
+  either,
+  hasBit,
+  noBits,
+  setBit,
+  without,
+  type Bits,
+} from "./bits";
 import { termsWithPiece } from "./find-piece";
 import type { TextMatch } from "./match-memory";
 import { sieve } from "./pairs";
@@ -72,6 +82,12 @@ function* lookUp(words: WordSet, match: TextMatch, piece: Piece, budget: number)
   match.deferred = match.deferred!.filter((other) => other !== piece);
   if (term.pieces.length === 1) match.sure = match.maybe = either(items, match.sure);
   else match.maybe = both(match.maybe, either(items, match.sure));
+}
+
+/** For a term of one piece, whose items were all found by another walk of the index. */
+export function settleMatch(match: TextMatch, items: Bits): void {
+  match.sure = match.maybe = items;
+  match.deferred = [];
 }
 
 /** Rules out the items in which the term's words never follow each other. */

@@ -40,6 +40,14 @@ export function endOfWord(folded: string, from: number): number {
   return at;
 }
 
+/** The word that has a character at `at`. */
+export function wordAround(folded: string, at: number): string {
+  const run = kindOf(folded.charCodeAt(at));
+  let start = at;
+  while (run !== SINGLE && start > 0 && kindOf(folded.charCodeAt(start - 1)) === run) start--;
+  return folded.slice(start, endOfWord(folded, at + 1));
+}
+
 function continues(run: number, code: number): boolean {
   return kindOf(code) === run && (run !== SINGLE || (code & 0xfc00) === 0xdc00);
 }

@@ -1,11 +1,9 @@
-import type { Filter, Sort } from "../filter/filter";
-import type { Work } from "../scheduling/pacer";
+import type { Sort } from "../filter/filter";
+import type { Pace, Work } from "../scheduling/pacer";
 import { countBits, listBits, type Bits } from "./bits";
 import { segmentMemo } from "./memo";
-import { scoredWords, scoresOf } from "./relevance";
 import { compareByUpdate, type Columns, type OrderedColumn } from "./row-segment";
 import type { RowMember, RowSet } from "./row-set";
-import type { SearchIndex } from "./search-index";
 import type { Slots } from "./segment-set";
 import type { Selection } from "./selection";
 import { sortInSteps } from "./sort";
@@ -14,6 +12,12 @@ export interface Candidate {
   slot: number;
   repoId: number;
   number: number;
+}
+
+/** Hands out a selection's candidates, a few at a time. It may give fewer than were asked for. */
+export interface Order {
+  readonly done: boolean;
+  take(count: number, pace: Pace): Candidate[] | Promise<Candidate[]>;
 }
 
 /** A walk through one row segment's candidates, standing at `doc`. */
@@ -28,8 +32,8 @@ interface Cursor {
   doc: number;
 }
 
-/** Gives a selection's candidates in the order of a sort, one at a time. */
-export class Ranking {
+/** Gives a selection's candidates in the order of one field of their rows. */
+export class FieldOrder implements Order {
   /** The cursor at the next candidate is the last. */
   private readonly cursors: Cursor[] = [];
 
@@ -38,31 +42,32 @@ export class Ranking {
     private readonly step: 1 | -1,
   ) {}
 
-  static *of(index: SearchIndex, selection: Selection, filter: Filter, sort: Sort): Work<Ranking> {
-    const { field, dir } = sort;
-    const ranking = new Ranking(selection, dir === "asc" ? 1 : -1);
-    const scores = field === "relevance" ? yield* scoresOf(index, scoredWords(filter)) : undefined;
-    for (const { member, docs } of candidateRows(index.rows, selection.maybe)) {
+  static *of(
+    rows: RowSet,
+    selection: Selection,
+    field: Exclude<Sort["field"], "relevance">,
+    dir: Sort["dir"],
+  ): Work<FieldOrder> {
+    const merged = new FieldOrder(selection, dir === "asc" ? 1 : -1);
+    for (const { member, docs } of candidateRows(rows, selection.maybe)) {
       const { segment, slots } = member;
       const { columns } = segment;
-      const values = field === "relevance" ? byDocument(scores!, slots) : columns[field];
+      const values = columns[field];
       let order: ArrayLike<number>;
       if (docs && docs.length <= 8 + (segment.size >> 7)) {
         order = docs.sort(
           (a, b) => values[a]! - values[b]! || compareByUpdate(columns, a, columns, b),
         );
-      } else if (field === "relevance") {
-        order = yield* orderBy(member, values, selection.maybe);
       } else if (field in segment.orders) {
         order = segment.orders[field as OrderedColumn];
       } else {
         order = yield* rememberOrder(segment, field, () => orderBy(member, values));
       }
       const position = dir === "asc" ? -1 : order.length;
-      ranking.advance({ columns, slots, values, order, position, doc: -1 });
+      merged.advance({ columns, slots, values, order, position, doc: -1 });
       yield;
     }
-    return ranking;
+    return merged;
   }
 
   get done(): boolean {
@@ -132,17 +137,11 @@ function candidateRows(rows: RowSet, candidates: Bits): { member: RowMember; doc
   return Array.from(byMember, ([member, docs]) => ({ member: { ...member }, docs }));
 }
 
-function byDocument(scores: Uint32Array, slots: Slots): Uint32Array {
-  const values = new Uint32Array(slots.length);
-  for (let doc = slots.length - 1; doc >= 0; doc--) values[doc] = scores[slots[doc]!]!;
-  return values;
-}
-
 const rememberOrder = segmentMemo<Uint16Array>(6);
 
 /** These sorts have few distinct values, so only those are sorted. */
-function* orderBy(member: RowMember, values: ArrayLike<number>, wanted?: Bits): Work<Uint16Array> {
-  const docsByValue = groupByValue(member, values, wanted);
+function* orderBy(member: RowMember, values: ArrayLike<number>): Work<Uint16Array> {
+  const docsByValue = groupByValue(member, values);
   yield;
   const order = new Uint16Array(member.segment.size);
   let filled = 0;
@@ -151,15 +150,14 @@ function* orderBy(member: RowMember, values: ArrayLike<number>, wanted?: Bits): 
     order.set(docs, filled);
     filled += docs.length;
   }
-  return order.subarray(0, filled);
+  return order;
 }
 
-function groupByValue({ segment, slots }: RowMember, values: ArrayLike<number>, wanted?: Bits) {
+function groupByValue({ segment }: RowMember, values: ArrayLike<number>) {
   const order = segment.orders.updated;
   const docsByValue = new Map<number, number[]>();
   for (let at = 0; at < order.length; at++) {
     const doc = order[at]!;
-    if (wanted && (wanted[slots[doc]! >> 5]! & (1 << slots[doc]!)) === 0) continue;
     const docs = docsByValue.get(values[doc]!);
     if (docs) docs[docs.length] = doc;
     else docsByValue.set(values[doc]!, [doc]);
