@@ -9,6 +9,7 @@ import { useEffect } from "react";
 import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { SignInScreen } from "@/components/sign-in/sign-in-screen";
 import { UnderSheets } from "@/components/ui/sheet-stack";
@@ -44,22 +45,25 @@ export function AppRoot() {
 
   return (
     <GestureHandlerRootView style={ROOT}>
-      <KeyboardProvider>
-        <DoubleTapGuard>
-          <StatusBar style="light" />
-          {/* Sign-in is no route, so a link that was opened first still leads where it points. */}
-          {session ? (
-            <SignedInApp key={revision} session={session} />
-          ) : (
-            <BottomSheetModalProvider>
-              <UnderSheets>
-                <SignInScreen client={client} />
-              </UnderSheets>
-            </BottomSheetModalProvider>
-          )}
-          <ToastHost />
-        </DoubleTapGuard>
-      </KeyboardProvider>
+      {/* In a browser, the router's own provider reports no insets. */}
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <DoubleTapGuard>
+            <StatusBar style="light" />
+            {/* Sign-in is no route, so a link that was opened first still leads where it points. */}
+            {session ? (
+              <SignedInApp key={revision} session={session} />
+            ) : (
+              <BottomSheetModalProvider>
+                <UnderSheets>
+                  <SignInScreen client={client} />
+                </UnderSheets>
+              </BottomSheetModalProvider>
+            )}
+            <ToastHost />
+          </DoubleTapGuard>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
