@@ -24,6 +24,8 @@ const TRANSFORMED = [
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, babelOptions] = preset.transform["\\.[jt]sx?$"];
+  const plugins = [[require.resolve("./test/support/unistyles-plugin"), { root: "src" }]];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -31,7 +33,10 @@ function project(platform) {
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["<rootDir>/test/support/native-mocks.js"],
     setupFilesAfterEnv: ["<rootDir>/test/support/strict-console.js"],
-    transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transform: {
+      "/apps/mobile/src/.*\\.tsx$": [babel, { ...babelOptions, plugins }],
+      "\\.mjs$": [babel, babelOptions],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",

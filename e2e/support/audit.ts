@@ -1,13 +1,33 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+const INSETS = { top: 47, bottom: 34 };
+const withInsets = new WeakSet<Page>();
+
+/** Gives the page a notch and a home bar, for the rest of the test. */
+async function addInsets(page: Page): Promise<void> {
+  if (withInsets.has(page)) return;
+  withInsets.add(page);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets: INSETS });
+  await page.waitForFunction(
+    (top) =>
+      [...document.querySelectorAll<HTMLElement>("main")].every(
+        (main) => parseFloat(getComputedStyle(main).paddingTop) === top,
+      ),
+    INSETS.top,
+    { timeout: 20_000 },
+  );
+}
+
 /** What keeps someone from using the screen as it is now, one line for each fault. */
 export async function audit(page: Page): Promise<string[]> {
+  await addInsets(page);
   await atRest(page);
   return [
     ...(await axeFindings(page)),
     ...(await unnamedControls(page)),
-    ...(await page.evaluate(layoutFaults)),
+    ...(await page.evaluate(layoutFaults, INSETS)),
   ];
 }
 
@@ -50,7 +70,7 @@ async function stillness(): Promise<void> {
 }
 
 /** Runs in the page. */
-function layoutFaults(): string[] {
+function layoutFaults(insets: typeof INSETS): string[] {
   const TARGET = 44;
   const CONTROLS =
     "button, a, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=tab]";
@@ -72,6 +92,17 @@ function layoutFaults(): string[] {
     return false;
   }
 
+  /** Whether part of it stays under the notch or the home bar, however far one scrolls. */
+  function isUnderInset(element: Element): boolean {
+    let { top, bottom } = element.getBoundingClientRect();
+    for (let frame = element.parentElement; frame; frame = frame.parentElement) {
+      if (!/auto|scroll/.test(getComputedStyle(frame).overflowY)) continue;
+      top += frame.scrollTop;
+      bottom -= frame.scrollHeight - frame.clientHeight - frame.scrollTop;
+    }
+    return top < insets.top - 1 || bottom > innerHeight - insets.bottom + 1;
+  }
+
   for (const element of document.querySelectorAll("#root *")) {
     if (element.closest("[inert], [aria-hidden=true]") || !element.checkVisibility()) continue;
     const { width, height } = element.getBoundingClientRect();
@@ -80,6 +111,8 @@ function layoutFaults(): string[] {
     if (element.matches(CONTROLS)) {
       if (Math.round(Math.min(width, height)) < TARGET) report(`${width} by ${height}`, element);
       if (isClipped(element, "X") || isClipped(element, "Y")) report("clipped", element);
+      // What spans the whole height is the dimmed ground behind a sheet or the drawer.
+      if (height < innerHeight && isUnderInset(element)) report("under an inset", element);
     } else if (element.matches("[dir]") && isClipped(element, "X")) {
       report("runs off the side", element);
     }

@@ -10,10 +10,13 @@ import { deviceClient } from "@/lib/device-client";
 import { secrets } from "@/lib/secrets";
 import { deviceStorage } from "@/lib/storage/device-storage";
 
+import { isConnected } from "./device";
+
 process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
 configure({ asyncUtilTimeout: 30_000 });
 
 let client;
+let backend;
 
 afterEach(async () => {
   await cleanup();
@@ -23,10 +26,20 @@ afterEach(async () => {
 
 /** The device's real storage adapters, and the real backend over a stand-in of this world. */
 export function connect(world) {
-  const { baseUrl, fetch, standIn } = createInMemoryBackend({ pollInterval: 0, ...world });
+  backend = createInMemoryBackend({ pollInterval: 0, ...world });
+  return { client: startClient(), github: backend.standIn.controls };
+}
+
+/** What each launch does. It knows only what is in storage and in the keychain. */
+export function startClient() {
+  const fetch = (url, init) =>
+    isConnected()
+      ? backend.fetch(url, init)
+      : Promise.reject(new TypeError("Network request failed"));
+  const { baseUrl } = backend;
   client = createClient({ baseUrl, fetch, storage: deviceStorage, secrets, clock: systemClock });
   deviceClient.mockReturnValue(client);
-  return { client, github: standIn.controls };
+  return client;
 }
 
 /** Signs in and syncs, with nothing on the screen. */

@@ -2,6 +2,10 @@ require("react-native-unistyles/mocks");
 require("react-native-gesture-handler/jestSetup");
 require("../../src/lib/unistyles");
 
+// The wrappers are the real ones. This is the C++ behind them, which restyles views in place.
+jest.mock("../../../../node_modules/react-native-unistyles/src/specs", () => ({
+  UnistylesShadowRegistry: { add() {}, remove() {}, getScopedTheme() {}, setScopedTheme() {} },
+}));
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("react-native-keyboard-controller", () =>
