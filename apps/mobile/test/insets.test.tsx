@@ -11,7 +11,9 @@ import { Sheet } from "@/components/ui/sheet";
 import { connect, launch, layOutLists, renderApp } from "./support/app";
 import { setInsets } from "./support/device";
 
-const world = { repos: [{ name: "acme/tool", readme: "# The tool", issues: 2 }] };
+const world = {
+  repos: [{ name: "acme/tool", readme: "# The tool", issues: [{ body: "It crashes." }] }],
+};
 
 const NOTCH = { top: 59, left: 21, right: 22 };
 const SPACING = ["height", "bottom", "marginBottom", "paddingBottom"];
@@ -20,7 +22,7 @@ const SPACING = ["height", "bottom", "marginBottom", "paddingBottom"];
 const OPENINGS = {
   "(drawer)/index": ["/", /#1/],
   compose: ["/compose?repoId=1", "New issue"],
-  "issue/[owner]/[name]/[number]": ["/issue/acme/tool/1", "Comment"],
+  "issue/[owner]/[name]/[number]": ["/issue/acme/tool/1", "It crashes."],
   "readme/[repoId]": ["/readme/1", "The tool"],
 };
 

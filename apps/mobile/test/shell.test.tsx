@@ -111,7 +111,7 @@ test("the image viewer puts a ground behind just the image, and keeps drags for 
   });
   await fireEvent(image, "load", { nativeEvent: { source: { width: 1000, height: 500 } } });
 
-  expect(image).toHaveStyle({ backgroundColor: colors.imageGround });
-  expect(image.parent).toHaveStyle({ width: 400, height: 200 });
+  expect(image.parent).toHaveStyle({ backgroundColor: colors.imageGround });
+  expect(image.parent.parent).toHaveStyle({ width: 400, height: 200 });
   expect(hostsWith("fullScreenSwipeEnabled").at(-1).props.fullScreenSwipeEnabled).toBe("false");
 });

@@ -5,6 +5,7 @@ import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useEffect, useRef, useState } from "react";
+import { View } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
@@ -54,14 +55,16 @@ export function ImageViewerScreen() {
         />
       ) : (
         <Zoomable ref={zoom} aspectRatio={aspectRatio ?? 1}>
-          <Image
-            {...picture}
-            contentFit="contain"
-            allowDownscaling={false}
-            onLoad={({ source }) => setAspectRatio(source.width / source.height || 1)}
-            onError={() => setFailed(true)}
-            style={[FILL, aspectRatio !== undefined && GROUND]}
-          />
+          <View style={[FILL, aspectRatio !== undefined && GROUND]}>
+            <Image
+              {...picture}
+              contentFit="contain"
+              allowDownscaling={false}
+              onLoad={({ source }) => setAspectRatio(source.width / source.height || 1)}
+              onError={() => setFailed(true)}
+              style={FILL}
+            />
+          </View>
         </Zoomable>
       )}
     </Screen>
