@@ -65,7 +65,7 @@ test("details open to their code, stay open when mounted again, and open for a m
   expect(screen.getByText("segfault here")).toBeOnTheScreen();
   await second.unmount();
 
-  await show(text, { scope: { ...SCOPE, commentId: 5, terms: ["SEGFAULT"] } });
+  await show(text, { scope: { ...SCOPE, post: "issuecomment-5", terms: ["SEGFAULT"] } });
   expect(screen.getByTestId("match")).toHaveTextContent("segfault");
 });
 

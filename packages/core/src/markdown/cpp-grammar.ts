@@ -10,7 +10,7 @@ const words = (name: string, list: string) => ({
 const ADDITIONS = [
   words(
     "keyword.other.cpp",
-    "class namespace using template typename public private protected virtual override final " +
+    "auto class namespace using template typename public private protected virtual override final " +
       "friend explicit mutable operator new delete try catch throw noexcept constexpr consteval " +
       "constinit decltype concept requires co_await co_return co_yield static_assert static_cast " +
       "dynamic_cast const_cast reinterpret_cast",

@@ -1,4 +1,4 @@
-import type { IssueLink } from "../contract/issue";
+import type { IssueLink, PostKind } from "../contract/issue";
 import { anchorName } from "./anchors";
 import { decoded, isHere, type Place, resolveAddress, websitePath } from "./place";
 
@@ -10,14 +10,26 @@ export type LinkTarget =
 
 const OPENABLE_SCHEMES = ["http:", "https:", "mailto:"];
 const ISSUE_PATH = /^\/([^/]+\/[^/]+)\/(?:issues|pull)\/(\d{1,10})(\/(?:files|changes).*|\/)?$/;
-const POST = /^#((?:issuecomment-|pullrequestreview-|discussion_r)\d+)$/;
+const POST_PREFIXES = new Map<string, PostKind>([
+  ["issuecomment-", "comment"],
+  ["pullrequestreview-", "review"],
+  ["discussion_r", "line-comment"],
+]);
 /** On a pull request's page of changes, a line comment has a shorter name. */
 const LINE_COMMENT = /^#r(\d+)$/;
 const WHOLE_ISSUE = /^(?:|#top|#issue-\d+)$/;
 
+/** The reply that an address names after its `#`. */
+export function replyNamed(fragment = ""): { id: number; kind: PostKind } | undefined {
+  const [, prefix = "", id] = /^(\D+)(\d+)$/.exec(fragment) ?? [];
+  const kind = POST_PREFIXES.get(prefix);
+  return kind && { id: Number(id), kind };
+}
+
 function issueTarget(url: URL): LinkTarget | undefined {
   const [, repoName, number, tab = "/"] = ISSUE_PATH.exec(websitePath(url) ?? "") ?? [];
-  const post = POST.exec(url.hash.replace(LINE_COMMENT, "#discussion_r$1"))?.[1];
+  const fragment = url.hash.replace(LINE_COMMENT, "#discussion_r$1").slice(1);
+  const post = replyNamed(fragment) && fragment;
   // The app has no diff, so a link into one stays with the website.
   if (!repoName || !(post || (tab === "/" && WHOLE_ISSUE.test(url.hash)))) return;
   return { kind: "issue", issue: { repoName, number: Number(number) }, post, url: url.href };
@@ -39,7 +51,7 @@ const anchor = (hash: string): LinkTarget => ({
 
 /** Undefined for a link that must not open, such as a `javascript:` one. */
 export function classifyLink(href: string, place: Place): LinkTarget | undefined {
-  if (href.startsWith("#") && !POST.test(href)) return anchor(href);
+  if (href.startsWith("#") && !replyNamed(href.slice(1))) return anchor(href);
   const url = href.trim() === "" ? undefined : resolveAddress(href, place, "htmlUrl");
   if (!url || !OPENABLE_SCHEMES.includes(url.protocol)) return;
   if (url.hash !== "" && isThisReadme(url, place)) return anchor(url.hash);

@@ -14,7 +14,8 @@ export const shortCommitId = (id: string) => id.slice(0, 7);
  * `src/a.c#L10-L12`.
  */
 export function shortLabel(href: string, place: Place): string | undefined {
-  const url = resolveAddress(href, place, "htmlUrl");
+  // Parsing an address is slow on a phone.
+  const url = /github\.com/i.test(href) ? resolveAddress(href, place, "htmlUrl") : undefined;
   const [, repoName, path = ""] =
     /^\/([^/]+\/[^/]+)\/(.+)$/.exec((url && websitePath(url)) ?? "") ?? [];
   if (!url || !repoName) return;

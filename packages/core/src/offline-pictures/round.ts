@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Attachments } from "../contract/replies";
 import { issueKey } from "../contract/issue";
+import { replyNamed } from "../markdown/links";
 import { DAY, HOUR } from "../scheduling/clock";
 import { createPacer } from "../scheduling/pacer";
 import type { Session } from "../session/client";
@@ -38,12 +39,13 @@ function createSigner({ api, cache, sync }: Session) {
   let left = SIGNINGS;
   // They expire within minutes, so only those of the present post are kept.
   let last: { post: string; attachments: Attachments | undefined } | undefined;
-  return async ({ url, ref, commentId, attachmentId }: WantedPicture) => {
+  return async ({ url, ref, post: postKey, attachmentId }: WantedPicture) => {
     if (attachmentId === undefined || !cache.repository(ref.repoId)?.private) return url;
-    const post = `${issueKey(ref)} ${commentId}`;
+    const post = `${issueKey(ref)} ${postKey}`;
     if (last?.post !== post) {
       if (left-- <= 0 || sync.state$.peek().pausedUntil !== null) return;
-      last = { post, attachments: await api.attachments(ref, commentId).catch(() => undefined) };
+      const { id, kind } = replyNamed(postKey) ?? {};
+      last = { post, attachments: await api.attachments(ref, id, kind).catch(() => undefined) };
     }
     const { attachments } = last;
     return attachments && (attachments.find(({ id }) => id === attachmentId)?.signedUrl ?? url);

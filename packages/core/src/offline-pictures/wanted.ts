@@ -11,7 +11,7 @@ import { standInOriginOf } from "../markdown/place";
 import { blocksOf } from "../markdown/plain-words";
 import type { Pace } from "../scheduling/pacer";
 import type { Session } from "../session/client";
-import { isComment, postsOf } from "../thread/posts";
+import { postKey, postsOf } from "../thread/posts";
 import { fileNameOf } from "./folder";
 
 const postPictureSchema = z.object({
@@ -19,7 +19,7 @@ const postPictureSchema = z.object({
   name: z.string(),
   /** An upload, which needs a signature if its repository is private. */
   attachmentId: z.string().optional(),
-  commentId: z.number().optional(),
+  post: z.string(),
 });
 const postPicturesSchema = z.array(postPictureSchema);
 type PostPicture = z.infer<typeof postPictureSchema>;
@@ -55,11 +55,11 @@ async function findPictures({ cache, account }: Session, ref: IssueRef, pace: Pa
   for (const post of postsOf(thread)) {
     await pace.breathe();
     if (!MAY_HOLD_PICTURE.test(post.body)) continue;
-    const commentId = isComment(post) ? post.id : undefined;
     const blocks = await pace.run(blocksOf(post.body));
     for (const { src } of blocks.flatMap(({ node }) => picturesIn(node))) {
       const { url, trusted, attachmentId } = pictureSource(src, place) ?? {};
-      if (url && trusted) found.push({ url, name: fileNameOf(url), attachmentId, commentId });
+      if (url && trusted)
+        found.push({ url, name: fileNameOf(url), attachmentId, post: postKey(post) });
     }
   }
   return found;

@@ -59,7 +59,7 @@ function Summary({ row }: { row: IssueRow }) {
   const body = usePlainWords(useCachedThread(row.repoId, row.number)?.issue.body);
   return (
     <View style={styles.summary}>
-      <Text variant="title">{titleText(row.title, undefined, 17)}</Text>
+      <Text variant="heading">{titleText(row.title, undefined, 22)}</Text>
       <View style={styles.facts}>
         <Pill {...stateLook(row)} />
         {row.labels.slice(0, SHOWN_LABELS).map((label) => (

@@ -22,9 +22,7 @@ export function cachedRow(cache: IssueCache, link: IssueLink): IssueRow | undefi
 /** In the app if it is cached, and otherwise on GitHub. */
 export function openAnywhere(cache: IssueCache, { post, url, ...link }: PreviewedIssue): void {
   const row = cachedRow(cache, link);
-  const commentId = Number(post?.replace("issuecomment-", "")) || undefined;
-  const options = { post, commentId };
-  if (row) openIssue({ repoName: row.repoName, number: row.number }, options);
+  if (row) openIssue({ repoName: row.repoName, number: row.number }, { post });
   else openExternal(url);
 }
 

@@ -68,11 +68,12 @@ interface BareUrlProps {
 /** As on the website, a README's addresses stay as they were written. */
 export function BareUrl({ href, inFull, children }: BareUrlProps) {
   const place = usePlace();
-  const target = useLinkTarget(href);
-  const label = (inFull || place.readme ? undefined : shortLabel(href, place)) ?? children;
+  const short = place.readme ? undefined : shortLabel(href, place);
+  const target = useLinkTarget(short && href);
+  const label = inFull ? children : (short ?? children);
   const issue = target?.kind === "issue" && !target.post ? target.issue : undefined;
   const isCached = useCacheValue((cache) => !!issue && !!cachedRow(cache, issue));
-  if (issue && isCached && !place.readme) return <Reference {...issue}>{label}</Reference>;
+  if (issue && isCached) return <Reference {...issue}>{label}</Reference>;
   return <Link href={href}>{label}</Link>;
 }
 

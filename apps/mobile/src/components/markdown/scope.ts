@@ -13,9 +13,8 @@ import { useSession } from "@/state/session";
 export interface MarkdownScope {
   repoId: number;
   issueNumber?: number;
-  commentId?: number;
-  reviewId?: number;
-  lineCommentId?: number;
+  /** The post's key in its thread. A reply's is the fragment of its address: `discussion_r7`. */
+  post?: string;
   /** The code that a line comment is on, which a suggested change in it replaces. */
   commentedLines?: string[];
   readme?: ReadmeLocation;
@@ -30,9 +29,8 @@ export const ScopeContext = createContext<MarkdownScope>({ repoId: 0 });
 /** The matches within the block being rendered, and which of them is the current one. */
 export const MatchContext = createContext<Matches>({ matches: [] });
 
-export function textId(scope: MarkdownScope): string {
-  const { repoId, issueNumber, commentId, reviewId, lineCommentId } = scope;
-  return [repoId, issueNumber, commentId, reviewId, lineCommentId].join("/");
+export function textId({ repoId, issueNumber, post }: MarkdownScope): string {
+  return [repoId, issueNumber, post].join("/");
 }
 
 /** For a text whose repository has left the cache while it is shown. */

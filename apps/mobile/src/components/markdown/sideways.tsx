@@ -49,10 +49,12 @@ interface SidewaysProps {
   isLast: boolean;
   /** The colour into which the content fades at an edge that it goes on beyond. */
   ground: string;
+  /** An arrow points there too, since a fade over the gap between two columns shows nothing. */
+  hasArrows?: boolean;
   children: ReactNode;
 }
 
-export function Sideways({ whole, isLast, ground, children }: SidewaysProps) {
+export function Sideways({ whole, isLast, ground, hasArrows, children }: SidewaysProps) {
   const scroller = useRef<Scroller>(null);
   const frame = useRef<ViewInstance>(null);
   const content = useRef<ViewInstance>(null);
@@ -120,8 +122,8 @@ export function Sideways({ whole, isLast, ground, children }: SidewaysProps) {
           <RevealSidewaysContext value={reveal}>{children}</RevealSidewaysContext>
         </View>
       </ScrollView>
-      {goesLeft && <EdgeFade side="left" color={ground} />}
-      {goesRight && <EdgeFade side="right" color={ground} />}
+      {goesLeft && <EdgeFade side="left" color={ground} hasArrow={hasArrows} />}
+      {goesRight && <EdgeFade side="right" color={ground} hasArrow={hasArrows} />}
     </View>
   );
 }

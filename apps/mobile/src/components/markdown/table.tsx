@@ -31,7 +31,7 @@ export function Table({ node: { columns, continued, continues }, style, children
   const size = useWidth(columns);
   return (
     <PieceFrame continued={continued} continues={continues} style={style}>
-      <Sideways whole={columns} isLast={!continues} ground={colors.page}>
+      <Sideways whole={columns} isLast={!continues} ground={colors.page} hasArrows={!continued}>
         <View role="table" style={size}>
           {children}
         </View>

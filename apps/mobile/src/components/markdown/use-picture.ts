@@ -1,5 +1,6 @@
 import type { Picture } from "@issue-client/core/markdown/ast";
 import { MINUTE } from "@issue-client/core/scheduling/clock";
+import { replyNamed } from "@issue-client/core/markdown/links";
 import { pictureMemoryOf } from "@issue-client/core/markdown/picture-memory";
 import { pictureFrame, pictureSource } from "@issue-client/core/markdown/pictures";
 import { issueUrl } from "@issue-client/core/thread/posts";
@@ -30,12 +31,13 @@ export type PictureState =
 /** A private repository's upload is signed when it is shown, and the signature stays in memory. */
 function useSignedUrl(attachmentId: string | undefined, offline: boolean) {
   const { api } = useSession();
-  const { repoId, issueNumber, commentId } = use(ScopeContext);
+  const { repoId, issueNumber, post } = use(ScopeContext);
+  const reply = replyNamed(post);
   const isPrivate = useCacheValue((cache) => cache.repository(repoId)?.private ?? false);
   const isNeeded = isPrivate && attachmentId !== undefined && issueNumber !== undefined;
   const { data, isLoading } = useQuery({
-    queryKey: ["attachments", repoId, issueNumber, commentId],
-    queryFn: () => api.attachments({ repoId, number: issueNumber! }, commentId),
+    queryKey: ["attachments", repoId, issueNumber, post],
+    queryFn: () => api.attachments({ repoId, number: issueNumber! }, reply?.id, reply?.kind),
     enabled: isNeeded && !offline,
     staleTime: SIGNATURE_LIFE,
     gcTime: SIGNATURE_LIFE,
@@ -69,9 +71,10 @@ export function usePicture(picture: Picture) {
   const [failedAttempt, setFailedAttempt] = useState<string>();
 
   const openOnGitHub = () => {
-    const { readme, issueNumber, commentId } = scope;
+    const { readme, issueNumber, post } = scope;
     const page = readme?.htmlUrl ?? place.repository.htmlUrl;
-    openExternal(issueNumber === undefined ? page : issueUrl(page, issueNumber, commentId));
+    const fragment = replyNamed(post) ? `#${post}` : "";
+    openExternal(issueNumber === undefined ? page : issueUrl(page, issueNumber) + fragment);
   };
 
   const stateOf = (): PictureState => {

@@ -15,5 +15,5 @@ export function scopeOf(
   post: Post,
   terms: string[],
 ): MarkdownScope {
-  return { repoId, issueNumber: number, commentId: isComment(post) ? post.id : undefined, terms };
+  return { repoId, issueNumber: number, post: postKey(post), terms };
 }
