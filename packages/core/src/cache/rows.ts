@@ -52,6 +52,8 @@ export interface IssueDigest extends IssueRef {
   hasProjects: boolean;
   /** `stale` once the item has changed since its details were fetched. */
   details: "none" | "stale" | "current";
+  /** Rises when a post is edited or removed, which need not move `updatedAt`. */
+  textVersion: number;
 }
 
 export function rowAt({ member, doc }: Place, { repositories, marks }: Surroundings): IssueRow {
@@ -114,6 +116,7 @@ export function digestAt({ member: { segment }, doc }: Place): IssueDigest {
     factsAt: hasFacts ? columns.factsAt[doc]! : null,
     hasProjects: (flags & FLAG_BITS.hasProjects) !== 0,
     details: flags & FLAG_BITS.hasDetails ? (hasFacts ? "current" : "stale") : "none",
+    textVersion: columns.textVersion[doc]!,
   };
 }
 

@@ -73,6 +73,13 @@ test("what a thread would load by itself is fetched after sync, for open items, 
   expect(restarted.usage()).toEqual({ count: 4, bytes: 4000 });
   expect(restarted.uriOf(`${HOST}body`)).toMatch(/^file:\/\/\/[\da-f-]+$/);
 
+  await app.clock.advance(MINUTE);
+  const reply = app.github.comments(1).find((comment) => comment.body === image("reply"));
+  app.github.editComment(1, reply.id, image("edited"));
+  await app.clock.advance(HOUR);
+  expect(await sync()).toEqual(["edited"]);
+  expect(restarted.uriOf(`${HOST}reply`)).toBeUndefined();
+
   app.github.editIssue(1, 1, { state: "closed" });
   await sync();
   expect(restarted.usage().count).toBe(0);
