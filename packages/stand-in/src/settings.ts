@@ -23,6 +23,8 @@ export const DEFAULT_SETTINGS = {
   newTokenDelay: 0,
   /** What the user grants, when it is less than the app asked for. */
   grantedScopes: null as string[] | null,
+  /** Answers a dead refresh token with `bad_refresh_token` even when no secret is sent. */
+  documentedRefreshError: false,
   deviceFlowEnabled: true,
   /** Gives each sign-in its own limits, so that the visitors of one demo do not starve each other. */
   separateSignIns: false,

@@ -1,17 +1,21 @@
-import { MINUTE, type Clock } from "../scheduling/clock";
+import { SECOND, type Clock } from "../scheduling/clock";
 import { ApiError } from "./error";
-import type { Transport } from "./transport";
+import { createMinuteWindow } from "./minute-window";
+import type { Call, Reply, Transport } from "./transport";
 
 export const MAX_IN_FLIGHT = 4;
 /** GitHub allows 900. */
 export const MAX_PER_MINUTE = 800;
+/** GitHub also limits the time that it spends on one user's requests in a minute. */
+export const RESPONSE_TIME_PER_MINUTE = 90 * SECOND;
 
-/** Most urgent first. Each lane leaves a part of the minute's requests to those above it. */
+/** Most urgent first. Each lane leaves a part of the minute's requests and time to those above it. */
 const LANES = [
-  { name: "tap", perMinute: MAX_PER_MINUTE },
-  { name: "issues", perMinute: MAX_PER_MINUTE - 20 },
-  { name: "comments", perMinute: MAX_PER_MINUTE - 20 },
-  { name: "chores", perMinute: MAX_PER_MINUTE / 2 },
+  { name: "tap", requests: MAX_PER_MINUTE, time: Infinity },
+  { name: "news", requests: MAX_PER_MINUTE - 20, time: RESPONSE_TIME_PER_MINUTE - 5 * SECOND },
+  { name: "listings", requests: MAX_PER_MINUTE - 20, time: RESPONSE_TIME_PER_MINUTE - 10 * SECOND },
+  { name: "backlog", requests: MAX_PER_MINUTE - 20, time: RESPONSE_TIME_PER_MINUTE - 10 * SECOND },
+  { name: "chores", requests: MAX_PER_MINUTE / 2, time: RESPONSE_TIME_PER_MINUTE - 30 * SECOND },
 ] as const;
 export type Lane = (typeof LANES)[number]["name"];
 
@@ -28,8 +32,15 @@ interface Waiting {
 }
 
 export function createRequestQueue(transport: Transport, clock: Clock): RequestQueue {
-  const waiting: Record<Lane, Waiting[]> = { tap: [], issues: [], comments: [], chores: [] };
-  let startTimes: number[] = [];
+  const waiting: Record<Lane, Waiting[]> = {
+    tap: [],
+    news: [],
+    listings: [],
+    backlog: [],
+    chores: [],
+  };
+  const requests = createMinuteWindow(clock);
+  const responseTime = createMinuteWindow(clock);
   let inFlight = 0;
   let choresHeld = false;
   let closed = false;
@@ -37,28 +48,37 @@ export function createRequestQueue(transport: Transport, clock: Clock): RequestQ
 
   function dispatch() {
     cancelWake();
-    const now = clock.now();
-    // A start in the future means that the device's clock was set back.
-    startTimes = startTimes.filter((time) => time > now - MINUTE && time <= now);
-    for (const { name, perMinute } of LANES) {
-      if (name === "chores" && choresHeld) return;
-      while (waiting[name].length > 0) {
+    for (const lane of LANES) {
+      if (lane.name === "chores" && choresHeld) return;
+      while (waiting[lane.name].length > 0) {
         if (inFlight >= MAX_IN_FLIGHT) return;
-        if (startTimes.length >= perMinute) {
-          const freedAt = startTimes[startTimes.length - perMinute]! + MINUTE;
-          cancelWake = clock.after(freedAt - now, dispatch);
+        // Replies that are still to come are taken to cost as much as the last minute's did.
+        const toCome = (inFlight + 1) * responseTime.mean();
+        const wait = Math.max(
+          requests.untilAtMost(lane.requests - 1),
+          responseTime.untilAtMost(lane.time - toCome),
+        );
+        if (wait > 0) {
+          cancelWake = clock.after(wait, dispatch);
           return;
         }
         inFlight++;
-        startTimes.push(now);
-        waiting[name].shift()!.start();
+        requests.add(1);
+        waiting[lane.name].shift()!.start();
       }
     }
   }
 
-  function release() {
-    inFlight--;
-    dispatch();
+  async function send(call: Call): Promise<Reply> {
+    try {
+      const reply = await transport(call);
+      // Waiting for a GitHub that never answered cost it nothing.
+      if (reply.serverTime !== null) responseTime.add(reply.responseTime);
+      return reply;
+    } finally {
+      inFlight--;
+      dispatch();
+    }
   }
 
   return {
@@ -68,7 +88,7 @@ export function createRequestQueue(transport: Transport, clock: Clock): RequestQ
         waiting[name].push({ start, refuse });
         dispatch();
       });
-      return transport(call).finally(release);
+      return send(call);
     },
     holdChores(held) {
       choresHeld = held;

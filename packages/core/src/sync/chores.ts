@@ -1,57 +1,86 @@
-import { hasErrorCode } from "../api/error";
+import { isUnanswered } from "../api/error";
 import { mayReadProjects } from "../contract/facts";
+import { logFault } from "../faults";
+import { DAY } from "../scheduling/clock";
+import { isSettled } from "./checkpoint";
 import { syncFacts } from "./facts";
-import { Abandoned, includedRepositories, requireIncluded, type SyncParts } from "./sync-parts";
-import { isRelistDue, relistRepository } from "./visit";
+import { Abandoned, stopsEverything, type Job } from "./job";
+import { finishListing, newListing } from "./listings";
+import { reconcile } from "./reconcile";
+import { includedRepositories, jobFor, type SyncParts } from "./sync-parts";
 
 /** However quiet they are, this many repositories are kept ready for composing offline. */
 const ALWAYS_READY = 20;
+const RELIST_EVERY = 7 * DAY;
 
-/** The work that follows a sync and that "Synced" does not wait for. Never rejects. */
-export async function doChores(parts: SyncParts, isClosed: () => boolean): Promise<void> {
-  const { apis, cache, checkpoints, directory, monitor, scopes } = parts;
+/**
+ * The work that follows a sync and that "Synced" does not wait for. What fails is tried again after
+ * the next sync. Never rejects.
+ */
+export async function doChores(
+  parts: SyncParts,
+  proceed: () => void,
+  onChange: (repoId?: number) => void,
+): Promise<void> {
+  const { apis, cache, directory, monitor, scopes } = parts;
   const repositories = includedRepositories(parts);
   const repoIds = repositories.map(({ id }) => id);
-  function proceed() {
-    if (isClosed()) throw new Abandoned();
-  }
 
-  async function refreshDirectory() {
-    const ready = repositories.filter(({ quiet }, rank) => !quiet || rank < ALWAYS_READY);
-    for (const { id } of ready) {
-      proceed();
-      if (!monitor.answering() || monitor.pausedUntil("core") !== null) return;
-      await directory.refreshRepository(apis.chores, id);
+  /** A repository that fails holds up no other. */
+  async function forEach(ids: number[], where: string, work: (job: Job) => Promise<void>) {
+    for (const repoId of ids) {
+      try {
+        const job = jobFor(parts, repoId, "chores", proceed);
+        job.proceed();
+        if (!monitor.answering() || monitor.pausedUntil("core") !== null) return;
+        await work(job);
+      } catch (error) {
+        note(where, error);
+        if (stopsEverything(error) || isUnanswered(error)) return;
+      }
     }
   }
 
-  async function relist() {
-    for (const repoId of repoIds) {
-      if (!isRelistDue(checkpoints.find(repoId), monitor.serverNow())) continue;
-      if (!monitor.hasSpareQuota()) return;
-      await relistRepository({
-        repoId,
-        cache,
-        checkpoints,
-        monitor,
-        issuesApi: apis.chores,
-        commentsApi: apis.chores,
-        walks: { count: 0 },
-        proceed() {
-          requireIncluded(parts, repoId);
-          if (!monitor.hasSpareQuota()) throw new Abandoned();
-        },
-      }).catch((error) => {
-        if (hasErrorCode(error, "rate_limited", "unauthorized", "unreachable")) throw error;
-      });
-    }
-  }
+  const ready = repoIds.filter((_, rank) => rank < ALWAYS_READY || !repositories[rank]!.quiet);
+  await forEach(ready, "fetching labels and people", ({ api, repoId }) =>
+    directory.refreshRepository(api, repoId),
+  );
+  await forEach(repoIds, "the weekly listing", async (job) => {
+    if (await relistIfDue(job)) onChange(job.repoId);
+  });
 
-  const { serverNow } = monitor;
   const withProjects = mayReadProjects(scopes);
-  const facts = () =>
-    syncFacts({ api: apis.chores, cache, withProjects, serverNow, proceed }, repoIds);
+  const job = { api: apis.chores, cache, withProjects, serverNow: monitor.serverNow };
+  await syncFacts(
+    {
+      ...job,
+      proceed() {
+        proceed();
+        if (monitor.reservedUntil("graphql") !== null) throw new Abandoned();
+      },
+    },
+    repoIds,
+  ).catch((error) => note("fetching facts", error));
+}
 
-  // What fails here is tried again after the next sync, which also reports any lasting cause.
-  for (const chore of [refreshDirectory, relist, facts]) await chore().catch(() => {});
+function note(where: string, error: unknown) {
+  if (!(error instanceof Abandoned)) logFault(where, error);
+}
+
+/** Reads every issue again, for the deletions, renames and reactions that move no update time. */
+async function relistIfDue(anyJob: Job): Promise<boolean> {
+  const { checkpoint, monitor } = anyJob;
+  const current = checkpoint.find();
+  if (!isSettled(current) || monitor.serverNow() - current.listedAt! < RELIST_EVERY) return false;
+  const job = {
+    ...anyJob,
+    proceed() {
+      anyJob.proceed();
+      if (!monitor.hasSpareQuota()) throw new Abandoned();
+    },
+  };
+  const begun = current.listings.find(({ kind }) => kind === "weekly");
+  await finishListing(job, begun ?? newListing(current, "weekly"));
+  await reconcile(job, undefined);
+  return true;
 }

@@ -1,25 +1,25 @@
 import type { Api } from "../api/api";
 import { createHttpApi } from "../api/http-api";
 import { createMonitor } from "../api/monitor";
-import { createRequestQueue } from "../api/request-queue";
+import { createRequestQueue, type Lane } from "../api/request-queue";
+import { withPageRetries } from "../api/retries";
 import type { Transport } from "../api/transport";
 import type { IssueCache } from "../cache/cache";
-import { MINUTE, SECOND, type Clock } from "../scheduling/clock";
+import { logFault } from "../faults";
+import type { Clock } from "../scheduling/clock";
 import type { Persisted } from "../storage/persisted";
 import type { Settings } from "../user/settings";
-import { openCheckpoints } from "./checkpoint";
-import { doChores } from "./chores";
+import { openCheckpoints } from "./checkpoints";
 import { missingFromRepositories, missingFromThread } from "./completeness";
 import { openDirectory } from "./directory";
-import { createRounds, type Scope } from "./rounds";
+import { Abandoned } from "./job";
+import { createLedger, readSavedStatus } from "./ledger";
+import { createRunner } from "./runner";
 import { openStatus } from "./status";
 import type { Directory, Sync } from "./sync";
-import { includedRepositories, type SyncParts } from "./sync-parts";
+import { includedRepositories, jobFor, type SyncParts } from "./sync-parts";
 import { refreshThread } from "./threads";
-
-const FIRST_RETRY = 5 * SECOND;
-/** Nothing but a request tells that the backend is back. */
-const SLOWEST_OFFLINE_RETRY = MINUTE;
+import { createAlarm, createTimetable } from "./timetable";
 
 interface SyncOptions {
   /** Adds the token. */
@@ -38,182 +38,98 @@ export interface RunningSync {
   close(): void;
 }
 
-/** Decides when to sync. What a sync does is in `rounds`. */
-export function createSync({
-  transport,
-  cache,
-  clock,
-  scopes,
-  settings,
-}: SyncOptions): RunningSync {
-  const status = openStatus(cache.extras, clock);
-  const { pausedUntil } = status.get();
-  const monitor = createMonitor({ transport, clock, pausedUntil, onChange: reportConnection });
+/** Wires the parts together: the timetable starts runs, which note in the ledger what the status shows. */
+export function createSync({ transport, ...given }: SyncOptions): RunningSync {
+  const { cache, clock, settings } = given;
+  const closing = new AbortController();
+  const saved = readSavedStatus(cache);
+  const { pausedUntil } = saved;
+  const monitor = createMonitor({ transport, clock, pausedUntil, onChange: onConnectionChange });
   const queue = createRequestQueue(monitor.transport, clock);
+  const backgroundApi = (lane: Lane) => withPageRetries(createHttpApi(queue.lane(lane)), clock);
   const apis = {
     tap: createHttpApi(queue.lane("tap")),
-    issues: createHttpApi(queue.lane("issues")),
-    comments: createHttpApi(queue.lane("comments")),
-    chores: createHttpApi(queue.lane("chores")),
+    news: backgroundApi("news"),
+    listings: backgroundApi("listings"),
+    backlog: backgroundApi("backlog"),
+    chores: backgroundApi("chores"),
   };
   const directory = openDirectory(cache, apis.tap, monitor.serverNow);
   const checkpoints = openCheckpoints(cache);
-  const parts: SyncParts = {
-    apis,
-    cache,
-    checkpoints,
-    clock,
-    directory,
-    monitor,
-    scopes,
-    settings,
-  };
-  const rounds = createRounds(parts, status);
+  const parts: SyncParts = { ...given, apis, checkpoints, directory, monitor };
 
-  let closed = false;
-  let foreground = false;
-  let connected = true;
-  let running: { scope: Scope; done: Promise<void> } | null = null;
-  let anotherRound = false;
-  let chores: "idle" | "running" | "again" = "idle";
-  /** When the last sync of this launch began that was not a mere retry. */
-  let startedAt: number | null = null;
-  let incompleteRounds = 0;
-  let cancelTimer = () => {};
-  let cancelPauseTimer = () => {};
+  const ledger = createLedger(parts, saved, (repoId) => status.update(repoId));
+  const status = openStatus(parts, ledger, saved);
+  const onRest = () => timetable.plan();
+  const runner = createRunner({ parts, ledger, status, queue, closed: closing.signal, onRest });
+  const timetable = createTimetable(parts, runner, status.activity);
+  const pauseAlarm = createAlarm(clock);
 
-  function start(scope: Scope): Promise<void> {
-    if (closed) return Promise.resolve();
-    if (running?.scope === "all" && scope === "all") return running.done;
-    rounds.want(scope);
-    if (scope !== "owed") startedAt = clock.now();
-    anotherRound = true;
-    if (running) return running.done;
-
-    const done = Promise.resolve().then(runRounds);
-    running = { scope, done };
-    cancelTimer();
-    queue.holdChores(true);
-    status.update({ running: true, done: 0, total: null });
-    return done;
-  }
-
-  async function runRounds() {
-    while (anotherRound && !closed) {
-      anotherRound = false;
-      incompleteRounds = (await rounds.run()) ? 0 : incompleteRounds + 1;
-    }
-    running = null;
-    if (closed) return;
-    queue.holdChores(false);
-    schedule();
-    status.update({ running: false });
-    if (monitor.answering() && status.get().error === null) void runChores();
-  }
-
-  async function runChores() {
-    const idle = chores === "idle";
-    chores = "again";
-    if (!idle) return;
-    while (chores === "again" && !closed) {
-      chores = "running";
-      await doChores(parts, () => closed);
-    }
-    chores = "idle";
-  }
-
-  function schedule() {
-    cancelTimer();
-    if (closed || running || !foreground || !connected) return;
-    if (status.get().pausedUntil !== null || startedAt === null) return;
-    const interval = settings.get().syncMinutes * MINUTE;
-    const untilTimed = Math.min(startedAt + interval - clock.now(), interval);
-    const untilRetry = retryDelay();
-    if (untilTimed <= 0) void start("timed");
-    else if (untilRetry < untilTimed) cancelTimer = clock.after(untilRetry, () => start("owed"));
-    else cancelTimer = clock.after(untilTimed, () => start("timed"));
-  }
-
-  function retryDelay(): number {
-    const backedOff = FIRST_RETRY * 2 ** Math.max(incompleteRounds - 1, 0);
-    if (!monitor.answering()) return Math.min(backedOff, SLOWEST_OFFLINE_RETRY);
-    return incompleteRounds > 0 ? backedOff : Infinity;
-  }
-
-  /** Picks up what is owed as soon as the obstacle has gone. */
-  function resume() {
-    const interrupted = incompleteRounds > 0 || !monitor.answering();
-    if (interrupted && foreground && connected) void start("owed");
-    else schedule();
-  }
-
-  function reportConnection() {
-    if (closed) return;
-    const before = status.get();
-    const offline = !connected || !monitor.answering();
-    const pausedUntil = monitor.pausedUntil("core");
-    if (offline === before.offline && pausedUntil === before.pausedUntil) return;
-    status.update({ offline, pausedUntil });
+  function onConnectionChange() {
+    if (closing.signal.aborted) return;
+    status.update();
     watchPause();
-    if (pausedUntil === null && !offline && !running) resume();
-    else schedule();
+    timetable.plan(monitor.answering());
   }
 
   function watchPause() {
-    cancelPauseTimer();
-    const pauseEnd = monitor.pausedUntil("core");
-    if (pauseEnd === null) return;
-    cancelPauseTimer = clock.after(pauseEnd - clock.now(), () => {
-      reportConnection();
-      // A timer may fire early, and the device's clock may have been set back.
-      watchPause();
-    });
+    const pauseEnd = monitor.pausedUntil("core") ?? monitor.reservedUntil();
+    if (pauseEnd === null) pauseAlarm.clear();
+    else pauseAlarm.set(pauseEnd - clock.now(), onConnectionChange);
   }
 
-  let excludedIds = settings.get().excludedRepoIds;
-  cache.setExcluded(excludedIds);
-  const stopWatchingSettings = settings.value$.onChange(() => {
-    const before = excludedIds;
-    excludedIds = settings.get().excludedRepoIds;
-    cache.setExcluded(excludedIds);
-    const includedAgain = before.filter((repoId) => !excludedIds.includes(repoId));
-    for (const repoId of includedAgain) rounds.owe(repoId);
-    if (includedAgain.length > 0) void start("owed");
-    else schedule();
+  cache.setExcluded(settings.get().excludedRepoIds);
+  const stopWatchingSettings = settings.value$.onChange(({ getPrevious }) => {
+    const { excludedRepoIds } = settings.get();
+    cache.setExcluded(excludedRepoIds);
+    const includedAgain = getPrevious().excludedRepoIds.filter(
+      (repoId: number) => !excludedRepoIds.includes(repoId),
+    );
+    includedAgain.forEach(ledger.owe);
+    status.update();
+    if (includedAgain.length > 0) void timetable.start("owed");
+    else timetable.plan();
   });
-  reportConnection();
   watchPause();
+  cache.ready
+    .then(() => closing.signal.aborted || status.update())
+    .catch((error) => logFault("opening the cache", error));
+
+  const readableIds = () =>
+    includedRepositories(parts).flatMap(({ id }) => (ledger.refused.has(id) ? [] : id));
 
   return {
     api: apis.tap,
     directory,
     sync: {
       state$: status.state$,
-      run: () => start("all"),
-      setForeground(value) {
-        foreground = value;
+      run() {
+        status.activity.refreshes++;
+        return timetable.start("all");
+      },
+      setForeground(foreground) {
+        if (closing.signal.aborted) return;
         // Timers stand still while a phone sleeps.
-        reportConnection();
+        status.update();
         watchPause();
-        if (foreground && startedAt === null) void start("all");
-        else if (!running) resume();
+        timetable.setForeground(foreground);
       },
-      setConnected(value) {
-        if (value === connected) return;
-        connected = value;
-        reportConnection();
-        resume();
+      setConnected(connected) {
+        if (connected === status.activity.connected) return;
+        status.activity.connected = connected;
+        status.update();
+        timetable.plan(true);
       },
-      refreshThread: (ref) => refreshThread(apis.tap, cache, ref),
-      lastSyncedAt: (repoId) => status.visitedAt(repoId) ?? null,
-      missingFrom: (repoIds = includedRepositories(parts).map(({ id }) => id)) =>
-        missingFromRepositories(checkpoints, repoIds),
-      missingFromThread: (ref) => missingFromThread(cache, checkpoints, ref),
+      refreshThread: ({ repoId, number }) => refreshThread(jobFor(parts, repoId, "tap"), number),
+      lastSyncedAt: (repoId) => ledger.syncedAt.get(repoId) ?? null,
+      missingFrom: (repoIds = readableIds()) => missingFromRepositories(parts, repoIds),
+      missingFromThread: (ref) => missingFromThread(parts, ref),
     },
     close() {
-      closed = true;
-      cancelTimer();
-      cancelPauseTimer();
+      closing.abort();
+      ledger.run.halt = { cause: new Abandoned() };
+      timetable.setForeground(false);
+      pauseAlarm.clear();
       stopWatchingSettings();
       queue.close();
     },

@@ -5,6 +5,7 @@ import { itemsOf, knownPagesSchema, readPages, type FetchPage, type KnownPage } 
 import { DAY } from "../scheduling/clock";
 import { pageSchema, type Page } from "../contract/replies";
 import type { BulkStore } from "../storage/storage";
+import { logFault } from "../faults";
 import { parseJson } from "../json";
 
 interface Shelf {
@@ -32,9 +33,13 @@ export function dailyLists<Item>({ documents, serverNow, onChange }: Shelf, item
   }
 
   async function read(key: string) {
-    const [text] = await documents.read([key]).catch(() => []);
-    const stored = parseJson(text as string | undefined, schema);
-    if (stored) show(key, stored);
+    try {
+      const [text] = await documents.read([key]);
+      const stored = parseJson(text as string | undefined, schema);
+      if (stored) show(key, stored);
+    } catch (error) {
+      logFault("reading the directory", error);
+    }
   }
 
   function load(key: string): Promise<void> {

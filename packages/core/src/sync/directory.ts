@@ -4,7 +4,9 @@ import { z } from "zod";
 import type { Api } from "../api/api";
 import type { IssueCache } from "../cache/cache";
 import { labelSchema, personSchema } from "../contract/issue";
+import { milestoneSchema } from "../contract/repository";
 import { emojiEntrySchema, type EmojiEntry } from "../contract/service";
+import { logFault } from "../faults";
 import { dailyLists } from "./daily-lists";
 import type { Directory } from "./sync";
 
@@ -12,6 +14,7 @@ const EMOJI_KEY = "directory.emoji";
 const TEAMS_KEY = "directory.teams";
 const peopleKey = (repoId: number) => `directory.people.${repoId}`;
 const labelsKey = (repoId: number) => `directory.labels.${repoId}`;
+const milestonesKey = (repoId: number) => `directory.milestones.${repoId}`;
 
 /** The directory as sync keeps it fresh. Neither refresh ever rejects. */
 export interface SyncedDirectory extends Directory {
@@ -33,17 +36,23 @@ export function openDirectory(
   const teams = dailyLists(shelf, z.string());
   const people = dailyLists(shelf, personSchema);
   const labels = dailyLists(shelf, labelSchema);
+  const milestones = dailyLists(shelf, milestoneSchema);
   const allEmoji = () => emoji.items(EMOJI_KEY);
   let emojiIndex: { of: EmojiEntry[]; urls: Map<string, string> } | undefined;
 
   // Ahead of need, so that the first query and the first thread do not change once shown.
   void teams.load(TEAMS_KEY);
-  cache.ready.then(allEmoji, () => {});
+  cache.ready.then(allEmoji, (error) => logFault("opening the cache", error));
 
   async function refreshRepository(api: Api, repoId: number, maxAge?: number) {
-    await Promise.allSettled([
+    await logFailures([
       people.refresh(peopleKey(repoId), (options) => api.collaborators(repoId, options), maxAge),
       labels.refresh(labelsKey(repoId), (options) => api.labels(repoId, options), maxAge),
+      milestones.refresh(
+        milestonesKey(repoId),
+        (options) => api.milestones(repoId, options),
+        maxAge,
+      ),
     ]);
   }
 
@@ -62,12 +71,13 @@ export function openDirectory(
     },
     collaborators: (repoId) => people.items(peopleKey(repoId)),
     labels: (repoId) => labels.items(labelsKey(repoId)),
+    milestones: (repoId) => milestones.items(milestonesKey(repoId)),
     teams: () => teams.items(TEAMS_KEY),
     freshen: (repoId) => refreshRepository(tapApi, repoId),
     refresh: (repoId) => refreshRepository(tapApi, repoId, 0),
     refreshRepository,
     async refreshAccount(api) {
-      await Promise.allSettled([
+      await logFailures([
         teams.refresh(TEAMS_KEY, (options) => api.teams(options)),
         emoji.refresh(EMOJI_KEY, async ({ etag }) => {
           const { data, ...reply } = await api.emoji({ etag });
@@ -79,6 +89,12 @@ export function openDirectory(
       documents.write([
         [peopleKey(repoId), undefined],
         [labelsKey(repoId), undefined],
+        [milestonesKey(repoId), undefined],
       ]),
   };
+}
+
+function logFailures(refreshes: Promise<void>[]) {
+  const log = (error: unknown) => logFault("refreshing the directory", error);
+  return Promise.all(refreshes.map((refresh) => refresh.catch(log)));
 }

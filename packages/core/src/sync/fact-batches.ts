@@ -1,11 +1,18 @@
+import { z } from "zod";
+
 import type { Api } from "../api/api";
 import { hasErrorCode } from "../api/error";
 import type { IssueCache } from "../cache/cache";
 import { FACTS_BATCH_LIMIT } from "../contract/facts";
 import type { IssueRef } from "../contract/issue";
+import { persisted } from "../storage/persisted";
 
 /** Enough to come down to one item and try a few more, before GraphQL is taken to be down. */
 const MOST_FAILURES_IN_A_ROW = 8;
+/** If so few items time out, one of them is at fault, and not their number. */
+const SMALLEST_LIMIT = 6;
+/** Each timeout costs extra quota, so the limit grows back by only one item in ten batches. */
+const LIMIT_GROWTH = 0.1;
 
 export interface FactsJob {
   api: Api;
@@ -25,7 +32,8 @@ export async function storeFactsOf(
   items: IssueRef[],
   afterBatch: (batch: IssueRef[], answered: boolean) => void,
 ): Promise<void> {
-  let size = FACTS_BATCH_LIMIT;
+  const limit = persisted(job.cache.extras, "facts.batchLimit", z.number(), FACTS_BATCH_LIMIT);
+  let size = Math.floor(limit.get());
   let failuresInARow = 0;
   for (let start = 0; start < items.length;) {
     job.proceed();
@@ -33,11 +41,15 @@ export async function storeFactsOf(
     try {
       await storeBatch(job, batch);
       failuresInARow = 0;
+      if (limit.get() < FACTS_BATCH_LIMIT) limit.set(limit.get() + LIMIT_GROWTH);
     } catch (error) {
+      if (hasErrorCode(error, "timeout") && failuresInARow === 0 && batch.length > SMALLEST_LIMIT) {
+        limit.set(Math.max(batch.length / 2, SMALLEST_LIMIT));
+      }
       if (!mayBeOfOneBatch(error) || ++failuresInARow === MOST_FAILURES_IN_A_ROW) throw error;
     }
     const answered = failuresInARow === 0;
-    size = answered ? Math.min(size * 2, FACTS_BATCH_LIMIT) : Math.ceil(batch.length / 4);
+    size = answered ? Math.min(size * 2, Math.floor(limit.get())) : Math.ceil(batch.length / 4);
     if (!answered && batch.length > 1) continue;
     start += batch.length;
     afterBatch(batch, answered);

@@ -1,25 +1,35 @@
 import { z } from "zod";
 
 import { itemsOf, knownPagesSchema, readPages } from "../api/pages";
-import { pageSchema } from "../contract/replies";
+import { pageSchema, repositoryPageSchema } from "../contract/replies";
 import { readJson } from "../storage/persisted";
 import type { SyncParts } from "./sync-parts";
 
 const KEY = "sync.repositoryPages";
-const idPagesSchema = knownPagesSchema(pageSchema(z.number()).extend({ partial: z.boolean() }));
+const idPagesSchema = knownPagesSchema(
+  pageSchema(z.number()).extend(
+    repositoryPageSchema.pick({ partial: true, openCounts: true }).shape,
+  ),
+);
 type IdPages = z.infer<typeof idPagesSchema>;
+
+export interface RepositoryListing {
+  hiddenBySso: boolean;
+  /** GitHub's count of open items, by repository id. */
+  openCounts: Record<number, number>;
+}
 
 /** Stores the repositories that the account can reach, and removes those that it surely cannot. */
 export async function syncRepositoryList(
   { apis, cache, directory }: SyncParts,
   onAnswer: () => void,
-): Promise<{ hiddenBySso: boolean }> {
+): Promise<RepositoryListing> {
   async function list(): Promise<IdPages> {
     const known = (readJson(cache.extras, KEY, idPagesSchema) ?? []).filter(({ data }) =>
       data.items.every((repoId) => cache.repository(repoId)),
     );
     const pages = await readPages(async (options) => {
-      const { data, ...reply } = await apis.issues.repositories(options);
+      const { data, ...reply } = await apis.news.repositories(options);
       onAnswer();
       if (!data) return { ...reply, data };
       // Until this listing ends, the stored ETags no longer describe what the cache holds.
@@ -48,5 +58,8 @@ export async function syncRepositoryList(
     await directory.forget(repoId);
     await cache.removeRepository(repoId);
   }
-  return { hiddenBySso: pages.some(({ data }) => data.partial) };
+  return {
+    hiddenBySso: pages.some(({ data }) => data.partial),
+    openCounts: Object.fromEntries(pages.flatMap(({ data }) => Object.entries(data.openCounts))),
+  };
 }

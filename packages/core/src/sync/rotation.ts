@@ -1,10 +1,10 @@
 import type { IssueCache } from "../cache/cache";
 import { DAY, HOUR } from "../scheduling/clock";
-import type { Checkpoints } from "./checkpoint";
+import type { Checkpoints } from "./checkpoints";
 
 const QUIET_AFTER = 30 * DAY;
 /** Up to this many repositories, every sync visits them all. */
-const ROTATION_THRESHOLD = 100;
+export const ROTATION_THRESHOLD = 100;
 
 export interface RankedRepository {
   id: number;

@@ -1,63 +1,151 @@
 import { observable } from "@legendapp/state";
-import { z } from "zod";
 
-import { messageOf } from "../api/error";
-import type { Clock } from "../scheduling/clock";
-import type { SmallStore } from "../storage/storage";
-import { readJson } from "../storage/persisted";
-import type { SyncState } from "./sync";
+import { hasErrorCode, isUnanswered, messageOf } from "../api/error";
+import { HOUR } from "../scheduling/clock";
+import { expectedSize, hasBegun, UNVISITED, wasFilled } from "./checkpoint";
+import { STATUS_KEY, type Ledger, type SavedStatus } from "./ledger";
+import { ROTATION_THRESHOLD } from "./rotation";
+import type { Progress, SyncState } from "./sync";
+import { includedRepositories, type SyncParts } from "./sync-parts";
 
-const KEY = "sync.status";
-const savedSchema = z.object({
-  browsable: z.boolean(),
-  pausedUntil: z.number().nullable(),
-  syncedAt: z.number().nullable(),
-  /** Each repository's id and its last complete visit, by the device's clock. */
-  visits: z.array(z.tuple([z.number(), z.number()])),
-});
-const OUTLIVES_LAUNCH = ["browsable", "pausedUntil", "syncedAt"] as const;
+/** So many issues can be browsed long before any repository's last one is stored. */
+const BROWSABLE_ISSUES = 1000;
+
+/** What the scheduler is doing, and what the device reports. */
+export interface Activity {
+  running: boolean;
+  /** No listing of the repositories has been answered in this run. */
+  listing: boolean;
+  connected: boolean;
+  refreshes: number;
+}
+
+type Summary = ReturnType<typeof summarise>;
+
+function summarise({ cache, checkpoints }: SyncParts, id: number, quiet: boolean) {
+  const checkpoint = checkpoints.find(id) ?? UNVISITED;
+  const filled = wasFilled(checkpoint);
+  const stored = { items: cache.issueCounts(id).total, comments: checkpoint.comments.count };
+  const expected = filled ? stored : expectedSize(checkpoint);
+  const listed = checkpoint.listedAt !== null;
+  return { id, quiet, filled, listed, begun: hasBegun(checkpoint), stored, expected };
+}
 
 export type SyncStatus = ReturnType<typeof openStatus>;
 
-/** The state that screens see, and the part of it that the next launch starts from. */
-export function openStatus(extras: SmallStore, clock: Clock) {
-  const saved = readJson(extras, KEY, savedSchema);
-  const visits = new Map(saved?.visits);
-  let state: SyncState = {
-    running: false,
-    done: 0,
-    total: null,
-    current: null,
-    browsable: saved?.browsable ?? false,
-    offline: false,
-    pausedUntil: saved?.pausedUntil ?? null,
-    syncedAt: saved?.syncedAt ?? null,
-    error: null,
-    failures: [],
-    hiddenBySso: false,
-  };
-  const state$ = observable(state);
+/** The state that screens see. All of it is derived anew at each change, so no notice can linger. */
+export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus) {
+  const { cache, monitor } = parts;
+  const activity: Activity = { running: false, listing: true, connected: true, refreshes: 0 };
+  /** Of the included repositories, most recently active first. */
+  const summaries = new Map<number, Summary>();
+  const kept = { browsable: saved.browsable, json: "", error: null as string | null };
+  summariseAll();
+  const state$ = observable(derive());
+
+  function summariseAll() {
+    summaries.clear();
+    for (const { id, quiet } of includedRepositories(parts)) {
+      summaries.set(id, summarise(parts, id, quiet));
+    }
+  }
+
+  function derive(): SyncState {
+    const { owed, refused, failures, listing, run } = ledger;
+    const all = [...summaries.values()];
+    const readable = all.filter(({ id }) => !refused.has(id));
+    const left = all.filter(({ id }) => owed.has(id));
+    const syncedAt = oldestVisit(readable, all.length > ROTATION_THRESHOLD);
+    kept.browsable ||= syncedAt !== null || isBrowsable(all, activity.running);
+    // Silence is no repository's fault when the connection as a whole was lost.
+    const isOwnFault = (error: unknown) =>
+      isUnanswered(run.halt?.cause) ? !isUnanswered(error) : !hasErrorCode(error, "unreachable");
+    const waitsForQuota = !activity.running && left.length > 0;
+    return {
+      running: activity.running,
+      done: all.length - left.length,
+      total: activity.listing ? null : all.length,
+      progress: progressOf(readable),
+      current: (activity.running && cache.repository(left[0]?.id ?? 0)?.fullName) || null,
+      browsable: kept.browsable,
+      offline: !activity.connected || !monitor.answering(),
+      githubSilent: activity.connected && monitor.silence() === "github",
+      pausedUntil: monitor.pausedUntil("core") ?? (waitsForQuota ? monitor.reservedUntil() : null),
+      syncedAt,
+      error: run.error ?? kept.error,
+      failures: [...failures]
+        .filter(([repoId, error]) => summaries.has(repoId) && isOwnFault(error))
+        .map(([repoId, error]) => ({ repoId, message: messageOf(error) })),
+      hiddenBySso: listing.hiddenBySso,
+      refreshes: activity.refreshes,
+    };
+  }
+
+  /** Quiet repositories that take turns count only once they have missed their hourly one. */
+  function oldestVisit(readable: Summary[], takeTurns: boolean): number | null {
+    const listedAt = ledger.listing.at;
+    if (listedAt === null) return null;
+    let oldest = listedAt;
+    for (const { id, quiet, filled } of readable) {
+      const at = ledger.syncedAt.get(id);
+      if (at === undefined || !filled) return null;
+      if (!(takeTurns && quiet && listedAt - at <= HOUR)) oldest = Math.min(oldest, at);
+    }
+    return oldest;
+  }
 
   function save() {
-    const { browsable, pausedUntil, syncedAt } = state;
+    const status: SavedStatus = {
+      browsable: kept.browsable,
+      pausedUntil: monitor.pausedUntil("core"),
+      syncedAt: ledger.listing.at,
+      visits: [...ledger.syncedAt],
+      refused: [...ledger.refused],
+    };
+    const json = JSON.stringify(status);
     try {
-      extras.set(KEY, JSON.stringify({ browsable, pausedUntil, syncedAt, visits: [...visits] }));
+      if (json !== kept.json) cache.extras.set(STATUS_KEY, json);
+      Object.assign(kept, { json, error: null });
     } catch (error) {
-      state = { ...state, error: messageOf(error) };
+      kept.error = messageOf(error);
     }
+  }
+
+  function publish(mustSave: boolean) {
+    const before = state$.peek();
+    const state = derive();
+    if (!mustSave && state.browsable === before.browsable) return state$.set(state);
+    save();
+    state$.set({ ...state, error: ledger.run.error ?? kept.error });
   }
 
   return {
     state$,
-    get: () => state,
-    update(change: Partial<SyncState>) {
-      const before = state;
-      state = { ...state, ...change };
-      const finished = before.running && !state.running;
-      if (finished || OUTLIVES_LAUNCH.some((key) => state[key] !== before[key])) save();
-      state$.set(state);
+    activity,
+    /** After a step in one repository; or, without one, after anything else. */
+    update(repoId?: number) {
+      const summary = repoId === undefined ? undefined : summaries.get(repoId);
+      if (repoId === undefined) summariseAll();
+      if (summary) summaries.set(summary.id, summarise(parts, summary.id, summary.quiet));
+      publish(repoId === undefined);
     },
-    visitedAt: (repoId: number) => visits.get(repoId),
-    markVisited: (repoId: number) => void visits.set(repoId, clock.now()),
   };
+}
+
+function isBrowsable(all: Summary[], running: boolean): boolean {
+  const items = all.reduce((sum, { stored }) => sum + stored.items, 0);
+  if (items >= (running ? BROWSABLE_ISSUES : 1)) return true;
+  return all.some(({ listed, stored }) => listed && stored.items > 0);
+}
+
+function progressOf(repositories: Summary[]): Progress | null {
+  if (repositories.every(({ filled }) => filled)) return null;
+  const sum = (count: (summary: Summary) => number) =>
+    repositories.reduce((total, summary) => total + count(summary), 0);
+  const items = sum(({ stored }) => stored.items);
+  const comments = sum(({ stored }) => stored.comments);
+  const expected = sum(({ expected }) => expected.items + expected.comments);
+  // Repositories that were not visited yet are taken to be as large as the others.
+  const begunShare = sum(({ begun }) => Number(begun)) / repositories.length;
+  return { items, comments, share: Math.min((items + comments) / (expected || 1), 1) * begunShare };
 }

@@ -1,13 +1,17 @@
 import type { Api } from "../api/api";
 import type { Monitor } from "../api/monitor";
-import type { Lane } from "../api/request-queue";
+import { MAX_IN_FLIGHT, type Lane } from "../api/request-queue";
 import type { IssueCache } from "../cache/cache";
 import type { Clock } from "../scheduling/clock";
 import type { Persisted } from "../storage/persisted";
 import type { Settings } from "../user/settings";
-import type { Checkpoints } from "./checkpoint";
+import type { Checkpoints } from "./checkpoints";
 import type { SyncedDirectory } from "./directory";
+import { Abandoned, type Job } from "./job";
 import { rankRepositories, type RankedRepository } from "./rotation";
+
+/** Storing a page takes about as long as fetching it, so it takes two workers to keep a slot busy. */
+export const WORKERS = MAX_IN_FLIGHT * 2;
 
 /** What a session's syncs and chores work with. */
 export interface SyncParts {
@@ -21,16 +25,29 @@ export interface SyncParts {
   settings: Persisted<Settings>;
 }
 
-/** Ends work that is no longer wanted. It is not a failure. */
-export class Abandoned extends Error {}
-
 export function includedRepositories(parts: SyncParts): RankedRepository[] {
   const { cache, checkpoints, settings, monitor } = parts;
   return rankRepositories(cache, checkpoints, settings.get().excludedRepoIds, monitor.serverNow());
 }
 
-export function requireIncluded({ cache, settings }: SyncParts, repoId: number): void {
-  if (!cache.repository(repoId) || settings.get().excludedRepoIds.includes(repoId)) {
-    throw new Abandoned();
-  }
+export function isIncluded({ cache, settings }: SyncParts, repoId: number): boolean {
+  return !!cache.repository(repoId) && !settings.get().excludedRepoIds.includes(repoId);
+}
+
+/** Work in the background also ends with its repository's exclusion, and spares the quota's reserve. */
+export function jobFor(parts: SyncParts, repoId: number, lane: Lane, proceed = () => {}): Job {
+  const { apis, cache, checkpoints, monitor } = parts;
+  return {
+    repoId,
+    api: apis[lane],
+    cache,
+    checkpoint: checkpoints.of(repoId),
+    monitor,
+    proceed() {
+      if (lane === "tap") return;
+      proceed();
+      if (!isIncluded(parts, repoId)) throw new Abandoned();
+      if (lane !== "news" && monitor.reservedUntil() !== null) throw new Abandoned();
+    },
+  };
 }

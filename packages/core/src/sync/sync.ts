@@ -1,29 +1,44 @@
 import type { ObservableReadable } from "@legendapp/state";
 
 import type { IssueLink, IssueRef, Label, Person } from "../contract/issue";
+import type { GoneReason } from "../contract/replies";
+import type { Milestone } from "../contract/repository";
 import type { EmojiEntry } from "../contract/service";
+
+export interface Progress {
+  items: number;
+  comments: number;
+  /** An estimate, from 0 to 1. */
+  share: number;
+}
 
 export interface SyncState {
   running: boolean;
-  /** Repositories of the running or last sync; `total` is null until they are listed. */
+  /** Included repositories that nothing is left to do in; `total` is null until they are listed. */
   done: number;
   total: number | null;
+  /** Null unless the first sync of some repository is unfinished. */
+  progress: Progress | null;
   /** The repository being fetched, for the progress line. */
   current: string | null;
   /** At least one repository's issues are stored, or the account has none. */
   browsable: boolean;
   /** The device has no connection, or the last call got no answer. */
   offline: boolean;
+  /** The reason for `offline` is GitHub: the backend answers, and GitHub does not. */
+  githubSilent: boolean;
   /** By the device's clock, in epoch milliseconds, as is `syncedAt`. */
   pausedUntil: number | null;
-  /** When a sync last stored the issues and comments of every repository that it could read. */
+  /** The issues and comments of every readable repository are at least as new as this. */
   syncedAt: number | null;
   /** What stopped the last sync as a whole, such as a full disk. */
   error: string | null;
-  /** Repositories whose last visit failed. */
+  /** Included repositories whose last visit failed. */
   failures: { repoId: number; message: string }[];
   /** GitHub left organisations out of the repository list, because they need single sign-on. */
   hiddenBySso: boolean;
+  /** Counts the user's refreshes, which other data follows too. */
+  refreshes: number;
 }
 
 /** What sync stores, in the order in which it arrives. Reviews include the comments on code. */
@@ -31,12 +46,12 @@ export type Content = "issues" | "comments" | "reviews" | "events";
 
 export type ThreadRefresh =
   | { status: "current" }
-  | { status: "deleted" }
+  | { status: "deleted"; reason: GoneReason }
   | { status: "transferred"; to: IssueLink };
 
 export interface Sync {
   readonly state$: ObservableReadable<SyncState>;
-  /** Visits every included repository. Joins a sync that is running, and never rejects. */
+  /** Visits every included repository afresh, and resolves when sync is idle. Never rejects. */
   run(): Promise<void>;
   /** Entering the foreground syncs if one is due and starts the timer; leaving stops the timer. */
   setForeground(foreground: boolean): void;
@@ -60,9 +75,11 @@ export interface Directory {
   emojiUrl(shortcode: string): string | undefined;
   collaborators(repoId: number): Person[];
   labels(repoId: number): Label[];
+  /** Closed ones included. */
+  milestones(repoId: number): Milestone[];
   /** The viewer's teams, each as `ORG/TEAM`. */
   teams(): string[];
-  /** Fetches a repository's collaborators and labels if they are stale. Never rejects. */
+  /** Fetches a repository's collaborators, labels and milestones if they are stale. Never rejects. */
   freshen(repoId: number): Promise<void>;
   /** Fetches them however recent they are, which is free if they have not changed. Never rejects. */
   refresh(repoId: number): Promise<void>;

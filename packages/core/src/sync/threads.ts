@@ -1,30 +1,79 @@
-import type { Api } from "../api/api";
+import { hasErrorCode } from "../api/error";
 import { PAGE_SIZE } from "../api/page-size";
 import { readAll } from "../api/pages";
-import type { IssueCache } from "../cache/cache";
-import type { Comment, IssueRef } from "../contract/issue";
+import type { IssueDigest } from "../cache/cache";
+import type { Comment } from "../contract/issue";
+import type { IssueLookup } from "../contract/replies";
+import type { Job } from "./job";
 import type { ThreadRefresh } from "./sync";
 
+export async function refreshThread(job: Job, number: number): Promise<ThreadRefresh> {
+  await job.cache.ready;
+  const [issue, comments] = await Promise.allSettled([
+    refreshIssue(job, number),
+    replaceComments(job, number),
+  ]);
+  if (issue.status === "rejected") throw issue.reason;
+  if (issue.value.status !== "current") return issue.value;
+  if (comments.status === "rejected") throw comments.reason;
+  await noteCommentCount(job, number, comments.value);
+  return issue.value;
+}
+
 /** Stores GitHub's copy of an issue, or drops an issue that has left its repository. */
-export async function refreshIssue(
-  api: Api,
-  cache: IssueCache,
-  ref: IssueRef,
-): Promise<ThreadRefresh> {
-  const lookup = await api.issue(ref);
+export async function refreshIssue(job: Job, number: number): Promise<ThreadRefresh> {
+  const { repoId, cache } = job;
+  const lookup = await lookUp(job, number);
   if (lookup.status === "found") {
     await cache.putIssues([lookup.issue]);
     return { status: "current" };
   }
-  await cache.removeIssues([ref]);
+  await cache.removeIssues([{ repoId, number }]);
   if (lookup.status === "deleted") return lookup;
   return { status: "transferred", to: { repoName: lookup.repoName, number: lookup.number } };
 }
 
-/** Replaces an issue's comments with GitHub's, and returns how many those were. */
-export async function refreshComments(api: Api, cache: IssueCache, ref: IssueRef): Promise<number> {
+async function lookUp({ repoId, api, cache }: Job, number: number): Promise<IssueLookup> {
+  try {
+    return await api.issue({ repoId, number });
+  } catch (error) {
+    if (!hasErrorCode(error, "not_found") || !cache.digest({ repoId, number })) throw error;
+    // GitHub answers so for missing rights too, and then this fails as well.
+    await api.issues(repoId, { pageSize: 1 });
+    return { status: "deleted", reason: "unknown" };
+  }
+}
+
+/** Replaces an issue's comments with GitHub's. */
+export async function refreshComments(job: Job, number: number): Promise<void> {
+  await noteCommentCount(job, number, await replaceComments(job, number));
+}
+
+/** Undefined when as many comments were found as the issue reports. */
+export function mismatchOf(digest: IssueDigest, found = digest.cachedCommentCount) {
+  const { commentCount, updatedAt } = digest;
+  return found === commentCount ? undefined : `${found}/${commentCount}@${updatedAt}`;
+}
+
+/** Remembers that a thread was read whole, so that a wrong count is not taken for missing posts. */
+async function noteCommentCount(job: Job, number: number, found: number): Promise<void> {
+  const { repoId, cache, checkpoint } = job;
+  const digest = cache.digest({ repoId, number });
+  const known = checkpoint.find();
+  if (!digest || !known) return;
+  const mismatch = mismatchOf(digest, found);
+  if (mismatch === known.mismatches[number] && !known.movedIn.includes(number)) return;
+  await checkpoint.update(({ mismatches: { [number]: _earlier, ...others }, movedIn }) => ({
+    mismatches: mismatch === undefined ? others : { ...others, [number]: mismatch },
+    movedIn: movedIn.filter((other) => other !== number),
+  }));
+}
+
+/** Resolves to how many comments GitHub has. */
+async function replaceComments({ repoId, api, cache }: Job, number: number): Promise<number> {
+  const ref = { repoId, number };
   const before = byId((await cache.thread(ref))?.comments ?? []);
-  const answer = await fetchComments(api, ref, before);
+  const answer = await readSteadily(() => readAll((options) => api.comments(ref, options)), before);
 
   await cache.replaceComments(ref, (cached) => {
     const comments = new Map(answer);
@@ -41,29 +90,13 @@ export async function refreshComments(api: Api, cache: IssueCache, ref: IssueRef
 }
 
 /**
- * A deletion between two pages shifts another comment out of both, so an answer of several pages
+ * A deletion between two pages shifts another post out of both, so an answer of several pages
  * that differs from the cache is read again. What either reading has is kept.
  */
-async function fetchComments(api: Api, ref: IssueRef, cached: Map<number, Comment>) {
-  const read = () => readAll((options) => api.comments(ref, options));
+async function readSteadily(read: () => Promise<Comment[]>, cached: Map<number, Comment>) {
   const first = await read();
   const agrees = first.length === cached.size && first.every(({ id }) => cached.has(id));
   return byId(agrees || first.length < PAGE_SIZE ? first : [...first, ...(await read())]);
-}
-
-export async function refreshThread(
-  api: Api,
-  cache: IssueCache,
-  ref: IssueRef,
-): Promise<ThreadRefresh> {
-  await cache.ready;
-  const [issue, comments] = await Promise.allSettled([
-    refreshIssue(api, cache, ref),
-    refreshComments(api, cache, ref),
-  ]);
-  if (issue.status === "rejected") throw issue.reason;
-  if (comments.status === "rejected" && issue.value.status === "current") throw comments.reason;
-  return issue.value;
 }
 
 function byId(comments: Comment[]): Map<number, Comment> {

@@ -14,6 +14,7 @@ function setUp(latency = 10) {
     await sleep(clock, latency);
     load.now--;
     if (path === "fails") throw new Error("failed");
+    return { serverTime: clock.now(), responseTime: latency };
   }, clock);
   const send = (lane, path = lane) => queue.lane(lane)({ path });
   const sendMany = (lane, count) => Promise.all(Array.from({ length: count }, () => send(lane)));
@@ -23,7 +24,7 @@ function setUp(latency = 10) {
 describe("the request queue", () => {
   test("keeps four in flight and at most 800 in any minute", async () => {
     const { clock, started, load, sendMany } = setUp();
-    await clock.until(Promise.all([sendMany("issues", 1200), sendMany("tap", 500)]));
+    await clock.until(Promise.all([sendMany("news", 1200), sendMany("tap", 500)]));
 
     expect(load.most).toBe(4);
     const gaps = started.slice(800).map(({ at }, index) => at - started[index].at);
@@ -31,15 +32,23 @@ describe("the request queue", () => {
     expect(started.at(-1).at).toBeLessThan(2.1 * MINUTE);
   });
 
+  test("keeps sync within 90 s of response time in any minute, and uses most of it", async () => {
+    const { clock, started, sendMany } = setUp(500);
+    await clock.until(sendMany("backlog", 800));
+    const gaps = started.slice(180).map(({ at }, index) => at - started[index].at);
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(MINUTE);
+    expect(started.at(-1).at).toBeLessThan(5 * MINUTE);
+  });
+
   test("lets a tap pass all that waits", async () => {
     const { clock, started, send, sendMany } = setUp();
-    await clock.until(Promise.all([sendMany("comments", 10), send("issues"), send("tap")]));
-    expect(started.slice(4, 6).map(({ path }) => path)).toEqual(["tap", "issues"]);
+    await clock.until(Promise.all([sendMany("backlog", 10), send("news"), send("tap")]));
+    expect(started.slice(4, 6).map(({ path }) => path)).toEqual(["tap", "news"]);
   });
 
   test("sends a tap at once when sync has used up its minute", async () => {
     const { clock, started, send, sendMany } = setUp();
-    void sendMany("issues", 900);
+    void sendMany("news", 900);
     await clock.advance(10_000);
     await clock.until(send("tap"));
     expect(started.at(-1)).toEqual({ path: "tap", at: 10_000 });
@@ -67,7 +76,7 @@ describe("the request queue", () => {
   test("once closed, refuses what sync had waiting and still sends taps", async () => {
     const { clock, queue, started, send } = setUp();
     const calls = Promise.allSettled([
-      ...Array.from({ length: 6 }, () => send("issues")),
+      ...Array.from({ length: 6 }, () => send("news")),
       send("tap"),
     ]);
     queue.close();

@@ -15,13 +15,13 @@ test.each(Array.from({ length: COUNT }, (_, index) => FIRST + index))(
   },
 );
 
-test("the simulation catches a cursor that moves before its walk is complete", async () => {
+test("the simulation catches a listing that is forgotten before it is complete", async () => {
   function plantFault({ cache }) {
     const { putCheckpoint } = cache;
     cache.putCheckpoint = (repoId, text) => {
-      const { walk, ...rest } = JSON.parse(text);
-      const early = walk && { cursor: walk.newest, listedAt: rest.listedAt ?? walk.startedAt };
-      return putCheckpoint(repoId, JSON.stringify({ ...rest, walk: null, ...early }));
+      const checkpoint = JSON.parse(text);
+      const listedAt = checkpoint.listedAt ?? checkpoint.cursor;
+      return putCheckpoint(repoId, JSON.stringify({ ...checkpoint, listings: [], listedAt }));
     };
   }
   const run = async () => {

@@ -16,6 +16,7 @@ const STEPS = 30;
 /** One seeded life of the app among changes and faults. Throws what did not hold at its end. */
 export async function simulate(seed: number, tamper = (_session) => {}) {
   const dice = createDice(seed);
+  const listLag = dice.pick([0, 0, 8 * MINUTE]);
   const app = createHarness({
     repos: ["a", "b", "c"].map((name) =>
       repository(`acme/${name}`, { issues: dice.below(10), comments: dice.below(3) }),
@@ -25,6 +26,9 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
     sinceInclusive: dice.below(2) === 0,
     commentLag: dice.pick([0, 2 * SECOND]),
     commentFeedDepth: 100,
+    listLag,
+    documentedRefreshError: dice.below(2) === 0,
+    newTokenDelay: dice.pick([0, 2 * SECOND]),
   });
   const { clock, github, device } = app;
   const changes = worldChanges(github, dice);
@@ -56,7 +60,7 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
 
   function write() {
     const { repoId, number } = someIssue();
-    const target = { repoId, issueNumber: dice.below(2) === 0 ? null : number };
+    const target = { repoId, issueNumber: dice.below(2) === 0 && !listLag ? null : number };
     const drafts = draftsOf(app.session);
     if (!drafts.get(target)) {
       const body = `draft-${written.length}.`;
@@ -114,6 +118,13 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
     versions(onGitHub(app)).filter((version) => !cached.has(version)),
     [],
     "a cursor skipped changes",
+  );
+  const openOnes = (issues) =>
+    issues.flatMap(({ state, repoId, number }) => (state === "open" ? `${repoId}#${number}` : []));
+  deepStrictEqual(
+    openOnes(await inCache(app)),
+    openOnes(onGitHub(app)),
+    "an open issue that left is still listed",
   );
 
   for (const { target } of written) {

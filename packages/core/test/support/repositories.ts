@@ -2,7 +2,10 @@ import { DAY, MINUTE } from "../../src/scheduling/clock";
 import { START } from "./manual-clock";
 
 /** A repository whose issues were each last touched a minute apart, the newest `age` ago. */
-export function repository(name: string, { issues = 3, comments = 1, age = DAY } = {}) {
+export function repository(
+  name: string,
+  { issues = 3, comments = 1, age = DAY, state = "open" as "open" | "closed" } = {},
+) {
   return {
     name,
     pushedAt: START - age,
@@ -10,6 +13,7 @@ export function repository(name: string, { issues = 3, comments = 1, age = DAY }
       const updatedAt = START - age - (issues - 1 - index) * MINUTE;
       return {
         title: `Issue ${index + 1} of ${name}`,
+        state,
         createdAt: updatedAt - MINUTE,
         updatedAt,
         comments: Array.from({ length: comments }, (_, place) => {

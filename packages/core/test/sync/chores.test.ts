@@ -8,7 +8,12 @@ const logins = (people) => people.map(({ login }) => login);
 
 describe("the directory", () => {
   const repos = [
-    { ...repository("acme/a"), collaborators: ["kim"], labels: [{ name: "bug", color: "ff0000" }] },
+    {
+      ...repository("acme/a"),
+      collaborators: ["kim"],
+      labels: [{ name: "bug", color: "ff0000" }],
+      milestones: [{ title: "3.2" }],
+    },
   ];
 
   test("serves emoji, collaborators, labels and teams offline after a restart", async () => {
@@ -23,6 +28,7 @@ describe("the directory", () => {
     expect(directory.emojiUrl("constructor")).toBeUndefined();
     expect(logins(directory.collaborators(1))).toContain("kim");
     expect(directory.labels(1)).toEqual([{ name: "bug", color: "ff0000" }]);
+    expect(directory.milestones(1)).toMatchObject([{ title: "3.2" }]);
     expect(directory.teams()).toEqual(["acme/core"]);
   });
 

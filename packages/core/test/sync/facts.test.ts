@@ -124,6 +124,21 @@ describe("facts", () => {
     expect(app.cache.missingFactsCount()).toBe(0);
   });
 
+  test("remember the size that timed out, also after a restart", async () => {
+    const app = createHarness({ repos, queryTimePerItem: 300 });
+    await app.signIn();
+    await app.sync();
+    await app.clock.advance(10 * MINUTE);
+    for (const { number } of app.github.issues(1))
+      app.github.editIssue(1, number, { title: "New" });
+    app.restart();
+    await app.sync();
+    await app.clock.advance(10 * MINUTE);
+    expect(app.cache.missingFactsCount()).toBe(0);
+    expect(app.github.requests("/graphql").filter(({ status }) => status !== 200)).toHaveLength(1);
+    expect(app.state.offline).toBe(false);
+  });
+
   test("of other items are not held up by those that always fail, also after a restart", async () => {
     const app = createHarness({ repos });
     await app.signIn();

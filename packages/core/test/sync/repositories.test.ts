@@ -116,7 +116,7 @@ describe("a failing repository", () => {
   test("keeps a first sync from counting as synced, and is tried again by itself", async () => {
     const app = createHarness({ repos: repositories(3) });
     await app.signIn();
-    app.github.fail({ match: "/repositories/2/issues?", times: 2 });
+    app.github.disconnect({ match: "/repositories/2/issues?", times: 2 });
     app.session.sync.setForeground(true);
     await app.clock.settle();
     expect(app.state).toMatchObject({ running: false, browsable: true, syncedAt: null });

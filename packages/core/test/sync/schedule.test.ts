@@ -145,7 +145,7 @@ describe("when the quota ends", () => {
     await app.clock.advance(SECOND);
     expect(app.state).toMatchObject({ pausedUntil: null, syncedAt: pausedUntil });
     expect(await app.cache.count(EVERYTHING)).toBe(40 * 150);
-    expect(app.github.requests("/7/issues?")[0].query).toHaveProperty("after");
+    expect(app.github.requests(/\/7\/issues.*after=/)).toHaveLength(1);
     const fromScratch = app.github.requests(
       ({ path, query }) => /\/[1-7]\/issues$/.test(path) && !query.since && !query.after,
     );

@@ -80,9 +80,10 @@ export const webRoutes = new Hono<{ Bindings: State }>()
       const grant = tokens.refresh(parameter("refresh_token"));
       if (grant) return reply(c, grantFields(grant));
       // The docs name only the first error. Apps that send no secret report the second.
-      const error = parameter("client_secret")
-        ? "bad_refresh_token"
-        : "incorrect_client_credentials";
+      const error =
+        parameter("client_secret") || c.env.settings.documentedRefreshError
+          ? "bad_refresh_token"
+          : "incorrect_client_credentials";
       return reply(c, refusal(error));
     }
     if (parameter("grant_type") !== DEVICE_GRANT)
