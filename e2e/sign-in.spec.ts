@@ -26,7 +26,7 @@ test("acceptance check 1: sign-in and first sync", async ({ page, context, serve
   await verification.getByRole("button", { name: "Approve" }).click();
   await page.bringToFront();
 
-  await expect(page.getByRole("progressbar", { name: "Repositories synced" })).toBeVisible();
+  await expect(page.getByRole("progressbar", { name: "First sync" })).toBeVisible();
   await expect(page.getByText("0 of 2 repositories")).toBeVisible();
   release.resolve(null);
   await app.synced();

@@ -9,9 +9,11 @@ export function syncLine(
   nameOf: (repoId: number) => string | undefined,
 ): string {
   const { done, total, syncedAt } = state;
-  const progress = total === null ? "" : ` ${done}/${total}`;
-  if (state.pausedUntil !== null) return `Paused${done === total ? "" : progress}`;
-  if (state.running) return `Syncing${progress}`;
+  const percent = state.progress && `${Math.floor(state.progress.share * 100)}%`;
+  const repositories = total === null || done === total ? null : `${done}/${total}`;
+  const progress = [percent, repositories].filter((part) => part !== null).join(" · ");
+  if (state.pausedUntil !== null) return `Paused ${progress}`.trim();
+  if (state.running) return total === null ? "Syncing" : `Syncing ${progress}`.trim();
   if (state.error !== null) return "Sync stopped";
 
   const [failure, ...others] = state.failures;
@@ -19,7 +21,7 @@ export function syncLine(
     const more = others.length > 0 ? ` +${others.length}` : "";
     return `Failed: ${nameOf(failure.repoId) ?? "a repository"}${more}`;
   }
-  if (syncedAt === null) return total === null ? "Not synced yet" : `Stored${progress}`;
+  if (syncedAt === null) return state.progress?.items ? `Stored ${percent}` : "Not synced yet";
   const age = shortAge(syncedAt, now);
   return age === "now" ? "Synced just now" : `Synced ${age} ago`;
 }

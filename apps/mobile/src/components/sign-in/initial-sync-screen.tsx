@@ -15,7 +15,12 @@ export function InitialSyncScreen({ onSkip }: { onSkip: () => void }) {
   const done = useSyncState((state) => state.done);
   const total = useSyncState((state) => state.total);
   const current = useSyncState((state) => state.current);
-  const problem = useSyncState(({ offline, pausedUntil, error, running, failures }) => {
+  const items = useSyncState((state) => state.progress?.items ?? 0);
+  const comments = useSyncState((state) => state.progress?.comments ?? 0);
+  const percent = useSyncState((state) => Math.floor((state.progress?.share ?? 0) * 100));
+  const problem = useSyncState((state) => {
+    const { githubSilent, offline, pausedUntil, error, running, failures } = state;
+    if (githubSilent) return "GitHub is not answering. The sync goes on when it does.";
     if (offline) return "Offline – the first sync needs a connection";
     if (pausedUntil !== null) return pausedMessage(pausedUntil);
     return error ?? (running ? null : (failures[0]?.message ?? null));
@@ -32,7 +37,10 @@ export function InitialSyncScreen({ onSkip }: { onSkip: () => void }) {
             ? `${done} of ${plural(total, "repository", "repositories")}`
             : "Finding your repositories…"}
         </Text>
-        <ProgressBar label="Repositories synced" done={done} total={total || 1} />
+        <ProgressBar label="First sync" done={percent} total={100} />
+        <Text variant="mono" tone="soft">
+          {items > 0 ? `${plural(items, "item")} · ${plural(comments, "comment")}` : " "}
+        </Text>
         <Text variant="mono" tone="secondary" numberOfLines={1}>
           {current ?? " "}
         </Text>

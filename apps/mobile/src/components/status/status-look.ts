@@ -22,3 +22,13 @@ export const componentTone = (status: string): Tone => COMPONENT_TONES.get(statu
 export function statusText(status: string): string {
   return status.charAt(0).toUpperCase() + status.slice(1).replaceAll("_", " ");
 }
+
+const MOST_NAMED = 3;
+
+/** A sentence to follow the status's description, or nothing. */
+export function affectedServices({ components }: StatusSnapshot): string {
+  const names = components.flatMap(({ name, status }) => (status === "operational" ? [] : name));
+  if (names.length === 0) return "";
+  const more = names.length > MOST_NAMED ? ` and ${names.length - MOST_NAMED} more` : "";
+  return `. Affects ${names.slice(0, MOST_NAMED).join(", ")}${more}.`;
+}
