@@ -12,6 +12,7 @@ const TRANSFORMED = [
   "standard-navigation",
   "uuid",
   "gemoji",
+  "stemmer",
   "htmlparser2",
   "dom",
   "entities",
