@@ -29,6 +29,8 @@ const AS_WRITTEN: QueryContext = {
   names: () => [],
   fieldNames: () => [],
   excludedRepositories: () => [],
+  repositoriesWithItem: () => [],
+  repositoryInView: () => null,
 };
 
 const nameFacet = (field: string) => NAME_FACETS.find((facet) => facet === field);

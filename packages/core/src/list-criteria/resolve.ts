@@ -2,10 +2,12 @@ import { mayReadProjects } from "../contract/facts";
 import { allOf, named, NOTHING } from "../filter/build";
 import { absenceNotice, exclusionNotice } from "../query-syntax/absence";
 import { queryContext, type QueryContext, type QuerySession } from "../query-syntax/context";
-import { DEFAULT_SORT, type Filter, type Sort } from "../filter/filter";
-import { factsUsed, wantedTerms } from "../filter/inspect";
+import { ALL_SCOPES, BEST_MATCH, DEFAULT_SORT } from "../filter/filter";
+import type { Filter, Sort, TextFilter, TextScope } from "../filter/filter";
+import { factsUsed, wantedLikes, wantedTerms } from "../filter/inspect";
 import { parseQuery } from "../query-syntax/parse";
 import { QueryProblem } from "../query-syntax/problem";
+import type { LooseQuery } from "../search-index/relevance/close-matches";
 import { foldTerm } from "../text/fold";
 import { plural } from "../text/numbers";
 import { toFilter } from "./condition-filter";
@@ -20,6 +22,9 @@ export interface ResolvedView {
   /** What to mark in a title, and what to look for in the body and comments for an excerpt. */
   titleTerms: string[];
   excerptTerms: string[];
+  excerptScopes: TextScope[];
+  /** Null when no word of the search may be met loosely. */
+  loose: LooseQuery | null;
   error: string | null;
   /** Why the results may not be what was expected. */
   notice: string | null;
@@ -62,16 +67,37 @@ export function repositoryInView(view: Criteria, { cache, settings }: QuerySessi
   return only && !another ? only.id : null;
 }
 
+function automaticSort(typed: Filter): Sort {
+  const ranks = wantedTerms(typed, ALL_SCOPES).length + wantedLikes(typed).length > 0;
+  return ranks ? BEST_MATCH : DEFAULT_SORT;
+}
+
+/** Only a word that every match must have is loosened: none under OR or a negation. */
+function looseQuery(filter: Filter, unquoted: TextFilter[]): LooseQuery | null {
+  const required = filter.kind === "and" ? filter.items : [filter];
+  const candidates = unquoted.filter((word) => required.includes(word));
+  const scopes = candidates[0]?.scopes;
+  if (!scopes) return null;
+  const loosened = candidates.filter((word) => word.scopes.join() === scopes.join());
+  const strict = allOf(required.filter((part) => !loosened.some((word) => word === part)));
+  return { words: loosened.map(({ text }) => text), scopes, strict };
+}
+
 /** Needs `session.cache.ready`. */
 export function resolveView(view: Criteria, session: QuerySession): ResolvedView {
-  const context = queryContext(session);
+  const context = {
+    ...queryContext(session),
+    repositoryInView: () => repositoryInView(view, session),
+  };
   const typed = parseQuery(view.text, context, view.typedTo);
-  const sort = typed.sort ?? view.sort ?? DEFAULT_SORT;
+  const sort = typed.sort ?? view.sort ?? automaticSort(typed.filter);
   const refused = (error: string) => ({
     filter: NOTHING,
     sort,
     titleTerms: [],
     excerptTerms: [],
+    excerptScopes: [],
+    loose: null,
     error,
     notice: null,
   });
@@ -101,6 +127,8 @@ export function resolveView(view: Criteria, session: QuerySession): ResolvedView
     sort,
     titleTerms: wantedTerms(filter, ["title"]),
     excerptTerms: wantedTerms(filter, ["body", "comments"]),
+    excerptScopes: ALL_SCOPES.filter((scope) => wantedTerms(filter, [scope]).length > 0),
+    loose: looseQuery(filter, typed.words),
     error: null,
     notice: notices.filter(Boolean).slice(0, MAX_NOTICES).join(" ") || null,
   };

@@ -1,28 +1,55 @@
+import type { TextScope } from "../filter/filter";
+import { openDocument } from "../markdown/document";
+import { allPosts, oldestFirst } from "../records/posts";
 import type { Thread } from "../records/record";
-import { findMatches, type MatchRange } from "../text/fold";
+import type { Clock } from "../scheduling/clock";
+import { createPacer } from "../scheduling/pacer";
+import { findMatches, foldTerm, foldText, type MatchRange } from "../text/fold";
 
 export interface Excerpt {
   /** One line, with "…" where it was cut. */
   text: string;
   matches: MatchRange[];
-  /** Null when the excerpt is from the issue's body. */
-  commentId: number | null;
 }
 
 /** Short enough that the match is still in view on a narrow phone. */
 const LEAD = 24;
 const LENGTH = 160;
+/** Past this many posts whose match does not show, its source will do. */
+const MOST_PARSED = 3;
 
-/** The words around the first match in the body or, failing that, in the comments. */
-export function excerpt(thread: Thread, terms: readonly string[]): Excerpt | undefined {
-  const parts = [{ id: null, body: thread.issue.body }, ...thread.comments];
-  for (const { id, body } of parts) {
-    const [first] = findMatches(body, terms, 1);
-    if (!first) continue;
-    const text = lineAround(body, first);
-    return { text, matches: findMatches(text, terms), commentId: id };
+/** The words around the first match, as the thread shows them: from the body, or else the posts. */
+export async function excerpt(
+  thread: Thread,
+  terms: readonly string[],
+  scopes: TextScope[],
+  clock: Clock,
+): Promise<Excerpt | undefined> {
+  const pace = createPacer(clock).begin();
+  const wanted = terms.map(foldTerm);
+  const holding: string[] = [];
+  for (const { body } of [
+    ...(scopes.includes("body") ? [thread.issue] : []),
+    ...(scopes.includes("comments") ? oldestFirst(allPosts(thread)) : []),
+  ]) {
+    await pace.breathe();
+    const folded = foldText(body);
+    if (!wanted.some((term) => folded.includes(term))) continue;
+    const document = openDocument(body);
+    await document.finish(clock);
+    const shown = around(document.blocks.map(({ text }) => text).join(" "), terms);
+    if (shown) return shown;
+    if (holding.push(body) === MOST_PARSED) break;
   }
-  return undefined;
+  // The match is in a link's address, an HTML comment or Markdown's own signs.
+  return holding[0] === undefined ? undefined : around(holding[0], terms);
+}
+
+function around(text: string, terms: readonly string[]): Excerpt | undefined {
+  const [first] = findMatches(text, terms, 1);
+  if (!first) return undefined;
+  const line = lineAround(text, first);
+  return { text: line, matches: findMatches(line, terms) };
 }
 
 function lineAround(body: string, match: MatchRange): string {

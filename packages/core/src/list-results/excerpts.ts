@@ -1,7 +1,9 @@
-import { perSession } from "../session/per-session";
 import type { IssueRef } from "../contract/issue";
-import { excerpt, type Excerpt } from "./excerpt";
+import { logFault } from "../faults";
+import { ALL_SCOPES } from "../filter/filter";
+import { perSession } from "../session/per-session";
 import { foldTerm, foldText } from "../text/fold";
+import { excerpt, type Excerpt } from "./excerpt";
 import type { Terms } from "./page";
 import { threadReaderOf } from "./thread-reader";
 
@@ -9,9 +11,9 @@ import { threadReaderOf } from "./thread-reader";
 export function termsBeyondTitle(title: string, terms: Terms): string[] {
   if (terms.text.length === 0) return terms.text;
   const folded = foldText(title);
-  return terms.text.filter(
-    (term) => !terms.title.includes(term) || !folded.includes(foldTerm(term)),
-  );
+  const inTitle = (term: string) => terms.title.includes(term) && folded.includes(foldTerm(term));
+  const words = terms.forms ?? terms.text.map((term) => [term]);
+  return words.filter((forms) => !forms.some(inTitle)).flat();
 }
 
 type Deliver = (found: Excerpt | null) => void;
@@ -19,6 +21,19 @@ type Deliver = (found: Excerpt | null) => void;
 /** Reads a row's excerpt when its turn comes. Asking returns what withdraws the request. */
 export const excerptReaderOf = perSession((session) => {
   const read = threadReaderOf(session);
-  return (ref: IssueRef, terms: string[], deliver: Deliver) =>
-    read(ref, (thread) => deliver((thread && excerpt(thread, terms)) ?? null));
+  return (ref: IssueRef, terms: string[], deliver: Deliver, scopes = ALL_SCOPES) => {
+    let wanted = true;
+    const withdraw = read(ref, async (thread) => {
+      try {
+        const found = thread && (await excerpt(thread, terms, scopes, session.clock));
+        if (wanted) deliver(found ?? null);
+      } catch (error) {
+        logFault("making an excerpt", error);
+      }
+    });
+    return () => {
+      wanted = false;
+      withdraw();
+    };
+  };
 });

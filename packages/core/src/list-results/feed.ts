@@ -12,10 +12,11 @@ import { criteriaOf, isBareScope } from "../list-criteria/list-view";
 import { repositoryInView, resolveView } from "../list-criteria/resolve";
 import { withoutSort } from "../query-syntax/edit";
 import type { Views } from "../list-criteria/views";
+import { findRows } from "./close-rows";
 import { countByState } from "./counts";
 import { inputsOf } from "./inputs";
 import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
-import { BLANK_PAGE, describeView, type Page } from "./page";
+import { BLANK_PAGE, describeCloseRows, describeView, type Page } from "./page";
 import { stableRows } from "./rows";
 
 /**
@@ -127,7 +128,12 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     });
   }
 
-  function rowsOf({ size, kept }: Run, results: SearchResults, count: number | null) {
+  function rowsOf(
+    { size, kept }: Run,
+    results: SearchResults,
+    count: number | null,
+    { close }: Pick<Page, "close"> = page,
+  ) {
     const matches = firstRefs(results, size);
     const refs = withKept(matches, page.refs ?? [], kept);
     const present =
@@ -135,7 +141,7 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     const unchanged = page.refs?.length === present.length && movesNothing(page.refs, present);
     return {
       refs: unchanged ? page.refs! : present,
-      length: count === null ? null : count + present.length - matches.length,
+      length: count === null ? null : count + close.keys.size + present.length - matches.length,
       hasMore: results.length > size || !results.complete,
     };
   }
@@ -145,27 +151,29 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     const resolved = resolveView(view, session);
     const { signal } = current.stop;
     current.stamp = inputs.stamp();
-    const results = await during(current, cache.search(resolved.filter, resolved.sort, signal));
+    const { results, close } = await during(current, findRows(cache, resolved, signal));
     const described = {
       ...describeView(resolved, page),
       bareScope: isBareScope({ ...view, text: withoutSort(view.text) }) ? view.scope : null,
       repoId: repositoryInView(view, session),
     };
     const counting = during(current, countByState(session, view, signal));
-    return { described, results, counting };
+    return { described, results, counting, near: describeCloseRows(close, described.terms, page) };
   }
 
   async function begin(current: Run) {
     // The key that was typed is drawn first, and a burst of keys makes one search.
     await during(current, Promise.all([cache.ready, clock.yield()]));
-    const { described, results, counting } = await ask(current);
+    const { described, results, counting, near } = await ask(current);
     // Most counts take no time, and come with the rows. One that reads text follows.
     const counts = await during(current, Promise.race([counting, clock.yield().then(() => null)]));
-    const count = counts?.count ?? (results.complete ? results.length : null);
+    const count =
+      counts?.count ?? (results.complete ? results.length - near.close.keys.size : null);
     Object.assign(current, { results, count });
     publish({
       ...described,
-      ...rowsOf(current, results, count),
+      ...near,
+      ...rowsOf(current, results, count, near),
       // Whoever scrolled the launch rows stays there.
       edition: page.launchRows ? page.edition : page.edition + 1,
       launchRows: null,
@@ -181,13 +189,13 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   }
 
   async function follow(current: Run) {
-    const { described, results, counting } = await ask(current);
+    const { described, results, counting, near } = await ask(current);
     const states = await counting;
     const { count } = states;
     // After the count, during which more rows may have been asked for.
     if (current.size > results.length) await during(current, results.finish());
 
-    const rows = rowsOf(current, results, count);
+    const rows = { ...near, ...rowsOf(current, results, count, near) };
     const outdated = attention !== "top" && !movesNothing(page.refs ?? [], rows.refs);
     if (!outdated) Object.assign(current, { results, count });
     publish({ ...described, ...(!outdated && rows), count, states, outdated });
@@ -212,7 +220,10 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   function keepForLaunch() {
     const { refs, count, error } = page;
     if (refs === null || count === null || error !== null) return;
-    const rows = refs.slice(0, FIRST_ROWS).flatMap((ref) => cachedRow(ref) ?? []);
+    const rows = refs
+      .filter((ref) => !page.close.keys.has(issueKey(ref)))
+      .slice(0, FIRST_ROWS)
+      .flatMap((ref) => cachedRow(ref) ?? []);
     saveFirstScreen(cache, viewKey(), { rows, count });
   }
 

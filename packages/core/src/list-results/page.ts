@@ -1,15 +1,20 @@
 import type { IssueRow } from "../cache/cache";
-import type { IssueRef } from "../contract/issue";
-import { DEFAULT_SORT, type Sort } from "../filter/filter";
+import { issueKey, type IssueRef } from "../contract/issue";
+import { DEFAULT_SORT, type Sort, type TextScope } from "../filter/filter";
 import { readsPosts } from "../filter/inspect";
 import type { Scope } from "../list-criteria/list-view";
 import type { ResolvedView } from "../list-criteria/resolve";
 import { formatCount, plural } from "../text/numbers";
+import { NO_CLOSE_ROWS, type CloseRows } from "./close-rows";
 
 /** What a search marks in a title, and looks for in the body and comments. */
 export interface Terms {
   title: string[];
   text: string[];
+  /** Where an excerpt may come from. */
+  scopes: TextScope[];
+  /** For close matches: the terms in groups, of which any one stands for its word. */
+  forms?: string[][];
 }
 
 /** What the list shows at one moment. */
@@ -39,9 +44,13 @@ export interface Page {
   repoId: number | null;
   sort: Sort;
   terms: Terms;
+  close: CloseRows;
+  closeTerms: Terms;
   error: string | null;
   notice: string | null;
 }
+
+const NO_TERMS: Terms = { title: [], text: [], scopes: [] };
 
 export const BLANK_PAGE: Page = {
   edition: 0,
@@ -57,17 +66,45 @@ export const BLANK_PAGE: Page = {
   readsPosts: false,
   repoId: null,
   sort: DEFAULT_SORT,
-  terms: { title: [], text: [] },
+  terms: NO_TERMS,
+  close: NO_CLOSE_ROWS,
+  closeTerms: NO_TERMS,
   error: null,
   notice: null,
 };
 
 /** The parts of a page that its view decides. Equal terms stay the same object, so no row redraws. */
 export function describeView(resolved: ResolvedView, page: Page) {
-  const { filter, sort, error, notice, titleTerms, excerptTerms } = resolved;
-  const terms = { title: titleTerms, text: excerptTerms };
-  const same = JSON.stringify(terms) === JSON.stringify(page.terms);
-  return { readsPosts: readsPosts(filter), sort, error, notice, terms: same ? page.terms : terms };
+  const { filter, sort, error, notice, titleTerms, excerptTerms, excerptScopes } = resolved;
+  const terms = orSame(
+    { title: titleTerms, text: excerptTerms, scopes: excerptScopes },
+    page.terms,
+  );
+  return { readsPosts: readsPosts(filter), sort, error, notice, terms };
+}
+
+export function describeCloseRows(close: CloseRows, { scopes }: Terms, page: Page) {
+  const where = (...wanted: TextScope[]) =>
+    wanted.some((scope) => scopes.includes(scope)) ? close.forms.flat() : [];
+  const terms = {
+    title: where("title"),
+    text: where("body", "comments"),
+    scopes,
+    forms: close.forms,
+  };
+  return { close, closeTerms: orSame(terms, page.closeTerms) };
+}
+
+function orSame(terms: Terms, shown: Terms): Terms {
+  return JSON.stringify(terms) === JSON.stringify(shown) ? shown : terms;
+}
+
+/** What to mark and look for in one row. */
+export function termsOfRow(
+  page: Pick<Page, "terms" | "close" | "closeTerms">,
+  ref: IssueRef,
+): Terms {
+  return page.close.keys.has(issueKey(ref)) ? page.closeTerms : page.terms;
 }
 
 /** Starts with the number, which has a plus while there may be more. Null until there is one. */

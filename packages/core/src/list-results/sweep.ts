@@ -1,8 +1,8 @@
 import { issueKey, type IssueRef } from "../contract/issue";
 import { sameIssue } from "./order";
-import type { Page } from "./page";
+import { termsOfRow, type Page } from "./page";
 
-/** What decides how every row of a page is drawn. */
+/** What decides how a row is drawn. */
 export interface RowLook {
   terms: Page["terms"];
   sortedBy: Page["sort"]["field"];
@@ -10,23 +10,43 @@ export interface RowLook {
   namesRepository: boolean;
 }
 
+export type PageLook = RowLook & Pick<Page, "close" | "closeTerms">;
+
 /** A place in the list. */
-export type Slot = IssueRef & RowLook;
+export interface Slot extends IssueRef, RowLook {
+  kind: "match" | "close" | "firstClose";
+}
 
 export const ROWS_PER_FRAME = 3;
 
-export function slotsOf(refs: IssueRef[], look: RowLook): Slot[] {
-  return refs.map(({ repoId, number }) => ({ repoId, number, ...look }));
+export function slotsOf(refs: IssueRef[], look: PageLook): Slot[] {
+  const { sortedBy, namesRepository, close } = look;
+  return refs.map(({ repoId, number }) => {
+    const key = issueKey({ repoId, number });
+    const kind = key === close.firstKey ? "firstClose" : close.keys.has(key) ? "close" : "match";
+    return {
+      repoId,
+      number,
+      kind,
+      terms: termsOfRow(look, { repoId, number }),
+      sortedBy,
+      namesRepository,
+    };
+  });
 }
 
-export function sameLook(a: RowLook, b: RowLook): boolean {
+function drawnAlike(a: RowLook, b: RowLook): boolean {
   return (
     a.terms === b.terms && a.sortedBy === b.sortedBy && a.namesRepository === b.namesRepository
   );
 }
 
+export function sameLook(a: PageLook, b: PageLook): boolean {
+  return drawnAlike(a, b) && a.close === b.close && a.closeTerms === b.closeTerms;
+}
+
 export function sameSlot(a: Slot, b: Slot): boolean {
-  return sameLook(a, b) && sameIssue(a, b);
+  return drawnAlike(a, b) && a.kind === b.kind && sameIssue(a, b);
 }
 
 /**

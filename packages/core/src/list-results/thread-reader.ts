@@ -8,14 +8,17 @@ import { perSession } from "../session/per-session";
  */
 export const threadReaderOf = perSession(({ cache, clock }) => {
   let queue = Promise.resolve();
-  return (ref: IssueRef, deliver: (thread: Thread | undefined) => void): (() => void) => {
+  return (
+    ref: IssueRef,
+    deliver: (thread: Thread | undefined) => void | Promise<void>,
+  ): (() => void) => {
     let wanted = true;
     queue = queue.then(async () => {
       if (!wanted) return;
       await clock.yield();
       // A row is whole without its text, and opening it reports text that cannot be read.
       const thread = wanted ? await cache.thread(ref).catch(() => undefined) : undefined;
-      if (wanted) deliver(thread);
+      if (wanted) await deliver(thread);
     });
     return () => {
       wanted = false;

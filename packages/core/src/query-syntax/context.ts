@@ -1,3 +1,4 @@
+import type { Repository } from "../contract/repository";
 import type { NameCount } from "../search-index/names";
 import type { Session } from "../session/client";
 import type { NameField } from "../filter/filter";
@@ -14,6 +15,10 @@ export interface QueryContext {
   fieldNames(): string[];
   /** The full names of the repositories that are left out of sync, and so of every search. */
   excludedRepositories(): string[];
+  /** Those in which an item of this number is cached. */
+  repositoriesWithItem(number: number): Pick<Repository, "id" | "fullName">[];
+  /** The one repository that the list is narrowed to, if any. */
+  repositoryInView(): number | null;
 }
 
 export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory" | "settings">;
@@ -27,6 +32,9 @@ export function queryContext(session: QuerySession): QueryContext {
     teams: () => directory.teams(),
     fieldNames: () => cache.fieldNames(),
     names: (field) => cache.names(field),
+    repositoriesWithItem: (number) =>
+      cache.repositories().filter(({ id }) => cache.digest({ repoId: id, number })),
+    repositoryInView: () => null,
     excludedRepositories: () =>
       settings.get().excludedRepoIds.flatMap((id) => cache.repository(id)?.fullName ?? []),
   };

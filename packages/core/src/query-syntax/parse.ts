@@ -3,7 +3,14 @@ import { formatCount } from "../text/numbers";
 import { withAddressesRead } from "./address";
 import { allOf, anyOf, not, NOTHING } from "../filter/build";
 import type { QueryContext } from "./context";
-import { ALL_SCOPES, EVERYTHING, type Filter, type Sort, type TextScope } from "../filter/filter";
+import {
+  ALL_SCOPES,
+  EVERYTHING,
+  type Filter,
+  type Sort,
+  type TextFilter,
+  type TextScope,
+} from "../filter/filter";
 import { attempt, QueryProblem } from "./problem";
 import { filterQualifier, IN_QUALIFIER, isQualifierKey, SORT_QUALIFIER } from "./qualifiers";
 import { plainDigits } from "./ranges";
@@ -18,6 +25,8 @@ export interface ParsedQuery {
   filter: Filter;
   /** Null unless the query has a `sort:`. */
   sort: Sort | null;
+  /** The filter's unquoted words, which a close match may meet loosely. */
+  words: TextFilter[];
   /** Names the first thing that cannot be answered. */
   error: string | null;
   /** Says how the query was read, where that might surprise. */
@@ -37,7 +46,7 @@ export function parseQuery(query: string, context: QueryContext, caret?: number)
     return { ...rest, notices: [`The address is read as “${read.trim()}”.`, ...notices] };
   });
   if (!(parsed instanceof QueryProblem)) return parsed;
-  return { filter: NOTHING, sort: null, error: parsed.message, notices: [] };
+  return { filter: NOTHING, sort: null, words: [], error: parsed.message, notices: [] };
 }
 
 function refuseTooLong({ length }: string): void {
@@ -75,6 +84,7 @@ const isPresent = <Item>(item: Item | null): item is Item => item !== null;
 /** Its methods return null for a part that asks for nothing, which is then left out. */
 class Parser {
   private sort: Sort | null = null;
+  private readonly words: TextFilter[] = [];
   private readonly notices = new Set<string>();
 
   constructor(
@@ -88,6 +98,7 @@ class Parser {
     return {
       filter: filter ?? EVERYTHING,
       sort: this.sort,
+      words: this.words,
       error: null,
       notices: [...this.notices],
     };
@@ -146,6 +157,7 @@ class Parser {
         throw new QueryProblem(`“in:” leaves nowhere to look for “${body.text}”.`);
       }
       filter = wordFilter(body, scopes, this.context);
+      if (filter.kind === "text" && !body.quoted) this.words.push(filter);
     }
     return filter && negated ? not(filter) : filter;
   }

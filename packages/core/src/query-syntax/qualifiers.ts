@@ -3,6 +3,7 @@ import { allOf, flag, has, IS_ISSUE, IS_PULL_REQUEST, named, namesOf, not } from
 import type { Filter, TextScope } from "../filter/filter";
 import { QueryProblem } from "./problem";
 import { reviewers, reviewValues, teamMemberValues } from "./reviews";
+import { similarValues } from "./similar";
 import { SORT_VALUES } from "./sorts";
 import {
   choice,
@@ -182,6 +183,7 @@ export const FILTER_QUALIFIERS: Qualifier[] = [
   row("reactions", "Number of reactions", counts("reactions")),
   row("interactions", "Reactions plus comments", counts("interactions")),
   row("number", "Issue number", { read: counts("number").read }),
+  row("similar", "Like an item, such as #12", similarValues),
   row("closed", "When it was closed", dates("closed")),
   row("merged", "When it was merged", dates("merged")),
   row("language", "The repository's language", names("language", "language")),

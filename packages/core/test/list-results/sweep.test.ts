@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { NO_CLOSE_ROWS } from "../../src/list-results/close-rows";
 import { ROWS_PER_FRAME, sameSlot, slotsOf, sweep } from "../../src/list-results/sweep";
 
 const IN_VIEW = 12;
@@ -8,7 +9,7 @@ const TERMS = { title: [], text: [] };
 const slots = (numbers, terms = TERMS) =>
   slotsOf(
     numbers.map((number) => ({ repoId: 1, number })),
-    terms,
+    { terms, close: NO_CLOSE_ROWS },
   );
 const range = (from, length) => Array.from({ length }, (_, at) => from + at);
 

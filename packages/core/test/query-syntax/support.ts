@@ -20,6 +20,9 @@ export const context = {
   login: "viewer",
   now: NOW,
   teams: () => ["acme/core"],
+  repositoriesWithItem: (number) =>
+    NAMES.repo.map((fullName, at) => ({ id: at + 1, fullName })).slice(0, number),
+  repositoryInView: () => null,
   excludedRepositories: () => [],
   fieldNames: () => ["Priority", "Target date", "Story Points"],
   names: (field) =>
@@ -53,6 +56,8 @@ export function show(filter) {
       return `<${filter.text}>${filter.scopes.length < 3 ? filter.scopes.join("+") : ""}`;
     case "name":
       return `${filter.field}${{ exact: "=", prefix: "^", contains: "~" }[filter.match]}${filter.name}`;
+    case "similar":
+      return `like ${filter.to.repoId}-${filter.to.number}`;
     case "has":
       return `${filter.field}=*`;
     case "flag":

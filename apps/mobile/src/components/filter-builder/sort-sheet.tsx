@@ -50,6 +50,7 @@ export function SortSheet({ visible, sort, automatic, onChange, onClose }: SortS
         <Option
           glyph={Sparkles}
           title="Automatic"
+          subtitle="Best match for words, otherwise recently updated"
           selected={automatic}
           onPress={() => onChange(null)}
         />

@@ -17,6 +17,7 @@ import { useNow } from "@/hooks/use-now";
 import { shortAge, timeAgo } from "@/lib/format";
 import { useFeed, usePage, useRow } from "@/state/list-feed";
 
+import { CloseDivider } from "./close-matches";
 import { RowExcerpt } from "./row-excerpt";
 import { RowFacts } from "./row-facts";
 import { RowNews } from "./row-news";
@@ -46,28 +47,33 @@ export function IssueListRow({ slot, actions, onMenu }: IssueListRowProps) {
   const excerptTerms = termsBeyondTitle(row.title, slot.terms);
 
   return (
-    <SwipeToMark row={row} onSwiped={actions.toggleRead}>
-      {(swiping) => (
-        <Touchable
-          testID="issue-row"
-          feedback="highlight"
-          accessibilityActions={row.unread ? ACTIONS.unread : ACTIONS.read}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === "toggleRead" ? actions.toggleRead(row) : onMenu(row)
-          }
-          // A browser takes the end of a drag for a click.
-          onPress={() => swiping || actions.open(row)}
-          onLongPress={() => swiping || onMenu(row)}
-          style={[styles.row, wasLastRead && styles.lastRead]}
-        >
-          {row.unread && <View testID="unread-dot" aria-label="Unread" style={styles.dot} />}
-          <TitleLine row={row} terms={slot.terms.title} />
-          {showsNews && <RowNews row={row} />}
-          {excerptTerms.length > 0 && <RowExcerpt row={row} terms={excerptTerms} />}
-          <RowFacts row={row} sortedBy={slot.sortedBy} namesRepository={slot.namesRepository} />
-        </Touchable>
-      )}
-    </SwipeToMark>
+    <>
+      {slot.kind === "firstClose" && <CloseDivider />}
+      <SwipeToMark row={row} onSwiped={actions.toggleRead}>
+        {(swiping) => (
+          <Touchable
+            testID={slot.kind === "match" ? "issue-row" : "close-row"}
+            feedback="highlight"
+            accessibilityActions={row.unread ? ACTIONS.unread : ACTIONS.read}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === "toggleRead" ? actions.toggleRead(row) : onMenu(row)
+            }
+            // A browser takes the end of a drag for a click.
+            onPress={() => swiping || actions.open(row)}
+            onLongPress={() => swiping || onMenu(row)}
+            style={[styles.row, wasLastRead && styles.lastRead]}
+          >
+            {row.unread && <View testID="unread-dot" aria-label="Unread" style={styles.dot} />}
+            <TitleLine row={row} terms={slot.terms.title} />
+            {showsNews && <RowNews row={row} />}
+            {excerptTerms.length > 0 && (
+              <RowExcerpt row={row} terms={excerptTerms} scopes={slot.terms.scopes} />
+            )}
+            <RowFacts row={row} sortedBy={slot.sortedBy} namesRepository={slot.namesRepository} />
+          </Touchable>
+        )}
+      </SwipeToMark>
+    </>
   );
 }
 

@@ -17,6 +17,7 @@ import { formatCount } from "@/lib/format";
 import { tick } from "@/lib/haptics";
 import { usePage } from "@/state/list-feed";
 
+import { DidYouMean } from "./close-matches";
 import { useMissingContent } from "./use-missing-content";
 
 /** The line above the rows: how many there are, in which state, and in what order. */
@@ -44,6 +45,7 @@ export function ListSummary() {
         <StateCount state="closed" />
         <SortButton />
       </View>
+      <DidYouMean />
       {notice !== null && (
         <Text
           testID="query-notice"

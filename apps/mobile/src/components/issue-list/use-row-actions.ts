@@ -1,6 +1,7 @@
 import { messageOf } from "@issue-client/core/api/error";
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import { termsBeyondTitle } from "@issue-client/core/list-results/excerpts";
+import { termsOfRow } from "@issue-client/core/list-results/page";
 import { Keyboard } from "react-native";
 
 import { useViews } from "@/hooks/use-views";
@@ -22,7 +23,7 @@ export function useRowActions(): RowActions {
   const views = useViews();
   return {
     open(row) {
-      const { terms } = feed.page();
+      const terms = termsOfRow(feed.page(), row);
       const inText = termsBeyondTitle(row.title, terms).length > 0;
       Keyboard.dismiss();
       feed.visit({ repoId: row.repoId, number: row.number });

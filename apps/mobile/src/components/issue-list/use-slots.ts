@@ -1,5 +1,5 @@
 import type { Page } from "@issue-client/core/list-results/page";
-import { sameLook, slotsOf, sweep, type RowLook } from "@issue-client/core/list-results/sweep";
+import { sameLook, slotsOf, sweep, type PageLook } from "@issue-client/core/list-results/sweep";
 import { useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
@@ -8,7 +8,7 @@ import { usePage } from "@/state/list-feed";
 /** A title of one line over the facts. */
 const LOWEST_ROW = 62;
 
-type Source = Pick<Page, "refs" | "edition"> & { look: RowLook };
+type Source = Pick<Page, "refs" | "edition"> & { look: PageLook };
 
 const slotsFor = ({ refs, look }: Source) => slotsOf(refs ?? [], look);
 
@@ -19,7 +19,9 @@ export function useSlots(scrolled: boolean) {
   const edition = usePage((page) => page.edition);
   const sortedBy = usePage((page) => page.sort.field);
   const namesRepository = usePage((page) => page.repoId === null);
-  const look = { terms, sortedBy, namesRepository };
+  const close = usePage((page) => page.close);
+  const closeTerms = usePage((page) => page.closeTerms);
+  const look = { terms, close, closeTerms, sortedBy, namesRepository };
   const source = { refs, edition, look };
   const inView = Math.ceil(useWindowDimensions().height / LOWEST_ROW);
   const [state, setState] = useState(() => {

@@ -25,8 +25,8 @@ export interface LooseQuery {
 export interface CloseMatches {
   /** Best first. None is an exact match. */
   refs: IssueRef[];
-  /** The words and forms that brought them, for marking. */
-  terms: string[];
+  /** For each word that is worth marking, the forms in which it was found. */
+  forms: string[][];
   /** For each folded word that no item has, the word that was probably meant. */
   corrections: [typed: string, meant: string][];
 }
@@ -68,9 +68,13 @@ export async function closeMatches(
     highest(slots, await pace.run(scoresOf(rows, words, slots)), MOST_ROWS),
   );
   const ranked = await favourSideBySide(source, words, best, pace);
+  const heaviest = Math.max(...words.map(({ weight }) => weight));
+  // Marks go by substring, so `to` or `the` would light up all over a row.
+  const isTelling = ({ word, weight }: ReadWord) =>
+    words.length === 1 || (!/^[a-z\d]{1,2}$/.test(word) && weight >= heaviest / 5);
   return {
     refs: ranked.flatMap(({ slot }) => rows.refAt(slot) ?? []),
-    terms: words.flatMap(({ forms }) => forms),
+    forms: words.filter(isTelling).map(({ forms }) => forms),
     corrections: words.flatMap(({ typed, word, unknown }) =>
       unknown && word !== typed ? [[typed, word] as [string, string]] : [],
     ),
