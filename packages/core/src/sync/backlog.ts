@@ -104,7 +104,7 @@ export function createBacklog(parts: SyncParts, ledger: Ledger) {
   }
 
   function spanTask(entry: Entry, checkpoint: Checkpoint): Task | undefined {
-    for (const span of checkpoint.comments.spans) {
+    for (const span of checkpoint.comments.spans.filter(({ again }) => !again)) {
       const task = take(entry, spanKey(span), async () => {
         await readSpan(job(entry.repoId, "backlog"), "comments", span, pool.idleWorkers);
         ledger.advance(entry.repoId);

@@ -1,13 +1,15 @@
 import { z } from "zod";
 
+import { CONTENT_VERSIONS } from "../records/versions";
+
 // Every time here is GitHub's, in epoch milliseconds.
 
 /** The unread rest of a list of issues, which runs from the newest to the oldest. */
 const listingSchema = z.object({
   /** Tells it from the repository's other listings. */
   id: z.number(),
-  /** The `first` and the `weekly` one hold every issue. */
-  kind: z.enum(["first", "changes", "weekly"]),
+  /** Only `changes` begins at a cursor. The others hold every issue. */
+  kind: z.enum(["first", "changes", "again"]),
   since: z.string().optional(),
   /** Null until its first page is stored. */
   place: z
@@ -29,6 +31,8 @@ const spanSchema = z.object({
   from: z.number().nullable(),
   to: z.number(),
   page: z.string().optional(),
+  /** They are stored already, as an older release had them. */
+  again: z.boolean().optional(),
 });
 export type Span = z.infer<typeof spanSchema>;
 
@@ -43,8 +47,6 @@ const feedSchema = z.object({
   readAt: z.number().nullable(),
   /** It has been read to its beginning. */
   filled: z.boolean(),
-  /** About how many posts that took, for showing progress. */
-  count: z.number(),
 });
 export type Feed = z.infer<typeof feedSchema>;
 
@@ -63,6 +65,8 @@ const currentSchema = z.object({
   seen: z.object({ highestNumber: z.number(), items: z.number(), comments: z.number() }),
   comments: feedSchema,
   lineComments: feedSchema,
+  /** The `CONTENT_VERSIONS` that all is stored in, or is being fetched again in. */
+  versions: z.object({ issues: z.number(), comments: z.number(), lineComments: z.number() }),
 
   /** Counts the times that anything was stored; `reconciled` is that count at the last check. */
   changes: z.number(),
@@ -75,6 +79,7 @@ const currentSchema = z.object({
   movedIn: z.array(z.number()),
   /** By issue number, the comment counts that fetching the thread did not explain. */
   mismatches: z.record(z.string(), z.string()),
+  lineMismatches: z.record(z.string(), z.string()),
   /** By how much GitHub's count of open items exceeded the cache's, after they were listed. */
   openDifference: z.object({ by: z.number(), recheckAt: z.number().nullable() }).nullable(),
 });
@@ -87,7 +92,6 @@ const UNREAD_FEED: Feed = {
   inUse: false,
   readAt: null,
   filled: false,
-  count: 0,
 };
 
 export const UNVISITED: Checkpoint = {
@@ -99,12 +103,14 @@ export const UNVISITED: Checkpoint = {
   seen: { highestNumber: 0, items: 0, comments: 0 },
   comments: UNREAD_FEED,
   lineComments: UNREAD_FEED,
+  versions: CONTENT_VERSIONS,
   changes: 0,
   reconciled: 0,
   retryAt: null,
   missing: [],
   movedIn: [],
   mismatches: {},
+  lineMismatches: {},
   openDifference: null,
 };
 
@@ -134,14 +140,14 @@ const format1Schema = currentSchema
       spans: feedWalk?.spans.map(({ from, to }) => ({ from, to: to ?? feedWalk.startedAt })) ?? [],
       filled: feedCursor !== null || feedEtag !== null,
     },
-    lineComments: { ...UNREAD_FEED, inUse: true },
+    versions: { issues: 1, comments: 1, lineComments: CONTENT_VERSIONS.lineComments },
   }));
 
 export const checkpointSchema = z.union([currentSchema, format1Schema]);
 
 /** The listings that "Synced" waits for. */
 export function dueListings({ listings }: Checkpoint): Listing[] {
-  return listings.filter(({ kind }) => kind !== "weekly");
+  return listings.filter(({ kind }) => kind !== "again");
 }
 
 /** Its newest issues are stored. */
@@ -154,7 +160,7 @@ export function hasAllIssues(checkpoint: Checkpoint | undefined): checkpoint is 
 }
 
 export function hasAllPosts({ inUse, filled, spans }: Feed): boolean {
-  return !inUse || (filled && spans.length === 0);
+  return !inUse || (filled && spans.every(({ again }) => again));
 }
 
 /** Its first sync is behind it. */

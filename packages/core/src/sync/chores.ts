@@ -1,39 +1,45 @@
 import { isUnanswered } from "../api/error";
+import type { IssueDigest } from "../cache/cache";
 import { mayReadProjects } from "../contract/facts";
 import { logFault } from "../faults";
-import { DAY } from "../scheduling/clock";
-import { isSettled } from "./checkpoint";
-import { syncFacts } from "./facts";
+import { planDetails } from "./details";
 import { Abandoned, stopsEverything, type Job } from "./job";
-import { finishListing, newListing } from "./listings";
-import { reconcile } from "./reconcile";
+import { checkLineCommentCounts, readNewLineComments, readOlderPosts } from "./line-comments";
+import { planRereading, relistIfDue } from "./reread";
 import { includedRepositories, jobFor, type SyncParts } from "./sync-parts";
 
 /** However quiet they are, this many repositories are kept ready for composing offline. */
 const ALWAYS_READY = 20;
-const RELIST_EVERY = 7 * DAY;
+
+interface ChoreControls {
+  /** Repositories that GitHub refuses to show. */
+  refused: ReadonlySet<number>;
+  /** Throws when the chores should go no further. */
+  proceed(): void;
+  onStored(repoId: number): void;
+}
 
 /**
- * The work that follows a sync and that "Synced" does not wait for. What fails is tried again after
- * the next sync. Never rejects.
+ * The work that follows a sync and that "Synced" does not wait for, most urgent first. Each chore
+ * goes on where it stopped, so what fails is left to the next time. Never rejects.
  */
-export async function doChores(
-  parts: SyncParts,
-  proceed: () => void,
-  onChange: (repoId?: number) => void,
-): Promise<void> {
-  const { apis, cache, directory, monitor, scopes } = parts;
-  const repositories = includedRepositories(parts);
+export async function doChores(parts: SyncParts, controls: ChoreControls): Promise<void> {
+  const { cache, directory, monitor } = parts;
+  const repositories = includedRepositories(parts).filter(({ id }) => !controls.refused.has(id));
   const repoIds = repositories.map(({ id }) => id);
 
   /** A repository that fails holds up no other. */
-  async function forEach(ids: number[], where: string, work: (job: Job) => Promise<void>) {
+  async function forEach(
+    ids: number[],
+    where: string,
+    work: (job: Job) => Promise<boolean | void>,
+  ) {
     for (const repoId of ids) {
+      if (!monitor.answering() || monitor.pausedUntil("core") !== null) return;
       try {
-        const job = jobFor(parts, repoId, "chores", proceed);
+        const job = jobFor(parts, repoId, "chores", controls.proceed);
         job.proceed();
-        if (!monitor.answering() || monitor.pausedUntil("core") !== null) return;
-        await work(job);
+        if (job.checkpoint.find() && (await work(job))) controls.onStored(repoId);
       } catch (error) {
         note(where, error);
         if (stopsEverything(error) || isUnanswered(error)) return;
@@ -45,42 +51,43 @@ export async function doChores(
   await forEach(ready, "fetching labels and people", ({ api, repoId }) =>
     directory.refreshRepository(api, repoId),
   );
-  await forEach(repoIds, "the weekly listing", async (job) => {
-    if (await relistIfDue(job)) onChange(job.repoId);
+  await forEach(repoIds, "listing all issues again", async (job) => {
+    await planRereading(job);
+    return relistIfDue(job);
   });
+  await forEach(repoIds, "fetching new line comments", readNewLineComments);
 
-  const withProjects = mayReadProjects(scopes);
-  const job = { api: apis.chores, cache, withProjects, serverNow: monitor.serverNow };
-  await syncFacts(
-    {
-      ...job,
-      proceed() {
-        proceed();
-        if (monitor.reservedUntil("graphql") !== null) throw new Abandoned();
-      },
+  const noteDetails = (error: unknown) => note("fetching reviews and events", error);
+  try {
+    const items: IssueDigest[][] = [];
+    for (const repoId of repoIds) items.push(await cache.digests(repoId));
+    const details = planDetails(detailsJob(parts, controls), items.flat());
+    const isAnswering = await details.current().then(() => true, noteDetails);
+    // These two draw on different quotas.
+    await Promise.all([
+      isAnswering && details.archive().catch(noteDetails),
+      forEach(repoIds, "fetching older posts", readOlderPosts),
+    ]);
+    await forEach(repoIds, "counting line comments", checkLineCommentCounts);
+  } catch (error) {
+    noteDetails(error);
+  }
+}
+
+function detailsJob({ apis, cache, monitor, scopes }: SyncParts, controls: ChoreControls) {
+  return {
+    api: apis.chores,
+    cache,
+    withProjects: mayReadProjects(scopes),
+    serverNow: monitor.serverNow,
+    onStored: controls.onStored,
+    proceed() {
+      controls.proceed();
+      if (monitor.reservedUntil("graphql") !== null) throw new Abandoned();
     },
-    repoIds,
-  ).catch((error) => note("fetching facts", error));
+  };
 }
 
 function note(where: string, error: unknown) {
   if (!(error instanceof Abandoned)) logFault(where, error);
-}
-
-/** Reads every issue again, for the deletions, renames and reactions that move no update time. */
-async function relistIfDue(anyJob: Job): Promise<boolean> {
-  const { checkpoint, monitor } = anyJob;
-  const current = checkpoint.find();
-  if (!isSettled(current) || monitor.serverNow() - current.listedAt! < RELIST_EVERY) return false;
-  const job = {
-    ...anyJob,
-    proceed() {
-      anyJob.proceed();
-      if (!monitor.hasSpareQuota()) throw new Abandoned();
-    },
-  };
-  const begun = current.listings.find(({ kind }) => kind === "weekly");
-  await finishListing(job, begun ?? newListing(current, "weekly"));
-  await reconcile(job, undefined);
-  return true;
 }

@@ -1,22 +1,39 @@
 import type { IssueRef } from "../contract/issue";
-import { hasAllIssues, hasAllPosts, UNVISITED, wasFilled, type Checkpoint } from "./checkpoint";
+import { hasAllIssues, hasAllPosts, UNVISITED, wasFilled } from "./checkpoint";
 import type { Content } from "./sync";
 import type { SyncParts } from "./sync-parts";
 import { mismatchOf } from "./threads";
 
-export function missingFromRepositories({ checkpoints }: SyncParts, repoIds: number[]): Content[] {
-  const all = repoIds.map((repoId) => checkpoints.find(repoId) ?? UNVISITED);
-  const hasComments = (checkpoint: Checkpoint) =>
-    wasFilled(checkpoint) && hasAllPosts(checkpoint.comments);
-  return lacking({ issues: all.every(hasAllIssues), comments: all.every(hasComments) });
+export function missingFromRepositories(parts: SyncParts, repoIds: number[]): Content[] {
+  const isStored = { issues: true, comments: true, reviews: true, events: true };
+  for (const repoId of repoIds) {
+    const checkpoint = parts.checkpoints.find(repoId) ?? UNVISITED;
+    const hasDetails =
+      wasFilled(checkpoint) && parts.cache.issueCounts(repoId).withoutDetails === 0;
+    isStored.issues &&= hasAllIssues(checkpoint);
+    isStored.comments &&= wasFilled(checkpoint) && hasAllPosts(checkpoint.comments);
+    isStored.reviews &&= hasDetails && hasAllPosts(checkpoint.lineComments);
+    isStored.events &&= hasDetails;
+  }
+  return lacking(isStored);
 }
 
 export function missingFromThread({ cache, checkpoints }: SyncParts, ref: IssueRef): Content[] {
   const digest = cache.digest(ref);
   if (!digest) return [];
-  const { mismatches } = checkpoints.find(ref.repoId) ?? UNVISITED;
-  const isCountWrong = mismatches[ref.number] === mismatchOf(digest);
-  return lacking({ comments: digest.cachedCommentCount >= digest.commentCount || isCountWrong });
+  const { mismatches, lineMismatches } = checkpoints.find(ref.repoId) ?? UNVISITED;
+  // A count that is still too high after the posts were read is wrong.
+  const hasComments =
+    digest.cachedCommentCount >= digest.commentCount ||
+    mismatches[ref.number] === mismatchOf(digest);
+  const hasLineComments =
+    digest.cachedLineCommentCount >= digest.lineCommentCount || ref.number in lineMismatches;
+  const hasDetails = digest.details !== "none";
+  return lacking({
+    comments: hasComments,
+    reviews: !digest.isPullRequest || (hasDetails && hasLineComments),
+    events: hasDetails,
+  });
 }
 
 function lacking(isStored: Partial<Record<Content, boolean>>): Content[] {

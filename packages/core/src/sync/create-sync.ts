@@ -5,6 +5,7 @@ import { createRequestQueue, type Lane } from "../api/request-queue";
 import { withPageRetries } from "../api/retries";
 import type { Transport } from "../api/transport";
 import type { IssueCache } from "../cache/cache";
+import { mayReadProjects } from "../contract/facts";
 import { logFault } from "../faults";
 import type { Clock } from "../scheduling/clock";
 import type { Persisted } from "../storage/persisted";
@@ -120,7 +121,10 @@ export function createSync({ transport, ...given }: SyncOptions): RunningSync {
         status.update();
         timetable.plan(true);
       },
-      refreshThread: ({ repoId, number }) => refreshThread(jobFor(parts, repoId, "tap"), number),
+      refreshThread: ({ repoId, number }) =>
+        refreshThread(jobFor(parts, repoId, "tap"), number, mayReadProjects(parts.scopes)).finally(
+          () => status.update(repoId),
+        ),
       lastSyncedAt: (repoId) => ledger.syncedAt.get(repoId) ?? null,
       missingFrom: (repoIds = readableIds()) => missingFromRepositories(parts, repoIds),
       missingFromThread: (ref) => missingFromThread(parts, ref),

@@ -11,6 +11,11 @@ const SHORTEST_SPAN_PAGES = 4;
 /** A span is read from its oldest end, so a longer one is halved to get to its newer half first. */
 const LONGEST_SPAN_PAGES = 80;
 
+const FEEDS = {
+  comments: { kind: "comment", call: "commentFeed" },
+  lineComments: { kind: "line-comment", call: "lineCommentFeed" },
+} as const;
+
 export function isFeedDue({ inUse, etag, readAt }: Feed, serverNow: number): boolean {
   return inUse && (etag === null || readAt === null || serverNow - readAt >= HOUR);
 }
@@ -29,29 +34,28 @@ export async function readNewPosts(job: Job, name: FeedName): Promise<void> {
   await updateFeed(job, name, times.length > 0, (feed) => ({
     ...(staysPut ? { etag: page.etag } : { cursor: serverTime, etag: null }),
     readAt: serverTime,
-    ...withSpans(feed, [...feed.spans, ...rest], newCount),
+    ...withSpans(feed, [...feed.spans, ...rest]),
   }));
 }
 
 /** Stores a span's next page. With `idleWorkers`, its rest may be split for them to share. */
-export async function readSpan(job: Job, name: FeedName, span: Span, idleWorkers: () => number) {
+export async function readSpan(job: Job, name: FeedName, span: Span, idleWorkers = () => 0) {
   const page = await storePage(job, name, span.from, { page: span.page });
   const rest = restOf(span, page, idleWorkers());
-  const newCount = page.times.filter((time) => time > (span.from ?? 0) && time < span.to).length;
-  await updateFeed(job, name, true, (feed) => {
+  await updateFeed(job, name, !span.again, (feed) => {
     const others = feed.spans.filter((other) => spanKey(other) !== spanKey(span));
-    return withSpans(feed, [...others, ...rest], newCount);
+    return withSpans(feed, [...others, ...rest]);
   });
 }
 
-export const spanKey = ({ from, to, page }: Span): string => `${from}-${to}-${page}`;
+export const spanKey = ({ from, to, page, again }: Span): string =>
+  `${from} ${to} ${page} ${again}`;
 
 /** Keeps the spans newest first, which is the order to read them in. */
-function withSpans({ filled, count }: Feed, spans: Span[], newCount: number) {
+function withSpans({ filled }: Feed, spans: Span[]) {
   return {
     spans: spans.sort((a, b) => b.to - a.to),
-    filled: filled || spans.length === 0,
-    count: filled ? count : count + newCount,
+    filled: filled || spans.every(({ again }) => again),
   };
 }
 
@@ -74,9 +78,9 @@ async function storePage(job: Job, name: FeedName, from: number | null, options:
   job.proceed();
   // A second earlier, because GitHub's docs disagree on whether `since` includes its own second.
   const since = from === null ? undefined : toSince(from - SECOND);
-  const { data, etag, serverTime } = await api.commentFeed(repoId, { ...options, since });
+  const { data, etag, serverTime } = await api[FEEDS[name].call](repoId, { ...options, since });
   const posts = data?.items ?? [];
-  if (posts.length > 0) await cache.putComments(repoId, posts);
+  if (posts.length > 0) await cache.putPosts(FEEDS[name].kind, repoId, posts);
   const times = posts.map((post) => Date.parse(post.updatedAt));
   return { times, next: data?.next ?? null, etag, serverTime };
 }
@@ -99,5 +103,9 @@ function restOf(span: Span, { times, next }: FeedPage, idleWorkers: number): Spa
     Math.min(idleWorkers + 1, Math.floor(pagesLeft / SHORTEST_SPAN_PAGES)),
   );
   const edge = (index: number) => last + Math.floor((secondsLeft * index) / parts) * SECOND;
-  return Array.from({ length: parts }, (_, index) => ({ from: edge(index), to: edge(index + 1) }));
+  return Array.from({ length: parts }, (_, index) => ({
+    from: edge(index),
+    to: edge(index + 1),
+    again: span.again,
+  }));
 }

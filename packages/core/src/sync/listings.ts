@@ -22,8 +22,9 @@ export async function readNewIssues(job: Job): Promise<void> {
 
   job.proceed();
   const { data, ...reply } = await api.issues(repoId, { since, etag });
-  if (!data) return;
   cache.readMarks.setBaseline(repoId, reply.serverTime);
+  cache.readMarks.setReviewBaseline(repoId, reply.serverTime);
+  if (!data) return;
   const listing = { ...newListing(start, kind), since };
   await storePage(job, listing, { ...reply, data }, await finderFor(job, listing), (current) => ({
     ...movedCursor(cursor, { ...reply, data }),
@@ -52,8 +53,8 @@ export async function finishListing(job: Job, start: Listing, onPage = () => {})
 }
 
 export function newListing({ listings }: Checkpoint, kind: Listing["kind"]): Listing {
-  // The weekly one is a chore that begins beside the others, so its id must not depend on them.
-  const id = kind === "weekly" ? 0 : Math.max(0, ...listings.map((other) => other.id)) + 1;
+  // Listing again is a chore that begins beside the others, so its id must not depend on them.
+  const id = kind === "again" ? 0 : Math.max(0, ...listings.map((other) => other.id)) + 1;
   return { id, kind, place: null };
 }
 
@@ -97,7 +98,12 @@ async function storePage(
     listings: [...current.listings.filter(({ id }) => id !== listing.id), ...(rest ? [rest] : [])],
     ...(rest === null && { changes: current.changes + 1 }),
     ...(listing.kind === "first" && { seen: withSeen(current.seen, items, !listing.place) }),
-    ...(hasShownAll && { listedAt: place.startedAt, missing: place.missing, mismatches: {} }),
+    ...(hasShownAll && {
+      listedAt: place.startedAt,
+      missing: place.missing,
+      mismatches: {},
+      lineMismatches: {},
+    }),
     ...alsoChange(current),
   }));
   return rest;
@@ -142,10 +148,13 @@ function movedCursor(cursor: number | null, { data, etag, serverTime }: IssueRep
 
 function feedsToRead({ comments, lineComments }: Checkpoint, { items, next }: Page<Issue>) {
   const mayHave = (test: (issue: Issue) => boolean) => next !== null || items.some(test);
-  const due = { inUse: true, readAt: null };
   return {
-    ...(mayHave((issue) => issue.commentCount > 0) && { comments: { ...comments, ...due } }),
-    ...(mayHave((issue) => issue.isPullRequest) && { lineComments: { ...lineComments, ...due } }),
+    ...(mayHave((issue) => issue.commentCount > 0) && {
+      comments: { ...comments, inUse: true, readAt: null },
+    }),
+    ...(mayHave((issue) => issue.isPullRequest) && {
+      lineComments: { ...lineComments, readAt: null },
+    }),
   };
 }
 

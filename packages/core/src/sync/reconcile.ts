@@ -98,7 +98,11 @@ async function resolveMismatches(job: Job): Promise<number> {
 }
 
 /** An item that GitHub fails on holds up no other. Resolves to how many those were. */
-async function forEachItem(job: Job, numbers: number[], work: (number: number) => Promise<void>) {
+export async function forEachItem(
+  job: Job,
+  numbers: number[],
+  work: (number: number) => Promise<void>,
+) {
   const failures = { total: 0, inARow: 0 };
   await eachLimited(numbers, MAX_IN_FLIGHT, async (number) => {
     job.proceed();

@@ -13,6 +13,7 @@ export function repeatable(work: () => Promise<void>) {
 
   return {
     isRunning: () => running !== null,
+    isRequested: () => isRequested,
     /** Resolves when no run is left. */
     request(): Promise<void> {
       isRequested = true;

@@ -26,11 +26,14 @@ export function createRunner({ parts, ledger, status, queue, closed, onRest }: R
   const rounds = createRounds(parts, ledger, backlog, status);
   const roundLoop = repeatable(async () => (closed.aborted ? undefined : rounds.run()));
   const runLoop = repeatable(run);
-  const choreLoop = repeatable(() => doChores(parts, requireOpen, status.update));
+  const choreLoop = repeatable(() =>
+    doChores(parts, { refused: ledger.refused, proceed: choresProceed, onStored: status.update }),
+  );
   let runsWithoutProgress = 0;
 
-  function requireOpen() {
-    if (closed.aborted) throw new Abandoned();
+  /** After another sync they start over, so that its changes do not wait behind a long archive. */
+  function choresProceed(): void {
+    if (closed.aborted || choreLoop.isRequested()) throw new Abandoned();
   }
 
   const owedCount = () => [...ledger.owed].filter((repoId) => isIncluded(parts, repoId)).length;

@@ -25,7 +25,8 @@ type Summary = ReturnType<typeof summarise>;
 function summarise({ cache, checkpoints }: SyncParts, id: number, quiet: boolean) {
   const checkpoint = checkpoints.find(id) ?? UNVISITED;
   const filled = wasFilled(checkpoint);
-  const stored = { items: cache.issueCounts(id).total, comments: checkpoint.comments.count };
+  const { total, cachedComments } = cache.issueCounts(id);
+  const stored = { items: total, comments: cachedComments };
   const expected = filled ? stored : expectedSize(checkpoint);
   const listed = checkpoint.listedAt !== null;
   return { id, quiet, filled, listed, begun: hasBegun(checkpoint), stored, expected };

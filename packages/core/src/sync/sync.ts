@@ -56,7 +56,7 @@ export interface Sync {
   /** Entering the foreground syncs if one is due and starts the timer; leaving stops the timer. */
   setForeground(foreground: boolean): void;
   setConnected(connected: boolean): void;
-  /** Replaces one issue and its comments with GitHub's, ahead of any waiting request. */
+  /** Replaces one item, its posts and its events with GitHub's, ahead of any waiting request. */
   refreshThread(ref: IssueRef): Promise<ThreadRefresh>;
   lastSyncedAt(repoId: number): number | null;
   /**

@@ -4,20 +4,47 @@ import { readAll } from "../api/pages";
 import type { IssueDigest } from "../cache/cache";
 import type { Comment } from "../contract/issue";
 import type { IssueLookup } from "../contract/replies";
+import { logFault } from "../faults";
+import { finishAll } from "../scheduling/concurrency";
+import { storeDetails } from "./detail-batches";
 import type { Job } from "./job";
 import type { ThreadRefresh } from "./sync";
 
-export async function refreshThread(job: Job, number: number): Promise<ThreadRefresh> {
+/** Replaces all that is cached of one item with GitHub's. */
+export async function refreshThread(
+  job: Job,
+  number: number,
+  withProjects: boolean,
+): Promise<ThreadRefresh> {
   await job.cache.ready;
-  const [issue, comments] = await Promise.allSettled([
+  const refreshRest = () => refreshDiscussion(job, number, withProjects);
+  // Asking for the rest takes the item's kind and its GraphQL id.
+  const isCached = job.cache.digest({ repoId: job.repoId, number }) !== undefined;
+  const [issue, comments, rest] = await Promise.allSettled([
     refreshIssue(job, number),
-    replaceComments(job, number),
+    replacePosts(job, number, "comment"),
+    isCached && refreshRest(),
   ]);
   if (issue.status === "rejected") throw issue.reason;
   if (issue.value.status !== "current") return issue.value;
   if (comments.status === "rejected") throw comments.reason;
   await noteCommentCount(job, number, comments.value);
+  if (rest.status === "rejected") throw rest.reason;
+  if (!isCached) await refreshRest();
   return issue.value;
+}
+
+/** Its line comments, reviews and events. */
+function refreshDiscussion(job: Job, number: number, withProjects: boolean): Promise<void> {
+  const { repoId, api, cache, monitor } = job;
+  const ref = { repoId, number };
+  return finishAll([
+    cache.digest(ref)?.isPullRequest ? replacePosts(job, number, "line-comment") : undefined,
+    // GraphQL has a quota of its own. Without it the thread says what it lacks, and a chore tries again.
+    storeDetails({ api, cache, withProjects, serverNow: monitor.serverNow }, [ref]).catch((error) =>
+      logFault("fetching a thread's reviews and events", error),
+    ),
+  ]);
 }
 
 /** Stores GitHub's copy of an issue, or drops an issue that has left its repository. */
@@ -46,7 +73,7 @@ async function lookUp({ repoId, api, cache }: Job, number: number): Promise<Issu
 
 /** Replaces an issue's comments with GitHub's. */
 export async function refreshComments(job: Job, number: number): Promise<void> {
-  await noteCommentCount(job, number, await replaceComments(job, number));
+  await noteCommentCount(job, number, await replacePosts(job, number, "comment"));
 }
 
 /** Undefined when as many comments were found as the issue reports. */
@@ -69,22 +96,30 @@ async function noteCommentCount(job: Job, number: number, found: number): Promis
   }));
 }
 
-/** Resolves to how many comments GitHub has. */
-async function replaceComments({ repoId, api, cache }: Job, number: number): Promise<number> {
-  const ref = { repoId, number };
-  const before = byId((await cache.thread(ref))?.comments ?? []);
-  const answer = await readSteadily(() => readAll((options) => api.comments(ref, options)), before);
+const THREAD_LISTS = { comment: "comments", "line-comment": "lineComments" } as const;
 
-  await cache.replaceComments(ref, (cached) => {
-    const comments = new Map(answer);
+/** Replaces an item's posts of one kind with GitHub's, and resolves to how many those were. */
+export async function replacePosts(
+  { repoId, api, cache }: Job,
+  number: number,
+  kind: keyof typeof THREAD_LISTS,
+): Promise<number> {
+  const ref = { repoId, number };
+  const list = THREAD_LISTS[kind];
+  const before = byId((await cache.thread(ref))?.[list] ?? []);
+  const read = () => readAll<Comment>((options) => api[list](ref, options));
+  const answer = await readSteadily(read, before);
+
+  await cache.replacePosts(kind, ref, (cached) => {
+    const posts = new Map(answer);
     // What a sync or the user's own reply stored meanwhile may be newer than this answer.
-    for (const comment of cached) {
-      const earlier = before.get(comment.id);
-      if (earlier?.updatedAt === comment.updatedAt && earlier.body === comment.body) continue;
-      const fetched = comments.get(comment.id);
-      if (!fetched || fetched.updatedAt <= comment.updatedAt) comments.set(comment.id, comment);
+    for (const post of cached) {
+      const earlier = before.get(post.id);
+      if (earlier?.updatedAt === post.updatedAt && earlier.body === post.body) continue;
+      const fetched = posts.get(post.id);
+      if (!fetched || fetched.updatedAt <= post.updatedAt) posts.set(post.id, post);
     }
-    return [...comments.values()];
+    return [...posts.values()];
   });
   return answer.size;
 }

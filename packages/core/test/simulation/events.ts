@@ -23,7 +23,34 @@ export function worldChanges(github, dice) {
   const onIssue = (change) => onOneOf(github.issues, change);
   const onComment = (change) => onOneOf(github.comments, change);
 
+  const onPullRequest = (change) =>
+    onOneOf((repoId) => github.issues(repoId).filter(({ isPullRequest }) => isPullRequest), change);
+  const onReview = (change) => onOneOf(github.reviews, change);
+  const onLineComment = (change) => onOneOf(github.lineComments, change);
+
+  const reviewing = [
+    () => github.createIssue(someRepo(), { title: text(), isPullRequest: true }),
+    onPullRequest((repoId, { number }) => github.addReview(repoId, number, { body: text() })),
+    onReview((repoId, { id, body }) => github.editReview(repoId, id, body + text())),
+    onReview((repoId, { id }) => github.deleteReview(repoId, id)),
+    onPullRequest((repoId, { number }) => github.addLineComment(repoId, number, text())),
+    onLineComment((repoId, { id }) => github.replyToLineComment(repoId, id, text())),
+    onLineComment((repoId, { id, body }) => github.editLineComment(repoId, id, body + text())),
+    onLineComment((repoId, { id }) => github.deleteLineComment(repoId, id)),
+    onLineComment((repoId, { id }) =>
+      github.editConversation(repoId, id, { resolved: dice.below(3) > 0 }),
+    ),
+    onIssue((repoId, { number }) =>
+      github.addEvent(repoId, number, { event: "referenced", commitId: "a".repeat(40) }),
+    ),
+  ];
+  const review = () => dice.pick(reviewing)();
+
   const changes = [
+    review,
+    review,
+    review,
+    review,
     () => github.createIssue(someRepo(), { title: text(), body: text() }),
     onIssue((repoId, { number }) =>
       github.editIssue(repoId, number, {
@@ -33,13 +60,14 @@ export function worldChanges(github, dice) {
     ),
     onIssue((repoId, { number }) => github.addComment(repoId, number, text())),
     onIssue((repoId, { number }) => github.addComment(repoId, number, text())),
-    onIssue((repoId, { number, author, body, comments }) => {
-      if (author === github.viewer) return;
+    onIssue((repoId, { number, author, body, comments, isPullRequest }) => {
+      if (author === github.viewer || isPullRequest) return;
       removedBodies.push(body ?? "", ...comments.map((comment) => comment.body));
       github.deleteIssue(repoId, number);
     }),
-    onIssue((repoId, { number, author }) => {
-      if (author !== github.viewer) github.transferIssue(repoId, number, (repoId % 3) + 1);
+    onIssue((repoId, { number, author, isPullRequest }) => {
+      if (author !== github.viewer && !isPullRequest)
+        github.transferIssue(repoId, number, (repoId % 3) + 1);
     }),
     onComment((repoId, { id, body, author }) => {
       if (author !== github.viewer) github.editComment(repoId, id, body + text());

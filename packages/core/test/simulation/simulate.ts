@@ -7,8 +7,14 @@ import { ALL_SCOPES, DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
 import { numbersOf } from "../../src/search-index/fields";
 import { scan } from "../../src/search-index/scan";
 import { createHarness } from "../support/harness";
-import { repository } from "../support/repositories";
-import { cachedThreads, inCache, onGitHub } from "../support/truth";
+import { repository, withPullRequests } from "../support/repositories";
+import {
+  cachedThreads,
+  discussionsInCache,
+  discussionsOnGitHub,
+  inCache,
+  onGitHub,
+} from "../support/truth";
 import { createDice, faults, WORDS, worldChanges } from "./events";
 
 const STEPS = 30;
@@ -19,7 +25,10 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
   const listLag = dice.pick([0, 0, 8 * MINUTE]);
   const app = createHarness({
     repos: ["a", "b", "c"].map((name) =>
-      repository(`acme/${name}`, { issues: dice.below(10), comments: dice.below(3) }),
+      withPullRequests(
+        repository(`acme/${name}`, { issues: dice.below(10), comments: dice.below(3) }),
+        { nth: 3 },
+      ),
     ),
     maxPageSize: PAGE_SIZE,
     latency: dice.pick([0, 100, 700]),
@@ -113,9 +122,9 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
 
   // Before any re-list, the cursors alone must have brought every issue and comment.
   await syncAfter(2 * HOUR);
-  const cached = new Set(versions(await inCache(app)));
+  const cached = new Set(versions(await inCache(app), await discussionsInCache(app)));
   deepStrictEqual(
-    versions(onGitHub(app)).filter((version) => !cached.has(version)),
+    versions(onGitHub(app), discussionsOnGitHub(app)).filter((version) => !cached.has(version)),
     [],
     "a cursor skipped changes",
   );
@@ -132,6 +141,7 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
   }
   await syncAfter(8 * DAY);
   deepStrictEqual(await inCache(app), onGitHub(app));
+  await checkDiscussions(app);
   await checkSearch(app);
 
   const posts = [
@@ -149,16 +159,31 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
 }
 
 /** Two versions within one second cannot be ordered, so issues are told apart by time alone. */
-function versions(issues) {
-  return issues.flatMap(({ repoId, number, updatedAt, comments }) => [
-    `${repoId}#${number}@${updatedAt}`,
-    ...comments.map(({ id, body }) => `${repoId}#${number}/${id}: ${body}`),
-  ]);
+function versions(issues, discussions) {
+  const onCode = discussions.flatMap(({ repoId, lineComments }) =>
+    lineComments.map(({ id, body }) => `${repoId}/line ${id}: ${body}`),
+  );
+  return issues
+    .flatMap(({ repoId, number, updatedAt, comments }) => [
+      `${repoId}#${number}@${updatedAt}`,
+      ...comments.map(({ id, body }) => `${repoId}#${number}/${id}: ${body}`),
+    ])
+    .concat(onCode);
+}
+
+/** Edited reviews and resolved conversations leave no trace, so a closed item has to be opened. */
+async function checkDiscussions(app) {
+  const truth = discussionsOnGitHub(app);
+  const isOpen = ({ open }) => open;
+  deepStrictEqual((await discussionsInCache(app)).filter(isOpen), truth.filter(isOpen));
+  for (const ref of truth)
+    if (!ref.open) await app.clock.until(app.session.sync.refreshThread(ref));
+  deepStrictEqual(await discussionsInCache(app), truth);
 }
 
 async function checkSearch(app) {
-  const items = (await cachedThreads(app)).map(({ issue, comments }) => ({
-    record: { repoId: issue.repoId, number: issue.number, issue, comments, facts: null },
+  const items = (await cachedThreads(app)).map(({ issue, ...thread }) => ({
+    record: { ...thread, issue, repoId: issue.repoId, number: issue.number },
     repository: app.cache.repository(issue.repoId),
     unread: false,
     numbers: numbersOf(issue),

@@ -34,3 +34,26 @@ export function repositories(
     repository(`acme/r${String(index).padStart(3, "0")}`, { ...shape, age: age + index * MINUTE }),
   );
 }
+
+/** Makes every `nth` item a pull request with a review, an event and a conversation on code. */
+export function withPullRequests(
+  repo: ReturnType<typeof repository>,
+  { nth = 2, replies = 1 } = {},
+) {
+  const issues = repo.issues.map((issue, index) => {
+    if (index % nth !== 0) return issue;
+    const at = { createdAt: issue.updatedAt, updatedAt: issue.updatedAt };
+    const comments = Array.from({ length: 1 + replies }, (_, place) => ({
+      body: `On code ${place}`,
+      ...at,
+    }));
+    return {
+      ...issue,
+      isPullRequest: true,
+      reviews: [{ state: "APPROVED" as const, body: "Looks right", author: "kim", ...at }],
+      conversations: [{ comments }],
+      events: [{ event: "ready_for_review", createdAt: issue.updatedAt }],
+    };
+  });
+  return { ...repo, issues };
+}

@@ -2,13 +2,16 @@ import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 
 import { readDump } from "@issue-client/stand-in/dump/read";
+import { lineCommentsOf } from "@issue-client/stand-in/world/records";
 import { describe, expect, test } from "vitest";
 
+import { ALL_SCOPES } from "../../src/filter/filter";
+import { foldText } from "../../src/text/fold";
 import { HOUR, MINUTE, SECOND } from "../../src/scheduling/clock";
 import { measureFirstSync } from "../support/first-sync";
 import { createHarness, syncedHarness } from "../support/harness";
-import { repositories, repository } from "../support/repositories";
-import { inCache, onGitHub } from "../support/truth";
+import { repositories, repository, withPullRequests } from "../support/repositories";
+import { discussionsInCache, discussionsOnGitHub, inCache, onGitHub } from "../support/truth";
 
 const REAL_DUMP = fileURLToPath(new URL("../../../../../shared/data/gui.json", import.meta.url));
 const isRest = ({ path }) => !path.startsWith("/login") && path !== "/graphql";
@@ -16,23 +19,43 @@ const isRest = ({ path }) => !path.startsWith("/login") && path !== "/graphql";
 const SOURCES = [
   {
     name: "a generated repository",
-    load: () => repository("acme/big", { issues: 878, comments: 6 }),
+    load: () =>
+      withPullRequests(repository("acme/big", { issues: 878, comments: 6 }), { replies: 4 }),
   },
   { name: "a real repository", load: () => readDump(REAL_DUMP), absent: !existsSync(REAL_DUMP) },
 ];
 
+async function expectSearchEqualsScan({ github, cache }) {
+  const texts = github.issues(github.repos()[0].id).map((issue) => {
+    const posts = [issue, ...issue.comments, ...issue.reviews, ...lineCommentsOf(issue)];
+    return [issue.title, ...posts.map(({ body }) => body ?? "")].map(foldText);
+  });
+  for (const text of ["code 3", "looks right", "nit", "tested ack", "const"]) {
+    const matches = texts.filter((parts) => parts.some((part) => part.includes(text)));
+    const count = await cache.count({ kind: "text", text, scopes: ALL_SCOPES });
+    expect([text, count]).toEqual([text, matches.length]);
+  }
+}
+
 describe.each(SOURCES)("$name of 878 items", ({ load, absent }) => {
   test.skipIf(absent)(
-    "takes at most 110 requests, and from the second idle sync on no quota",
+    "takes at most 140 REST and 100 GraphQL requests, and from the second idle sync on no quota",
     async () => {
       const app = createHarness({ repos: [load()], latency: 100 });
       await app.signIn();
       await app.sync();
       await app.clock.advance(MINUTE);
       expect(await inCache(app)).toEqual(onGitHub(app));
-      expect(app.github.requests(isRest).length).toBeLessThanOrEqual(110);
+      expect(await discussionsInCache(app)).toEqual(discussionsOnGitHub(app));
+      expect(app.session.sync.missingFrom()).toEqual([]);
+      const rest = app.github.requests(isRest);
+      expect(rest.filter(({ path }) => !path.includes("/pulls/")).length).toBeLessThanOrEqual(110);
+      expect(rest.length).toBeLessThanOrEqual(140);
+      expect(app.github.requests("/graphql").length).toBeLessThanOrEqual(100);
+      await expectSearchEqualsScan(app);
 
       await app.sync();
+      await app.clock.advance(SECOND);
       app.github.resetLog();
       app.session.sync.setForeground(true);
       await app.clock.advance(HOUR + 11 * MINUTE);
@@ -41,6 +64,15 @@ describe.each(SOURCES)("$name of 878 items", ({ load, absent }) => {
       expect(app.github.requests("/issues?")).toHaveLength(15);
       expect(app.github.requests("/issues/comments")).toHaveLength(1);
       expect([app.github.quotaSpent("core"), app.github.quotaSpent("graphql")]).toEqual([0, 0]);
+
+      // No more than facts alone would take, at 50 open items a request every two hours.
+      await app.clock.advance(5 * HOUR);
+      await app.sync();
+      await app.clock.advance(MINUTE);
+      const { open } = app.cache.issueCounts(app.github.repos()[0].id);
+      const refreshes = app.github.requests("/graphql").length;
+      expect(refreshes).toBeGreaterThanOrEqual(open / 25);
+      expect(refreshes).toBeLessThanOrEqual(3 * Math.ceil(open / 50));
     },
   );
 

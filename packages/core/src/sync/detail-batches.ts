@@ -1,9 +1,10 @@
 import { z } from "zod";
 
 import type { Api } from "../api/api";
+import { readDetails } from "../api/details";
 import { hasErrorCode } from "../api/error";
 import type { IssueCache } from "../cache/cache";
-import { FACTS_BATCH_LIMIT } from "../contract/facts";
+import { DETAILS_BATCH_SIZE } from "../contract/details";
 import type { IssueRef } from "../contract/issue";
 import { persisted } from "../storage/persisted";
 
@@ -14,34 +15,36 @@ const SMALLEST_LIMIT = 6;
 /** Each timeout costs extra quota, so the limit grows back by only one item in ten batches. */
 const LIMIT_GROWTH = 0.1;
 
-export interface FactsJob {
+export interface DetailsJob {
   api: Api;
   cache: IssueCache;
   withProjects: boolean;
   serverNow(): number;
   /** Throws when the work should go no further. */
   proceed(): void;
+  onStored(repoId: number): void;
 }
 
 /**
- * Fetches and stores the items' facts, in order. GitHub cuts off a query that takes too long and
+ * Fetches and stores the items' details, in order. GitHub cuts off a query that takes too long and
  * fails a whole one for one item, so a batch shrinks until it is answered, or its item passed over.
  */
-export async function storeFactsOf(
-  job: FactsJob,
+export async function storeInBatches(
+  job: DetailsJob,
   items: IssueRef[],
   afterBatch: (batch: IssueRef[], answered: boolean) => void,
 ): Promise<void> {
-  const limit = persisted(job.cache.extras, "facts.batchLimit", z.number(), FACTS_BATCH_LIMIT);
+  const limit = persisted(job.cache.extras, "details.batchLimit", z.number(), DETAILS_BATCH_SIZE);
   let size = Math.floor(limit.get());
   let failuresInARow = 0;
   for (let start = 0; start < items.length;) {
     job.proceed();
     const batch = items.slice(start, start + size);
     try {
-      await storeBatch(job, batch);
+      await storeDetails(job, batch);
+      for (const repoId of new Set(batch.map((item) => item.repoId))) job.onStored(repoId);
       failuresInARow = 0;
-      if (limit.get() < FACTS_BATCH_LIMIT) limit.set(limit.get() + LIMIT_GROWTH);
+      if (limit.get() < DETAILS_BATCH_SIZE) limit.set(limit.get() + LIMIT_GROWTH);
     } catch (error) {
       if (hasErrorCode(error, "timeout") && failuresInARow === 0 && batch.length > SMALLEST_LIMIT) {
         limit.set(Math.max(batch.length / 2, SMALLEST_LIMIT));
@@ -67,23 +70,21 @@ function mayBeOfOneBatch(error: unknown): boolean {
   );
 }
 
-async function storeBatch({ api, cache, withProjects, serverNow }: FactsJob, batch: IssueRef[]) {
-  const items = [];
-  for (const { repoId, number } of batch) {
-    const thread = await cache.thread({ repoId, number });
-    if (thread) items.push({ ref: { repoId, number }, issue: thread.issue });
-  }
-  if (items.length === 0) return;
-  const answers = await api.facts({
-    nodeIds: items.map(({ issue }) => issue.nodeId),
-    withProjects,
-  });
-  const byNodeId = new Map(answers.map((facts) => [facts.nodeId, facts]));
-  await cache.putFacts(
-    items.map(({ ref, issue }) => ({
-      ref,
-      facts: byNodeId.get(issue.nodeId) ?? null,
-      askedAt: issue.updatedAt,
+/** The one way by which details reach the cache, for a batch as for an opened thread. */
+export async function storeDetails(
+  { api, cache, withProjects, serverNow }: Omit<DetailsJob, "proceed" | "onStored">,
+  refs: IssueRef[],
+): Promise<void> {
+  const issues = (await cache.outlines(refs)).filter((issue) => issue !== undefined);
+  if (issues.length === 0) return;
+  const nodeIds = issues.map(({ nodeId }) => nodeId);
+  const answers = await readDetails(api, { nodeIds, withProjects });
+  const byNodeId = new Map(answers.map((details) => [details.facts.nodeId, details]));
+  await cache.putDetails(
+    issues.map(({ repoId, number, nodeId, updatedAt }) => ({
+      ref: { repoId, number },
+      details: byNodeId.get(nodeId) ?? null,
+      askedAt: updatedAt,
     })),
     serverNow(),
   );
