@@ -88,8 +88,10 @@ describe("texts render without losing words", () => {
       stock
         .render(text)
         .replace(/<!--[^]*?-->|<\/?[a-z][^>]*>|&#?\w+;/gi, " ")
-        .replace(/\b[\da-f]{40}\b/g, " ")
-        .replace(/https?:\/\/(www\.)?github\.com\S+|:[\w+-]+:|\[\^\w+\]/g, " "),
+        .replace(
+          /https?:\/\/(www\.)?github\.com\S+|\b[\da-f]{40}\b|:(?!https?:)[\w+-]+:|\[\^\w+\]/g,
+          " ",
+        ),
     );
 
   async function lostWords(texts) {

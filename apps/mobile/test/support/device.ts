@@ -4,6 +4,9 @@ import { AppState, BackHandler } from "react-native";
 
 // What a phone tells the app: its connection, its edges, its back button, and who is in front.
 
+/** Metered, so that no test fetches pictures ahead unless it means to. */
+const CONNECTION = "cellular";
+
 const appStateListeners = new Set();
 const connectionListeners = new Set();
 const backListeners = new Set();
@@ -21,7 +24,7 @@ beforeEach(() => {
     remove: type === "change" ? listen(appStateListeners, listener) : () => {},
   }));
   NetInfo.addEventListener.mockImplementation((listener) => {
-    listener({ isConnected: connected });
+    listener({ type: CONNECTION, isConnected: connected });
     return listen(connectionListeners, listener);
   });
   jest
@@ -33,7 +36,9 @@ export const isConnected = () => connected;
 
 export function setConnected(isConnected) {
   connected = isConnected;
-  return act(async () => connectionListeners.forEach((listener) => listener({ isConnected })));
+  return act(async () =>
+    connectionListeners.forEach((listener) => listener({ type: CONNECTION, isConnected })),
+  );
 }
 
 export function setAppState(state) {
