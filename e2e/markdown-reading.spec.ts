@@ -79,3 +79,18 @@ test("holding a reference previews it without leaving the thread", async ({ page
   await page.getByRole("button", { name: "Open", exact: true }).click();
   await expect(page).toHaveURL(/tool\/2$/);
 });
+
+test("a title's code and a label's emoji show in the list and the editor", async ({
+  page,
+  launch,
+}) => {
+  const issues = [{ title: "Hang in `open()`", labels: [":bug: defect"] }];
+  const app = await launch({ repos: [{ name: "acme/tool", issues }] });
+  await app.goto(`/?q=${encodeURIComponent('label:"🐛 defect"')}`);
+  await expect(page.getByTestId("issue-row")).toContainText(/Hang in open\(\)[^]*🐛 defect/);
+  await page.getByRole("button", { name: "New issue" }).click();
+  await page.getByTestId("compose-body").pressSequentially("#1");
+  await expect(page.getByTestId("editor-suggestion")).toContainText("Hang in open()");
+  await page.getByRole("button", { name: /^Labels/ }).click();
+  await expect(page.getByRole("dialog").getByText("🐛 defect")).toBeVisible();
+});

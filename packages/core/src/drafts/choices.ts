@@ -1,3 +1,4 @@
+import { withEmoji } from "../markdown/emoji";
 import { readAll } from "../api/pages";
 import { logFault } from "../faults";
 import type { Session } from "../session/client";
@@ -19,7 +20,7 @@ export function keepOffered(
       return same ?? [];
     });
   const kept = {
-    labels: keep("labels", (name) => `the label “${name}”`),
+    labels: keep("labels", (name) => `the label “${withEmoji(name)}”`),
     assignees: keep("assignees", (login) => `the assignee @${login}`),
   };
   return { kept, missing: missing.join(", ") || null };

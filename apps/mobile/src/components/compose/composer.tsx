@@ -11,6 +11,7 @@ import { HomeBarGap, Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
+import { titleText } from "@/components/ui/title-text";
 import { theme } from "@/constants/theme";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useCachedThread } from "@/hooks/use-cached-thread";
@@ -108,7 +109,7 @@ export function Composer({ target, onRepository }: ComposerProps) {
         <View ref={form} collapsable={false} style={styles.form}>
           {issue && (
             <Text variant="label" tone="soft" numberOfLines={2}>
-              {issue.title}
+              {titleText(issue.title, undefined, 15)}
             </Text>
           )}
           {!isComment && (

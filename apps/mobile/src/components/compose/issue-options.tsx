@@ -1,5 +1,6 @@
 import type { Repository } from "@issue-client/core/contract/repository";
 import { issueRepositories } from "@issue-client/core/drafts/repository-choices";
+import { withEmoji } from "@issue-client/core/markdown/emoji";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Tag from "lucide-react-native/icons/tag";
 import User from "lucide-react-native/icons/user";
@@ -62,8 +63,8 @@ export function IssueOptions({
       {repository?.canPush && (
         <>
           <Chip
-            label={labels.join(", ") || "Labels"}
-            aria-label={`Labels: ${labels.join(", ") || "none"}`}
+            label={withEmoji(labels.join(", ")) || "Labels"}
+            aria-label={`Labels: ${withEmoji(labels.join(", ")) || "none"}`}
             glyph={Tag}
             disabled={disabled}
             style={styles.chip}

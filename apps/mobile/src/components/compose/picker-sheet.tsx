@@ -1,3 +1,4 @@
+import { withEmoji } from "@issue-client/core/markdown/emoji";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
 
@@ -80,7 +81,7 @@ function Picker({ options, chosen, multiple, onPick, onClose }: Choices) {
             key={name}
             role={multiple ? "checkbox" : "radio"}
             aria-checked={chosen.includes(name)}
-            title={name}
+            title={withEmoji(name)}
             subtitle={subtitle}
             leading={leading}
             trailing={chosen.includes(name) && <Icon glyph={Check} tone="mint" />}

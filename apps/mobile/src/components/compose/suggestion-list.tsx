@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Text } from "@/components/ui/text";
+import { titleText } from "@/components/ui/title-text";
 import { Touchable } from "@/components/ui/touchable";
 import { theme } from "@/constants/theme";
 
@@ -55,7 +56,7 @@ export function SuggestionList({ typed, suggestions, onChoose }: SuggestionListP
               {item.label}
             </Text>
             <Text variant="small" tone="soft" numberOfLines={1} style={styles.detail}>
-              {item.detail}
+              {titleText(item.detail ?? "", undefined, 13)}
             </Text>
           </Touchable>
         )}

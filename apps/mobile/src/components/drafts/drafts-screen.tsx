@@ -1,5 +1,6 @@
 import { draftPlace, type Draft } from "@issue-client/core/drafts/draft";
 import { draftsOf } from "@issue-client/core/drafts/drafts";
+import { withEmoji } from "@issue-client/core/markdown/emoji";
 import { router } from "expo-router";
 import FilePen from "lucide-react-native/icons/file-pen";
 import Trash from "lucide-react-native/icons/trash";
@@ -71,7 +72,10 @@ const EXCERPT_LENGTH = 200;
 
 function excerptOf({ title, body, labels, assignees }: Draft): string {
   const text = (title.trim() || body.trim()).slice(0, EXCERPT_LENGTH).replace(/\s+/g, " ");
-  return text || ["No text yet", ...labels, ...assignees.map((login) => `@${login}`)].join(" · ");
+  return (
+    text ||
+    ["No text yet", ...labels.map(withEmoji), ...assignees.map((login) => `@${login}`)].join(" · ")
+  );
 }
 
 function DraftCard({ draft, onDiscard }: { draft: Draft; onDiscard: (draft: Draft) => void }) {
