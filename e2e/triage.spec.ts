@@ -44,6 +44,8 @@ test("an unread row tells why, and a swipe marks it without opening it", async (
   await swipe(page, rows(page), -130);
   await expect(page.getByTestId("unread-dot")).toHaveCount(0);
   await expect(page.getByTestId("thread")).toHaveCount(0);
+  await button(page, "Undo").click();
+  await expect(page.getByTestId("row-news")).toHaveText(/^1 new post/);
 });
 
 test("taps narrow the filter that the builder and the search field share", async ({
@@ -60,7 +62,7 @@ test("taps narrow the filter that the builder and the search field share", async
   await field(page).fill("is:open");
   await field(page).press("Enter");
   await button(page, "Label").click();
-  await checkbox(page, /^bug,/).click();
+  await checkbox(page, "bug 1 item").click();
   await noSheet(page);
   await expect(checkbox(page, "1 open")).toBeChecked();
   await checkbox(page, "2 closed").click();

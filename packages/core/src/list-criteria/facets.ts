@@ -31,6 +31,7 @@ const AS_WRITTEN: QueryContext = {
   excludedRepositories: () => [],
   repositoriesWithItem: () => [],
   repositoryInView: () => null,
+  numberedMilestone: () => undefined,
 };
 
 const nameFacet = (field: string) => NAME_FACETS.find((facet) => facet === field);

@@ -18,7 +18,16 @@ export const CHIPS: Record<ChipId, { label: string; query: string }> = {
   unread: { label: "Unread", query: "is:unread" },
 };
 
-const builtInSchema = z.enum(["all", "unread", "review", "assigned", "mentioned", "created"]);
+const builtInSchema = z.enum([
+  "all",
+  "unread",
+  "review",
+  "reply",
+  "unanswered",
+  "assigned",
+  "mentioned",
+  "created",
+]);
 export type BuiltInId = z.infer<typeof builtInSchema>;
 export const BUILT_IN_IDS = builtInSchema.options;
 
@@ -42,6 +51,12 @@ export const BUILT_IN_VIEWS: Record<BuiltInId, BuiltInView> = {
   all: { name: "All issues", query: "", chips: [], whenEmpty: "No issues yet" },
   unread: { name: "Unread", query: "is:unread", chips: [], whenEmpty: "All is read" },
   review: openItems("Review requested", "review-requested:@me", "No review waits for you"),
+  reply: openItems(
+    "Needs my reply",
+    "involves:@me -last-speaker:@me,@bot",
+    "Nobody waits for your reply",
+  ),
+  unanswered: openItems("Unanswered", "is:unanswered", "All that is open has an answer"),
   assigned: openItems("Assigned to me", "assignee:@me", "Nothing open is assigned to you"),
   mentioned: openItems("Mentioning me", "mentions:@me", "Nothing open mentions you"),
   created: openItems("Created by me", "author:@me", "Nothing of yours is open"),

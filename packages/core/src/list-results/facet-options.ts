@@ -38,9 +38,9 @@ export async function facetOptions(
   const wider = withoutChoice(view, facet);
   const chosen = chosenValues(view, facet);
   const narrowsFurther = addsUp(facet) && !chosen.includes(null);
-  resolveView(narrowsFurther ? view : wider, session);
-  const names = await cache.countNames(facet);
-  const repositories = facet === "repo" ? names : await cache.countNames("repo");
+  const { filter } = resolveView(narrowsFurther ? view : wider, session);
+  const names = await cache.countNames(facet, filter, signal);
+  const repositories = facet === "repo" ? names : await cache.countNames("repo", filter, signal);
   const lacking = MAY_LACK.includes(facet)
     ? await cache.count(allOf([resolveView(wider, session).filter, not(has(facet))]), signal)
     : 0;

@@ -3,18 +3,17 @@ import { observable } from "@legendapp/state";
 import { messageOf } from "../api/error";
 import type { IssueRow } from "../cache/cache";
 import type { SearchResults } from "../search-index/search";
-import { readFirstScreen, saveFirstScreen } from "../cache/first-screen";
 import { issueKey, type IssueRef } from "../contract/issue";
 import { AbortedError } from "../scheduling/pacer";
 import type { Session } from "../session/client";
-import { DEFAULT_SORT } from "../filter/filter";
-import { criteriaOf, isBareScope } from "../list-criteria/list-view";
+import { isBareScope } from "../list-criteria/list-view";
 import { repositoryInView, resolveView } from "../list-criteria/resolve";
 import { withoutSort } from "../query-syntax/edit";
 import type { Views } from "../list-criteria/views";
 import { findRows } from "./close-rows";
 import { countByState } from "./counts";
 import { inputsOf } from "./inputs";
+import { keepForLaunch, launchPage } from "./launch-rows";
 import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
 import { BLANK_PAGE, describeCloseRows, describeView, type Page } from "./page";
 import { stableRows } from "./rows";
@@ -51,8 +50,6 @@ const FIRST_ROWS = 30;
 const MORE_ROWS = 120;
 /** A sync writes many times a second. */
 export const FOLLOW_MS = 600;
-
-const NO_ROWS = { refs: null, launchRows: null, hasMore: false, outdated: false };
 
 /** One view's stay on the screen. */
 interface Run {
@@ -108,8 +105,6 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     return page;
   }
 
-  const viewKey = () => JSON.stringify(criteriaOf(views.current()));
-
   /** Rejects once the run is over, so that nothing of it is published. */
   async function during<Value>({ stop }: Run, work: Promise<Value>): Promise<Value> {
     const value = await work;
@@ -120,8 +115,10 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
   function reportFailure({ stop }: Run, error: unknown) {
     if (stop.signal.aborted) return;
     publish({
-      ...NO_ROWS,
       refs: [],
+      launchRows: null,
+      hasMore: false,
+      outdated: false,
       count: 0,
       states: null,
       error: `The search failed. ${messageOf(error)}`,
@@ -211,33 +208,10 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
         clock.after(FOLLOW_MS, () => {
           if (current !== run) return;
           current.busy = false;
-          if (showsAtLaunch) keepForLaunch();
+          if (showsAtLaunch) keepForLaunch(session, views.current(), page, cachedRow);
           catchUp();
         });
       });
-  }
-
-  function keepForLaunch() {
-    const { refs, count, error } = page;
-    if (refs === null || count === null || error !== null) return;
-    const rows = refs
-      .filter((ref) => !page.close.keys.has(issueKey(ref)))
-      .slice(0, FIRST_ROWS)
-      .flatMap((ref) => cachedRow(ref) ?? []);
-    saveFirstScreen(cache, viewKey(), { rows, count });
-  }
-
-  function showLaunchRows() {
-    const screen = readFirstScreen(cache, viewKey());
-    const rows = screen?.rows.length ? { refs: screen.rows, launchRows: screen.rows } : null;
-    const view = views.current();
-    publish({
-      ...NO_ROWS,
-      ...rows,
-      count: rows && screen!.count,
-      sort: view.sort ?? DEFAULT_SORT,
-      repoId: repositoryInView(view, session),
-    });
   }
 
   function catchUp() {
@@ -250,7 +224,8 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     run?.stop.abort();
     run = newRun();
     withheldNews.clear();
-    if (showsAtLaunch && (page.refs === null || page.launchRows)) showLaunchRows();
+    const isLaunching = page.refs === null || page.launchRows !== null;
+    if (showsAtLaunch && isLaunching) publish(launchPage(session, views.current()));
     search(run, begin);
   }
 

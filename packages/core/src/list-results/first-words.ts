@@ -1,24 +1,19 @@
+import { openDocument } from "../markdown/document";
+
 const MAX_LENGTH = 140;
-/** More than enough to hold a line of prose, and quick to go through. */
-const MAX_READ = 4000;
+/** Enough to get past a template's instructions, and quick to parse. */
+const MAX_PARSED = 3000;
+const NOT_PROSE = ["heading", "quote", "code", "details"];
 
-const LEFT_OUT = /<!--[^]*?(?:-->|$)|^ *(```|~~~)[^]*?(?:^ *\1|(?![^]))|^ *>.*|^ *#{1,6} .*/gm;
-const PICTURE = /!\[[^\]]*\]\([^)]*\)|<img\b[^>]*>/gi;
-const LINK = /\[([^\]]*)\]\([^)]*\)/g;
-const TAG = /<\/?(?:a|b|br|code|details|div|i|kbd|p|sub|summary|sup)\b[^>]*>/gi;
-const SIGNS = /^ *(?:[-*+] (?:\[.\] )?|[-*_]{3,} *$)|`|\*\*|~~/gm;
-
-/** How a post begins, on one line: what its author says, without quotes, code blocks and headings. */
+/** How a post begins, on one line: what its author says, unless it only has quotes or code. */
 export function firstWords(markdown: string): string {
-  const start = markdown.slice(0, MAX_READ);
-  return (
-    plain(start.replace(LEFT_OUT, "")) || plain(start.replace(/<!--[^]*?(?:-->|$)|^ *[>#]+/gm, ""))
+  const { blocks } = openDocument(markdown.slice(0, MAX_PARSED));
+  const prose = blocks.filter(
+    ({ node, text }) => !NOT_PROSE.includes(node.type) && text.trim() !== "",
   );
-}
-
-function plain(markdown: string): string {
-  const words = markdown.replace(PICTURE, " (image) ").replace(LINK, "$1").replace(TAG, " ");
-  const line = words.replace(SIGNS, "").replace(/\s+/g, " ").trim();
+  const text = (prose.length > 0 ? prose : blocks).map((block) => block.text).join(" ");
+  const line = text.replace(/[\s\ufffc]+/g, " ").trim();
+  // By characters, so that no emoji is cut in half.
   return Array.from(line.slice(0, 2 * MAX_LENGTH))
     .slice(0, MAX_LENGTH)
     .join("");

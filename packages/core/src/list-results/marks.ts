@@ -7,12 +7,19 @@ import { firstRefs } from "./order";
 
 const MARKS_AT_ONCE = 1000;
 
-/** Marks every match of a view, and resolves to how many of them changed. */
+export interface Marked {
+  /** How many items changed. */
+  changed: number;
+  /** Puts back what was read of each. */
+  undo(): Promise<void>;
+}
+
+/** Marks every match of a view. */
 export async function markAll(
   session: Session,
   view: Criteria,
   mark: "read" | "unread",
-): Promise<number> {
+): Promise<Marked> {
   const { cache, clock } = session;
   await cache.ready;
   const { filter } = resolveView(view, session);
@@ -23,11 +30,19 @@ export async function markAll(
   await results.finish();
 
   const refs = firstRefs(results, results.length);
+  const undos: (() => void)[] = [];
   for (let at = 0; at < refs.length; at += MARKS_AT_ONCE) {
     await clock.yield();
     const slice = refs.slice(at, at + MARKS_AT_ONCE);
-    if (mark === "read") cache.readMarks.markRead(slice);
-    else cache.readMarks.markUnread(slice);
+    undos.push(cache.readMarks[mark === "read" ? "markRead" : "markUnread"](slice));
   }
-  return changed;
+  return {
+    changed,
+    async undo() {
+      for (const undoSlice of undos) {
+        undoSlice();
+        await clock.yield();
+      }
+    },
+  };
 }

@@ -1,17 +1,18 @@
-import type { Comment, Issue } from "../contract/issue";
-import type { Thread } from "../records/record";
+import type { Comment, Issue, IssueEvent, PostKind } from "../contract/issue";
+import { isBlankReview, type Review } from "../contract/review";
 import { findMentions } from "../records/mentions";
+import type { Thread } from "../records/record";
 import { plural } from "../text/numbers";
 import { firstWords } from "./first-words";
 
 /** Why an item is unread. */
 export interface News {
-  /** Such as "Mentions you" or "3 new". */
+  /** Such as "Mentions you" or "3 new posts". */
   headline: string;
   /** It asks something of the reader. */
   calls: boolean;
-  /** The post to show with it, if there is one. */
-  post: { author: string; words: string } | null;
+  /** Such as "ana: Still there?". Empty when there is nothing to add. */
+  detail: string;
 }
 
 export interface Reader {
@@ -19,42 +20,90 @@ export interface Reader {
   /** Each as `ORG/TEAM`. */
   teams: string[];
   /** What happened up to this time, in epoch milliseconds, was read. */
-  readUpTo: number;
+  readUpTo(kind?: PostKind): number;
 }
 
-type Post = Issue | Comment;
+type Post = Issue | Comment | Review;
 
-export function newsOf(thread: Thread, { login, teams, readUpTo }: Reader): News {
-  const { issue } = thread;
-  const own = new Set([login, ...teams].map((name) => name.toLowerCase()));
-  const isOwn = (name: string) => own.has(name.toLowerCase());
-  const isUnread = (time: string | null) => time !== null && Date.parse(time) > readUpTo;
-  const isNews = (post: Post) => isUnread(post.createdAt) && !isOwn(post.authorLogin);
+const VERDICTS: Partial<Record<Review["verdict"], string>> = {
+  approved: "approved",
+  changes_requested: "requested changes",
+};
 
-  const replies = thread.comments.filter(isNews);
-  const posts: Post[] = isNews(issue) ? [issue, ...replies] : replies;
-  const mention = posts.findLast(
-    ({ body }) => body.includes("@") && findMentions(body).some(isOwn),
-  );
-  const awaitsReview = false;
-  const closed = issue.state === "closed" && isUnread(issue.closedAt);
+const CHANGES: Partial<Record<IssueEvent["kind"], string>> = {
+  reopened: "Reopened",
+  labeled: "Labels changed",
+  unlabeled: "Labels changed",
+  assigned: "Assignees changed",
+  unassigned: "Assignees changed",
+  milestoned: "Milestone changed",
+  demilestoned: "Milestone changed",
+  renamed: "Renamed",
+  locked: "Locked",
+  unlocked: "Unlocked",
+};
 
-  const reasons = [
-    isNews(issue) && "New",
+export function newsOf(thread: Thread, reader: Reader): News {
+  const { issue, facts } = thread;
+  const own = new Set([reader.login, ...reader.teams].map((name) => name.toLowerCase()));
+  const isOwn = (name = "") => own.has(name.toLowerCase());
+  const isUnread = (time: string | null, kind?: PostKind) =>
+    time !== null && Date.parse(time) > reader.readUpTo(kind);
+  const byOthers = (it: { actorLogin: string; createdAt: string }) =>
+    isUnread(it.createdAt) && !isOwn(it.actorLogin);
+
+  const isNew = isUnread(issue.createdAt) && !isOwn(issue.authorLogin);
+  const replies = repliesOf(thread)
+    .filter(({ post, kind, at }) => isUnread(at, kind) && !isOwn(post.authorLogin))
+    .sort((one, other) => Date.parse(one.at) - Date.parse(other.at))
+    .map(({ post }) => post);
+  const posts: Post[] = isNew ? [issue, ...replies] : replies;
+  const mention = posts.findLast(({ body }) => findMentions(body).some(isOwn));
+  const events = thread.events.filter(byOthers);
+  const change = facts?.lastChanges?.find(byOthers);
+
+  const isOpen = issue.state === "open";
+  const asked = [...(facts?.requestedUsers ?? []), ...(facts?.requestedTeams ?? [])];
+  const wasAssigned = events.some((it) => it.kind === "assigned" && isOwn(it.assigneeLogin));
+  const calls = [
     mention && "Mentions you",
-    awaitsReview && "Awaits your review",
-    closed && (issue.mergedAt ? "Merged" : "Closed"),
+    isOpen && asked.some(isOwn) && "Awaits your review",
+    wasAssigned && issue.assignees.some(({ login }) => isOwn(login)) && "Assigned to you",
   ].filter(Boolean);
+  const ended = !isOpen && isUnread(issue.closedAt) && (issue.mergedAt ? "Merged" : "Closed");
+  const reasons = [isNew && "New", ...calls, ended].filter(Boolean);
+
+  function otherwise(): string {
+    if (replies.length > 0) return plural(replies.length, "new post");
+    const event = events.findLast(({ kind }) => kind in CHANGES);
+    return (event && CHANGES[event.kind]) ?? (change ? "Changed" : "Marked unread");
+  }
   const shown = mention ?? posts.at(-1);
-  const otherwise = () =>
-    replies.length > 0 ? plural(replies.length, "new post") : "Marked unread";
   return {
     headline: reasons.join(" · ") || otherwise(),
-    calls: mention !== undefined || awaitsReview,
-    post: shown ? { author: shown.authorLogin, words: wordsOf(shown) } : null,
+    calls: calls.length > 0,
+    detail: shown ? quote(shown) : change ? `by ${change.actorLogin}` : "",
   };
 }
 
-function wordsOf(post: Post): string {
-  return "hiddenReason" in post && post.hiddenReason ? "(hidden)" : firstWords(post.body);
+/** Each with the time at which others could first see it. */
+function repliesOf({ comments, reviews, lineComments }: Thread) {
+  const submitted = new Map(reviews.map(({ id, createdAt }) => [id, createdAt]));
+  const reply = (kind: PostKind, post: Post, notBefore = "") => ({
+    kind,
+    post,
+    at: notBefore > post.createdAt ? notBefore : post.createdAt,
+  });
+  return [
+    ...comments.map((post) => reply("comment", post)),
+    ...lineComments.map((post) => reply("line-comment", post, submitted.get(post.reviewId ?? -1))),
+    ...reviews.filter((post) => !isBlankReview(post)).map((post) => reply("review", post)),
+  ];
+}
+
+function quote(post: Post): string {
+  const verdict = "verdict" in post && VERDICTS[post.verdict];
+  const who = verdict ? `${post.authorLogin} ${verdict}` : post.authorLogin;
+  const words = "hiddenReason" in post && post.hiddenReason ? "(hidden)" : firstWords(post.body);
+  return words ? `${who}: ${words}` : who;
 }

@@ -19,6 +19,8 @@ export interface QueryContext {
   repositoriesWithItem(number: number): Pick<Repository, "id" | "fullName">[];
   /** The one repository that the list is narrowed to, if any. */
   repositoryInView(): number | null;
+  /** The milestone that `OWNER/NAME#N` stands for. */
+  numberedMilestone(reference: string): { repoName: string; title: string } | undefined;
 }
 
 export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory" | "settings">;
@@ -37,5 +39,12 @@ export function queryContext(session: QuerySession): QueryContext {
     repositoryInView: () => null,
     excludedRepositories: () =>
       settings.get().excludedRepoIds.flatMap((id) => cache.repository(id)?.fullName ?? []),
+    numberedMilestone(reference) {
+      const [, repoName = "", digits] = /^(.+)#(\d+)$/.exec(reference) ?? [];
+      const repository = cache.repositoryNamed(repoName);
+      const milestones = repository ? directory.milestones(repository.id) : [];
+      const milestone = milestones.find(({ number }) => number === Number(digits));
+      return milestone && { repoName, title: milestone.title };
+    },
   };
 }

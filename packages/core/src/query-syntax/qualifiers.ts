@@ -46,6 +46,8 @@ const isValues = choice(
     pr: IS_PULL_REQUEST,
     unread: flag("unread"),
     read: not(flag("unread")),
+    unanswered: not(flag("answered")),
+    answered: flag("answered"),
     ...PULL_REQUEST_STATES,
     unmerged: pullRequestsWhere(not(flag("merged"))),
     queued: flag("queued"),
@@ -123,6 +125,26 @@ const headValues: Values = {
   read: (reading) => (isAny(reading) ? has("head") : named("head", reading.text, "prefix")),
 };
 
+const BOT = "@bot";
+const speakers = people("last speaker", "lastSpeaker");
+const lastSpeakerValues: Values = {
+  ...speakers,
+  offers: [...(speakers.offers ?? []), { value: BOT, hint: "Any bot" }],
+  read: (reading) =>
+    reading.text.toLowerCase() === BOT ? flag("botSpokeLast") : speakers.read(reading),
+};
+
+const milestoneNames = emojiNames("milestone", "milestone");
+/** A milestone's page on the website has only its number, which is written as `OWNER/NAME#N`. */
+const milestoneValues: Values = {
+  ...milestoneNames,
+  read(reading) {
+    const numbered = reading.context.numberedMilestone(reading.text);
+    if (!numbered) return milestoneNames.read(reading);
+    return allOf([named("repo", numbered.repoName), named("milestone", numbered.title)]);
+  },
+};
+
 const ASSOCIATIONS = [
   "owner",
   "member",
@@ -150,7 +172,7 @@ export const FILTER_QUALIFIERS: Qualifier[] = [
   row("author", "Opened by", people("author", "author"), { family: "author" }),
   row("assignee", "Assigned to", people("assignee", "assignee")),
   row("repo", "In a repository", ownedNames("repository", "repo", "/"), PLACE),
-  row("milestone", "In a milestone", emojiNames("milestone", "milestone")),
+  row("milestone", "In a milestone", milestoneValues),
   row("no", "Lacks a label, assignee…", metadata(not)),
   row("updated", "When it last changed", dates("updated")),
   row("created", "When it was opened", dates("created")),
@@ -158,6 +180,7 @@ export const FILTER_QUALIFIERS: Qualifier[] = [
   row("mentions", "Mentions a person", people("mention", "mention")),
   row("commenter", "Commented on by", people("commenter", "commenter")),
   row("last-commenter", "Last comment by", people("last commenter", "lastCommenter")),
+  row("last-speaker", "Last post by, the opening one included", lastSpeakerValues),
   row(
     "involves",
     "Author, assignee, mentioned or commenter",

@@ -9,7 +9,7 @@ const at = (marked) => suggest(marked.replace("|", ""), marked.indexOf("|"), con
 const labels = (marked) => at(marked).map(({ label }) => label);
 
 test.each([
-  ["crash la|", ["label:", "last-commenter:", "language:"]],
+  ["crash la|", ["label:", "last-commenter:", "last-speaker:", "language:"]],
   ["-Mile|", ["milestone:"]],
   ["fie|", ["field.Priority:", 'field."Target date":', 'field."Story Points":']],
   ["label:BU|", ["bug", "bugfix"]],
@@ -19,7 +19,7 @@ test.each([
   ["involves:an|", ["ana", "anatole"]],
   ["mentions:|", ["@me", "ana"]],
   ["team:|", ["acme/core"]],
-  ["is:un|", ["unread", "unmerged", "unlocked"]],
+  ["is:un|", ["unread", "unanswered", "unmerged", "unlocked"]],
   ["sort:cre|", ["created", "created-asc"]],
   ["crash|", []],
   ['"la|', []],

@@ -24,6 +24,7 @@ export const context = {
     NAMES.repo.map((fullName, at) => ({ id: at + 1, fullName })).slice(0, number),
   repositoryInView: () => null,
   excludedRepositories: () => [],
+  numberedMilestone: () => undefined,
   fieldNames: () => ["Priority", "Target date", "Story Points"],
   names: (field) =>
     (NAMES[field] ?? []).map((name) => ({ name, count: 1, folded: name.toLowerCase() })),

@@ -21,7 +21,7 @@ const TOOL_ITEMS = [
       { name: "Target date", value: "2026-03-01" },
     ],
     comments: [
-      { author: "bo", body: "A segfault here too", createdAt: noon(1, 6) },
+      { author: "bo", association: "MEMBER", body: "A segfault here too", createdAt: noon(1, 6) },
       { author: "cy", body: "Same", createdAt: noon(1, 7) },
     ],
     createdAt: noon(1, 5),
@@ -40,7 +40,7 @@ const TOOL_ITEMS = [
       { name: "Priority", value: "Low" },
       { name: "Story Points", value: 5 },
     ],
-    comments: [{ author: "bo", body: "Ask @dee", createdAt: noon(2, 2) }],
+    comments: [{ author: "bo", association: "NONE", body: "Ask @dee", createdAt: noon(2, 2) }],
     stateReason: "reopened",
     createdAt: noon(2, 1),
     updatedAt: noon(2, 3),

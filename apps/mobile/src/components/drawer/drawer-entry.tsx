@@ -9,13 +9,17 @@ import { router } from "expo-router";
 import AtSign from "lucide-react-native/icons/at-sign";
 import BookMarked from "lucide-react-native/icons/book-marked";
 import Bookmark from "lucide-react-native/icons/bookmark";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import FilePen from "lucide-react-native/icons/file-pen";
 import GitPullRequestArrow from "lucide-react-native/icons/git-pull-request-arrow";
 import Inbox from "lucide-react-native/icons/inbox";
 import Library from "lucide-react-native/icons/library";
 import Lock from "lucide-react-native/icons/lock";
 import Mail from "lucide-react-native/icons/mail";
+import MessageCircleDashed from "lucide-react-native/icons/message-circle-dashed";
+import Reply from "lucide-react-native/icons/reply";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import UserCheck from "lucide-react-native/icons/user-check";
@@ -36,6 +40,8 @@ import type { Entry } from "./entries";
 const VIEW_GLYPHS: Record<BuiltInId, Glyph> = {
   all: Inbox,
   review: GitPullRequestArrow,
+  reply: Reply,
+  unanswered: MessageCircleDashed,
   assigned: UserCheck,
   mentioned: AtSign,
   created: SquarePen,
@@ -48,7 +54,13 @@ const PAGE_GLYPHS = {
 };
 const repositoryGlyph = (repository: Repository) => (repository.private ? Lock : BookMarked);
 
-export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => void }) {
+interface DrawerEntryProps {
+  entry: Entry;
+  onFold: (open: boolean) => void;
+  onClose: () => void;
+}
+
+export function DrawerEntry({ entry, onFold, onClose }: DrawerEntryProps) {
   const views = useViews();
   const view = useListView();
   const origin = originOf(view, useSavedFilters());
@@ -76,6 +88,17 @@ export function DrawerEntry({ entry, onClose }: { entry: Entry; onClose: () => v
             </>
           }
           onPress={choose(() => router.push(entry.href))}
+          style={styles.row}
+        />
+      );
+    case "fold":
+      return (
+        <Row
+          aria-expanded={entry.open}
+          glyph={entry.open ? ChevronUp : ChevronDown}
+          tone="soft"
+          title={entry.name}
+          onPress={() => onFold(!entry.open)}
           style={styles.row}
         />
       );

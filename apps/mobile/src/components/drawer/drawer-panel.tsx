@@ -1,5 +1,4 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { useSelector } from "@legendapp/state/react";
 import { router } from "expo-router";
 import { useDrawerStatus } from "expo-router/drawer";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -14,13 +13,13 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
-import { useCacheValue } from "@/hooks/use-cache-value";
 import { useGradually } from "@/hooks/use-gradually";
 import { useSavedFilters } from "@/hooks/use-views";
 import { useSession } from "@/state/session";
 
 import { DrawerEntry } from "./drawer-entry";
 import { drawerEntries } from "./entries";
+import { useRepositoryGroups } from "./use-repository-groups";
 
 /** The drawer's slide, with a little to spare. */
 const SLIDE_MS = 400;
@@ -58,13 +57,12 @@ export function DrawerPanel({ onClose }: { onClose: () => void }) {
 }
 
 function Entries({ onClose }: { onClose: () => void }) {
-  const { settings } = useSession();
   const [search, setSearch] = useState("");
   const saved = useSavedFilters();
-  const repositories = useCacheValue((cache) => cache.repositories());
-  const excluded = new Set(useSelector(() => settings.value$.get().excludedRepoIds));
-  const included = repositories.filter(({ id }) => !excluded.has(id));
-  const entries = useGradually(drawerEntries(saved, included, useDeferredValue(search)), 4);
+  const [unfolded, setUnfolded] = useState(false);
+  const repositories = useRepositoryGroups();
+  const all = drawerEntries(saved, repositories, useDeferredValue(search), unfolded);
+  const entries = useGradually(all, 4);
 
   return (
     <>
@@ -74,8 +72,10 @@ function Entries({ onClose }: { onClose: () => void }) {
       <LegendList
         data={entries}
         keyExtractor={(entry) => entry.key}
-        getItemType={({ kind }) => (kind === "heading" || kind === "page" ? kind : "view")}
-        renderItem={({ item }) => <DrawerEntry entry={item} onClose={onClose} />}
+        getItemType={({ kind }) => (kind === "saved" || kind === "repository" ? "view" : kind)}
+        renderItem={({ item }) => (
+          <DrawerEntry entry={item} onFold={setUnfolded} onClose={onClose} />
+        )}
         recycleItems
         estimatedItemSize={44}
         drawDistance={100}

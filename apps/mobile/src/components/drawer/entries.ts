@@ -6,6 +6,7 @@ import {
 } from "@issue-client/core/list-criteria/list-view";
 import type { SavedFilter } from "@issue-client/core/list-criteria/saved-filters";
 
+import { formatCount } from "@/lib/format";
 import { nameSearch } from "@/lib/name-search";
 
 export type Entry = { key: string; name: string } & (
@@ -13,6 +14,7 @@ export type Entry = { key: string; name: string } & (
   | { kind: "view"; id: BuiltInId }
   | { kind: "saved"; filter: SavedFilter }
   | { kind: "repository"; repository: Repository }
+  | { kind: "fold"; open: boolean }
   | { kind: "page"; href: "/drafts" | "/saved-filters" | "/repositories" }
 );
 
@@ -26,8 +28,9 @@ const page = (name: string, href: Extract<Entry, { kind: "page" }>["href"]): Ent
 /** The drawer's lines, in groups. A search leaves out what lacks its text, and groups left empty. */
 export function drawerEntries(
   saved: SavedFilter[],
-  repositories: Repository[],
+  { active, quiet }: { active: Repository[]; quiet: Repository[] },
   search: string,
+  unfolded: boolean,
 ): Entry[] {
   const isFound = nameSearch(search);
   const group = (heading: string | null, entries: Entry[]): Entry[] => {
@@ -48,12 +51,19 @@ export function drawerEntries(
     name: filter.name,
     filter,
   }));
-  const repos = repositories.map((repository): Entry => ({
+  const entryOf = (repository: Repository): Entry => ({
     kind: "repository",
     key: String(repository.id),
     name: repository.fullName,
     repository,
-  }));
+  });
+  const repos = active.map(entryOf);
+  const searching = search.trim() !== "";
+  if (quiet.length > 0 && !searching) {
+    const name = `${formatCount(quiet.length)} quiet or empty`;
+    repos.push({ kind: "fold", key: "fold", name, open: unfolded });
+  }
+  if (unfolded || searching) repos.push(...quiet.map(entryOf));
 
   return [
     ...group(null, [...views, page("Drafts", "/drafts")]),

@@ -9,12 +9,14 @@ import { FIELD_GLYPHS } from "@/components/filter-builder/field-glyphs";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { colors } from "@/constants/theme";
 import { useDirectoryValue } from "@/hooks/use-directory-value";
 import { formatCount, plural } from "@/lib/format";
 import { labelColor } from "@/lib/label-color";
 
 import { valueName } from "./facet-names";
+import { MilestoneProgress } from "./milestone-progress";
 
 interface FacetRowProps {
   facet: NameFacet;
@@ -30,26 +32,35 @@ const REPOSITORIES_FOR_COLORS = 12;
 export function FacetRow({ facet, option, repoIds, onPress }: FacetRowProps) {
   const { value, count, chosen } = option;
   const name = valueName(facet, value);
-  const isLabel = facet === "label" && value !== null;
+  const hasProgress = facet === "milestone" && value !== null;
   return (
-    <Row
+    <Touchable
       role="checkbox"
       aria-checked={chosen}
-      aria-label={`${name}, ${plural(count, "item")}`}
-      title={name}
-      selected={chosen}
-      glyph={isLabel ? undefined : value === null ? CircleDashed : FIELD_GLYPHS[facet]}
-      leading={isLabel && <LabelDot name={value} repoIds={repoIds} />}
-      trailing={
-        <>
-          {chosen && <Icon glyph={Check} />}
-          <Text variant="mono" tone="soft">
-            {formatCount(count)}
-          </Text>
-        </>
-      }
+      feedback="highlight"
+      style={chosen && styles.chosen}
       onPress={onPress}
-    />
+    >
+      <Row
+        title={name}
+        {...(facet === "label" && value !== null
+          ? { leading: <LabelDot name={value} repoIds={repoIds} /> }
+          : { glyph: value === null ? CircleDashed : FIELD_GLYPHS[facet] })}
+        trailing={
+          <>
+            {chosen && <Icon glyph={Check} />}
+            <Text variant="mono" tone="soft" aria-label={plural(count, "item")}>
+              {formatCount(count)}
+            </Text>
+          </>
+        }
+      />
+      {hasProgress && (
+        <View style={styles.progress}>
+          <MilestoneProgress title={value} />
+        </View>
+      )}
+    </Touchable>
   );
 }
 
@@ -64,4 +75,9 @@ function LabelDot({ name, repoIds }: { name: string; repoIds: number[] }) {
   return <View style={[styles.dot, { backgroundColor: color }]} />;
 }
 
-const styles = StyleSheet.create({ dot: { width: 12, height: 12, margin: 3, borderRadius: 6 } });
+const styles = StyleSheet.create((theme) => ({
+  chosen: { borderRadius: theme.radius.card, backgroundColor: theme.colors.selected },
+  dot: { width: 12, height: 12, margin: 3, borderRadius: 6 },
+  // Under the row's title.
+  progress: { marginTop: -8, paddingLeft: 44, paddingRight: 14, paddingBottom: 12 },
+}));

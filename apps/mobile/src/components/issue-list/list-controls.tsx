@@ -5,10 +5,13 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { ListNotices } from "./list-notices";
 import { ListSummary } from "./list-summary";
+import { ChosenMilestone } from "./milestone-progress";
 import { SearchBar } from "./search-bar";
 
 /** Until they are measured. */
 const USUAL_HEIGHT = 135;
+/** It stays in view, to part the header from the rows. */
+const HAIRLINE = 1;
 /** Scrolling this far one way hides or shows them, so a wavering thumb does neither. */
 const TURN = 32;
 
@@ -42,7 +45,9 @@ export function ListControls({
   controls: Controls;
 }) {
   return (
-    <Animated.View style={[OVER_ROWS, { transform: [{ translateY: hidden ? -height : 0 }] }]}>
+    <Animated.View
+      style={[OVER_ROWS, { transform: [{ translateY: hidden ? HAIRLINE - height : 0 }] }]}
+    >
       <View
         testID="list-controls"
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
@@ -51,6 +56,7 @@ export function ListControls({
         <SearchBar onFocus={show} />
         <ListNotices />
         <ListSummary />
+        <ChosenMilestone />
       </View>
     </Animated.View>
   );
@@ -68,7 +74,7 @@ const OVER_ROWS = {
 
 const styles = StyleSheet.create((theme) => ({
   controls: {
-    borderBottomWidth: 1,
+    borderBottomWidth: HAIRLINE,
     borderColor: theme.colors.hairline,
     backgroundColor: theme.colors.page,
   },

@@ -1,4 +1,3 @@
-import { messageOf } from "@issue-client/core/api/error";
 import { markAll } from "@issue-client/core/list-results/marks";
 import Mail from "lucide-react-native/icons/mail";
 import MailOpen from "lucide-react-native/icons/mail-open";
@@ -9,7 +8,7 @@ import { useListView } from "@/hooks/use-views";
 import { plural } from "@/lib/format";
 import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
-import { showToast } from "@/state/toast";
+import { showFailure, showToast } from "@/state/toast";
 
 import { ListSheet } from "./list-sheet";
 
@@ -31,13 +30,13 @@ function MarkRows({ onClose }: { onClose: () => void }) {
 
   function mark(as: "read" | "unread") {
     onClose();
-    markAll(session, view, as).then(
-      (changed) => {
-        feed.restart();
-        showToast(`Marked ${plural(changed, "item")} as ${as}`);
-      },
-      (error) => showToast(messageOf(error), "error"),
-    );
+    markAll(session, view, as).then(({ changed, undo }) => {
+      feed.restart();
+      showToast(`Marked ${plural(changed, "item")} as ${as}`, "info", {
+        label: "Undo",
+        onPress: () => void undo().then(feed.restart, showFailure),
+      });
+    }, showFailure);
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { issueKey } from "@issue-client/core/contract/issue";
+import { issueKey, type PostKind } from "@issue-client/core/contract/issue";
 import { newsOf, type News } from "@issue-client/core/list-results/news";
 import { threadReaderOf } from "@issue-client/core/list-results/thread-reader";
 import { useEffect, useState } from "react";
@@ -23,7 +23,7 @@ export function RowNews({ row }: { row: IssueRow }) {
       ) : (
         BLANK_LINE
       )}
-      {news?.post && ` · ${news.post.author}${news.post.words && ": "}${news.post.words}`}
+      {news?.detail ? ` · ${news.detail}` : null}
     </Text>
   );
 }
@@ -43,7 +43,7 @@ function useNews({ repoId, number }: IssueRow): News | undefined {
     const ref = { repoId, number };
     return threadReaderOf(session)(ref, (thread) => {
       if (!thread) return;
-      const readUpTo = cache.readMarks.readUpTo(ref);
+      const readUpTo = (kind?: PostKind) => cache.readMarks.readUpTo(ref, kind);
       const news = newsOf(thread, { login: account.login, teams: directory.teams(), readUpTo });
       setLoaded({ key: issueKey(ref), news });
     });

@@ -66,7 +66,7 @@ export function SearchBar({ onFocus }: { onFocus: () => void }) {
           {showsViewQuery && (
             <View testID="view-query" aria-hidden style={styles.viewQuery}>
               <Text variant="mono" tone="soft" numberOfLines={2} maxFontSizeMultiplier={1.2}>
-                {viewQuery}
+                {viewQuery.replaceAll(" ", "\n")}
               </Text>
             </View>
           )}

@@ -1,4 +1,3 @@
-import { messageOf } from "@issue-client/core/api/error";
 import type { IssueRow } from "@issue-client/core/cache/cache";
 import { termsBeyondTitle } from "@issue-client/core/list-results/excerpts";
 import { termsOfRow } from "@issue-client/core/list-results/page";
@@ -8,7 +7,7 @@ import { useViews } from "@/hooks/use-views";
 import { openIssue } from "@/lib/navigation";
 import { useFeed } from "@/state/list-feed";
 import { useSession } from "@/state/session";
-import { showToast } from "@/state/toast";
+import { showFailure, showToast } from "@/state/toast";
 
 export interface RowActions {
   open(row: IssueRow): void;
@@ -34,8 +33,12 @@ export function useRowActions(): RowActions {
       const ref = { repoId, number };
       feed.keep(ref);
       cache.ready
-        .then(() => (unread ? cache.readMarks.markRead([ref]) : cache.readMarks.markUnread([ref])))
-        .catch((error) => showToast(messageOf(error), "error"));
+        .then(() => {
+          const undo = cache.readMarks[unread ? "markRead" : "markUnread"]([ref]);
+          const message = `Marked #${number} as ${unread ? "read" : "unread"}`;
+          showToast(message, "info", { label: "Undo", onPress: undo });
+        })
+        .catch(showFailure);
     },
   };
 }

@@ -1,0 +1,35 @@
+import type { Milestone } from "../contract/repository";
+import { DAY } from "../scheduling/clock";
+import type { Directory } from "../sync/sync";
+import { foldTerm } from "../text/fold";
+import { plural } from "../text/numbers";
+
+/** Repositories may share a title. The open milestone that is due first then stands for them all. */
+export function findMilestone(
+  directory: Directory,
+  repoIds: number[],
+  title: string,
+): Milestone | undefined {
+  const wanted = foldTerm(title);
+  const urgency = ({ state, dueOn }: Milestone) =>
+    `${state === "open" ? 0 : 1} ${dueOn ?? "never"}`;
+  return repoIds
+    .flatMap((repoId) => directory.milestones(repoId))
+    .filter((milestone) => foldTerm(milestone.title) === wanted)
+    .sort((one, other) => (urgency(one) < urgency(other) ? -1 : 1))[0];
+}
+
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+
+/** "Due 5 Mar 2027", "Due today" or "Due 2 Mar 2027, 3 days ago", by the device's calendar. */
+export function dueLine({ state, dueOn }: Milestone, now: number): { text: string; late: boolean } {
+  if (state === "closed") return { text: "Closed", late: false };
+  if (dueOn === null) return { text: "No due date", late: false };
+  const today = new Date(now);
+  const due = new Date(dueOn);
+  const daysLate =
+    (Date.UTC(today.getFullYear(), today.getMonth(), today.getDate()) - due.getTime()) / DAY;
+  const date = `${due.getUTCDate()} ${MONTHS[due.getUTCMonth()]} ${due.getUTCFullYear()}`;
+  if (daysLate > 0) return { text: `Due ${date}, ${plural(daysLate, "day")} ago`, late: true };
+  return { text: daysLate === 0 ? "Due today" : `Due ${date}`, late: false };
+}
