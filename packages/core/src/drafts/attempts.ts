@@ -1,8 +1,13 @@
 import { logFault } from "../faults";
 import { SECOND, sleep } from "../scheduling/clock";
 import type { Session } from "../session/client";
+import { OVERLAP } from "../sync/job";
 import type { Attempt, Draft } from "./draft";
 import { cachedPosts, CLOCK_SLACK, fetchPosts, isComment, postId, type Post } from "./posts";
+import { findUnlisted } from "./unlisted";
+
+const NOT_LISTED_YET =
+  "This may already be posted, but GitHub does not list its latest posts yet. Retry in a few minutes.";
 
 /** The app's 15 s timeout, and as long again for a request that the backend is still forwarding. */
 export const SETTLE_TIME = 30 * SECOND;
@@ -28,27 +33,47 @@ export async function prepareAttempt(session: Session, draft: Draft): Promise<At
     ...posts.filter(({ createdAt }) => Date.parse(createdAt) >= since).map(postId),
   ];
   const { repoId, issueNumber, title, body } = draft;
-  const settledAt = reply.serverTime + SETTLE_TIME;
-  return { repoId, issueNumber, title, body, since, known: [...new Set(known)], settledAt };
+  const ids = [...cached.map(({ id }) => id), ...posts.map(postId)];
+  return {
+    repoId,
+    issueNumber,
+    title,
+    body,
+    since,
+    known: [...new Set(known)],
+    lastNumber: issueNumber === null ? ids.reduce((a, b) => Math.max(a, b), 0) : undefined,
+    settledAt: reply.serverTime + SETTLE_TIME,
+  };
 }
 
-/** What an attempt posted, if anything. Waits the request out before it answers "nothing". */
+/** What an attempt posted. It answers "nothing" only when that is certain, and otherwise rejects. */
 export async function findPosted(session: Session, attempt: Attempt): Promise<Post | undefined> {
-  const { post, serverTime } = await lookFor(session, attempt);
-  if (post || serverTime >= attempt.settledAt) return post;
-  await sleep(session.clock, Math.min(attempt.settledAt - serverTime, SETTLE_TIME));
-  return (await lookFor(session, attempt)).post;
+  let look = await lookFor(session, attempt);
+  if (!look.post && look.serverTime < attempt.settledAt) {
+    await sleep(session.clock, Math.min(attempt.settledAt - look.serverTime, SETTLE_TIME));
+    look = await lookFor(session, attempt);
+  }
+  if (!look.post && look.lagging) throw new Error(NOT_LISTED_YET);
+  return look.post;
 }
 
-/** What an attempt has posted so far, and GitHub's clock. Undefined when GitHub cannot be asked. */
-export function lookOnce(session: Session, attempt: Attempt) {
+/** What an attempt has posted so far. Undefined when GitHub cannot be asked. */
+export function lookOnce(session: Session, attempt: Attempt): Promise<Look | undefined> {
   return lookFor(session, attempt).catch((error) => {
     logFault("looking for a post", error);
     return undefined;
   });
 }
 
-async function lookFor(session: Session, attempt: Attempt) {
+interface Look {
+  post: Post | undefined;
+  /** GitHub's clock as the look began. */
+  serverTime: number;
+  /** The post may be among some that GitHub has and does not list yet. */
+  lagging: boolean;
+}
+
+async function lookFor(session: Session, attempt: Attempt): Promise<Look> {
   const isOurs = (post: Post) =>
     post.authorLogin.toLowerCase() === session.account.login.toLowerCase() &&
     Date.parse(post.createdAt) >= attempt.since &&
@@ -57,10 +82,18 @@ async function lookFor(session: Session, attempt: Attempt) {
     (isComment(post) || readsAlike(post.title, attempt.title));
   let reply = await fetchPosts(session, attempt, attempt.since);
   const { serverTime } = reply;
+  const listed = [...reply.posts];
   while (reply.next && !reply.posts.some(isOurs)) {
     reply = await fetchPosts(session, attempt, attempt.since, reply.next);
+    listed.push(...reply.posts);
   }
-  return { post: reply.posts.find(isOurs), serverTime };
+  const post = listed.find(isOurs);
+  if (post) return { post, serverTime, lagging: false };
+
+  const { posts, hidesMore } = await findUnlisted(session, attempt, listed);
+  // Some comment counts are wrong for good, so the wait has an end.
+  const lagging = hidesMore && serverTime < attempt.settledAt + OVERLAP;
+  return { post: posts.find(isOurs), serverTime, lagging };
 }
 
 /** Leaves out what GitHub may change: white space, control characters and half surrogate pairs. */

@@ -29,6 +29,8 @@ const attemptSchema = z.object({
   since: z.number(),
   /** Ids of comments, or numbers of issues, that existed before the request. */
   known: z.array(z.number()),
+  /** For a new issue, the highest number that was known to be taken before the request. */
+  lastNumber: z.number().optional(),
   /** The draft was emptied since, so even the same text is a new one. */
   emptied: z.boolean().optional(),
   /** From then on the request can no longer be applied. */

@@ -55,7 +55,7 @@ export const draftsOf = perSession((session): Drafts => {
     looked.add(send);
     const found = await lookOnce(session, attempt);
     if (!found?.post) {
-      if (!found || found.serverTime < attempt.settledAt) looked.delete(send);
+      if (!found || found.lagging || found.serverTime < attempt.settledAt) looked.delete(send);
       return;
     }
     // The draft may have been edited meanwhile, or be in the hands of a Retry.

@@ -69,7 +69,7 @@ export async function simulate(seed: number, tamper = (_session) => {}) {
 
   function write() {
     const { repoId, number } = someIssue();
-    const target = { repoId, issueNumber: dice.below(2) === 0 && !listLag ? null : number };
+    const target = { repoId, issueNumber: dice.below(2) === 0 ? null : number };
     const drafts = draftsOf(app.session);
     if (!drafts.get(target)) {
       const body = `draft-${written.length}.`;
