@@ -8,7 +8,7 @@ const withBody = (body: string) => ({
       name: "acme/tool",
       issues: [
         { title: "Report", body },
-        { title: "Hang in `open()`", body: "It hangs." },
+        { title: "Hang in `open()`", body: "It hangs.\n\n".repeat(9) },
       ],
     },
   ],
@@ -68,6 +68,8 @@ test("in Arabic, bullets and the bar of a quote stand on the right", async ({ pa
 
 test("holding a reference previews it without leaving the thread", async ({ page, launch }) => {
   const app = await launch(withBody("See #2."));
+  // The first audit adds a phone's insets, which a sheet must have before it opens.
+  await audit(page);
   await app.goto(ISSUE);
   await page.getByRole("link", { name: "#2" }).hover();
   await page.mouse.down();
@@ -78,6 +80,11 @@ test("holding a reference previews it without leaving the thread", async ({ page
   expect(page.url()).toContain(ISSUE);
   await page.getByRole("button", { name: "Open", exact: true }).click();
   await expect(page).toHaveURL(/tool\/2$/);
+
+  await page.getByRole("button", { name: "More actions" }).click();
+  await page.getByRole("button", { name: "Select text" }).click();
+  await expect(page.getByTestId("selectable-text")).toContainText("It hangs.");
+  expect(await audit(page)).toEqual([]);
 });
 
 test("a title's code and a label's emoji show in the list and the editor", async ({
