@@ -67,8 +67,8 @@ export function createClient(platform: Platform): Client {
     publish(null);
     inTurn(async () => {
       await closing;
-      // Another browser tab may hold the grant that this one lacks.
-      if (reason === "refused") await forgetSignIn();
+      // Another browser tab may hold the grant that this one lacks, or a new sign-in came first.
+      if (reason === "refused" && !signedIn) await forgetSignIn();
     }).catch((error) => logFault("ending a sign-in", error));
   }
 
@@ -88,19 +88,24 @@ export function createClient(platform: Platform): Client {
       await device.finishWipes();
       if (signal.aborted) return false;
       const before = signedIn;
-      void before?.credentials.end().then((old) => revoke(platform, old));
+      const signedOutMeanwhile = () => signedIn !== before;
+      const ending = before?.credentials.end();
       await before?.open.close();
-      // The user signed out meanwhile.
-      if (signedIn !== before) return false;
+      if (signedOutMeanwhile()) return false;
       try {
         await grants.write(accountPrefix(account), grant);
+        if (signedOutMeanwhile()) return false;
         device.setAccount(account);
+        revokeUrl$.set(null);
         enter(account, transport, async () => grant);
         return true;
       } catch (error) {
         if (before) publish(null);
         await forgetSignIn();
         throw error;
+      } finally {
+        // Only now, so that a kill on the way leaves the keychain with a grant that works.
+        void ending?.then((old) => revoke(platform, old));
       }
     });
   }
@@ -130,7 +135,7 @@ export function createClient(platform: Platform): Client {
     async signOut() {
       if (!signedIn) return;
       const { account, credentials, userStore, open } = signedIn;
-      const report = (ended: boolean) => revokeUrl$.set(ended ? null : account.accessUrl);
+      const report = (ended: boolean) => revokeUrl$.set(ended || signedIn ? null : account.accessUrl);
       void credentials.end().then((grant) => revoke(platform, grant, report));
       const closing = open.close();
       userStore.seal();
