@@ -39,3 +39,18 @@ test("an expired account's data is removed from Sign-in", async ({ page, launch 
   await app.signIn();
   await expect(page.getByText("Fetching your issues")).toBeVisible();
 });
+
+test("removing an account in a second tab signs the first tab out", async ({
+  page,
+  context,
+  launch,
+}) => {
+  const app = await launch(world);
+  const second = await context.newPage();
+  await second.goto(app.url);
+  await second.getByRole("button", { name: /^Remove .* data/ }).click();
+  await second.getByRole("button", { name: "Remove", exact: true }).click();
+  await expect(second.getByText("Removed", { exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Sign in", exact: true })).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Remove .* data/ })).toHaveCount(0);
+});

@@ -3,6 +3,7 @@ import type { SecretStore } from "@issue-client/core/storage/storage";
 const KEY = "grant";
 
 // Tabs share one cache, which has room for one writer, so the latest to be signed in takes over.
+// A tab that wipes an account stops the others too, or they would write it back.
 const signedInTabs = new BroadcastChannel("signed-in");
 signedInTabs.onmessage = () => {
   if (sessionStorage.getItem(KEY) === null) return;
@@ -21,5 +22,8 @@ export const secrets: SecretStore = {
     sessionStorage.setItem(KEY, secret);
     signedInTabs.postMessage(null);
   },
-  clear: async () => sessionStorage.removeItem(KEY),
+  async clear() {
+    sessionStorage.removeItem(KEY);
+    signedInTabs.postMessage(null);
+  },
 };
