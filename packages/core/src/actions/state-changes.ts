@@ -40,7 +40,7 @@ export const stateChangesOf = perSession((session): StateChanges => {
         return await applyChange(session, ref, change);
       } catch (error) {
         const verb = change === "reopened" ? "reopen" : "close";
-        return failed(describeWriteFailure(error, `Offline – could not ${verb} it`));
+        return failed(describeWriteFailure(error, `could not ${verb} it`));
       } finally {
         change$.delete();
       }

@@ -1,4 +1,4 @@
-import { hasErrorCode, isRefusal, isUnanswered, messageOf } from "../api/error";
+import { hasErrorCode, isRefusal, messageOf } from "../api/error";
 
 export const NO_PERMISSION = "No permission";
 
@@ -7,8 +7,10 @@ export function wasRefused(error: unknown): boolean {
   return isRefusal(error) || hasErrorCode(error, "rate_limited", "invalid", "too_large");
 }
 
-export function describeWriteFailure(error: unknown, whenOffline: string): string {
+/** `result` follows the cause when no answer came, as in "Offline – saved as draft". */
+export function describeWriteFailure(error: unknown, result: string): string {
   if (hasErrorCode(error, "forbidden")) return NO_PERMISSION;
-  if (isUnanswered(error)) return whenOffline;
+  if (hasErrorCode(error, "unreachable")) return `Offline – ${result}`;
+  if (hasErrorCode(error, "timeout")) return `GitHub did not answer – ${result}`;
   return messageOf(error);
 }

@@ -21,7 +21,7 @@ export const repositoryPageSchema = pageSchema(repositorySchema).extend({
 export type RepositoryPage = z.infer<typeof repositoryPageSchema>;
 
 /** `moved` is a transfer to a place that GitHub does not name, or that the user may not see. */
-const goneReasonSchema = z.enum(["deleted", "moved", "issues_off", "unknown"]);
+export const goneReasonSchema = z.enum(["deleted", "moved", "issues_off", "unknown"]);
 export type GoneReason = z.infer<typeof goneReasonSchema>;
 
 export const issueLookupSchema = z.discriminatedUnion("status", [

@@ -10,7 +10,6 @@ import { draftStoreOf } from "./draft-store";
 import { finish, stillOwned, type Posted } from "./finish";
 import { createPost, type Post } from "./posts";
 
-const SAVED_OFFLINE = "Offline – saved as draft";
 const EARLIER_SEND_UNKNOWN =
   "This may already be posted in the repository that you can no longer read. Submit to post it here.";
 
@@ -84,7 +83,7 @@ export async function sendDraft(
     const attempt = await prepareAttempt(session, draft);
     return await finish(session, draft, attempt, await post(attempt));
   } catch (error) {
-    const message = describeWriteFailure(error, SAVED_OFFLINE);
+    const message = describeWriteFailure(error, "saved as draft");
     if (!hasErrorCode(error, "gone", "not_found")) return fail(message, { status: "failed" });
     const departure = await findDeparture(session, draft);
     const reason = departure ? describeDeparture(departure) : message;

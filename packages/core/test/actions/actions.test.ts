@@ -35,6 +35,11 @@ describe("Close and Reopen", () => {
   it.each([
     ["No permission", (app) => app.github.setRole(1, "pull")],
     ["Offline – could not close it", (app) => app.setOnline(false)],
+    ["GitHub did not answer – could not close it", (app) => app.github.hang({ match: "/issues" })],
+    [
+      "Issues are turned off in this repository.",
+      (app) => app.github.fail({ match: "/issues/1", status: 410, message: "Issues are disabled" }),
+    ],
     ["This issue was deleted on GitHub.", (app) => app.github.deleteIssue(1, 1)],
     ["This issue was transferred to acme/site#1.", (app) => app.github.transferIssue(1, 1, 2)],
     [

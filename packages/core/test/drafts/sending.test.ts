@@ -117,6 +117,13 @@ describe("a draft that GitHub has moved on from", () => {
   });
 });
 
+it("blames GitHub, and not the connection, for a send that hangs", async () => {
+  const { github, drafts, send } = await writer();
+  drafts().edit(ON_4, { body: "ok" });
+  github.hang({ match: "/issues" });
+  expect((await send(ON_4)).message).toBe("GitHub did not answer – saved as draft");
+});
+
 describe("offline", () => {
   it("keeps the draft through two retries, then posts it once without waiting", async () => {
     const { app, drafts, send, posted } = await writer();

@@ -1,4 +1,4 @@
-import { isUnanswered } from "@issue-client/core/api/error";
+import { hasErrorCode } from "@issue-client/core/api/error";
 import type { Repository } from "@issue-client/core/contract/repository";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -79,7 +79,7 @@ function Reason({ repository, number, refresh }: Omit<AbsentIssueProps, "waiting
       />
     );
   if (!refresh.error || refresh.isFetching) return <Loading label="Fetching the issue" />;
-  const offline = isUnanswered(refresh.error);
+  const offline = hasErrorCode(refresh.error, "unreachable");
   return (
     <EmptyState
       glyph={CloudOff}
