@@ -23,7 +23,7 @@ export const faults$ = observable<Fault[]>([]);
  * Notes a failure that no screen reports. `where` is a fixed phrase. The error's message is left
  * out, since it can quote a token or an issue.
  */
-export function logFault(where: string, error: unknown): void {
+export function logFault(where: string, error: unknown): undefined {
   const kind = kindOf(error);
   if (kind === "AbortError") return;
   const faults = faults$.peek();

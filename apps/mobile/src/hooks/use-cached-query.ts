@@ -1,4 +1,5 @@
 import { tryJson } from "@issue-client/core/json";
+import { logFault } from "@issue-client/core/faults";
 import { useQuery } from "@tanstack/react-query";
 
 import { useSession } from "@/state/session";
@@ -42,7 +43,9 @@ export function useCachedQuery<Data>({
     queryFn: async (): Promise<Stored<Data>> => {
       const answer = { data: await fetch(), fetchedAt: clock.now() };
       // A full disk is no reason to hide the answer; sync reports it.
-      await cache.documents.write([[key, JSON.stringify(answer)]]).catch(() => {});
+      await cache.documents
+        .write([[key, JSON.stringify(answer)]])
+        .catch((error) => logFault("storing an answer", error));
       return answer;
     },
   });

@@ -1,6 +1,7 @@
 import type { IssueCache } from "./cache";
 import type { IssueRow } from "./rows";
 import { parseStored } from "../storage/stored-json";
+import { logFault } from "../faults";
 
 export interface FirstScreen {
   rows: IssueRow[];
@@ -21,7 +22,8 @@ export function saveFirstScreen(cache: Source, viewKey: string, screen: FirstScr
   });
   try {
     if (cache.extras.get(KEY) !== json) cache.extras.set(KEY, json);
-  } catch {
+  } catch (error) {
+    logFault("keeping the first screen", error);
     forgetFirstScreen(cache);
   }
 }

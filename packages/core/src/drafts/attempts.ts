@@ -59,10 +59,7 @@ export async function findPosted(session: Session, attempt: Attempt): Promise<Po
 
 /** What an attempt has posted so far. Undefined when GitHub cannot be asked. */
 export function lookOnce(session: Session, attempt: Attempt): Promise<Look | undefined> {
-  return lookFor(session, attempt).catch((error) => {
-    logFault("looking for a post", error);
-    return undefined;
-  });
+  return lookFor(session, attempt).catch((error) => logFault("looking for a post", error));
 }
 
 interface Look {

@@ -1,6 +1,7 @@
 import type { IssueRef } from "../contract/issue";
 import type { Thread } from "../records/record";
 import { perSession } from "../session/per-session";
+import { logFault } from "../faults";
 
 /**
  * Reads the threads behind rows one per turn, in the order asked, so that a screenful never holds
@@ -17,7 +18,9 @@ export const threadReaderOf = perSession(({ cache, clock }) => {
       if (!wanted) return;
       await clock.yield();
       // A row is whole without its text, and opening it reports text that cannot be read.
-      const thread = wanted ? await cache.thread(ref).catch(() => undefined) : undefined;
+      const thread = wanted
+        ? await cache.thread(ref).catch((error) => logFault("reading a thread", error))
+        : undefined;
       if (wanted) await deliver(thread);
     });
     return () => {

@@ -2,6 +2,7 @@ import type { Clock } from "../scheduling/clock";
 import type { Listing } from "./ast";
 import { GRAMMARS } from "./grammars";
 import type { ColorRun, lineColorer } from "./shiki";
+import { logFault } from "../faults";
 
 interface Coloring {
   colorLine: Awaited<ReturnType<typeof lineColorer>>;
@@ -46,7 +47,8 @@ export async function colorsOf(
   try {
     const { runs } = await coloring;
     return runs.filter((run, at) => run.start < end && (runs[at + 1]?.start ?? end) > start);
-  } catch {
+  } catch (error) {
+    logFault("colouring code", error);
     colorings.delete(listing);
     return [];
   }

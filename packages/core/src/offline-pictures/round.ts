@@ -10,6 +10,7 @@ import { readJson } from "../storage/persisted";
 import { download, LARGEST_PICTURE, type Fetch } from "./download";
 import type { Shelf } from "./shelf";
 import { wantedPictures, type WantedPicture } from "./wanted";
+import { logFault } from "../faults";
 
 export interface Round {
   session: Session;
@@ -45,7 +46,12 @@ function createSigner({ api, cache, sync }: Session) {
     if (last?.post !== post) {
       if (left-- <= 0 || sync.state$.peek().pausedUntil !== null) return;
       const { id, kind } = replyNamed(postKey) ?? {};
-      last = { post, attachments: await api.attachments(ref, id, kind).catch(() => undefined) };
+      last = {
+        post,
+        attachments: await api
+          .attachments(ref, id, kind)
+          .catch((error) => logFault("signing an image", error)),
+      };
     }
     const { attachments } = last;
     return attachments && (attachments.find(({ id }) => id === attachmentId)?.signedUrl ?? url);

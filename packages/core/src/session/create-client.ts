@@ -135,7 +135,8 @@ export function createClient(platform: Platform): Client {
     async signOut() {
       if (!signedIn) return;
       const { account, credentials, userStore, open } = signedIn;
-      const report = (ended: boolean) => revokeUrl$.set(ended || signedIn ? null : account.accessUrl);
+      const report = (ended: boolean) =>
+        revokeUrl$.set(ended || signedIn ? null : account.accessUrl);
       void credentials.end().then((grant) => revoke(platform, grant, report));
       const closing = open.close();
       userStore.seal();

@@ -2,6 +2,7 @@ import type { IssueRef } from "../contract/issue";
 import type { Thread } from "../records/record";
 import { sleep } from "../scheduling/clock";
 import type { Session } from "../session/client";
+import { logFault } from "../faults";
 
 /** A sync writes many times a second, mostly to other issues. */
 const REREAD_MS = 300;
@@ -21,7 +22,7 @@ export function watchThread(
     while (stale && open) {
       stale = false;
       // A read that fails counts as a miss, which a refresh mends or explains.
-      const cached = await cache.thread(ref).catch(() => undefined);
+      const cached = await cache.thread(ref).catch((error) => logFault("reading a thread", error));
       if (open) deliver(cached);
       await sleep(clock, REREAD_MS);
     }
