@@ -46,6 +46,9 @@ jest.mock("expo-secure-store", () => {
 });
 jest.mock("../../src/lib/device-client", () => ({ deviceClient: jest.fn() }));
 
+// React Native's scheduler, which the presets leave out. It waits for no timer.
+globalThis.requestIdleCallback = require("node:timers").setImmediate;
+
 Object.assign(require("react-native").NativeModules.StatusBarManager, {
   addListener() {},
   removeListeners() {},

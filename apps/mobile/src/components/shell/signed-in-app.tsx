@@ -16,6 +16,8 @@ import { useSyncState } from "@/hooks/use-sync-state";
 import { SessionContext } from "@/state/session";
 import { hideToast, toast$ } from "@/state/toast";
 
+import { KeepAwakeWhileFilling } from "./keep-awake";
+
 export function SignedInApp({ session }: { session: Session }) {
   // One for each session, so that no answer outlives its account.
   const [queries] = useState(
@@ -31,6 +33,7 @@ export function SignedInApp({ session }: { session: Session }) {
 
   return (
     <SessionContext value={session}>
+      <KeepAwakeWhileFilling />
       <QueryClientProvider client={queries}>
         <BottomSheetModalProvider>
           <UnderSheets>

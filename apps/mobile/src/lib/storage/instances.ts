@@ -1,6 +1,9 @@
-import { finishAll } from "@issue-client/core/scheduling/concurrency";
+import { finishAll, takeTurns } from "@issue-client/core/scheduling/concurrency";
+import { createPacer } from "@issue-client/core/scheduling/pacer";
 import { StorageFullError } from "@issue-client/core/storage/storage";
 import { createMMKV, type MMKV } from "react-native-mmkv";
+
+import { deviceClock } from "../device-clock";
 
 // MMKV cannot list its instances, and sign-out must find them all.
 const catalog = createMMKV({ id: "instances", recoveryStrategy: "recover-on-error" });
@@ -52,14 +55,22 @@ export function remove(mmkv: MMKV, key: string): void {
   if (mmkv.remove(key) && mmkv.length === 0) erase(mmkv);
 }
 
-/** One that fails keeps none of the others from being erased, and stays listed for the next try. */
+/**
+ * Erasing opens each file and syncs it to disk, so there are pauses between. One that fails keeps
+ * none of the others from being erased, and stays listed for the next try.
+ */
 export function destroyInstances(prefix: string): Promise<void> {
   const names = catalog.getAllKeys().filter((name) => name.startsWith(prefix));
+  const pace = createPacer(deviceClock).begin();
+  const inTurn = takeTurns();
   return finishAll(
-    names.map(async (name) => {
-      erase(instance(name));
-      remove(catalog, name);
-      listed.delete(name);
-    }),
+    names.map((name) =>
+      inTurn(async () => {
+        await pace.breathe();
+        erase(instance(name));
+        remove(catalog, name);
+        listed.delete(name);
+      }),
+    ),
   );
 }
