@@ -1,11 +1,11 @@
 import type { ObservableReadable } from "@legendapp/state";
 
-import type { Comment, Issue, IssueRef, PostKind } from "../contract/issue";
+import type { Issue, IssueRef, PostKind } from "../contract/issue";
 import type { Repository } from "../contract/repository";
 import type { Filter, NameField, Sort } from "../filter/filter";
 import type { IssueOutline } from "../records/head";
 import type { PostOf } from "../records/posts";
-import type { DetailsEntry, FactsEntry, Thread } from "../records/record";
+import type { DetailsEntry, Thread } from "../records/record";
 import type { NameCount } from "../search-index/names";
 import type { IssueCounts } from "../search-index/row-set";
 import type { CloseMatches, LooseQuery } from "../search-index/relevance/close-matches";
@@ -55,9 +55,6 @@ export interface IssueWriter {
   ): Promise<void>;
   /** Replaces each item's facts, reviews and history. */
   putDetails(entries: DetailsEntry[], time: number): Promise<void>;
-  putComments(repoId: number, comments: Comment[]): Promise<void>;
-  replaceComments(ref: IssueRef, replace: (cached: Comment[]) => Comment[]): Promise<void>;
-  putFacts(entries: FactsEntry[], time: number): Promise<void>;
 }
 
 /** Items by their number. The synchronous reads need `ready`. */

@@ -1,6 +1,7 @@
 import { issueKey, type IssueRef } from "../contract/issue";
 import { groupBy } from "../group-by";
 import { revise, type Head } from "../records/head";
+import { encodeHead } from "../records/head-codec";
 import type { IssueRecord } from "../records/record";
 import type { Pace, Work } from "../scheduling/pacer";
 import { buildRows } from "../search-index/build-rows";
@@ -72,7 +73,7 @@ function* prepare(changesByItem: Change[][], current: Current[]): Work<Prepared[
 
     const revision = yield* revise(before.head, before.record, record);
     const { head, part, history, rewritten } = revision;
-    const json = JSON.stringify(head);
+    const json = encodeHead(head);
     if (before.json === undefined ? !part : json === before.json && !history) continue;
     prepared.push({
       head,

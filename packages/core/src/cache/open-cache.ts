@@ -65,7 +65,7 @@ export function openCache(options: CacheOptions): IssueCache {
     const place = placeOf(stores, ref);
     return place && { ...digestAt(place), ...activityAt(place) };
   };
-  const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, publish);
+  const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, queue, publish);
   const extras = whileOpen(storage.small(`${prefix}extras`), queue.isClosed);
   const source: Searchable = {
     index,

@@ -2,10 +2,11 @@ import type { IssueRef, PostKind } from "../contract/issue";
 import type { Activity } from "../search-index/fields";
 import type { SmallStore } from "../storage/storage";
 import type { IssueDigest } from "./rows";
+import { logFault } from "../faults";
 import { groupBy } from "../group-by";
 import { parseStored } from "../storage/stored-json";
 
-/** Times are GitHub's, in epoch milliseconds. All but `readUpTo` and the baselines need `ready`. */
+/** Times are GitHub's, in epoch milliseconds. */
 export interface ReadMarks {
   /** Activity by others after this time is unread. Reviews and line comments may have a later one. */
   readUpTo(ref: IssueRef, kind?: PostKind): number;
@@ -16,7 +17,7 @@ export interface ReadMarks {
    * older cache long after its marks were set, and would else make its read threads unread.
    */
   setReviewBaseline(repoId: number, time: number): void;
-  /** Returns what undoes it, as does `markUnread`. */
+  /** Returns what undoes it. Before `ready`, it takes effect then. `markUnread` does the same. */
   markRead(refs: IssueRef[]): () => void;
   /** For a thread that was read in part. The mark never moves back. */
   markReadUpTo(ref: IssueRef, time: number): void;
@@ -29,8 +30,8 @@ const MARKS = "readMarks.";
 const PAGE_SIZE = 512;
 
 /**
- * By issue number: the time of the last activity that was read. It is negative where the user marked
- * the issue unread, and that time is then `-1 - mark`.
+ * By issue number: the time of the last activity that was read. Marking an issue unread stores
+ * `-1 - time`, which is below any activity and still tells how far it had been read.
  */
 type Marks = Map<number, number>;
 
@@ -47,11 +48,11 @@ type MarkChange = IssueRef & { mark: number | undefined };
 /**
  * The time up to which reading an item counts as read. A change of state or labels shows at once,
  * but its author is known only with the next facts, so reading covers it in advance. It does not
- * while comments are missing, since one of those could then pass for read.
+ * where the change may be a post that is still to arrive: a missing comment, or a review.
  */
 function timeSeen(digest: IssueDigest, byOthers: number): number {
-  const { factsAt, updatedAt, commentCount, cachedCommentCount } = digest;
-  const showsChange = factsAt === null && cachedCommentCount >= commentCount;
+  const { factsAt, isPullRequest, updatedAt, commentCount, cachedCommentCount } = digest;
+  const showsChange = factsAt === null && !isPullRequest && cachedCommentCount >= commentCount;
   return showsChange ? Math.max(byOthers, updatedAt) : byOthers;
 }
 
@@ -66,6 +67,7 @@ function latestActivity({ reviewBaseline }: RepositoryMarks, activity: number, r
 export function openReadMarks(
   store: SmallStore,
   activityOf: (ref: IssueRef) => (IssueDigest & Activity) | undefined,
+  rows: { ready: Promise<void>; isLoaded(): boolean },
   afterChange: () => void,
 ) {
   const repositories = new Map<number, RepositoryMarks>();
@@ -151,6 +153,14 @@ export function openReadMarks(
       );
   }
 
+  /** A thread can be read before the rows are loaded, which tell what there is to mark. */
+  function setUnreadOnceLoaded(refs: IssueRef[], unread: boolean): () => void {
+    if (rows.isLoaded()) return setUnread(refs, unread);
+    const report = (error: unknown) => logFault("read marks", error);
+    const done = rows.ready.then(() => setUnread(refs, unread)).catch(report);
+    return () => void done.then((undo) => undo?.()).catch(report);
+  }
+
   function setOnce(name: keyof typeof BASELINE_KEYS, repoId: number, time: number) {
     const repository = marksOf(repoId);
     if (repository[name] !== Infinity) return;
@@ -169,11 +179,11 @@ export function openReadMarks(
     },
     setBaseline: (repoId, time) => setOnce("baseline", repoId, time),
     setReviewBaseline: (repoId, time) => setOnce("reviewBaseline", repoId, time),
-    markRead: (refs) => setUnread(refs, false),
+    markRead: (refs) => setUnreadOnceLoaded(refs, false),
     markReadUpTo({ repoId, number }, time) {
       if (time > readMarks.readUpTo({ repoId, number })) write([{ repoId, number, mark: time }]);
     },
-    markUnread: (refs) => setUnread(refs, true),
+    markUnread: (refs) => setUnreadOnceLoaded(refs, true),
   };
 
   return { readMarks, isUnread, version: () => version };

@@ -1,10 +1,9 @@
 import type { IssueRef } from "../contract/issue";
 import { bareRecord, emptyHead, wholeRecord, type Head } from "../records/head";
 import { emptyRecord, type IssueRecord } from "../records/record";
-import { upgradeFirstRecord, type FirstRecord } from "../records/upgrade";
-import { RECORD_FORMAT } from "../records/versions";
+import { decodeHead } from "../records/head-codec";
+import { upgradeRecord } from "../records/upgrade";
 import type { Pace, Work } from "../scheduling/pacer";
-import { parseStored } from "../storage/stored-json";
 import { dropDamaged } from "./recovery";
 import type { Shards } from "./shards";
 import type { Stores } from "./stores";
@@ -18,9 +17,9 @@ export interface Current {
 
 /** Reads straight from storage, in any format. Undefined when it is missing, damaged or changing. */
 export async function readRecord(shards: Shards, ref: IssueRef, pace: Pace) {
-  const head = parseStored<Head | FirstRecord>((await shards.readHeads([ref], pace))[0]);
-  if (!head) return undefined;
-  if (head.format !== RECORD_FORMAT) return upgradeFirstRecord(head);
+  const [stored] = await shards.readHeads([ref], pace);
+  const head = decodeHead(stored);
+  if (!head) return upgradeRecord(stored);
   const [history, ...parts] = (await shards.readRest([head], pace))[0]!;
   return pace.run(wholeRecord(head, parts, history));
 }
@@ -44,7 +43,7 @@ export async function readCurrent(
     for (let next = 0; next < cached.length; next++) {
       const at = cached[next]!;
       const json = stored[next] as string | undefined;
-      const head = parseStored<Head>(json);
+      const head = decodeHead(json);
       if (head) found[at] = { head, json, record: bareRecord(head) };
       if (head && needsWhole(head, at)) whole.push(at);
       yield;

@@ -1,12 +1,11 @@
 import type { IssueRef } from "../contract/issue";
 import { logFault } from "../faults";
-import type { Head } from "../records/head";
+import { decodeHead } from "../records/head-codec";
 import { threadOf, type IssueRecord } from "../records/record";
 import { searchedTextOf } from "../records/text-part";
 import type { Pace, Pacer } from "../scheduling/pacer";
 import type { Surroundings } from "../search-index/conditions";
 import type { Place } from "../search-index/row-set";
-import { parseStored } from "../storage/stored-json";
 import type { IssueReader } from "./cache";
 import { readCurrent, readRecord } from "./read-records";
 import { digestAt, digestsOf, holdsIssue, rowAt, textAddressAt } from "./rows";
@@ -65,7 +64,7 @@ export function openReader(
       return Promise.all(
         refs.map(async (ref, at) => {
           if (!placeOf(stores, ref)) return undefined;
-          const head = parseStored<Head>(stored[at]) ?? (await readInTurn(stores, queue, ref));
+          const head = decodeHead(stored[at]) ?? (await readInTurn(stores, queue, ref));
           return head?.issue ?? undefined;
         }),
       );

@@ -1,17 +1,16 @@
 import { issueKey, type IssueRef } from "../contract/issue";
 import { groupBy } from "../group-by";
 import { emptyHead, revise, type Head } from "../records/head";
+import { decodeHead, encodeHead } from "../records/head-codec";
 import { emptyRecord } from "../records/record";
 import { searchedTextOf } from "../records/text-part";
-import { upgradeFirstRecord, type FirstRecord } from "../records/upgrade";
-import { RECORD_FORMAT } from "../records/versions";
+import { upgradeRecord } from "../records/upgrade";
 import type { Pace, Work } from "../scheduling/pacer";
 import { buildRows } from "../search-index/build-rows";
 import type { RowSet } from "../search-index/row-set";
 import type { TextChange } from "../search-index/search-index";
 import { BATCH_CHARACTERS } from "../search-index/word-set";
 import { ignoreFullDisk } from "../storage/storage";
-import { parseStored } from "../storage/stored-json";
 import type { Touched } from "./journal";
 import { textAddressAt } from "./rows";
 import { removalOfFoldedCopy, shardOf, writeOf, type ItemWrite } from "./shards";
@@ -100,15 +99,16 @@ async function readHeads({ shards, repositories }: Stores, refs: IssueRef[], pac
   const upgrades: ItemWrite[] = [];
   for (const [at, ref] of refs.entries()) {
     await pace.breathe();
-    const head = parseStored<Head | FirstRecord>(stored[at]);
-    if (!head && stored[at] !== undefined) repositories.forgetCheckpoint(ref.repoId);
-    if (!head || head.format === RECORD_FORMAT) heads.push(head);
-    else {
+    let head = decodeHead(stored[at]);
+    const old = head ? undefined : upgradeRecord(stored[at]);
+    if (old) {
       const none = emptyHead(ref);
-      const revision = await pace.run(revise(none, emptyRecord(ref), upgradeFirstRecord(head)));
-      upgrades.push(writeOf(none, revision, JSON.stringify(revision.head)));
-      heads.push(revision.head);
+      const revision = await pace.run(revise(none, emptyRecord(ref), old));
+      head = revision.head;
+      upgrades.push(writeOf(none, revision, encodeHead(head)));
     }
+    if (!head && stored[at] !== undefined) repositories.forgetCheckpoint(ref.repoId);
+    heads.push(head);
   }
   // Deleting first makes room on a disk that is nearly full.
   await shards.write([...upgrades.map(({ ref }) => removalOfFoldedCopy(ref)), ...upgrades], pace);

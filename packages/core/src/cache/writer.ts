@@ -1,7 +1,7 @@
 import { groupBy } from "../group-by";
 import type { Head } from "../records/head";
 import { LIST_OF_KIND } from "../records/posts";
-import { withDetails, withFacts, withIssue, withPosts, withPostsReplaced } from "../records/record";
+import { withDetails, withIssue, withPosts, withPostsReplaced } from "../records/record";
 import type { IssueWriter } from "./cache";
 import { remove, type Change } from "./commit";
 import type { Stores } from "./stores";
@@ -11,7 +11,7 @@ import type { WriteQueue } from "./write-queue";
 export function openWriter(stores: Stores, queue: WriteQueue, upkeep: Upkeep): IssueWriter {
   const change = (changes: Change[]) => queue.change(changes).finally(upkeep.afterWrite);
 
-  const writer: IssueWriter = {
+  return {
     putIssues: (issues) =>
       change(
         issues.map((issue) => ({
@@ -52,16 +52,5 @@ export function openWriter(stores: Stores, queue: WriteQueue, upkeep: Upkeep): I
           apply: (record) => withDetails(record, entry, time),
         })),
       ),
-    putComments: (repoId, comments) => writer.putPosts("comment", repoId, comments),
-    replaceComments: (ref, replace) => writer.replacePosts("comment", ref, replace),
-    putFacts: (entries, time) =>
-      change(
-        entries.map((entry) => ({
-          ref: entry.ref,
-          mayAlter: () => false,
-          apply: (record) => withFacts(record, entry, time),
-        })),
-      ),
   };
-  return writer;
 }

@@ -59,7 +59,7 @@ export async function cachedPosts(
 
 export async function cachePost({ cache }: Session, repoId: number, post: Post): Promise<void> {
   if (!isComment(post)) return cache.putIssues([post]);
-  await cache.putComments(repoId, [post]);
+  await cache.putPosts("comment", repoId, [post]);
   const thread = await cache.thread({ repoId, number: post.issueNumber });
   if (thread && thread.issue.commentCount < thread.comments.length) {
     await cache.putIssues([{ ...thread.issue, commentCount: thread.comments.length }]);

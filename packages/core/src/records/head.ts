@@ -2,11 +2,11 @@ import type { Comment, Issue, IssueRef } from "../contract/issue";
 import type { Work } from "../scheduling/pacer";
 import type { BulkValue } from "../storage/storage";
 import { parseStored } from "../storage/stored-json";
+import { POST_LAYOUTS } from "./layouts";
 import { allPosts, eachList, NO_POSTS, oldestFirst, POST_LISTS, type Posts } from "./posts";
 import { emptyRecord, NO_HISTORY, type FactsState, type History, type IssueRecord } from "./record";
 import { EMPTY_SUMMARY, extendSummary, type TextSummary } from "./summary";
 import { decodePart, encodePart, type EncodedPart, type TextPart } from "./text-part";
-import { RECORD_FORMAT } from "./versions";
 
 export type IssueOutline = Omit<Issue, "body">;
 
@@ -29,7 +29,6 @@ interface Contents {
 
 /** A record without its text and history. Rows are made from it alone. Storing it commits a write. */
 export interface Head extends TextAddress, FactsState, Contents {
-  format: typeof RECORD_FORMAT;
   /** Its body is left empty. */
   issue: Issue | null;
 }
@@ -58,7 +57,6 @@ export function emptyHead(ref: IssueRef): Head {
 function headOf(record: IssueRecord, contents: Contents): Head {
   const { repoId, number, issue, facts, factsAt, factsStale, detailsVersion } = record;
   return {
-    format: RECORD_FORMAT,
     repoId,
     number,
     issue: issue?.body ? { ...issue, body: "" } : issue,
@@ -146,15 +144,14 @@ function textAdded(before: IssueRecord, after: IssueRecord): TextPart | undefine
   const posts = eachList((list) => {
     if (after[list] === before[list]) return [];
     const stored = new Map<number, Comment>(before[list].map((post) => [post.id, post]));
-    const added = after[list].filter((post) => !isSame(stored.get(post.id), post));
+    const added = after[list].filter((post) => !isSame(list, stored.get(post.id), post));
     isKept &&= after[list].length - added.length === stored.size;
     return added;
   });
   return isKept ? { opening: issue ? null : after.issue, ...posts } : undefined;
 }
 
-function isSame(stored: Comment | undefined, post: Comment): boolean {
-  return (
-    stored !== undefined && (stored === post || JSON.stringify(stored) === JSON.stringify(post))
-  );
+function isSame(list: keyof Posts, stored: Comment | undefined, post: Comment): boolean {
+  const json = (value: Comment) => JSON.stringify(POST_LAYOUTS[list].pack(value));
+  return stored !== undefined && (stored === post || json(stored) === json(post));
 }

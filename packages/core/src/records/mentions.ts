@@ -3,17 +3,26 @@ import { MENTION } from "../text/mention";
 const FENCE = /^[\s>]*(?:(?:[-*+]|\d+[.)]) +)?(`{3,}(?=[^`]*$)|~{3,})(.*)/;
 const INDENTED = /^(?: {4}|\t)/;
 const LIST_ITEM = /^\s*(?:[-*+]|\d+[.)])\s/;
+const CODE_SIGNS = ["`", "~~~", "<", "    ", "\t"];
 const CODE_START = /`+|<!--[^]*?(?:-->|$)|<(pre|code)[\s>][^]*?(?:<\/\1>|$)/gi;
-const MENTIONS = new RegExp(MENTION, "g");
+const MENTION_HERE = new RegExp(MENTION, "y");
 
 /** The logins and `ORG/TEAM` names that Markdown mentions outside code, as written. */
 export function findMentions(markdown: string): string[] {
   if (!markdown.includes("@")) return [];
-  const prose = withoutInlineCode(withoutCodeBlocks(markdown));
-  return (prose.match(MENTIONS) ?? []).map((mention) => mention.slice(1));
+  const mayHaveCode = CODE_SIGNS.some((sign) => markdown.includes(sign));
+  const prose = mayHaveCode ? withoutInlineCode(withoutCodeBlocks(markdown)) : markdown;
+  const mentions: string[] = [];
+  // On Hermes, `indexOf` finds the signs many times faster than the pattern would.
+  for (let at = prose.indexOf("@"); at >= 0; at = prose.indexOf("@", at + 1)) {
+    MENTION_HERE.lastIndex = at;
+    if (MENTION_HERE.test(prose)) mentions.push(prose.slice(at + 1, MENTION_HERE.lastIndex));
+  }
+  return mentions;
 }
 
 function withoutInlineCode(text: string): string {
+  if (!text.includes("`") && !text.includes("<")) return text;
   const spanEnds = codeSpanEnds(text);
   const prose: string[] = [];
   let from = 0;

@@ -1,6 +1,7 @@
 import type { ItemDetails } from "../contract/details";
 import type { IssueFacts } from "../contract/facts";
 import type { Issue, IssueRef, PostKind } from "../contract/issue";
+import { FACTS_LAYOUT } from "./layouts";
 import { allPosts, LIST_OF_KIND, mergePosts, NO_POSTS, type PostOf, type Posts } from "./posts";
 import { DETAILS_VERSION } from "./versions";
 
@@ -32,20 +33,12 @@ export interface IssueRecord extends IssueRef, Posts, FactsState {
   history: History;
 }
 
-interface Answer {
+export interface DetailsEntry {
   ref: IssueRef;
+  /** Null records that GitHub had none to give. The stored reviews and history then stay. */
+  details: ItemDetails | null;
   /** The issue's update time when GitHub was asked. If it has moved since, the item stays due. */
   askedAt?: string;
-}
-
-export interface FactsEntry extends Answer {
-  /** Null records that GitHub had none to give. */
-  facts: IssueFacts | null;
-}
-
-export interface DetailsEntry extends Answer {
-  /** Null records that GitHub had none to give. The stored reviews and events then stay. */
-  details: ItemDetails | null;
 }
 
 export const NO_HISTORY: History = { events: [], conversations: [], related: [] };
@@ -91,25 +84,24 @@ export function withPostsReplaced<Kind extends PostKind>(
   return { ...record, [list]: mergePosts([], replace(record[list])) };
 }
 
-export function withFacts(record: IssueRecord, entry: FactsEntry, time: number): IssueRecord {
-  if (!record.issue) return record;
-  const { facts, askedAt = record.issue.updatedAt } = entry;
-  const factsStale = askedAt !== record.issue.updatedAt;
-  // Most refreshes find nothing new, and a new time alone is not worth a write.
-  const isKnown = hasCurrentFacts(record) && JSON.stringify(facts) === JSON.stringify(record.facts);
-  return isKnown ? record : { ...record, facts, factsAt: time, factsStale };
-}
-
 export function withDetails(record: IssueRecord, entry: DetailsEntry, time: number): IssueRecord {
   if (!record.issue) return record;
-  const { ref, askedAt, details } = entry;
+  const { details, askedAt = record.issue.updatedAt } = entry;
+  const facts = details?.facts ?? null;
+  // Most refreshes find nothing new, and a new time alone is not worth a write.
+  const isKnown = hasCurrentFacts(record) && factsJson(facts) === factsJson(record.facts);
   const next = {
-    ...withFacts(record, { ref, askedAt, facts: details?.facts ?? null }, time),
+    ...record,
+    ...(!isKnown && { facts, factsAt: time, factsStale: askedAt !== record.issue.updatedAt }),
     detailsVersion: DETAILS_VERSION,
   };
   if (!details) return next;
   const { events, conversations, related, reviews } = details;
   return { ...next, history: { events, conversations, related }, reviews: mergePosts([], reviews) };
+}
+
+function factsJson(facts: IssueFacts | null): string | null {
+  return facts && JSON.stringify(FACTS_LAYOUT.pack(facts));
 }
 
 export function hasCurrentFacts({ factsAt, factsStale }: FactsState): boolean {

@@ -4,6 +4,7 @@ import type { Work } from "../scheduling/pacer";
 import type { BulkValue } from "../storage/storage";
 import { foldText } from "../text/fold";
 import { foldReversibly, unfold, type Corrections } from "../text/reversible-fold";
+import { POST_LAYOUTS } from "./layouts";
 import { eachList, POST_LISTS, type Posts } from "./posts";
 
 /** The text that one write added to an item. A stored part never changes. */
@@ -13,8 +14,7 @@ export interface TextPart extends Posts {
 }
 
 /** All of a part but its folded text. In place of each body stand its corrections. */
-type Header = { body?: Corrections } & Partial<Record<keyof Posts, StoredPost[]>>;
-type StoredPost = Omit<Comment, "body"> & { body: Corrections };
+type Header = { body?: Corrections } & Partial<Record<keyof Posts, unknown[][]>>;
 
 /** Shows that the value is whole. */
 const END = "\nEND";
@@ -34,7 +34,9 @@ export function* encodePart(part: TextPart): Work<EncodedPart> {
     for (const post of part[list]) {
       yield;
       const { folded, corrections } = foldReversibly(post.body);
-      (header[list] ??= []).push({ ...post, body: corrections });
+      const values = POST_LAYOUTS[list].pack(post);
+      values[0] = corrections;
+      (header[list] ??= []).push(values);
       lines.push(folded);
     }
   }
@@ -65,9 +67,10 @@ export function* decodePart(
   let line = 2;
   for (const list of POST_LISTS) {
     const posts: Comment[] = part[list];
-    for (const post of header[list] ?? []) {
+    for (const values of header[list] ?? []) {
       yield;
-      posts.push({ ...post, body: unfold(lines[line++]!, post.body) });
+      values[0] = unfold(lines[line++]!, values[0] as Corrections);
+      posts.push(POST_LAYOUTS[list].unpack(values));
     }
   }
   return part;

@@ -29,27 +29,25 @@ const LONG_EDGE = 3;
 const BITS_PER_KEY = 2.5;
 
 export function edgesOf(word: string): Edges {
-  const { length } = word;
+  const last = word.length - 1;
   // Punctuation and ideographs tell enough by the one character next to the gap.
-  const reach = isSpelled(word) ? length : 1;
-  const short = Math.min(reach, SHORT_EDGE);
-  const long = Math.min(reach, LONG_EDGE);
+  const reach = isSpelled(word) ? word.length : 1;
+  const head = pack(word.charCodeAt(0), reach > 1 ? word.charCodeAt(1) : 0);
+  const tail = pack(word.charCodeAt(last), reach > 1 ? word.charCodeAt(last - 1) : 0);
   return {
-    shortHead: hash(1, word, 0, short),
-    longHead: hash(2, word, 0, long),
-    shortTail: hash(3, word, length - short, length),
-    longTail: hash(4, word, length - long, length),
-    bridged: isPunctuation(word),
+    shortHead: hash(head + 1),
+    longHead: hash(hash(head + 2) + (reach > 2 ? word.charCodeAt(2) : 0)),
+    shortTail: hash(~tail),
+    longTail: hash(hash(~tail - 1) + (reach > 2 ? word.charCodeAt(last - 2) : 0)),
+    bridged: reach === 1 && isPunctuation(word),
   };
 }
 
-function hash(seed: number, word: string, start: number, end: number): number {
-  let value = seed << 20;
-  for (let at = start; at < end; at++) {
-    value = Math.imul(value ^ word.charCodeAt(at), 0x9e3779b1);
-    value ^= value >>> 15;
-  }
-  return Math.imul(value, 0x85ebca6b) >>> 4;
+const pack = (first: number, second: number) => (first << 2) ^ (second << 15);
+
+function hash(value: number): number {
+  const mixed = Math.imul(value, 0x9e3779b1);
+  return Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) >>> 4;
 }
 
 /** The keys that every text with these words in a row has. The first and last may be cut short. */
@@ -70,17 +68,9 @@ export function pairKeysOf(words: string[]): number[] {
   return Array.from(keys);
 }
 
-/** Room for the pairs of a text, to be filled by `addPair` and then cut down by `fitted`. */
+/** Room for the pairs of a text, to be filled by `WordIndexer` and then cut down by `fitted`. */
 export function roomyFilter(characters: number): Bits {
   return new Int32Array(powerOfTwo((characters * 2) / 32));
-}
-
-export function addPair(filter: Bits, left: Edges, right: Edges): void {
-  const mask = filter.length - 1;
-  const first = left.longTail ^ right.shortHead;
-  const second = left.shortTail ^ right.longHead;
-  filter[(first >> 5) & mask]! |= 1 << first;
-  filter[(second >> 5) & mask]! |= 1 << second;
 }
 
 /** Folds a filter onto itself, to the size that its keys need. */

@@ -10,6 +10,9 @@ import {
 import { sortInSteps } from "./sort";
 import { StringsDraft } from "./strings";
 
+/** A smaller segment takes little memory, and is soon merged. */
+const WORTH_NARROWING = 200;
+
 /** A segment's rows while they are being filled in. */
 export interface RowsDraft {
   size: number;
@@ -26,7 +29,8 @@ export function* finishRows({
   columns,
   strings,
 }: RowsDraft): Work<Pick<RowSegment, "size" | "columns" | "strings" | "orders">> {
-  for (const name of NARROW_COLUMNS) columns[name] = yield* narrowed(columns[name]);
+  for (const name of size < WORTH_NARROWING ? [] : NARROW_COLUMNS)
+    columns[name] = yield* narrowed(columns[name]);
   const byUpdate = yield* sortInSteps(
     Array.from({ length: size }, (_, doc) => doc),
     (a, b) => compareByUpdate(columns, a, columns, b),

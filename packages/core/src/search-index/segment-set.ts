@@ -38,8 +38,10 @@ export interface MergeSource<Of> {
 const FULL_WEIGHT = 2000;
 /** Smaller segments count as this much, so that single writes do not pile up. */
 const LEAST_WEIGHT = 32;
+/** A merge takes no further source once it has this much. */
+const LARGEST_MERGE = 3 * FULL_WEIGHT;
 /** A merge must multiply its largest source by this, which bounds how often a document is copied. */
-const GROWTH = 3;
+const GROWTH = 6;
 /** The same once writes have stopped. It is worth more work then, as every segment slows a search. */
 const GROWTH_AT_REST = 1.25;
 const LEAST_LIVE_SHARE = 0.7;
@@ -89,10 +91,9 @@ export class SegmentSet<Of extends Segment> {
       .filter((member) => weightOf(member) < FULL_WEIGHT)
       .sort((a, b) => weightOf(a) - weightOf(b));
     let count = 0;
-    // The sum stays below `(GROWTH + 1) * FULL_WEIGHT`.
-    for (let at = 0, sum = 0; at < small.length && sum < GROWTH * FULL_WEIGHT; at++) {
+    for (let at = 0, sum = 0; at < small.length && sum < LARGEST_MERGE; at++) {
       sum += weightOf(small[at]!);
-      if (at > 0 && sum >= growth * weightOf(small[at]!)) count = at + 1;
+      if (at > 0 && sum >= Math.min(growth * weightOf(small[at]!), LARGEST_MERGE)) count = at + 1;
     }
     if (count > 0) return small.slice(0, count);
     const worn = this.members.find(

@@ -1,16 +1,19 @@
 import type { Bits } from "./bits";
 import type { Work } from "../scheduling/pacer";
-import { addPair, edgesOf, fitted, roomyFilter, type Edges } from "./pairs";
-import { addPosting, packTable, type DraftTerm } from "./table-writer";
+import { edgesOf, fitted, roomyFilter, type Edges } from "./pairs";
+import { packTable, type DraftTerm } from "./table-writer";
 import { SCOPE_BITS, type TermTable } from "./term-table";
 import { endOfWord, sectionOfWord, WORD_SECTION_COUNT, wordsOf } from "./words";
 
 interface Word extends DraftTerm {
   edges: Edges;
+  /** Its latest posting. */
+  last: number;
 }
 
 /** Text is indexed in steps of about this many characters, with a chance to pause after each. */
 const TEXT_STEP = 1500;
+const NO_POSTING = 1 << 30;
 const SCOPE_OF_LINE = [SCOPE_BITS.title, SCOPE_BITS.body];
 
 /** Collects the words of a segment's documents, and the pairs that they make. */
@@ -19,7 +22,7 @@ export class WordIndexer {
   private readonly sections = Array.from({ length: WORD_SECTION_COUNT }, (): Word[] => []);
   /** Splitting at spaces is far quicker than finding words, and most stretches repeat. */
   private readonly byStretch = new Map<string, Word[]>();
-  /** The last two words, of this document or of the one before: a pair too many does no harm. */
+  /** The last two words, of this document or of the one before: an extra pair only lets a text through. */
   private last = edgesOf("a");
   private beforeLast = this.last;
 
@@ -45,18 +48,30 @@ export class WordIndexer {
     return packTable(this.sections, this.filters.length);
   }
 
+  /** A third of a first sync's work is here, so it calls nothing for a word that it knows. */
   private addText(text: string, posting: number, filter: Bits) {
     const { byStretch } = this;
+    const mask = filter.length - 1;
     let { last, beforeLast } = this;
     const stretches = text.split(" ");
-    for (let next = 0; next < stretches.length; next++) {
+    for (let next = 0, count = stretches.length; next < count; next++) {
       const words = byStretch.get(stretches[next]!) ?? this.learn(stretches[next]!);
-      for (let at = 0; at < words.length; at++) {
+      for (let at = 0, end = words.length; at < end; at++) {
         const word = words[at]!;
+        if ((word.last ^ posting) >= 8) word.postings[word.postings.length] = word.last = posting;
+        else if ((word.last & posting & 7) === 0) {
+          word.postings[word.postings.length - 1] = word.last |= posting;
+        }
+
         const { edges } = word;
-        addPosting(word, posting);
-        addPair(filter, last, edges);
-        if (last.bridged) addPair(filter, beforeLast, edges);
+        const { shortHead, longHead } = edges;
+        for (let left = last; ; left = beforeLast) {
+          const first = left.longTail ^ shortHead;
+          const second = left.shortTail ^ longHead;
+          filter[(first >> 5) & mask]! |= 1 << first;
+          filter[(second >> 5) & mask]! |= 1 << second;
+          if (!last.bridged || left === beforeLast) break;
+        }
         beforeLast = last;
         last = edges;
       }
@@ -77,7 +92,7 @@ export class WordIndexer {
   }
 
   private learnWord(text: string): Word[] {
-    const alone = [{ text, postings: [], edges: edgesOf(text) }];
+    const alone = [{ text, postings: [], last: NO_POSTING, edges: edgesOf(text) }];
     this.sections[sectionOfWord(text)]!.push(alone[0]!);
     this.byStretch.set(text, alone);
     return alone;

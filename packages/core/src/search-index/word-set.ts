@@ -39,7 +39,7 @@ export interface WaitingText {
 
 const CHARACTERS_PER_ITEM = 2500;
 /** Text is indexed in batches of about this many characters. Larger ones repeat fewer words. */
-export const BATCH_CHARACTERS = 3_000_000;
+export const BATCH_CHARACTERS = 4_000_000;
 
 /** Every item's text: indexed in segments, or waiting in the backlog. Each text is indexed once. */
 export class WordSet {

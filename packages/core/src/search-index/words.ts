@@ -20,15 +20,15 @@ export function wordsOf(folded: string): string[] {
   const words: string[] = [];
   let start = 0;
   let run = SPACE;
-  for (let at = 0; at < folded.length; at++) {
+  for (let at = 0, { length } = folded; at < length; at++) {
     const code = folded.charCodeAt(at);
     const kind = code < 0x80 ? ASCII_KINDS[code]! : kindOf(code);
     if (kind === run && (kind !== SINGLE || continues(run, code))) continue;
-    if (run !== SPACE) words.push(folded.slice(start, at));
+    if (run !== SPACE) words[words.length] = folded.slice(start, at);
     start = at;
     run = kind;
   }
-  if (run !== SPACE) words.push(start === 0 ? folded : folded.slice(start));
+  if (run !== SPACE) words[words.length] = start === 0 ? folded : folded.slice(start);
   return words;
 }
 

@@ -1,49 +1,89 @@
 import { foldText } from "./fold";
 
-/**
- * What turns folded text back into the original, in the order of the text. Each correction starts
- * with a number: the count of characters since the last one, times `KINDS`, plus its kind. One of
- * the kind `OTHER` goes on with the length of the folded form and the original.
- */
-export type Corrections = (number | string)[];
+/** What turns folded text back into the original. A gap counts characters since the last entry. */
+export type Corrections = [
+  /**
+   * For each run that was folded: its gap times `SHAPE_COUNT`, plus its shape. A run that has none
+   * goes on with the length of its folded form, and the run itself.
+   */
+  runs: (number | string)[],
+  /** For each stretch of spaces that was cut to one: its gap, and how many were dropped. */
+  ...spaces: number[],
+];
 
-/** The first kinds: each of these was folded to one space. */
-const BREAKS = ["\n", "\r\n", "\n\n", "\r\n\r\n"];
-const CAPITAL = BREAKS.length;
-const OTHER = CAPITAL + 1;
-const KINDS = OTHER + 1;
+/** All that folding may change but spaces. It leaves other printable ASCII and ideographs alone. */
+const FOLDABLE = /[^ -@[-~\u3400-\u9fff]+/g;
 
-/** All that folding may change. It never changes other printable ASCII, or ideographs. */
-const FOLDABLE = /[A-Z]|[^!-~\u3400-\u9fff]{2,}|[^ -~\u3400-\u9fff]/g;
+/** Nearly every run is one of these followed by a few capitals, and so needs only a number. */
+const BREAKS = ["", "\n", "\r\n", "\n\n", "\r\n\r\n"];
+const COMMON_RUN = /^([\r\n]*)([A-Z]{0,3})$/;
+const CAPITAL_COUNTS = 4;
+const SHAPE_COUNT = BREAKS.length * CAPITAL_COUNTS;
+const NO_SHAPE = 0;
 
-/** `foldText`, with the means to undo it. One stored copy so serves both search and reading. */
-export function foldReversibly(text: string): { folded: string; corrections: Corrections } {
-  const corrections: Corrections = [];
-  let end = 0;
-  const folded = text.replace(FOLDABLE, (original: string, at: number) => {
-    const gap = (at - end) * KINDS;
-    const kind = original >= "A" && original <= "Z" ? CAPITAL : BREAKS.indexOf(original);
-    const plain = kind === CAPITAL ? original.toLowerCase() : kind < 0 ? foldText(original) : " ";
-    if (plain === original) return plain;
-    if (kind < 0) corrections.push(gap + OTHER, plain.length, original);
-    else corrections.push(gap + kind);
-    end = at + original.length;
-    return plain;
-  });
-  return { folded, corrections };
+const commonRuns = new Map<string, { shape: number; plain: string }>();
+
+function foldRun(run: string) {
+  const [, lineBreak, capitals = ""] = COMMON_RUN.exec(run) ?? [];
+  const kind = BREAKS.indexOf(lineBreak!);
+  const shape = kind < 0 ? NO_SHAPE : kind * CAPITAL_COUNTS + capitals.length;
+  const folded = { shape, plain: foldText(run) };
+  if (shape !== NO_SHAPE) commonRuns.set(run, folded);
+  return folded;
 }
 
-export function unfold(folded: string, corrections: Corrections): string {
+/** `foldText`, with the means to undo it. One stored copy then serves both search and reading. */
+export function foldReversibly(text: string): { folded: string; corrections: Corrections } {
+  const runs: Corrections[0] = [];
+  let end = 0;
+  const spaced = text.replace(FOLDABLE, (run: string, at: number) => {
+    const { shape, plain } = commonRuns.get(run) ?? foldRun(run);
+    if (plain === run) return run;
+    runs[runs.length] = (at - end) * SHAPE_COUNT + shape;
+    if (shape === NO_SHAPE) runs.push(plain.length, run);
+    end = at + run.length;
+    return plain;
+  });
+
+  const corrections: Corrections = [runs];
+  const pieces: string[] = [];
+  end = 0;
+  for (let at = spaced.indexOf("  "); at >= 0; at = spaced.indexOf("  ", end)) {
+    const piece = spaced.slice(end, at + 1);
+    for (end = at + 2; spaced[end] === " ";) end++;
+    pieces.push(piece);
+    corrections.push(piece.length, end - at - 1);
+  }
+  return { folded: end === 0 ? spaced : pieces.join("") + spaced.slice(end), corrections };
+}
+
+export function unfold(folded: string, [runs, ...spaces]: Corrections): string {
+  const spaced = restoreSpaces(folded, spaces);
   const pieces: string[] = [];
   let end = 0;
-  for (let next = 0; next < corrections.length;) {
-    const code = corrections[next++] as number;
-    const kind = code % KINDS;
-    const at = end + (code - kind) / KINDS;
-    pieces.push(folded.slice(end, at));
-    end = at + (kind === OTHER ? (corrections[next++] as number) : 1);
-    if (kind === OTHER) pieces.push(corrections[next++] as string);
-    else pieces.push(kind === CAPITAL ? folded[at]!.toUpperCase() : BREAKS[kind]!);
+  for (let next = 0; next < runs.length;) {
+    const code = runs[next++] as number;
+    const shape = code % SHAPE_COUNT;
+    const at = end + (code - shape) / SHAPE_COUNT;
+    pieces.push(spaced.slice(end, at));
+    if (shape === NO_SHAPE) {
+      end = at + (runs[next++] as number);
+      pieces.push(runs[next++] as string);
+    } else {
+      const lineBreak = BREAKS[Math.floor(shape / CAPITAL_COUNTS)]!;
+      const capitalsAt = lineBreak === "" ? at : at + 1;
+      end = capitalsAt + (shape % CAPITAL_COUNTS);
+      pieces.push(lineBreak, spaced.slice(capitalsAt, end).toUpperCase());
+    }
+  }
+  return pieces.join("") + spaced.slice(end);
+}
+
+function restoreSpaces(folded: string, spaces: number[]): string {
+  const pieces: string[] = [];
+  let end = 0;
+  for (let next = 0; next < spaces.length; next += 2) {
+    pieces.push(folded.slice(end, (end += spaces[next]!)), " ".repeat(spaces[next + 1]!));
   }
   return pieces.join("") + folded.slice(end);
 }

@@ -7,6 +7,7 @@ import {
   at,
   cacheOf,
   comment,
+  details,
   drained,
   facts,
   flag,
@@ -37,7 +38,7 @@ describe("writes", () => {
       commentCount: 2,
     });
     const { storage, cache } = await cacheOf([stored]);
-    await cache.putComments(1, [comment(9, 7), comment(8, 7)]);
+    await cache.putPosts("comment", 1, [comment(9, 7), comment(8, 7)]);
 
     const reopened = open(storage.restart());
     expect(reopened.repositoryNamed("ACME/Repo-1")).toEqual(repository(1));
@@ -74,18 +75,18 @@ describe("writes", () => {
   test("an older copy is ignored, and an equal one costs no write", async () => {
     const current = issue(1, { title: "new", updatedAt: at(9) });
     const { storage, cache } = await cacheOf([current]);
-    await cache.putComments(1, [comment(5, 1, { body: "edited", updatedAt: at(9) })]);
+    await cache.putPosts("comment", 1, [comment(5, 1, { body: "edited", updatedAt: at(9) })]);
     const [writes, revision] = [storage.writeCount, cache.revision$.get()];
 
     await cache.putIssues([issue(1, { title: "old" }), current]);
-    await cache.putComments(1, [comment(5, 1, { body: "first draft" })]);
+    await cache.putPosts("comment", 1, [comment(5, 1, { body: "first draft" })]);
     await cache.putRepositories([repository(1)]);
     expect([storage.writeCount, cache.revision$.get()]).toEqual([writes, revision]);
   });
 
   test("a comment waits for its issue", async () => {
     const { cache } = await cacheOf([]);
-    await cache.putComments(1, [comment(5, 3, { body: "early" })]);
+    await cache.putPosts("comment", 1, [comment(5, 3, { body: "early" })]);
     expect(await numbers(cache, EVERYTHING)).toEqual([]);
     expect(cache.issueCounts(1)).toMatchObject({ open: 0, total: 0 });
     expect(await cache.thread(ref(3))).toBeUndefined();
@@ -114,10 +115,10 @@ describe("writes", () => {
   test("facts go stale when their issue changes, and stay searchable", async () => {
     const { cache } = await cacheOf(many(3));
     const entries = [
-      { ref: ref(1), facts: facts({ headBranch: "Fix/Crash" }) },
-      { ref: ref(2), facts: null },
+      { ref: ref(1), details: details({ facts: facts({ headBranch: "Fix/Crash" }) }) },
+      { ref: ref(2), details: null },
     ];
-    await cache.putFacts(entries, 500);
+    await cache.putDetails(entries, 500);
     await cache.putIssues([issue(1, { updatedAt: at(50) })]);
 
     expect([1, 2, 3].map((n) => cache.digest(ref(n)).factsAt)).toEqual([null, 500, null]);
@@ -168,7 +169,7 @@ describe("search", () => {
       issue(1, { title: "Crash", body: "std::vector reallocates when\r\nit's  resized" }),
       issue(2, { title: "Café 🎉", body: "程序崩溃了" }),
     ]);
-    await cache.putComments(1, [
+    await cache.putPosts("comment", 1, [
       comment(3, 2, { body: "first" }),
       comment(4, 2, { body: "second" }),
     ]);
@@ -249,7 +250,7 @@ describe("unread", () => {
     const { cache, unread } = await synced();
     expect(await unread()).toEqual([]);
     await cache.putIssues([issue(11)]);
-    await cache.putComments(1, [comment(12, 2)]);
+    await cache.putPosts("comment", 1, [comment(12, 2)]);
     cache.readMarks.setBaseline(1, Date.parse(at(99)));
     expect(await unread()).toEqual([11, 2]);
     expect(cache.row(ref(2)).unread).toBe(true);
@@ -259,13 +260,17 @@ describe("unread", () => {
     const { cache, unread } = await synced();
     const mine = { authorLogin: VIEWER.toLowerCase() };
     await cache.putIssues([issue(11, mine), issue(3, { state: "closed", updatedAt: at(20) })]);
-    await cache.putComments(1, [comment(12, 1, mine), comment(13, 2), comment(14, 2, mine)]);
+    await cache.putPosts("comment", 1, [
+      comment(12, 1, mine),
+      comment(13, 2),
+      comment(14, 2, mine),
+    ]);
     expect(await unread()).toEqual([2]);
   });
 
   test("marks last through a restart and a cleared cache, until something new comes", async () => {
     const { storage, cache, unread } = await synced();
-    await cache.putComments(1, [comment(12, 1), comment(13, 2)]);
+    await cache.putPosts("comment", 1, [comment(12, 1), comment(13, 2)]);
     cache.readMarks.markRead([ref(1), ref(2)]);
     cache.readMarks.markUnread([ref(2), ref(3)]);
     await cache.close();
@@ -274,12 +279,12 @@ describe("unread", () => {
     const next = open(storage.restart());
     await next.putRepositories([repository(1)]);
     await next.putIssues(many(3));
-    await next.putComments(1, [comment(12, 1), comment(13, 2)]);
+    await next.putPosts("comment", 1, [comment(12, 1), comment(13, 2)]);
     expect(await unread(next)).toEqual([3, 2]);
     expect([1, 2, 3].map((n) => next.readMarks.readUpTo(ref(n)))).toEqual(
       [12, 13, 10].map((minute) => Date.parse(at(minute))),
     );
-    await next.putComments(1, [comment(14, 1)]);
+    await next.putPosts("comment", 1, [comment(14, 1)]);
     next.readMarks.markRead([ref(2), ref(3)]);
     expect(await unread(next)).toEqual([1]);
   });

@@ -8,19 +8,13 @@ import { createHarness, syncedHarness } from "../support/harness";
 import { repositories } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";
 import sample from "./format-1.json";
+import { launchedWith } from "./samples";
 
-const never = () => new Promise(() => {});
 const userValues = (app) =>
   app.device.storage.values().filter(({ instance }) => instance.endsWith(".user"));
 
 test("a stored sample of format 1 opens with no network", async () => {
-  const app = createHarness();
-  await app.clock.settle();
-  for (const { instance, key, text, base64 } of sample) {
-    const value = text ?? Uint8Array.from(Buffer.from(base64, "base64")).buffer;
-    await app.device.storage.bulk(instance).write([[key, value]]);
-  }
-  app.restart({ fetch: never, secrets: { read: never, write: never, clear: never } });
+  const app = await launchedWith(sample);
   const { session, cache } = app;
 
   expect(app.state.browsable).toBe(true);

@@ -1,14 +1,14 @@
-// Writes the sample of the current stored format:
-//   pnpm exec tsx packages/core/test/stored/write-sample.ts format-2.json
-// A released format's sample is never written again, since it stands for what users' phones hold.
+// Writes the sample of what this version stores, for later versions to open:
+//   pnpm exec tsx packages/core/test/stored/write-sample.ts release-0.3.0.json
+// A release's sample is never written again, since it stands for what users' phones hold.
 import { writeFileSync } from "node:fs";
 
 import { draftsOf } from "../../src/drafts/drafts";
 import { openViews } from "../../src/list-criteria/views";
 import { syncedHarness } from "../support/harness";
-import { repositories } from "../support/repositories";
+import { SAMPLE_REPOS } from "./sample-world";
 
-const app = await syncedHarness({ repos: repositories(2) });
+const app = await syncedHarness({ repos: SAMPLE_REPOS });
 const { session } = app;
 draftsOf(session).edit({ repoId: 1, issueNumber: 2 }, { body: "An unsent reply" });
 const views = openViews(session.userStore);
@@ -16,7 +16,7 @@ views.setText("is:open");
 views.saved.save("Triage", views.current());
 session.settings.set({ syncMinutes: 15, excludedRepoIds: [2] });
 session.cache.readMarks.markUnread([{ repoId: 1, number: 3 }]);
-await app.clock.settle();
+await session.cache.settle();
 
 const values = app.device.storage
   .values()
