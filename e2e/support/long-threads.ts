@@ -38,6 +38,23 @@ function generatedThread(length, seed) {
       author: at % 25 === 7 ? "pulsar-fan" : "kim",
       createdAt: hour(2 * at + 2),
     })),
+    isPullRequest: true,
+    reviews: Array.from({ length: length / 5 }, (_, at) => ({
+      id: seed * 1000 + at,
+      body: BODIES[(at + 4) % BODIES.length](at),
+      state: at % 2 ? "APPROVED" : "COMMENTED",
+      createdAt: hour(10 * at + 3),
+    })),
+    conversations: Array.from({ length: length / 5 }, (_, at) => ({
+      diffHunk: "@@ -1,2 +1,2 @@\n load();\n-wait();\n+poll();",
+      resolved: at % 3 !== 0,
+      comments: [0, 1, 2].map((reply) => ({
+        id: seed * 1000 + 3 * at + reply,
+        body: BODIES[(2 * at + reply) % BODIES.length](at),
+        reviewId: reply === 0 ? seed * 1000 + at : null,
+        createdAt: hour(10 * at + 3 + 4 * reply),
+      })),
+    })),
     events: Array.from({ length: length / 2 }, (_, at) => ({
       event: at % 2 ? "unlabeled" : "labeled",
       label: "bug",
@@ -46,9 +63,19 @@ function generatedThread(length, seed) {
   };
 }
 
+/** The address fragments of an item's posts, kind by kind. */
+export const fragmentsOf = ({ comments = [], reviews = [], conversations = [] }) => [
+  comments.map(({ id }) => `issuecomment-${id}`),
+  reviews.filter(({ body }) => body?.trim()).map(({ id }) => `pullrequestreview-${id}`),
+  conversations
+    .flatMap((conversation) => conversation.comments)
+    .map(({ id }) => `discussion_r${id}`),
+];
+
 function realThreads() {
   const dump = readDump(REAL_DUMP);
-  const longestFirst = dump.issues.toSorted((a, b) => b.comments.length - a.comments.length);
+  const length = (issue) => fragmentsOf(issue).flat().length;
+  const longestFirst = dump.issues.toSorted((a, b) => length(b) - length(a));
   return { ...dump, issues: longestFirst.slice(0, 20) };
 }
 
@@ -57,13 +84,13 @@ export const LONG_THREADS = [
   {
     name: "generated threads",
     present: true,
-    repo: () => ({ name: "acme/tool", issues: [generatedThread(50, 1), generatedThread(120, 2)] }),
+    repo: () => ({ name: "acme/tool", issues: [generatedThread(30, 1), generatedThread(60, 2)] }),
     words: ["quasar", "pulsar"],
   },
   {
     name: "the 20 longest real threads",
     present: existsSync(REAL_DUMP),
     repo: realThreads,
-    words: ["wallet", "qt", "commit"],
+    words: ["thanks", "qt", "nit"],
   },
 ];

@@ -1,7 +1,5 @@
-import type { Api } from "../api/api";
-import { readAll } from "../api/pages";
 import { MINUTE } from "../scheduling/clock";
-import type { IssueEvent, IssueRef } from "../contract/issue";
+import type { IssueEvent } from "../contract/issue";
 
 /** Events of one kind that one person caused in one go, such as adding two labels, or a run of pushes. */
 export type Activity = [IssueEvent, ...IssueEvent[]];
@@ -20,10 +18,6 @@ const STATE_CHANGES: Kind[] = [
 /** In characters: what fits on a phone beside the verb, the person and the date. */
 const NAMES_ON_A_LINE = 14;
 const UNFOLDED_LIMIT = 3;
-
-export function fetchEvents(api: Api, ref: IssueRef): Promise<IssueEvent[]> {
-  return readAll((options) => api.events(ref, options));
-}
 
 export function toActivities(events: IssueEvent[]): Activity[] {
   const activities: Activity[] = [];

@@ -1,10 +1,11 @@
 import { z } from "zod";
 
+import { isLineCommentKey } from "./posts";
 import { blockRowKey, END_KEY, TITLE_KEY, type ThreadRow } from "./rows";
 
 /** A place in a thread. It names no row by its index, so it outlasts any change of the rows. */
 export const positionSchema = z.object({
-  /** A post's key, or that of the title, the summary or the end. */
+  /** A post's key, or that of a conversation, the title, the summary or the end. */
   postKey: z.string(),
   blockKey: z.string().optional(),
   /** How many points of that post, or of that block, lie above the top of the screen. */
@@ -22,9 +23,16 @@ export interface Spot {
 
 export type Destination = Position | Spot;
 
-export const topOf = (postKey: string): Position => ({ postKey, offset: 0 });
-export const threadTop = () => topOf(TITLE_KEY);
-export const threadEnd = () => topOf(END_KEY);
+/** In points: room for the file and the code above a line comment, or for the reply before it. */
+const LINE_COMMENT_CONTEXT = 140;
+
+/** Where a link or a jump to a post lands. */
+export function arrivalAt(postKey: string): Position {
+  return { postKey, offset: isLineCommentKey(postKey) ? -LINE_COMMENT_CONTEXT : 0 };
+}
+
+export const threadTop = () => arrivalAt(TITLE_KEY);
+export const threadEnd = () => arrivalAt(END_KEY);
 
 export const isSpot = (destination: Destination): destination is Spot => "match" in destination;
 

@@ -1,11 +1,12 @@
 import { observable } from "@legendapp/state";
 
-import type { IssueRef } from "../contract/issue";
+import { POST_KINDS, type IssueRef } from "../contract/issue";
 import type { Thread } from "../records/record";
 import type { Session } from "../session/client";
 import { bookmarksOf } from "./bookmarks";
-import { topOf, type Position } from "./position";
-import { BODY_KEY, findPost, postKey, postsOf, type Post } from "./posts";
+import { conversationsOf } from "./entries";
+import { arrivalAt, type Position } from "./position";
+import { BODY_KEY, findPost, isReply, kindOf, postKey, postsOf, type Post } from "./posts";
 import { SUMMARY_KEY } from "./rows";
 
 /** What the screen has in view. */
@@ -23,12 +24,17 @@ export type Reading = ReturnType<typeof startReading>;
 
 const timeOf = (post: Post) => Date.parse(post.createdAt);
 
+const stillHas = (thread: Thread, { postKey: key }: Position) =>
+  key === SUMMARY_KEY ||
+  findPost(thread, key) !== undefined ||
+  conversationsOf(thread).some((conversation) => conversation.key === key);
+
 /** One visit to a thread: what is new in it, what of that was shown, and where the reader is. */
 export function startReading(session: Session, { repoId, number }: IssueRef) {
   const ref = { repoId, number };
   const { readMarks } = session.cache;
   const bookmarks = bookmarksOf(session);
-  const readUpTo = readMarks.readUpTo(ref);
+  const readUpTo = new Map(POST_KINDS.map((kind) => [kind, readMarks.readUpTo(ref, kind)]));
   const earlier = bookmarks.get(ref);
   const shownEarlier = new Set(earlier?.shown);
   const shown = new Set(shownEarlier);
@@ -38,7 +44,8 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
   let last: { thread: Thread; beyondMark: Post[]; isMarkedRead: boolean } | undefined;
 
   const isBeyondMark = (post: Post) =>
-    post.authorLogin !== session.account.login && timeOf(post) > readUpTo;
+    post.authorLogin !== session.account.login &&
+    timeOf(post) > readUpTo.get(isReply(post) ? kindOf(post) : "comment")!;
   const isUnshown = (post: Post) => !shown.has(postKey(post));
 
   /** What was unread when the visit began, or has come since, in reading order. */
@@ -52,7 +59,8 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
     }
     for (const post of posts) if (isBeyondMark(post)) shown.add(postKey(post));
     shownCount$.set(shown.size);
-    if (last.isMarkedRead || last.beyondMark.some(isUnshown)) return;
+    // Until the cache is ready it knows no item, and would take no mark.
+    if (last.isMarkedRead || !session.cache.digest(ref) || last.beyondMark.some(isUnshown)) return;
     last.isMarkedRead = true;
     readMarks.markRead([ref]);
   }
@@ -68,12 +76,10 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
     /** Where a half-read thread was left, or else its first unread post. Undefined for its top. */
     resumeAt(thread: Thread): Position | undefined {
       const [firstNew] = newPosts(thread);
-      const exists =
-        position && (position.postKey === SUMMARY_KEY || findPost(thread, position.postKey));
-      if (exists && !(finished && firstNew)) return position;
+      if (position && stillHas(thread, position) && !(finished && firstNew)) return position;
       finished = false;
       // The body is best read under its title.
-      return firstNew && postKey(firstNew) !== BODY_KEY ? topOf(postKey(firstNew)) : undefined;
+      return firstNew && postKey(firstNew) !== BODY_KEY ? arrivalAt(postKey(firstNew)) : undefined;
     },
 
     /** Marks the thread read once all of it has been shown. */

@@ -1,11 +1,6 @@
 import type { IssueEvent } from "../contract/issue";
 import type { ThreadRow } from "./rows";
 
-function timeOf(row: ThreadRow): string[] {
-  if ("post" in row) return [row.post.createdAt];
-  return row.kind === "activity" ? [row.activity[0].createdAt] : [];
-}
-
 /**
  * The latest events, except that those between the rows in view stay as they are shown, so that
  * no text moves. It is `shown` itself when nothing else has changed.
@@ -15,7 +10,7 @@ export function steadyEvents(
   shown: IssueEvent[],
   inView: ThreadRow[],
 ): IssueEvent[] {
-  const times = inView.flatMap(timeOf);
+  const times = inView.flatMap((row) => ("at" in row ? row.at : []));
   const [from = "", to = ""] = [times[0], times.at(-1)];
   const isBetween = ({ createdAt }: IssueEvent) => createdAt >= from && createdAt < to;
   const kept = shown.filter(isBetween);

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { MINUTE } from "../../src/scheduling/clock";
 import { BOOKMARKS_KEPT, bookmarksOf } from "../../src/thread/bookmarks";
-import { topOf } from "../../src/thread/position";
+import { arrivalAt } from "../../src/thread/position";
 import { postKey } from "../../src/thread/posts";
 import { startReading } from "../../src/thread/reading";
 import { syncedHarness } from "../support/harness";
@@ -35,7 +35,7 @@ async function threadWith(bodies) {
         const reached = shown.map(named);
         reading.see(thread, {
           reached,
-          position: topOf(postKey(reached[0])),
+          position: arrivalAt(postKey(reached[0])),
           atEnd: false,
           ...how,
         });
@@ -94,7 +94,7 @@ test("a place in a comment that was deleted is forgotten", async () => {
 
 test("only the latest bookmarks are kept", async () => {
   const { app } = await threadWith([]);
-  const bookmark = { position: topOf("body"), finished: false, shown: [] };
+  const bookmark = { position: arrivalAt("body"), finished: false, shown: [] };
   for (let number = 1; number <= BOOKMARKS_KEPT; number++) {
     await app.clock.advance(1);
     bookmarksOf(app.session).set({ repoId: 2, number }, bookmark);

@@ -88,7 +88,7 @@ function thingIn(activity: Activity, here: string | undefined): string | undefin
   if (label) return;
   if (nameIn(first)) return activity.map(nameIn).join(", ");
   if (rename) return `“${plainTitle(rename.from)}”`;
-  if (source) return shortReference(source, here);
+  if (source) return `${shortReference(source, here)} ${plainTitle(source.title)}`;
   if (commitId) return (repoName ? `${repoName}@` : "") + commitId.slice(0, 7);
   return milestone ? withEmoji(milestone) : repoName;
 }

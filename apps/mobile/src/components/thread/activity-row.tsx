@@ -1,9 +1,9 @@
-import { plainTitle } from "@issue-client/core/markdown/title";
 import type { Activity } from "@issue-client/core/thread/activity";
 import UnfoldVertical from "lucide-react-native/icons/unfold-vertical";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { previewIssue } from "@/components/markdown/previewed-issue";
 import { Icon } from "@/components/ui/icon";
 import { LabelPill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
@@ -38,7 +38,11 @@ export function ActivityRow({ activity }: { activity: Activity }) {
             ),
         )}
         {object && (
-          <Text tone="soft" numberOfLines={1} style={[styles.text, styles.object]}>
+          <Text
+            tone={source ? "blue" : "soft"}
+            numberOfLines={1}
+            style={[styles.text, styles.object]}
+          >
             {`${object} `}
           </Text>
         )}
@@ -54,11 +58,12 @@ export function ActivityRow({ activity }: { activity: Activity }) {
   return (
     <View testID="event" style={styles.row}>
       {source ? (
-        <Touchable role="link" onPress={() => openIssue(source)}>
+        <Touchable
+          role="link"
+          onPress={() => openIssue(source)}
+          onLongPress={() => previewIssue(source)}
+        >
           {line}
-          <Text tone="blue" numberOfLines={1} style={[styles.text, styles.title]}>
-            {plainTitle(source.title)}
-          </Text>
         </Touchable>
       ) : (
         line
@@ -83,16 +88,14 @@ export function FoldRow({ foldKey, count }: { foldKey: string; count: number }) 
 }
 
 const ICON = 14;
-const GAP = 6;
 
 const styles = StyleSheet.create((theme) => ({
   row: { paddingHorizontal: theme.space.gutter },
-  line: { flexDirection: "row", alignItems: "center", gap: GAP, paddingVertical: 4 },
+  line: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 4 },
   words: { flex: 1, flexDirection: "row", alignItems: "center", gap: 4, overflow: "hidden" },
   fills: { flex: 1 },
   text: { fontSize: 12, lineHeight: 20, flexShrink: 0 },
   label: { flexDirection: "row", flexShrink: 1 },
   object: { flexShrink: 1 },
   actor: { maxWidth: "45%" },
-  title: { marginTop: -6, marginLeft: ICON + GAP },
 }));

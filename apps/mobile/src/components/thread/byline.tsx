@@ -1,6 +1,6 @@
 import { GHOST_LOGIN } from "@issue-client/core/contract/issue";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
-import { isComment, postKey, wasEdited, type Post } from "@issue-client/core/thread/posts";
+import { isReply, isReview, postKey, wasEdited, type Post } from "@issue-client/core/thread/posts";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -24,15 +24,18 @@ const ROLES = new Map([
   ["COLLABORATOR", "Collaborator"],
 ]);
 
-export function Byline({ post }: { post: Post }) {
+export function Byline({ post, isNew }: { post: Post; isNew: boolean }) {
   const { issue, openMenu } = useThreadContext();
   const now = useNow();
   const { authorLogin } = post;
   const matches = useHeadingMatches(postKey(post), authorLogin);
   const isAuthor =
-    isComment(post) && authorLogin === issue.authorLogin && authorLogin !== GHOST_LOGIN;
+    isReply(post) && authorLogin === issue.authorLogin && authorLogin !== GHOST_LOGIN;
   const role = ROLES.get(post.authorAssociation);
-  const when = postDate(Date.parse(post.createdAt), now) + (wasEdited(post) ? " · edited" : "");
+  const when =
+    (isReview(post) ? "reviewed " : "") +
+    postDate(Date.parse(post.createdAt), now) +
+    (wasEdited(post) ? " · edited" : "");
   return (
     <View style={styles.line}>
       <View style={styles.person}>
@@ -53,6 +56,11 @@ export function Byline({ post }: { post: Post }) {
           </View>
           <Text variant="mono" tone="secondary">
             {when}
+            {isNew && (
+              <Text variant="mono" tone="blue">
+                {" · new"}
+              </Text>
+            )}
           </Text>
         </View>
         {/* It lies over the heading: a phone's screen reader finds no heading inside a link. */}
@@ -64,11 +72,11 @@ export function Byline({ post }: { post: Post }) {
           onPress={() => searchFor(qualifierText("author", authorLogin))}
         />
       </View>
-      {isComment(post) && (
+      {isReply(post) && (
         <IconButton
           kind="bare"
           tone="secondary"
-          label={`Actions for the comment by ${authorLogin}`}
+          label={`Actions for the ${isReview(post) ? "review" : "comment"} by ${authorLogin}`}
           glyph={Ellipsis}
           style={styles.more}
           onPress={() => openMenu(post)}

@@ -1,3 +1,4 @@
+import { GONE_WORDS } from "@issue-client/core/actions/departure";
 import { hasErrorCode } from "@issue-client/core/api/error";
 
 import { openIssue } from "@/lib/navigation";
@@ -11,7 +12,7 @@ export interface Departure {
 
 /** Why GitHub no longer has the issue here, if that is so. */
 export function departureOf({ data, error }: Refresh): Departure | null {
-  if (data?.status === "deleted") return { message: "This issue was deleted on GitHub" };
+  if (data?.status === "deleted") return { message: GONE_WORDS[data.reason] };
   if (data?.status === "transferred") {
     const { to } = data;
     return {

@@ -10,7 +10,6 @@ import { useCacheValue } from "@/hooks/use-cache-value";
 
 import { AbsentIssue, UnknownRepository } from "./absent-issue";
 import { ThreadView, type Opening } from "./thread-view";
-import { useEvents } from "./use-events";
 import { useThread } from "./use-thread";
 
 type Params = {
@@ -74,17 +73,13 @@ interface CachedIssueProps {
 
 function CachedIssue({ repository, issueRef, opening, onCover }: CachedIssueProps) {
   const { thread, reading, refresh } = useThread(issueRef);
-  const events = useEvents(issueRef, thread?.issue.updatedAt);
-
-  // Cached events go into the first paint, where they push no text aside.
-  if (!thread || events.restoring) {
-    const waiting = reading || events.restoring;
+  if (!thread) {
     return (
       <AbsentIssue
         repository={repository}
         number={issueRef.number}
         refresh={refresh}
-        waiting={waiting}
+        waiting={reading}
       />
     );
   }
@@ -92,11 +87,9 @@ function CachedIssue({ repository, issueRef, opening, onCover }: CachedIssueProp
     <ThreadView
       repository={repository}
       thread={thread}
-      events={events.list}
       opening={opening}
       refresh={refresh}
       onCover={onCover}
-      onRefresh={() => Promise.all([refresh.refetch(), events.refetch()])}
     />
   );
 }

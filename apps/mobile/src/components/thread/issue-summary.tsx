@@ -2,6 +2,7 @@ import type { Issue, Label } from "@issue-client/core/contract/issue";
 import { withEmoji } from "@issue-client/core/markdown/emoji";
 import { plainTitle } from "@issue-client/core/markdown/title";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
+import { postsOf } from "@issue-client/core/thread/posts";
 import { TITLE_KEY } from "@issue-client/core/thread/rows";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import ListTree from "lucide-react-native/icons/list-tree";
@@ -25,6 +26,8 @@ import { formatCount, humanize, plural, shortReference } from "@/lib/format";
 import { openIssue, searchFor } from "@/lib/navigation";
 
 import { FactLink, FactGroup } from "./fact-group";
+import { PullStanding } from "./pull-standing";
+import { RelatedItems } from "./related-items";
 import { useThreadContext } from "./thread-context";
 import { useHeadingMatches } from "./use-heading-matches";
 
@@ -49,7 +52,9 @@ export function IssueTitle() {
 }
 
 export function IssueSummary() {
-  const { issue } = useThreadContext();
+  const { issue, thread } = useThreadContext();
+  // GitHub's count leaves out a pull request's reviews and line comments.
+  const replies = issue.commentCount + postsOf(thread).length - 1 - thread.comments.length;
   const state = stateLook({ ...issue, merged: issue.mergedAt !== null });
   return (
     <View style={styles.summary}>
@@ -63,26 +68,25 @@ export function IssueSummary() {
             text={issue.lockReason ? `Locked as ${humanize(issue.lockReason)}` : "Locked"}
           />
         )}
-        <View
-          accessible
-          role="img"
-          aria-label={plural(issue.commentCount, "comment")}
-          style={styles.count}
-        >
+        <View accessible role="img" aria-label={plural(replies, "comment")} style={styles.count}>
           <Icon glyph={MessageSquare} size={13} tone="secondary" />
           <Text variant="mono" tone="secondary">
-            {formatCount(issue.commentCount)}
+            {formatCount(replies)}
           </Text>
         </View>
       </View>
       <Filing issue={issue} />
+      <PullStanding thread={thread} />
+      <RelatedItems related={thread.related} />
     </View>
   );
 }
 
 /** How the issue is filed. Each thing leads to a list of the others that share it. */
 function Filing({ issue }: { issue: Issue }) {
-  const { fullName } = useThreadContext().repository;
+  const { repository, thread } = useThreadContext();
+  const { fullName } = repository;
+  const listsParent = thread.related.some(({ relation }) => relation === "parent");
   const { type, labels, assignees, milestone, parent, subIssues } = issue;
   const groups = [
     labels.length > 0 && <Labels key="labels" labels={labels} />,
@@ -117,7 +121,7 @@ function Filing({ issue }: { issue: Issue }) {
         </FactLink>
       </FactGroup>
     ),
-    parent && (
+    parent && !listsParent && (
       <FactGroup key="parent" glyph={CornerLeftUp}>
         <FactLink onPress={() => openIssue(parent)}>
           <Name>{`Parent ${shortReference(parent, fullName)}`}</Name>

@@ -1,4 +1,5 @@
 import { isSpot, rowKeyOf, type Destination } from "@issue-client/core/thread/position";
+import { END_KEY } from "@issue-client/core/thread/rows";
 import type { LegendListRef, LegendListState } from "@legendapp/list/react-native";
 import type { ViewInstance } from "react-native";
 
@@ -10,6 +11,8 @@ const CALM_FRAMES = 2;
 const MOST_CORRECTIONS = 20;
 /** A match is shown in the upper half of the list, which the keyboard leaves free. */
 const MATCH_BAND = { from: 0.1, to: 0.5, aim: 0.3 };
+/** In points: the end is the last post, with only a glimpse of the suggestions that may follow it. */
+const END_GLIMPSE = 96;
 
 export type PositionKeeper = ReturnType<typeof createPositionKeeper>;
 
@@ -64,10 +67,12 @@ export function createPositionKeeper() {
     if (!list) return;
     const state = list.getState();
     const top = (state.positionByKey(key) ?? 0) + depth;
-    const wanted = isSpot(destination)
-      ? placeOfMatch(top - state.scroll, state.scrollLength)
-      : // The post may be shorter than it was, with its `details` closed again.
-        -Math.min(destination.offset, state.sizes.get(key) ?? Infinity);
+    const wanted = placeOnScreen(
+      destination,
+      top - state.scroll,
+      state.scrollLength,
+      state.sizes.get(key),
+    );
     const reachable = Math.max(0, Math.min(top - wanted, state.contentLength - state.scrollLength));
 
     if (Math.abs(reachable - state.scroll) > TOLERANCE && corrections++ < MOST_CORRECTIONS) {
@@ -131,8 +136,16 @@ export function createPositionKeeper() {
   };
 }
 
-/** How far down the screen a match belongs that now lies `current` down it. */
-function placeOfMatch(current: number, height: number): number {
+/** How far down the screen a destination belongs that now lies `current` down it. */
+function placeOnScreen(
+  destination: Destination,
+  current: number,
+  height: number,
+  rowHeight = Infinity,
+): number {
+  if (destination.postKey === END_KEY) return height - END_GLIMPSE;
+  // The post may be shorter than it was, with its `details` closed again.
+  if (!isSpot(destination)) return -Math.min(destination.offset, rowHeight);
   const isInBand = current >= height * MATCH_BAND.from && current <= height * MATCH_BAND.to;
   return isInBand ? current : height * MATCH_BAND.aim;
 }

@@ -1,6 +1,6 @@
 import type { Repository } from "@issue-client/core/contract/repository";
 import { threadEnd, threadTop, type Position } from "@issue-client/core/thread/position";
-import { isComment, postUrl, type Post } from "@issue-client/core/thread/posts";
+import { isReply, isReview, postUrl, type Post } from "@issue-client/core/thread/posts";
 import ArrowDownToLine from "lucide-react-native/icons/arrow-down-to-line";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
 import Copy from "lucide-react-native/icons/copy";
@@ -43,7 +43,7 @@ export function PostMenu({ post, visible, onClose, ...thread }: PostMenuProps) {
       <Sheet
         visible={visible}
         onClose={onClose}
-        title={`${isComment(post) ? "Comment" : `#${post.number}`} by ${post.authorLogin}`}
+        title={`${isReview(post) ? "Review" : isReply(post) ? "Comment" : `#${post.number}`} by ${post.authorLogin}`}
         subtitle={fullDate(Date.parse(post.createdAt))}
       >
         <Actions {...thread} post={post} onSelect={() => setSelecting(true)} onClose={onClose} />
@@ -64,7 +64,7 @@ function Actions(props: Omit<PostMenuProps, "visible"> & { onSelect: () => void 
     ["Share", ShareIcon, () => share(url)],
     ["Open on GitHub", ExternalLink, () => openExternal(url)],
   ];
-  if (!isComment(post)) {
+  if (!isReply(post)) {
     const leaveUnread = () => {
       orToast(() => cache.readMarks.markUnread([post]));
       goBack();

@@ -1,14 +1,19 @@
+import type { Review } from "@issue-client/core/contract/review";
 import type { Block } from "@issue-client/core/markdown/ast";
 import { openDocument, parseMarkdown } from "@issue-client/core/markdown/document";
+import { commentedLines } from "@issue-client/core/thread/entries";
 import { isSpot, type Destination } from "@issue-client/core/thread/position";
-import { isComment, postKey, type Post } from "@issue-client/core/thread/posts";
-import { isLong, leadOf } from "@issue-client/core/thread/rows";
+import { isReply, isReview, kindOf, postKey, type Post } from "@issue-client/core/thread/posts";
+import { isLong, leadOf, type PostPart, type RowOf } from "@issue-client/core/thread/rows";
 import EyeOff from "lucide-react-native/icons/eye-off";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { MarkdownBlock } from "@/components/markdown/markdown-block";
+import { PieceFrame } from "@/components/markdown/piece-frame";
 import { Notice } from "@/components/ui/notice";
+import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { humanize } from "@/lib/format";
 
@@ -17,72 +22,95 @@ import { LinkMark } from "./link-mark";
 import { isHidden, scopeOf } from "./post-rules";
 import { Reactions } from "./reactions";
 import { useThreadContext } from "./thread-context";
-
-interface PostRowProps {
-  post: Post;
-  blocks: Block[] | undefined;
-  ends: boolean;
-  startsNew: boolean;
-}
+import { VERDICTS } from "./verdicts";
 
 /** Parsed only now that it is about to be seen. */
 function firstBlocks(post: Post): Block[] {
   return isLong(post) ? leadOf(openDocument(post.body).blocks) : parseMarkdown(post.body);
 }
 
-export function PostRow({ post, blocks = firstBlocks(post), ends, startsNew }: PostRowProps) {
+export function PostRow({ row }: { row: RowOf<"post"> }) {
+  const { post, conversation, ends, news } = row;
   const { opened, open, marks, linkedKey } = useThreadContext();
-  const terms = marks.termsIn(postKey(post));
-  const hiddenReason = isComment(post) && isHidden(post, opened, terms) ? post.hiddenReason : null;
+  const key = postKey(post);
+  const hiddenReason =
+    isReply(post) && isHidden(post, opened, marks.termsIn(key)) ? post.hiddenReason : null;
+  const blocks = hiddenReason === null ? (row.blocks ?? firstBlocks(post)) : [];
+  const followsCode = conversation?.comments[0] === post;
   return (
-    <View style={styles.row}>
-      {linkedKey === postKey(post) && <LinkMark />}
-      {startsNew ? <UnreadDivider /> : <View style={styles.rule} />}
-      <View id={postKey(post)} testID={isComment(post) ? "comment" : "issue-body"}>
-        <Byline post={post} />
+    <Frame part={row}>
+      {linkedKey === key && <LinkMark />}
+      {news === "first" ? <UnreadDivider /> : !followsCode && <View style={styles.rule} />}
+      <View id={key} testID={isReply(post) ? kindOf(post) : "issue-body"}>
+        <Byline post={post} isNew={news !== undefined} />
+        {isReview(post) && <Verdict review={post} />}
         {hiddenReason !== null ? (
           <View style={styles.end}>
             <Notice
               tone="soft"
               glyph={EyeOff}
               message={`Hidden as ${humanize(hiddenReason)}`}
-              action={{ label: "Show", onPress: () => open(postKey(post)) }}
+              action={{ label: "Show", onPress: () => open(key) }}
             />
           </View>
         ) : (
           <>
-            <Blocks post={post} blocks={blocks} />
-            {ends && blocks.length === 0 && (
+            <Blocks part={row} blocks={blocks} />
+            {ends && blocks.length === 0 && !isReview(post) && (
               <Text tone="secondary" style={styles.empty}>
-                {isComment(post) ? "No text" : "No description"}
+                {isReply(post) ? "No text" : "No description"}
               </Text>
             )}
             {ends && <PostEnd post={post} />}
           </>
         )}
       </View>
-    </View>
+    </Frame>
   );
 }
 
 /** A further piece of a long post. */
-export function BlockRow({ post, block, ends }: { post: Post; block: Block; ends: boolean }) {
+export function BlockRow({ row }: { row: RowOf<"block"> }) {
   return (
-    <View style={styles.row}>
-      <Blocks post={post} blocks={[block]} />
-      {ends && <PostEnd post={post} />}
+    <Frame part={row}>
+      <Blocks part={row} blocks={[row.block]} />
+      {row.ends && <PostEnd post={row.post} />}
+    </Frame>
+  );
+}
+
+/** The rows of a conversation each draw their piece of its card. */
+function Frame({ part, children }: { part: PostPart; children: ReactNode }) {
+  const { post, conversation, ends } = part;
+  if (!conversation) return <View style={styles.row}>{children}</View>;
+  const closesCard = ends && conversation.comments.at(-1) === post;
+  return (
+    <View style={[styles.row, closesCard && styles.belowCard]}>
+      <PieceFrame continued continues={!closesCard} style={styles.inCard}>
+        {children}
+      </PieceFrame>
     </View>
   );
 }
 
-function Blocks({ post, blocks }: { post: Post; blocks: Block[] }) {
+function Verdict({ review: { verdict, body } }: { review: Review }) {
+  if (verdict === "commented") return null;
+  return (
+    <View style={[styles.verdict, body.trim() !== "" && styles.aboveText]}>
+      <Pill {...VERDICTS[verdict]} />
+    </View>
+  );
+}
+
+function Blocks({ part: { post, conversation }, blocks }: { part: PostPart; blocks: Block[] }) {
   const { issue, marks, destination, setMarker, showAnchor } = useThreadContext();
   const { spot, unmarked } = marks;
-  const terms = marks.termsIn(postKey(post));
   const { repoId, number } = issue;
+  const anchor = conversation?.anchor;
   const scope = {
-    ...scopeOf({ repoId, number }, post, terms),
-    onAnchor: (anchor: string) => showAnchor(post, anchor),
+    ...scopeOf({ repoId, number }, post, marks.termsIn(postKey(post))),
+    commentedLines: anchor ? commentedLines(anchor) : undefined,
+    onAnchor: (name: string) => showAnchor(post, name),
   };
   return blocks.map((block) => {
     const holds = (place: Destination | undefined) =>
@@ -127,6 +155,8 @@ function UnreadDivider() {
 
 const styles = StyleSheet.create((theme) => ({
   row: { paddingHorizontal: theme.space.gutter },
+  inCard: { paddingHorizontal: 12 },
+  belowCard: { paddingBottom: theme.space.sm },
   rule: { height: 1, marginTop: theme.space.xs, backgroundColor: theme.colors.hairline },
   unread: {
     flexDirection: "row",
@@ -135,6 +165,8 @@ const styles = StyleSheet.create((theme) => ({
     paddingTop: theme.space.xs,
   },
   unreadRule: { flex: 1, height: 1, backgroundColor: theme.colors.blue },
+  verdict: { flexDirection: "row" },
+  aboveText: { paddingBottom: theme.space.sm },
   empty: { fontStyle: "italic" },
   end: { paddingBottom: 12 },
   outline: { position: "absolute", top: 0, bottom: 0, width: 0 },

@@ -1,7 +1,7 @@
 import { positionOf } from "@issue-client/core/thread/position";
 import type { Post } from "@issue-client/core/thread/posts";
 import type { Sight } from "@issue-client/core/thread/reading";
-import type { ThreadRow } from "@issue-client/core/thread/rows";
+import { postsIn, type ThreadRow } from "@issue-client/core/thread/rows";
 import type { LegendListState } from "@legendapp/list/react-native";
 
 /** A post counts as shown once this much of it is: its author and its first line. */
@@ -15,10 +15,6 @@ export interface ListSight extends Sight {
   /** Those of the reached posts that are on the screen. */
   posts: Post[];
 }
-
-const postsIn = (rows: readonly ThreadRow[]) => [
-  ...new Set(rows.flatMap((row) => ("post" in row ? [row.post] : []))),
-];
 
 /** What the list shows. A fling skips frames, so all since `previous` counts as reached. */
 export function sightOf(

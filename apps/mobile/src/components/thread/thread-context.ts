@@ -1,5 +1,7 @@
 import type { Issue } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
+import type { Thread } from "@issue-client/core/records/record";
+import type { CodeConversation } from "@issue-client/core/thread/entries";
 import type { Destination } from "@issue-client/core/thread/position";
 import type { Post } from "@issue-client/core/thread/posts";
 import { createContext, use } from "react";
@@ -9,6 +11,8 @@ import type { Marks } from "./use-find";
 
 export interface ThreadContextValue {
   repository: Repository;
+  thread: Thread;
+  /** With a change of state that GitHub has yet to answer. */
   issue: Issue;
   marks: Marks;
   destination: Destination;
@@ -16,9 +20,10 @@ export interface ThreadContextValue {
   setMarker(view: ViewInstance | null): void;
   /** The post that a link led to, for as long as it is marked. */
   linkedKey: string | undefined;
-  /** Keys of the hidden comments and the runs of events that the reader opened. */
+  /** Keys of the hidden comments, runs of events and folded groups that the reader opened. */
   opened: ReadonlySet<string>;
   open(key: string): void;
+  setOpen(conversation: CodeConversation, open: boolean): void;
   showAnchor(post: Post, anchor: string): void;
   openMenu(post: Post): void;
 }

@@ -87,18 +87,6 @@ function Neighbours({ repoId, number }: IssueRef) {
   const place =
     position !== null && count !== null && `${formatCount(position)} of ${formatCount(count)}`;
   const tone = next ? "inverse" : "soft";
-  const texts = (
-    <View style={styles.nextTexts}>
-      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.5} style={styles.nextLine}>
-        {place && !next ? "Last" : "Next"}
-      </Text>
-      {place && (
-        <Text testID="list-position" tone={tone} maxFontSizeMultiplier={1.5} style={styles.place}>
-          {place}
-        </Text>
-      )}
-    </View>
-  );
   return (
     <>
       <IconButton
@@ -108,22 +96,38 @@ function Neighbours({ repoId, number }: IssueRef) {
         disabled={!previous}
         onPress={() => go(previous)}
       />
-      {next ? (
+      <View style={styles.nextFrame}>
         <Touchable
           aria-label="Next issue"
-          accessibilityHint={place ? `This is ${place}` : undefined}
-          style={[styles.next, styles.bright]}
+          disabled={!next}
+          style={[styles.next, next && styles.bright]}
           onPress={() => go(next)}
         >
-          {texts}
+          <Text
+            variant="label"
+            tone={tone}
+            maxFontSizeMultiplier={1.5}
+            style={[styles.word, place && styles.raised]}
+          >
+            Next
+          </Text>
           <Icon glyph={ChevronRight} tone={tone} />
         </Touchable>
-      ) : (
-        // Not dimmed as other disabled controls are, since it still tells the place in the list.
-        <View accessible role="button" aria-label="Next issue" aria-disabled style={styles.next}>
-          {texts}
-        </View>
-      )}
+        {/* It lies over the button, so that it is not dimmed with it, nor part of its name. */}
+        {place && (
+          <View style={styles.overlay}>
+            <Text
+              testID="list-position"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={styles.place}
+            >
+              {place}
+            </Text>
+          </View>
+        )}
+      </View>
     </>
   );
 }
@@ -149,18 +153,18 @@ const styles = StyleSheet.create((theme, rt) => ({
     borderColor: "transparent",
   },
   moves: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end" },
+  nextFrame: { flexGrow: 1, minWidth: 96, maxWidth: 160 },
   next: {
-    flexGrow: 1,
-    maxWidth: 160,
-    minHeight: theme.size.target,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: 10,
     paddingRight: 6,
     borderRadius: theme.radius.field,
+    backgroundColor: theme.colors.selected,
   },
   bright: { backgroundColor: theme.colors.text },
-  nextTexts: { flexGrow: 1 },
-  nextLine: { lineHeight: 18 },
+  word: { flexGrow: 1 },
+  raised: { marginBottom: 15 },
+  overlay: { position: "absolute", left: 10, right: 4, bottom: 5, pointerEvents: "none" },
   place: { fontSize: 12, lineHeight: 15, fontVariant: ["tabular-nums"] },
 }));

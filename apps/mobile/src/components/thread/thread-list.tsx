@@ -8,6 +8,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 
 import { ActivityRow, FoldRow } from "./activity-row";
+import { ConversationRow } from "./conversation-row";
 import { IssueSummary, IssueTitle } from "./issue-summary";
 import { BlockRow, PostRow } from "./post-row";
 import { ThreadEnd } from "./thread-end";
@@ -87,11 +88,11 @@ function renderRow({ item: row }: { item: ThreadRow }) {
     case "summary":
       return <IssueSummary />;
     case "post":
-      return (
-        <PostRow post={row.post} blocks={row.blocks} ends={row.ends} startsNew={row.startsNew} />
-      );
+      return <PostRow row={row} />;
     case "block":
-      return <BlockRow post={row.post} block={row.block} ends={row.ends} />;
+      return <BlockRow row={row} />;
+    case "conversation":
+      return <ConversationRow row={row} />;
     case "activity":
       return <ActivityRow activity={row.activity} />;
     case "fold":

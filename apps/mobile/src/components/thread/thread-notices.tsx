@@ -1,6 +1,5 @@
 import { isUnanswered } from "@issue-client/core/api/error";
 import type { Thread } from "@issue-client/core/records/record";
-import type { Content } from "@issue-client/core/sync/sync";
 import { useSelector } from "@legendapp/state/react";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudDownload from "lucide-react-native/icons/cloud-download";
@@ -15,18 +14,18 @@ import { formatCount, plural } from "@/lib/format";
 import { useSession } from "@/state/session";
 
 import type { Departure } from "./departure";
+import type { LinkLoss } from "./use-linked-post";
 import type { Refresh } from "./use-thread";
 
 interface ThreadNoticesProps {
   thread: Thread;
   refresh: Refresh;
   departure: Departure | null;
-  /** The link that opened the thread names a post which it does not have. */
-  lacksLinkedPost: boolean;
+  lostLink: LinkLoss | undefined;
 }
 
 /** Above the dock, where a bar that comes late pushes no text down. */
-export function ThreadNotices({ thread, refresh, departure, lacksLinkedPost }: ThreadNoticesProps) {
+export function ThreadNotices({ thread, refresh, departure, lostLink }: ThreadNoticesProps) {
   const { error, refetch } = refresh;
   const offline = useSyncState((state) => state.offline);
   if (departure) {
@@ -38,7 +37,7 @@ export function ThreadNotices({ thread, refresh, departure, lacksLinkedPost }: T
   }
   return (
     <>
-      {lacksLinkedPost && <LostLink refresh={refresh} />}
+      {lostLink && <LostLink loss={lostLink} />}
       <Gaps thread={thread} refresh={refresh} />
       {offline ? (
         <View style={styles.frame}>
@@ -60,21 +59,21 @@ export function ThreadNotices({ thread, refresh, departure, lacksLinkedPost }: T
   );
 }
 
-/** Only a refresh tells a post that is gone from one that is not stored yet. */
-function LostLink({ refresh }: { refresh: Refresh }) {
+const LOSSES: Record<LinkLoss, string> = {
+  looking: "Looking for the linked comment…",
+  absent: "The linked comment is not on this device",
+  gone: "The linked comment is gone from GitHub",
+};
+
+function LostLink({ loss }: { loss: LinkLoss }) {
   const [dismissed, setDismissed] = useState(false);
   if (dismissed) return null;
-  const message = refresh.data
-    ? "The linked comment is gone from GitHub"
-    : refresh.error
-      ? "The linked comment is not on this device"
-      : "Looking for the linked comment…";
   return (
     <View style={styles.frame}>
       <Notice
         testID="lost-link"
         glyph={CircleAlert}
-        message={message}
+        message={LOSSES[loss]}
         action={{ label: "Dismiss", onPress: () => setDismissed(true) }}
       />
     </View>
@@ -83,18 +82,29 @@ function LostLink({ refresh }: { refresh: Refresh }) {
 
 function Gaps({ thread, refresh }: Pick<ThreadNoticesProps, "thread" | "refresh">) {
   const { sync } = useSession();
-  const message = useSelector(() => gapsIn(thread, sync.missingFromThread(thread.issue)));
-  if (!message || refresh.data) return null;
+  const { issue, comments } = thread;
+  const message = useSelector(() => {
+    const missing = sync.missingFromThread(issue);
+    // After a refresh, a count that is still higher is GitHub's own error.
+    const lacksComments = missing.includes("comments") && !refresh.data;
+    // Events alone are not worth a bar for the moment that a refresh takes.
+    const others = missing.filter(
+      (content) => content === "reviews" || (content === "events" && !refresh.isFetching),
+    );
+    return [
+      lacksComments &&
+        `This device has ${formatCount(comments.length)} of ${plural(issue.commentCount, "comment")}.`,
+      others.length > 0 && `Not all ${others.join(" and ")} are downloaded yet.`,
+    ]
+      .filter(Boolean)
+      .join(" ");
+  });
+  if (!message) return null;
   return (
     <View style={styles.frame}>
       <Notice testID="thread-gaps" tone="soft" glyph={CloudDownload} message={message} />
     </View>
   );
-}
-
-function gapsIn({ issue, comments }: Thread, missing: Content[]): string | undefined {
-  if (!missing.includes("comments")) return;
-  return `This device has ${formatCount(comments.length)} of ${plural(issue.commentCount, "comment")}`;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,14 +1,14 @@
 import { withPendingState, stateChangesOf } from "@issue-client/core/actions/state-changes";
-import { issueKey, type IssueEvent } from "@issue-client/core/contract/issue";
+import { issueKey } from "@issue-client/core/contract/issue";
 import type { Repository } from "@issue-client/core/contract/repository";
 import { draftsOf } from "@issue-client/core/drafts/drafts";
 import type { Thread } from "@issue-client/core/records/record";
 import { anchorPosition, firstPostWith } from "@issue-client/core/thread/find";
-import { topOf, type Position } from "@issue-client/core/thread/position";
-import { commentKey, isComment, postKey, type Post } from "@issue-client/core/thread/posts";
+import { arrivalAt, type Destination, type Position } from "@issue-client/core/thread/position";
+import { commentKey, isReply, postKey, type Post } from "@issue-client/core/thread/posts";
 import { threadRows } from "@issue-client/core/thread/rows";
 import { useSelector } from "@legendapp/state/react";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 
 import { useOnPosted } from "@/components/drafts/use-on-posted";
 import { useBlockVisibility } from "@/components/markdown/folds";
@@ -27,6 +27,7 @@ import { ThreadList } from "./thread-list";
 import { ThreadNotices } from "./thread-notices";
 import { UnreadChip } from "./unread-chip";
 import { useFind } from "./use-find";
+import { useFolds } from "./use-folds";
 import { useLinkedPost } from "./use-linked-post";
 import { useLongPosts } from "./use-long-posts";
 import { usePlace } from "./use-place";
@@ -43,39 +44,53 @@ export interface Opening {
 interface ThreadViewProps {
   repository: Repository;
   thread: Thread;
-  events: IssueEvent[];
   opening: Opening;
   refresh: Refresh;
-  onRefresh: () => Promise<unknown>;
   onCover: (position: Position) => void;
 }
 
-export function ThreadView(props: ThreadViewProps) {
-  const { repository, thread, events, opening, refresh, onRefresh, onCover } = props;
+const NO_POSTS: Post[] = [];
+
+export function ThreadView({ repository, thread, opening, refresh, onCover }: ThreadViewProps) {
   const session = useSession();
   const pendingState = useSelector(() => stateChangesOf(session).pending(thread.issue));
   const issue = withPendingState(thread.issue, pendingState);
 
   const [matched] = useState(() => firstPostWith(thread, opening.terms));
-  const targetKey = opening.linkedKey ?? (matched && postKey(matched));
+  const linked = useLinkedPost(thread, opening.linkedKey, refresh);
+  const targetKey = linked.key ?? (matched && postKey(matched));
   const place = usePlace({
     thread,
-    opening: opening.position ?? (targetKey === undefined ? undefined : topOf(targetKey)),
+    opening: opening.position ?? (targetKey === undefined ? undefined : arrivalAt(targetKey)),
     onCover,
   });
-  const { reading, keeper, start, destination, goTo } = place;
-  const linked = useLinkedPost(thread, opening.linkedKey);
+  const { reading, keeper, start, destination } = place;
 
   const newPosts = reading.newPosts(thread);
-  const unread = useSelector(() => reading.unshown(newPosts.filter(isComment)));
+  const unread = useSelector(() => reading.unshown(newPosts.filter(isReply)));
 
+  // A thread that is new altogether needs no marks to say which part is.
+  const news = newPosts[0] === thread.issue ? NO_POSTS : newPosts;
+  const { opened, open, setOpen, isOpen, reveal } = useFolds({
+    thread,
+    startKey: start.postKey,
+    news,
+  });
+  function goTo(to: Destination) {
+    reveal(to.postKey);
+    place.goTo(to);
+  }
+
+  // A link to a blank review finds its post only once the line comments are stored.
+  const followLink = useEffectEvent(
+    () => linked.key && linked.key !== start.postKey && goTo(arrivalAt(linked.key)),
+  );
+  useEffect(() => void followLink(), [linked.key]);
   useOnPosted(draftsOf(session), ({ ref, commentId }) => {
     const isHere = commentId !== null && issueKey(ref) === issueKey(issue);
-    if (isHere) goTo(topOf(commentKey(commentId)));
+    if (isHere) goTo(arrivalAt(commentKey(commentId)));
   });
 
-  const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
-  const open = (key: string) => setOpened((keys) => new Set(keys).add(key));
   const [menu, setMenu] = useState<{ post: Post; visible: boolean }>({
     post: issue,
     visible: false,
@@ -88,14 +103,14 @@ export function ThreadView(props: ThreadViewProps) {
   });
   const { marks } = find;
 
-  const steady = useSteadyEvents(events);
-  const refreshAll = () => onRefresh().then(steady.showAll);
-  const longPosts = useLongPosts(thread, start.postKey);
+  const steady = useSteadyEvents(thread.events);
+  const refreshAll = () => refresh.refetch().then(steady.showAll);
+  const longPosts = useLongPosts(thread, start.postKey, place.inView !== undefined);
   const isShown = useBlockVisibility();
   const rows = threadRows(thread, {
     events: steady.events,
-    // A thread that is new altogether needs no line to say from where.
-    firstNew: newPosts[0] === thread.issue ? undefined : newPosts[0],
+    news,
+    isOpen,
     unfolded: opened,
     blocksOf(post) {
       const terms = marks.termsIn(postKey(post));
@@ -107,6 +122,7 @@ export function ThreadView(props: ThreadViewProps) {
 
   const context: ThreadContextValue = {
     repository,
+    thread,
     issue,
     marks,
     destination,
@@ -114,6 +130,7 @@ export function ThreadView(props: ThreadViewProps) {
     linkedKey: linked.markedKey,
     opened,
     open,
+    setOpen,
     showAnchor(post, anchor) {
       const scope = scopeOf(issue, post, marks.termsIn(postKey(post)));
       const position = anchorPosition(post, anchor, (block) => isShown(block, scope));
@@ -143,14 +160,14 @@ export function ThreadView(props: ThreadViewProps) {
           onView={steady.onView}
           onRefresh={refreshAll}
         >
-          <UnreadChip thread={thread} unread={unread} place={place} />
+          <UnreadChip thread={thread} unread={unread} inView={place.inView} onJump={goTo} />
         </ThreadList>
       </ThreadContext>
       <ThreadNotices
         thread={thread}
         refresh={refresh}
         departure={departure}
-        lacksLinkedPost={linked.isMissing}
+        lostLink={linked.loss}
       />
       <ThreadDock
         repository={repository}

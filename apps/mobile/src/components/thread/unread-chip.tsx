@@ -1,5 +1,5 @@
 import type { Thread } from "@issue-client/core/records/record";
-import { topOf } from "@issue-client/core/thread/position";
+import { arrivalAt, type Position } from "@issue-client/core/thread/position";
 import { postKey, postsOf, type Post } from "@issue-client/core/thread/posts";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -10,17 +10,18 @@ import { StyleSheet } from "react-native-unistyles";
 import { Chip } from "@/components/ui/chip";
 import { plural } from "@/lib/format";
 
-import type { Place } from "./use-place";
+import type { InView } from "./use-place";
 
 interface UnreadChipProps {
   thread: Thread;
   /** The comments that have not been shown, in reading order. */
   unread: Post[];
-  place: Place;
+  inView: InView | undefined;
+  onJump: (to: Position) => void;
 }
 
 /** Leads to the next unread comment, unless the reader is about to scroll into it. */
-export function UnreadChip({ thread, unread, place: { inView, goTo } }: UnreadChipProps) {
+export function UnreadChip({ thread, unread, inView, onJump }: UnreadChipProps) {
   const [keysAtOpening] = useState(() => new Set(unread.map(postKey)));
   const lastInView = inView?.posts.at(-1);
   if (unread.length === 0 || !lastInView) return null;
@@ -35,7 +36,7 @@ export function UnreadChip({ thread, unread, place: { inView, goTo } }: UnreadCh
       <Chip
         label={plural(unread.length, "new comment")}
         glyph={below ? ArrowDown : ArrowUp}
-        onPress={() => goTo(topOf(below ?? postKey(unread[0]!)))}
+        onPress={() => onJump(arrivalAt(below ?? postKey(unread[0]!)))}
       />
     </View>
   );

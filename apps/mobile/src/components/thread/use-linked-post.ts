@@ -1,17 +1,46 @@
+import { logFault } from "@issue-client/core/faults";
 import type { Thread } from "@issue-client/core/records/record";
-import { findPost } from "@issue-client/core/thread/posts";
+import { linkedPost, postKey } from "@issue-client/core/thread/posts";
 import { useEffect, useState } from "react";
 
-import { LINK_MARK_MS } from "./link-mark";
+import { useSession } from "@/state/session";
 
-/** The post that a link leads to is marked for a moment, from when the thread has it. */
-export function useLinkedPost(thread: Thread, key: string | undefined) {
-  const isMissing = key !== undefined && !findPost(thread, key);
+import { LINK_MARK_MS } from "./link-mark";
+import type { Refresh } from "./use-thread";
+
+/** Why a link's post is not in the thread. Only a refresh tells `gone` from `absent`. */
+export type LinkLoss = "looking" | "absent" | "gone";
+
+/** The post that a link leads to. It is marked for a moment, from when the thread has it. */
+export function useLinkedPost(thread: Thread, link: string | undefined, refresh: Refresh) {
+  const { cache } = useSession();
+  const post = link === undefined ? undefined : linkedPost(thread, link);
+  const key = post ? postKey(post) : link;
+  const isFound = post !== undefined;
+
   const [faded, setFaded] = useState(false);
   useEffect(() => {
-    if (key === undefined || isMissing) return;
+    if (!isFound) return;
     const timer = setTimeout(() => setFaded(true), LINK_MARK_MS);
     return () => clearTimeout(timer);
-  }, [key, isMissing]);
-  return { markedKey: faded ? undefined : key, isMissing };
+  }, [isFound]);
+
+  // `thread` follows the cache a moment later, so the cache itself is asked what the refresh brought.
+  const [isGone, setGone] = useState(false);
+  const { repoId, number } = thread.issue;
+  const isRefreshed = refresh.data !== undefined;
+  useEffect(() => {
+    if (link === undefined || isFound || !isRefreshed) return;
+    cache.thread({ repoId, number }).then(
+      (stored) => setGone(!stored || !linkedPost(stored, link)),
+      (error) => logFault("looking for a linked post", error),
+    );
+  }, [cache, repoId, number, link, isFound, isRefreshed]);
+
+  const loss: LinkLoss = isGone ? "gone" : refresh.error ? "absent" : "looking";
+  return {
+    key,
+    markedKey: faded ? undefined : key,
+    loss: link === undefined || isFound ? undefined : loss,
+  };
 }

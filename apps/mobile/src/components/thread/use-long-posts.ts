@@ -11,14 +11,19 @@ import { useSession } from "@/state/session";
 const DELIVERY_MS = 200;
 
 /**
- * Parses a thread's long posts behind the first paint, starting with the one that it opens at, and
+ * Parses a thread's long posts once `enabled`, starting with the one that it opens at, and
  * gives their blocks by their text.
  */
-export function useLongPosts(thread: Thread, firstKey: string): ReadonlyMap<string, Block[]> {
+export function useLongPosts(
+  thread: Thread,
+  firstKey: string,
+  enabled: boolean,
+): ReadonlyMap<string, Block[]> {
   const { clock } = useSession();
   const [parsed, setParsed] = useState<ReadonlyMap<string, Block[]>>(new Map());
 
   useEffect(() => {
+    if (!enabled) return;
     let current = true;
     async function parseAll() {
       const isFirst = (post: Post) => Number(postKey(post) === firstKey);
@@ -42,7 +47,7 @@ export function useLongPosts(thread: Thread, firstKey: string): ReadonlyMap<stri
     return () => {
       current = false;
     };
-  }, [thread, firstKey, clock]);
+  }, [thread, firstKey, enabled, clock]);
 
   return parsed;
 }

@@ -1,7 +1,7 @@
 import type { Thread } from "@issue-client/core/records/record";
 import {
   isSpot,
-  topOf,
+  arrivalAt,
   threadTop,
   type Destination,
   type Position,
@@ -69,7 +69,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
     const position = lastSight.current?.position;
     if (position) goTo(position);
     // Without a sight, the list was still on its way.
-    onCover(position ?? (isSpot(destination) ? topOf(destination.postKey) : destination));
+    onCover(position ?? (isSpot(destination) ? arrivalAt(destination.postKey) : destination));
   });
 
   const focused = useIsFocused();
@@ -85,7 +85,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
     };
   }, [keeper, focused]);
   // A change that adds no row, such as a new label, has been shown too.
-  useEffect(() => keeper.check(), [keeper, thread]);
+  useEffect(() => void session.cache.ready.then(keeper.check), [session, keeper, thread]);
 
   return {
     reading,

@@ -1,6 +1,7 @@
 import { issueKey, type IssueRef } from "@issue-client/core/contract/issue";
 import type { ThreadRefresh } from "@issue-client/core/sync/sync";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useEffect, useRef } from "react";
 
 import { useCachedThread } from "@/hooks/use-cached-thread";
 import { useSession } from "@/state/session";
@@ -22,6 +23,14 @@ export function useThread({ repoId, number }: IssueRef) {
     enabled: thread !== undefined,
     gcTime: 0,
   });
+
+  // Closing or reopening leaves an event, which only GitHub can give.
+  const state = thread?.issue.state;
+  const knownState = useRef(state);
+  useEffect(() => {
+    if (knownState.current !== undefined && knownState.current !== state) void refetch();
+    knownState.current = state;
+  }, [state, refetch]);
 
   const refresh: Refresh = { data, error, isFetching, refetch };
   return { thread, reading: thread === undefined, refresh };

@@ -1,0 +1,124 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+
+import { launch, layOutLists, renderApp, signIn } from "./support/app";
+import { setConnected } from "./support/device";
+
+const worldOf = (...issues) => ({ repos: [{ name: "acme/tool", issues }] });
+const day = (number) => `2026-01-0${number}T00:00:00Z`;
+
+async function shown() {
+  await screen.findByTestId("thread");
+  await layOutLists();
+  await screen.findByTestId("issue-body");
+}
+
+const pull = {
+  isPullRequest: true,
+  createdAt: day(1),
+  events: [1, 2, 3].map((number) => ({
+    event: "committed",
+    actor: "kim",
+    commitId: `${number}`.repeat(40),
+    createdAt: day(2),
+  })),
+  reviews: [
+    { id: 1, state: "APPROVED", author: "ana", body: "", createdAt: day(3) },
+    { id: 2, state: "CHANGES_REQUESTED", author: "bo", body: "Two things.", createdAt: day(4) },
+    { id: 3, author: "ana", body: "One more thought.", createdAt: day(5) },
+  ],
+  conversations: [
+    {
+      path: "src/load.ts",
+      line: 2,
+      diffHunk: "@@ -1,2 +1,2 @@\n load();\n-wait();\n+poll();",
+      comments: [{ body: "```suggestion\nlisten();\n```", reviewId: 2, createdAt: day(4) }],
+    },
+    {
+      path: "src/old.ts",
+      resolved: true,
+      comments: [{ id: 9, body: "A typo.", reviewId: 2, createdAt: day(4) }],
+    },
+  ],
+  facts: { headBranch: "fix", baseBranch: "main", checkStatus: "success", requestedUsers: ["cy"] },
+};
+
+test("a pull request shows where it stands, its reviews, and its conversations", async () => {
+  await launch(worldOf(pull), "/issue/acme/tool/1");
+  await shown();
+  const standing = within(await screen.findByTestId("pull-standing"));
+  for (const text of [
+    "fix → main",
+    "Checks passed",
+    "Approved by ana",
+    "Changes requested by bo",
+    "Waiting for cy",
+    "1 unresolved conversation",
+  ]) {
+    expect(await standing.findByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getByTestId("event")).toHaveTextContent(/^Pushed 3 commits by kim/);
+  const [approval, request] = screen.getAllByTestId("review");
+  expect(approval).toHaveTextContent(/Approved/);
+  expect(request).toHaveTextContent(/Changes requested.*Two things/);
+
+  expect(screen.getByTestId("commented-code")).toHaveTextContent(/load\(\);−wait\(\);\+poll\(\);/);
+  expect(screen.getByTestId("line-comment")).toHaveTextContent(/−poll\(\);\+listen\(\);/);
+  await fireEvent.press(screen.getByRole("button", { name: /old\.ts.*Resolved/, expanded: false }));
+  expect(await screen.findByText("A typo.")).toBeOnTheScreen();
+});
+
+test("a link opens the folded conversation that holds its comment", async () => {
+  await launch(worldOf(pull), "/issue/acme/tool/1?post=discussion_r9");
+  await shown();
+  expect(await screen.findByText("A typo.")).toBeOnTheScreen();
+  expect(screen.getByTestId("link-mark")).toBeOnTheScreen();
+});
+
+test("linked issues stand in one block, each with its state and title", async () => {
+  const parts = [1, 2, 3, 4, 5].map((number) => ({ title: `Part ${number}`, parent: 1 }));
+  const epic = { title: "The plan", parent: 7, facts: { blockedBy: [8] } };
+  await launch(
+    worldOf(epic, ...parts, { title: "The goal" }, { title: "The snag", state: "closed" }),
+    "/issue/acme/tool/1",
+  );
+  await shown();
+  const related = within(await screen.findByTestId("related"));
+  expect(related.getByRole("link", { name: /Open.*The goal.*#7/ })).toBeOnTheScreen();
+  expect(related.getByRole("link", { name: /Closed as completed.*The snag/ })).toBeOnTheScreen();
+  expect(related.getAllByText(/^Part/)).toHaveLength(3);
+  await fireEvent.press(related.getByRole("button", { name: "Show 2 more" }));
+  expect(related.getAllByText(/^Part/)).toHaveLength(5);
+});
+
+test("a thread that is not all stored says what it lacks", async () => {
+  const { session, github } = await signIn(worldOf({}));
+  const [issue] = await session.cache.outlines([{ repoId: 1, number: 1 }]);
+  await session.cache.putIssues([
+    { ...issue, body: "", id: 2, number: 2, isPullRequest: true, commentCount: 58 },
+  ]);
+  github.fail({ status: 502, times: Infinity });
+  await setConnected(false);
+  await renderApp("/issue/acme/tool/2?comment=5");
+  await shown();
+  expect(
+    await screen.findByText(
+      "This device has 0 of 58 comments. Not all reviews and events are downloaded yet.",
+    ),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("The linked comment is not on this device")).toBeOnTheScreen();
+});
+
+test("an issue that answers 404 when opened says so, and is not called deleted", async () => {
+  const { github } = await signIn(worldOf({ body: "Still here" }));
+  github.fail({ match: "/issues/1", status: 404, times: Infinity });
+  await renderApp("/issue/acme/tool/1");
+  expect(await screen.findByText("GitHub no longer shows you this issue")).toBeOnTheScreen();
+});
+
+test("an item that is not cached can be opened on GitHub", async () => {
+  const { github } = await signIn(worldOf({}));
+  github.fail({ status: 502, times: Infinity });
+  await renderApp("/issue/acme/tool/5");
+  expect(await screen.findByText("Not downloaded yet")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Open on GitHub" })).toBeOnTheScreen();
+});
