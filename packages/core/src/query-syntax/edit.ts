@@ -18,6 +18,7 @@ export function narrowQuery(query: string, term: string): string {
   const current = withAddressesRead(query).trim();
   const tokens = tokenize(`${current} ${term}`, isQualifierKey);
   const added = tokens.pop();
+  if (term.startsWith("-") && tokens.at(-1)?.kind === "not") tokens.pop();
   const depth = tokens.reduce(
     (open, { kind }) => Math.max(0, open + Number(kind === "open") - Number(kind === "close")),
     0,
