@@ -1,6 +1,6 @@
 import type { Content } from "@issue-client/core/sync/sync";
 
-import { useSyncState } from "@/hooks/use-sync-state";
+import { useCacheValue } from "@/hooks/use-cache-value";
 import { usePage } from "@/state/list-feed";
 import { useSession } from "@/state/session";
 
@@ -11,7 +11,9 @@ export function useMissingContent(): Content | null {
   const readsPosts = usePage((page) => page.readsPosts);
   const matters = (content: Content) =>
     content === "issues" || (readsPosts && content !== "events");
-  return useSyncState(
-    () => sync.missingFrom(repoId === null ? undefined : [repoId]).find(matters) ?? null,
-  );
+  // The last reviews change the cache, and not sync's state.
+  return useCacheValue(() => {
+    sync.state$.get();
+    return sync.missingFrom(repoId === null ? undefined : [repoId]).find(matters) ?? null;
+  });
 }
