@@ -62,7 +62,7 @@ export async function findRows(
       keys,
       firstKey: trailing[0] ? issueKey(trailing[0]) : null,
       forms: offered?.forms ?? [],
-      corrections: offered?.corrections ?? [],
+      corrections: (matches.length === 0 && offered?.corrections) || [],
     },
   };
 }

@@ -18,6 +18,8 @@ const LENGTH = 160;
 /** Past this many posts whose match does not show, its source will do. */
 const MOST_PARSED = 3;
 
+const SIGNS_AROUND_HIDDEN_TEXT = /!?\[|\]\(|<!--|-->|<\/?[a-z]+|[a-z]+="|\/?>|["*`)]/g;
+
 /** The words around the first match, as the thread shows them: from the body, or else the posts. */
 export async function excerpt(
   thread: Thread,
@@ -42,7 +44,8 @@ export async function excerpt(
     if (holding.push(body) === MOST_PARSED) break;
   }
   // The match is in a link's address, an HTML comment or Markdown's own signs.
-  return holding[0] === undefined ? undefined : around(holding[0], terms);
+  const [source = ""] = holding;
+  return around(source.replace(SIGNS_AROUND_HIDDEN_TEXT, " "), terms) ?? around(source, terms);
 }
 
 function around(text: string, terms: readonly string[]): Excerpt | undefined {

@@ -6,9 +6,8 @@ import { searchableItems } from "../conditions";
 import { matchingItems } from "../search";
 import type { Searchable } from "../searchable";
 import { maskOf } from "../term";
-import { ANY_SCOPE } from "../term-table";
 import { addPresence, corpusOf, mark, nowhere, type Corpus, type Presence } from "./presence";
-import { FORM, formsOf, holding, itself } from "./probe";
+import { FORM, formsOf, itself } from "./probe";
 import { queryWords } from "./query-words";
 import { highest, rarityOf, scoresOf, type ScoredWord } from "./score";
 import { favourSideBySide } from "./side-by-side";
@@ -27,7 +26,7 @@ export interface CloseMatches {
   refs: IssueRef[];
   /** For each word that is worth marking, the forms in which it was found. */
   forms: string[][];
-  /** For each folded word that no item has, the word that was probably meant. */
+  /** For each folded word that hardly any item has, the word that was probably meant. */
   corrections: [typed: string, meant: string][];
 }
 
@@ -75,17 +74,13 @@ export async function closeMatches(
   return {
     refs: ranked.flatMap(({ slot }) => rows.refAt(slot) ?? []),
     forms: words.filter(isTelling).map(({ forms }) => forms),
-    corrections: words.flatMap(({ typed, word, unknown }) =>
-      unknown && word !== typed ? [[typed, word] as [string, string]] : [],
-    ),
+    corrections: words.filter((it) => it.word !== it.typed).map((it) => [it.typed, it.word]),
   };
 }
 
 interface ReadWord extends ScoredWord {
   /** `word` is its correction, if it has one. */
   typed: string;
-  /** No searchable item has it, even as part of a word. */
-  unknown: boolean;
   forms: string[];
 }
 
@@ -118,13 +113,8 @@ function* readLoosely(corpus: Corpus, typed: string, scopes: number, searchable:
     }
   }
 
-  const anywhere = nowhere(corpus);
-  const unknown =
-    word !== typed &&
-    (yield* addPresence(corpus, holding(typed), ANY_SCOPE, anywhere)) &&
-    countOf(anywhere) === 0;
   const weight = rarityOf(presence, searchable);
-  return { typed, word, unknown, presence, weight, forms: Array.from(forms) } satisfies ReadWord;
+  return { typed, word, presence, weight, forms: Array.from(forms) } satisfies ReadWord;
 }
 
 /** The index holds the two halves as words, so this takes the items with both in one field. */
