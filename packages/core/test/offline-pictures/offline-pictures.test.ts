@@ -167,3 +167,13 @@ test("private uploads are signed, a post at a time and a few in each round", asy
   expect(pictures.uriOf(attachmentUrl("one"))).toBeDefined();
   expect(inits[0]).toEqual({ credentials: "omit", signal: expect.anything() });
 });
+
+test("reviews and line comments have their uploads signed too", async () => {
+  const upload = (name) => `![](${attachmentUrl(name)})`;
+  const { app, pictures, sync } = await start([{ isPullRequest: true }], { private: true });
+  app.github.addReview(1, 1, { state: "COMMENTED", body: upload("review") });
+  app.github.addLineComment(1, 1, upload("line"), { path: "a.c", line: 1 });
+  const asked = [...(await sync()), ...(await sync())];
+  expect(asked.map((url) => url.includes("jwt="))).toEqual([true, true]);
+  expect(pictures.uriOf(attachmentUrl("line"))).toBeDefined();
+});
