@@ -1,3 +1,4 @@
+import { DEFAULT_SORT } from "../filter/filter";
 import type { IssueCache } from "./cache";
 import type { IssueRow } from "./rows";
 import { parseStored } from "../storage/stored-json";
@@ -7,6 +8,8 @@ export interface FirstScreen {
   rows: IssueRow[];
   count: number;
 }
+
+type StoredScreen = FirstScreen & { viewKey: string };
 
 const KEY = "firstScreen";
 const MAX_ROWS = 30;
@@ -30,16 +33,21 @@ export function saveFirstScreen(cache: Source, viewKey: string, screen: FirstScr
 
 /** Readable before `ready`, at a cost that does not grow with the cache. */
 export function readFirstScreen(cache: Source, viewKey: string): FirstScreen | undefined {
-  const stored = parseStored<FirstScreen & { viewKey: string }>(cache.extras.get(KEY));
-  return stored?.viewKey === viewKey
-    ? { rows: stored.rows.map(upgradeRow), count: stored.count }
-    : undefined;
+  const stored = parseStored<StoredScreen>(cache.extras.get(KEY));
+  if (stored?.rows[0] && stored.rows[0].createdAt === undefined) return upgrade(stored, viewKey);
+  return stored?.viewKey === viewKey ? { rows: stored.rows, count: stored.count } : undefined;
 }
 
-/** The first release's rows lack some fields. They lead to threads while its cache is converted. */
-function upgradeRow(row: IssueRow): IssueRow {
-  if (row.createdAt !== undefined) return row;
-  return { ...row, createdAt: row.updatedAt, reactions: {}, review: null, checkStatus: null };
+/**
+ * The screen that 0.2.0 kept is the only way to threads while its cache is converted. Its rows lack
+ * some fields, and its key spells out the default sort.
+ */
+function upgrade(stored: StoredScreen, viewKey: string): FirstScreen | undefined {
+  const formerKey = viewKey.replace('"sort":null', `"sort":${JSON.stringify(DEFAULT_SORT)}`);
+  if (stored.viewKey !== formerKey) return undefined;
+  const added = { reactions: {}, review: null, checkStatus: null };
+  const rows = stored.rows.map((row) => ({ ...row, ...added, createdAt: row.updatedAt }));
+  return { rows, count: stored.count };
 }
 
 export function forgetFirstScreen(cache: Source): void {

@@ -4,7 +4,8 @@ import { emptyRecord, type IssueRecord } from "../records/record";
 import { decodeHead } from "../records/head-codec";
 import { upgradeRecord } from "../records/upgrade";
 import type { Pace, Work } from "../scheduling/pacer";
-import { dropDamaged } from "./recovery";
+import { dropDamaged, reindex } from "./recovery";
+import { textAddressAt } from "./rows";
 import type { Shards } from "./shards";
 import type { Stores } from "./stores";
 
@@ -22,6 +23,11 @@ export async function readRecord(shards: Shards, ref: IssueRef, pace: Pace) {
   if (!head) return upgradeRecord(stored);
   const [history, ...parts] = (await shards.readRest([head], pace))[0]!;
   return pace.run(wholeRecord(head, parts, history));
+}
+
+function isAhead(head: Head, { index }: Stores): boolean {
+  const { textVersion, partCount } = textAddressAt(index.rows.find(head)!);
+  return head.textVersion !== textVersion || head.partCount !== partCount;
 }
 
 /**
@@ -68,7 +74,18 @@ export async function readCurrent(
     found[at] = record && { ...found[at]!, record };
   }
 
+  // A power cut can take the last writes of the index's files, and leave those of a shard.
+  const ahead = found.flatMap((item) => (item && isAhead(item.head, stores) ? item.head : []));
+  await reindex(
+    stores,
+    ahead.map((ref) => ({ ref, withText: true })),
+    pace,
+  );
+
   const damaged = cached.filter((at) => !found[at]).map((at) => refs[at]!);
   if (damaged.length > 0) await dropDamaged(stores, damaged, pace);
-  return refs.map((ref, at) => found[at] ?? { head: emptyHead(ref), record: emptyRecord(ref) });
+  return refs.map(
+    (ref, at) =>
+      (index.rows.slotOf(ref) && found[at]) || { head: emptyHead(ref), record: emptyRecord(ref) },
+  );
 }

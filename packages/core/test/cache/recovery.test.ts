@@ -68,6 +68,19 @@ test("text that failed to be indexed stays in the backlog, and is found", async 
   }
 });
 
+test("an index that a power cut left behind its records is mended by the search that meets it", async () => {
+  const { storage, cache } = await twoRepositories();
+  const earlier = storage.values().filter(({ instance }) => instance === "cache.index");
+  await cache.putIssues([issue(1, { body: "out of memory again" })]);
+  const next = storage.restart();
+  next.discard("cache.index");
+  await next.bulk("cache.index").write(earlier.map(({ key, value }) => [key, value]));
+
+  const relaunched = open(next);
+  expect(await numbers(relaunched, text("of memory"))).toEqual([1]);
+  expect(await numbers(relaunched, text("again"))).toEqual([1]);
+});
+
 test("a discarded shard is noticed at launch, and costs only its own repositories", async () => {
   const { storage, instanceOf } = await twoRepositories();
   storage.discard(instanceOf("1-1"));

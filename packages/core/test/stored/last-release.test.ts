@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
-import { readFirstScreen } from "../../src/cache/first-screen";
 import { draftsOf } from "../../src/drafts/drafts";
 import { openViews } from "../../src/list-criteria/views";
+import { homeListOf } from "../../src/list-results/lists";
 import { flag, name, numbers, ref, text } from "../cache/fixtures";
 import { discussionsInCache, discussionsOnGitHub, inCache, onGitHub } from "../support/truth";
 import sample from "./release-0.2.0.json";
@@ -30,7 +30,6 @@ test("what 0.2.0 stored opens whole with no network, and its old copies are dele
   expect(app.state.browsable).toBe(true);
   expect(draftsOf(session).list()).toMatchObject([{ body: "An unsent reply" }]);
   expect(openViews(session.userStore).saved.all()).toMatchObject([{ name: "Triage" }]);
-  expect(readFirstScreen(cache, "all").rows).toMatchObject([{ number: 3, reactions: {} }]);
 
   await expectWhole(app);
   expect(cache.missingFactsCount()).toBe(0);
@@ -60,6 +59,15 @@ test("a thread can be read, and marked read, while the cache is converted", asyn
 
   const { cache } = app;
   expect(cache.rebuilt$.peek()).toBe(0.5);
+  const { feed } = homeListOf(app.session);
+  feed.setAttention("top");
+  await app.clock.settle();
+  expect(feed.page().refs.map(feed.row)).toMatchObject(
+    ["Check the size first", "Footer", "Crash in the Café"].map((title) => ({
+      title,
+      reactions: {},
+    })),
+  );
   for (const { issue, comments } of records) {
     expect(await cache.thread(issue)).toMatchObject({ issue, comments });
   }
