@@ -73,13 +73,20 @@ function choicesOfText(view: Criteria) {
   return { text, terms };
 }
 
+/** Each chip asks on each key press, and a view never changes. */
+const knownChoices = new WeakMap<Criteria, Choice[]>();
+
 /** What the view has chosen, whether by a chip, a condition or a typed qualifier. */
 export function choicesOf(view: Criteria): Choice[] {
-  return [
-    ...view.chips.map((chip) => choiceOfQuery(CHIPS[chip].query)),
-    ...choicesOfConditions(view.root),
-    ...choicesOfText(view).terms.map(({ choice }) => choice),
-  ].filter((choice) => choice !== undefined);
+  const choices =
+    knownChoices.get(view) ??
+    [
+      ...view.chips.map((chip) => choiceOfQuery(CHIPS[chip].query)),
+      ...choicesOfConditions(view.root),
+      ...choicesOfText(view).terms.map(({ choice }) => choice),
+    ].filter((choice) => choice !== undefined);
+  knownChoices.set(view, choices);
+  return choices;
 }
 
 export function chosenValues(view: Criteria, facet: Facet): Choice["value"][] {
