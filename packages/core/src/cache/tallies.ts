@@ -24,7 +24,7 @@ import type { Tallies } from "./cache";
 
 interface NameList {
   names: NameCount[];
-  /** Of the issues and repositories, when they were last counted or the count began. */
+  /** The version of the items and repositories at which the latest count began. */
   version: number;
   counting: boolean;
 }

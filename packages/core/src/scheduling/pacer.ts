@@ -31,7 +31,7 @@ export class AbortedError extends Error {
 const SLICE_MS = 6;
 
 export function createPacer(clock: Clock): Pacer {
-  // Paused tasks resume one per turn, or a dozen slices would add up to one long one.
+  // Paused tasks resume one at a time. Together, their slices would hold the thread as one long one.
   let lastTurn = Promise.resolve();
 
   function begin(signal?: Signal): Pace {

@@ -6,7 +6,7 @@ import { NON_ASCII_SECTION, type Piece } from "./words";
 interface Finding {
   terms: number[];
   section: number;
-  /** Counted in postings. */
+  /** The work so far, in units of reading one posting. */
   cost: number;
   optional: boolean;
 }

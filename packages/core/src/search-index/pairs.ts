@@ -4,22 +4,24 @@ import type { Slots } from "./segment-set";
 import { isPunctuation, isSpelled } from "./words";
 
 /**
- * For each document, a Bloom filter of the words that follow each other in it. It spares a search
- * for a phrase from reading the many texts that hold all of the words, but apart. The array
- * starts with the position of each filter and of the last one's end. Each is a power of two long.
+ * For each document, a Bloom filter of the pairs of words that follow each other in it. It spares a
+ * search for a phrase from reading the many texts that hold all of the words, but apart. The array
+ * starts with the offset of each filter and of the last one's end. Each filter's length is a power
+ * of two.
  */
 export type PairFilters = Int32Array<ArrayBuffer>;
 
 /**
- * Hashes of how a word begins and ends. A pair is filed twice, with three letters of one word and
- * two of the other, since a phrase may begin or end with only a little of a word.
+ * Hashes of a word's first and last two (short) and three (long) letters. A pair of words sets two
+ * bits: long tail with short head, and short tail with long head. Whole words would not do, since a
+ * phrase may begin or end in the middle of one.
  */
 export interface Edges {
   shortHead: number;
   longHead: number;
   shortTail: number;
   longTail: number;
-  /** The words on its two sides make a pair too, as in `std::vector`. */
+  /** It is punctuation, so the words on its two sides count as a pair too, as in `std::vector`. */
   bridged: boolean;
 }
 
@@ -30,7 +32,7 @@ const BITS_PER_KEY = 2.5;
 
 export function edgesOf(word: string): Edges {
   const last = word.length - 1;
-  // Punctuation and ideographs tell enough by the one character next to the gap.
+  // Of punctuation and ideographs, only the character next to the other word is used.
   const reach = isSpelled(word) ? word.length : 1;
   const head = pack(word.charCodeAt(0), reach > 1 ? word.charCodeAt(1) : 0);
   const tail = pack(word.charCodeAt(last), reach > 1 ? word.charCodeAt(last - 1) : 0);
@@ -73,7 +75,7 @@ export function roomyFilter(characters: number): Bits {
   return new Int32Array(powerOfTwo((characters * 2) / 32));
 }
 
-/** Folds a filter onto itself, to the size that its keys need. */
+/** Shrinks a filter to the size that its keys need, by laying its halves over each other. */
 export function fitted(filter: Bits): Bits {
   const room = filter.length * 32;
   const keyCount = -room * Math.log(1 - countBits(filter) / (room + 1));

@@ -12,7 +12,7 @@ import {
   type Item,
 } from "./fields";
 import { wholeText } from "../records/head";
-import { allPosts, NO_POSTS, type Posts } from "../records/posts";
+import { allPosts, type Posts } from "../records/posts";
 import type { Thread } from "../records/record";
 import { EMPTY_SUMMARY, extendSummary } from "../records/summary";
 import { runAtOnce } from "../scheduling/pacer";
@@ -26,7 +26,7 @@ const knownItems = new WeakMap<FullRecord, Item>();
 export function itemOf(record: FullRecord): Item {
   let item = knownItems.get(record);
   if (!item) {
-    const summary = runAtOnce(extendSummary(EMPTY_SUMMARY, wholeText({ ...NO_POSTS, ...record })));
+    const summary = runAtOnce(extendSummary(EMPTY_SUMMARY, wholeText(record)));
     knownItems.set(record, (item = { issue: record.issue, facts: record.facts, summary }));
   }
   return item;
@@ -85,7 +85,7 @@ function testOf(filter: Filter, fold: (text: string) => string): (item: ScanItem
         term === "" ||
         (inTitle! && fold(record.issue.title).includes(term)) ||
         (inBody! && holds(record.issue)) ||
-        (inComments! && allPosts({ ...NO_POSTS, ...record }).some(holds));
+        (inComments! && allPosts(record).some(holds));
     }
     case "name": {
       const matches = nameMatcher(filter.name, filter.match);

@@ -7,7 +7,7 @@ interface Pool {
 }
 
 /**
- * Each distinct string of a segment's rows. An even id is of the first pool, which holds ASCII alone,
+ * Each distinct string of a segment's rows. ASCII strings have even ids and a pool of their own,
  * because one wide character doubles the size of a whole string in memory.
  */
 export type Strings = [Pool, Pool];

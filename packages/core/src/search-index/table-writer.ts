@@ -14,7 +14,7 @@ export interface TableSource {
   moves: Int32Array;
 }
 
-/** The furthest that one byte of postings moves on. */
+/** The most documents that one byte of postings can skip. */
 const LONGEST_SKIP = 31 * 32;
 /** Handling a term takes as long as this many postings. */
 const TERM_COST = 8;
@@ -70,7 +70,7 @@ export function* mergeTables(sources: TableSource[], size: number): Work<TermTab
   return yield* writer.finish();
 }
 
-/** Adds to each term's places the source and its number there, and new terms to `texts`. */
+/** Notes where each term lies, as pairs of a source and a term's number. New terms join `texts`. */
 function noteTerms(
   terms: string[],
   source: number,
@@ -173,7 +173,7 @@ class TableWriter {
   }
 }
 
-/** Moves on by all but the last five bits of `distance`. Returns the new length. */
+/** Writes the bytes that skip whole multiples of 32 documents. Returns the new length. */
 function skip(postings: Uint8Array, filled: number, distance: number): number {
   for (let left = distance & ~31; left > 0; left -= LONGEST_SKIP) {
     postings[filled++] = (left < LONGEST_SKIP ? left : LONGEST_SKIP) >> 2;

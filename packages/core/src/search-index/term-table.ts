@@ -17,8 +17,8 @@ export interface TermTable {
   /** The first posting of each term, and the number of postings. */
   postingStarts: NumberArray;
   /**
-   * A byte each: the distance from the previous document, then three bits for the scopes in which
-   * this one has the term. A byte without scopes only moves on, by 32 times its distance.
+   * A byte each: five bits for the distance from the previous document, then three for the scopes
+   * in which this one has the term. A byte with no scope skips 32 times its distance.
    */
   postings: NumberArray;
 }

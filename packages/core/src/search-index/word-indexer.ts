@@ -20,9 +20,9 @@ const SCOPE_OF_LINE = [SCOPE_BITS.title, SCOPE_BITS.body];
 export class WordIndexer {
   readonly filters: Bits[] = [];
   private readonly sections = Array.from({ length: WORD_SECTION_COUNT }, (): Word[] => []);
-  /** Splitting at spaces is far quicker than finding words, and most stretches repeat. */
+  /** The words of each stretch between spaces. Most stretches repeat, so few are split into words. */
   private readonly byStretch = new Map<string, Word[]>();
-  /** The last two words, of this document or of the one before: an extra pair only lets a text through. */
+  /** The last two words. They carry over to the next text, where an extra pair causes no wrong result. */
   private last = edgesOf("a");
   private beforeLast = this.last;
 
@@ -58,6 +58,7 @@ export class WordIndexer {
       const words = byStretch.get(stretches[next]!) ?? this.learn(stretches[next]!);
       for (let at = 0, end = words.length; at < end; at++) {
         const word = words[at]!;
+        // The first use in this document, or else the first in this scope of it.
         if ((word.last ^ posting) >= 8) word.postings[word.postings.length] = word.last = posting;
         else if ((word.last & posting & 7) === 0) {
           word.postings[word.postings.length - 1] = word.last |= posting;
@@ -65,6 +66,7 @@ export class WordIndexer {
 
         const { edges } = word;
         const { shortHead, longHead } = edges;
+        // The pair with the last word and, across punctuation, with the one before it.
         for (let left = last; ; left = beforeLast) {
           const first = left.longTail ^ shortHead;
           const second = left.shortTail ^ longHead;

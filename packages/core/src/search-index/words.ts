@@ -1,4 +1,4 @@
-/** A word is a run of characters of one kind, except that each `SINGLE` stands alone. */
+/** Kinds of characters. A word is a run of one kind, but a `SINGLE`, such as 程 or 🎉, is a word alone. */
 const SPACE = 0;
 const SINGLE = 1;
 const PUNCTUATION = 2;
@@ -61,8 +61,9 @@ export function isPunctuation(word: string): boolean {
 }
 
 /**
- * The dictionary files each ASCII word under the set of these groups that it has a character of.
- * A piece of a word can then lie only in the sections that have all of the piece's groups.
+ * The dictionary is divided into sections, so that a search reads only a part of it. A word's section
+ * has one bit for each of these groups of characters that the word uses. Any word that holds "cat"
+ * uses the groups of c, a and t, so only the sections with those three bits are searched for it.
  */
 const GROUPS = ["e0123456789", "a", "iq", "oj", "tz", "rk", "nx", "sw", "lhvy", "cdfb", "umpg"];
 const GROUP_BITS = Array.from({ length: 128 }, (_, code) => {
@@ -87,11 +88,11 @@ export interface Piece {
   /** The word, with a line break at each end that must also be the end of a word in the text. */
   needle: string;
   section: number;
-  /** It may also lie in the sections that have further groups. */
+  /** It may be part of a longer word, and so lie in any section that has the bits of its own. */
   spreads: boolean;
 }
 
-/** A text holds the term only if it holds all of these. For a single piece, the reverse is true too. */
+/** A text that holds a term holds each of its pieces. With one piece, that is also enough. */
 export function piecesOf(words: string[]): Piece[] {
   return words.map((word, at) => {
     const before = at > 0 ? "\n" : "";
