@@ -6,6 +6,8 @@ import type { Piece } from "./words";
 /** What is known so far of the items that hold a term. It narrows with each look-up and reading. */
 export interface TextMatch {
   readonly term: Term;
+  /** How often any text had changed when it was handed out. */
+  readonly changes: number;
   sure: Bits;
   /** Includes `sure`, and is the same array where nothing can be in doubt. */
   maybe: Bits;
@@ -31,6 +33,7 @@ export class MatchMemory {
   version = 0;
   /** Called whenever `version` rises. */
   onKeep = () => {};
+  private changes = 0;
   private readonly recent = new RecentlyUsed<TextMatch>(24);
   private readonly kept = new RecentlyUsed<Verdicts>(48);
 
@@ -40,7 +43,7 @@ export class MatchMemory {
     if (!match) {
       const maybe = kept?.maybe.slice() ?? allBits(slotCount);
       const sure = kept?.sure.slice() ?? (term.folded === "" ? maybe : noBits(slotCount));
-      match = { term, sure, maybe, reads: kept?.reads ?? 0 };
+      match = { term, changes: this.changes, sure, maybe, reads: kept?.reads ?? 0 };
       this.recent.set(term.key, match);
     }
     return match;
@@ -49,8 +52,8 @@ export class MatchMemory {
   /** Keeps a match if it was costly, unless the text has changed since it was handed out. */
   keep(match: TextMatch): void {
     const { term, sure, maybe, reads } = match;
-    if (reads < MANY_READS || this.recent.entries.get(term.key) !== match) return;
-    if (this.kept.entries.get(term.key)?.reads === reads) return;
+    if (reads < MANY_READS || match.changes !== this.changes) return;
+    if (reads <= (this.kept.entries.get(term.key)?.reads ?? 0)) return;
     this.kept.set(term.key, { sure: sure.slice(), maybe: maybe.slice(), reads });
     this.version++;
     this.onKeep();
@@ -60,6 +63,7 @@ export class MatchMemory {
   doubt(slots: number[], slotCount: number): void {
     for (const match of this.recent.entries.values()) this.keep(match);
     this.recent.entries.clear();
+    this.changes++;
     for (const verdicts of this.kept.entries.values()) {
       const sure = (verdicts.sure = resized(verdicts.sure, slotCount));
       const maybe = (verdicts.maybe = resized(verdicts.maybe, slotCount));
