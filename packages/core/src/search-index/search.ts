@@ -4,7 +4,7 @@ import { wantedLikes } from "../filter/inspect";
 import type { Pace } from "../scheduling/pacer";
 import { countBits, type Bits } from "./bits";
 import { FieldOrder, type Candidate, type Order } from "./field-order";
-import { BestFirst, wordsToScore } from "./relevance/best-first";
+import { BestFirst, tiersOf, wordsToScore, type Basis } from "./relevance/best-first";
 import { likenessTo } from "./relevance/likeness";
 import type { Searchable } from "./searchable";
 import { select, type Selection } from "./selection";
@@ -33,6 +33,17 @@ export async function search(
 ): Promise<SearchResults> {
   const pace = source.pacer.begin(signal);
   const { selection, order } = await orderedSelection(source, filter, sort, pace);
+  return resultsOf(source, selection, order, pace, signal);
+}
+
+/** Resolves with the first rows, and reads no more texts than those need. */
+export async function resultsOf(
+  source: Searchable,
+  selection: Selection,
+  order: Order,
+  pace: Pace,
+  signal?: AbortSignal,
+): Promise<SearchResults> {
   const repoIds: number[] = [];
   const numbers: number[] = [];
 
@@ -64,6 +75,8 @@ export async function search(
     tried += candidates.length;
   }
 
+  // The order's own `done` is also true while it is sorting its last candidates.
+  let complete = order.done;
   async function findTheRest() {
     const rest = source.pacer.begin(signal);
     await settle(source, selection, rest);
@@ -71,6 +84,7 @@ export async function search(
       await rest.breathe();
       keepMatches(await order.take(WALK_BATCH, rest));
     }
+    complete = true;
   }
 
   let finished: Promise<void> | undefined;
@@ -79,10 +93,10 @@ export async function search(
       return numbers.length;
     },
     get complete() {
-      return order.done;
+      return complete;
     },
     refAt: (position) => ({ repoId: repoIds[position]!, number: numbers[position]! }),
-    finish: () => (finished ??= order.done ? Promise.resolve() : findTheRest()),
+    finish: () => (finished ??= complete ? Promise.resolve() : findTheRest()),
   };
 }
 
@@ -95,9 +109,10 @@ async function orderedSelection(source: Searchable, filter: Filter, sort: Sort, 
   for (const ref of ranked ? wantedLikes(filter) : []) {
     likenesses.push(await likenessTo(source, ref, pace));
   }
+  const basis: Basis = { words, likenesses, sign: dir === "desc" ? 1 : -1 };
   const order: Order =
     words.length + likenesses.length > 0
-      ? new BestFirst(source, selection, { words, likenesses, sign: dir === "desc" ? 1 : -1 })
+      ? new BestFirst(source, tiersOf(selection.maybe, basis), basis)
       : await pace.run(
           FieldOrder.of(source.index.rows, selection, ranked ? "updated" : field, dir),
         );

@@ -1,7 +1,7 @@
 import type { Filter } from "../filter/filter";
 import { leaves } from "../filter/inspect";
 import type { Pace, Work } from "../scheduling/pacer";
-import { both, either, hasBit, listBits, noBits, without, type Bits } from "./bits";
+import { both, countBits, either, hasBit, listBits, noBits, without, type Bits } from "./bits";
 import { itemsMeeting, searchableItems, type Surroundings } from "./conditions";
 import type { TextMatch } from "./match-memory";
 import { likenessTo } from "./relevance/likeness";
@@ -22,6 +22,12 @@ type Plan =
   | { kind: "and" | "or"; items: Plan[] }
   | { kind: "not"; item: Plan }
   | { kind: "leaf"; found: Estimate };
+
+/** With so few candidates, reading their texts is quicker than asking the index for more. */
+const FEW_CANDIDATES = 10;
+/** More conditions than this are a pasted text, of which the first words rule out nearly all. */
+const MANY_CONDITIONS = 12;
+const NO_ITEMS: Plan = { kind: "or", items: [] };
 
 /** The items that one filter selects, as sets of slots. */
 export class Selection implements Estimate {
@@ -59,9 +65,9 @@ export class Selection implements Estimate {
     for (const match of this.texts) checkText(match, slot, texts);
   }
 
-  /** Rules out all that the index can, however common the words. */
+  /** Rules out all that the index can, however common the words, unless few items are in doubt. */
   async narrow(readPairs: ReadPairs, pace: Pace): Promise<void> {
-    if (this.sure === this.maybe) return;
+    if (countBits(without(this.maybe, this.sure), FEW_CANDIDATES) <= FEW_CANDIDATES) return;
     for (const match of this.texts) {
       await sieveMatch(this.index.words, match, readPairs, pace);
       await pace.run(narrow(this.index.words, match));
@@ -70,35 +76,50 @@ export class Selection implements Estimate {
   }
 }
 
-export async function select(filter: Filter, source: Searchable, pace: Pace): Promise<Selection> {
+/** `within` limits it to some of the searchable items. */
+export async function select(
+  filter: Filter,
+  source: Searchable,
+  pace: Pace,
+  within?: Bits,
+): Promise<Selection> {
   // These come first, since they read stored text.
   const alike = new Map<Filter, Bits>();
   for (const { filter: leaf } of leaves(filter)) {
     if (leaf.kind === "similar") alike.set(leaf, (await likenessTo(source, leaf.to, pace)).items);
   }
-  return pace.run(selectNow(filter, source, alike));
+  const searchable = within ?? (await pace.run(searchableItems(source)));
+  return pace.run(selectNow(filter, source, searchable, alike));
 }
 
 function* selectNow(
   filter: Filter,
   surroundings: Surroundings,
+  searchable: Bits,
   alike: Map<Filter, Bits>,
 ): Work<Selection> {
+  const { index } = surroundings;
   const texts: TextMatch[] = [];
 
-  function* planOf(node: Filter): Work<Plan> {
+  function* planOf(node: Filter, asksIndex: boolean): Work<Plan> {
     yield;
     switch (node.kind) {
       case "and":
       case "or": {
+        if (node.kind === "and" && node.items.length > MANY_CONDITIONS) {
+          return yield* planOfMany(node.items);
+        }
         const items: Plan[] = [];
-        for (const item of node.items) items.push(yield* planOf(item));
+        for (const item of node.items) items.push(yield* planOf(item, asksIndex));
         return { kind: node.kind, items };
       }
       case "not":
-        return { kind: "not", item: yield* planOf(node.item) };
+        return { kind: "not", item: yield* planOf(node.item, asksIndex) };
       case "text": {
-        const found = yield* matchText(surroundings.index, termOf(node.text, node.scopes));
+        const term = termOf(node.text, node.scopes);
+        const found = asksIndex
+          ? yield* matchText(index, term)
+          : index.matches.matchOf(term, index.rows.slotCount);
         texts.push(found);
         return { kind: "leaf", found };
       }
@@ -109,8 +130,20 @@ function* selectNow(
     }
   }
 
-  const searchable = yield* searchableItems(surroundings);
-  return new Selection(surroundings.index, searchable, yield* planOf(filter), texts);
+  function* planOfMany(conditions: Filter[]): Work<Plan> {
+    const items: Plan[] = [];
+    let left = searchable;
+    for (const condition of conditions) {
+      const count = countBits(left, FEW_CANDIDATES);
+      if (count === 0) return NO_ITEMS;
+      const item = yield* planOf(condition, count > FEW_CANDIDATES);
+      items.push(item);
+      left = estimate(item, left).maybe;
+    }
+    return { kind: "and", items };
+  }
+
+  return new Selection(index, searchable, yield* planOf(filter, true), texts);
 }
 
 /** Where nothing is in doubt, `sure` and `maybe` are one array, and the work is done once. */
@@ -122,12 +155,17 @@ function estimate(plan: Plan, within: Bits): Estimate {
       const { sure, maybe } = estimate(plan.item, within);
       return combine(without, exactly(within), { sure: maybe, maybe: sure });
     }
-    default: {
-      const join = plan.kind === "and" ? both : either;
-      const items = plan.items.map((item) => estimate(item, within));
-      if (items.length > 0) return items.reduce((a, b) => combine(join, a, b));
-      return exactly(plan.kind === "and" ? within : noBits(within.length * 32));
-    }
+    case "and":
+      return plan.items.reduce(
+        (met, item) =>
+          combine(both, met, item.kind === "leaf" ? item.found : estimate(item, within)),
+        exactly(within),
+      );
+    case "or":
+      return plan.items.reduce(
+        (met, item) => combine(either, met, estimate(item, within)),
+        exactly(noBits(within.length * 32)),
+      );
   }
 }
 

@@ -125,6 +125,12 @@ describe.each([
       cache.setExcluded([2]);
       expect(await close(cache, "secert")).toMatchObject({ corrections: [], numbers: [] });
     });
+
+    test("correct nothing that was typed right, nor to a word that in: would not find", async () => {
+      const cache = await tracker(ITEMS);
+      expect((await close(cache, "can’t quagga")).corrections).toEqual([]);
+      expect((await close(cache, "blured", EVERYTHING, ["title"])).corrections).toEqual([]);
+    });
   });
 
   describe("similar items", () => {

@@ -1,11 +1,10 @@
 import { ALL_SCOPES, type Filter } from "../../filter/filter";
 import { wantedTexts } from "../../filter/inspect";
 import type { Pace, Work } from "../../scheduling/pacer";
-import { both, countBits, either, listBits, without, type Bits } from "../bits";
+import { both, countBits, either, listBits, noBits, without, type Bits } from "../bits";
 import { searchableItems } from "../conditions";
 import type { Candidate, Order } from "../field-order";
 import type { Searchable } from "../searchable";
-import type { Selection } from "../selection";
 import { sortInSteps } from "../sort";
 import { termOf } from "../term";
 import { settleMatch } from "../text-match";
@@ -42,17 +41,15 @@ export function* wordsToScore(source: Searchable, filter: Filter): Work<ScoredWo
   return Array.from(words.values());
 }
 
-interface Basis {
+export interface Basis {
   words: ScoredWord[];
   likenesses: Likeness[];
   /** -1 gives the worst first. */
   sign: 1 | -1;
 }
 
-/** Gives a selection's candidates by their score, and does only the work that the next rows need. */
+/** Gives candidates by their score, and does only the work that the next rows need. */
 export class BestFirst implements Order {
-  /** Groups of candidates that are not scored yet. Each comes wholly before the next. */
-  private tiers: Bits[];
   /** The present tier, of which only the first rows have been put in order. */
   private unsorted: { slots: number[]; scores: Float64Array; taken: Set<number> } | undefined;
   private queue: Scored[] = [];
@@ -60,11 +57,10 @@ export class BestFirst implements Order {
 
   constructor(
     private readonly source: Searchable,
-    selection: Selection,
+    /** Groups of candidates that are not scored yet. Each comes wholly before the next. */
+    private readonly tiers: Bits[],
     private readonly basis: Basis,
-  ) {
-    this.tiers = tiersOf(selection.maybe, basis);
-  }
+  ) {}
 
   get done(): boolean {
     return this.position === this.queue.length && !this.unsorted && this.tiers.length === 0;
@@ -115,11 +111,11 @@ export class BestFirst implements Order {
 }
 
 /** A title outweighs the other fields, so a common word's thousands of other items can wait. */
-function tiersOf(candidates: Bits, { words, likenesses, sign }: Basis): Bits[] {
+export function tiersOf(candidates: Bits, { words, likenesses, sign }: Basis): Bits[] {
   const tiers: Bits[] = [];
   let rest = candidates;
   if (sign > 0 && likenesses.length === 0 && countBits(candidates, MANY) > MANY) {
-    let tier = without(rest, rest);
+    let tier = noBits(rest.length * 32);
     for (const { presence } of [...words].sort((one, other) => other.weight - one.weight)) {
       tier = either(tier, both(rest, presence.inTitle));
       if (countBits(tier, FIRST_ROWS) < FIRST_ROWS) continue;

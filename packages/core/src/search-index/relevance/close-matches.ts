@@ -1,16 +1,20 @@
 import type { IssueRef } from "../../contract/issue";
+import { allOf, not } from "../../filter/build";
 import type { Filter, TextScope } from "../../filter/filter";
 import type { Work } from "../../scheduling/pacer";
-import { both, countBits, either, listBits, without, type Bits } from "../bits";
+import { foldTerm } from "../../text/fold";
+import { both, countBits, either, listBits, noBits, type Bits } from "../bits";
 import { searchableItems } from "../conditions";
-import { matchingItems } from "../search";
+import { resultsOf } from "../search";
 import type { Searchable } from "../searchable";
+import { select } from "../selection";
 import { maskOf } from "../term";
+import { wordsOf } from "../words";
+import { BestFirst } from "./best-first";
 import { addPresence, corpusOf, mark, nowhere, type Corpus, type Presence } from "./presence";
 import { FORM, formsOf, itself } from "./probe";
 import { queryWords } from "./query-words";
-import { highest, rarityOf, scoresOf, type ScoredWord } from "./score";
-import { favourSideBySide } from "./side-by-side";
+import { rarityOf, type ScoredWord } from "./score";
 import { contractionOf, correctionOf, joinContractions } from "./spelling";
 
 /** A query, parted into what may be met loosely and what must hold as it is. */
@@ -45,15 +49,7 @@ export async function closeMatches(
   signal?: AbortSignal,
 ): Promise<CloseMatches> {
   const pace = source.pacer.begin(signal);
-  const exact: Filter = {
-    kind: "and",
-    items: typed.map((text) => ({ kind: "text", text, scopes })),
-  };
-  const allowed = await matchingItems(
-    source,
-    { kind: "and", items: [strict, { kind: "not", item: exact }] },
-    pace,
-  );
+  const exact = allOf(typed.map((text) => ({ kind: "text", text, scopes })));
   const searchable = await pace.run(searchableItems(source));
   const corpus = corpusOf(source.index);
   const words: ReadWord[] = [];
@@ -61,20 +57,21 @@ export async function closeMatches(
     words.push(await pace.run(readLoosely(corpus, word, maskOf(scopes), searchable)));
   }
 
-  const { rows } = source.index;
-  const slots = await pace.run(withMostWords(words, allowed));
-  const best = await pace.run(
-    highest(slots, await pace.run(scoresOf(rows, words, slots)), MOST_ROWS),
-  );
-  const ranked = await favourSideBySide(source, words, best, pace);
+  const near = await pace.run(withMostWords(words, searchable));
+  const selection = await select(allOf([strict, not(exact)]), source, pace, near);
+  const order = new BestFirst(source, [selection.maybe], { words, likenesses: [], sign: 1 });
+  const results = await resultsOf(source, selection, order, pace, signal);
+  // `can't` is read as `cant` and found as `can't`, which corrects nothing.
+  const written = wordsOf(foldTerm(typed.join(" ")));
+  const corrected = words.filter((it) => it.word !== it.typed && written.includes(it.typed));
   const heaviest = Math.max(...words.map(({ weight }) => weight));
   // Marks go by substring, so `to` or `the` would light up all over a row.
   const isTelling = ({ word, weight }: ReadWord) =>
     words.length === 1 || (!/^[a-z\d]{1,2}$/.test(word) && weight >= heaviest / 5);
   return {
-    refs: ranked.flatMap(({ slot }) => rows.refAt(slot) ?? []),
+    refs: Array.from({ length: Math.min(results.length, MOST_ROWS) }, (_, at) => results.refAt(at)),
     forms: words.filter(isTelling).map(({ forms }) => forms),
-    corrections: words.filter((it) => it.word !== it.typed).map((it) => [it.typed, it.word]),
+    corrections: corrected.map((it) => [it.typed, it.word]),
   };
 }
 
@@ -107,7 +104,7 @@ function* readLoosely(corpus: Corpus, typed: string, scopes: number, searchable:
     yield* addContraction(corpus, contraction, scopes, presence);
     if (countOf(presence) > count) forms.add((word = contraction.join("'")));
   } else if (count <= RARE) {
-    const correction = yield* correctionOf(corpus, typed, searchable);
+    const correction = yield* correctionOf(corpus, typed, scopes, searchable);
     if (correction && correction.count > CORRECTION_ODDS * count) {
       yield* addForms((word = correction.word));
     }
@@ -134,11 +131,11 @@ function* addContraction(
 }
 
 /** The allowed items with over half of the words, or half of their weight, or several of many. */
-function* withMostWords(words: ScoredWord[], allowed: Bits): Work<number[]> {
+function* withMostWords(words: ScoredWord[], allowed: Bits): Work<Bits> {
   const enough = Math.min(ENOUGH_WORDS, Math.floor(words.length / 2) + 1);
   const total = words.reduce((sum, { weight }) => sum + weight, 0);
   // `atLeast[n]` are the items with more than `n` of the words so far.
-  const none = without(allowed, allowed);
+  const none = noBits(allowed.length * 32);
   let atLeast = Array.from({ length: enough }, () => none);
   let kept = none;
   for (const [at, { presence, weight }] of words.entries()) {
@@ -151,5 +148,5 @@ function* withMostWords(words: ScoredWord[], allowed: Bits): Work<number[]> {
     }
     yield;
   }
-  return listBits(either(kept, atLeast[enough - 1]!));
+  return either(kept, atLeast[enough - 1]!);
 }

@@ -1,5 +1,5 @@
-import { hasBit, type Bits } from "../bits";
-import { ANY_SCOPE, countSlots, findTerms, wordAt } from "../term-table";
+import { both, countBits, noBits, setBit, type Bits } from "../bits";
+import { addSlots, findTerms, wordAt } from "../term-table";
 import { isSpelled, NON_ASCII_SECTION, sectionOfWord } from "../words";
 import { eachInBacklog, type Corpus } from "./presence";
 import { FORM, type Probe } from "./probe";
@@ -34,24 +34,31 @@ export function isOneSlip(typed: string, meant: string): boolean {
   return restsAgree(1, 0) || restsAgree(0, 1) || restsAgree(1, 1) || (swapped && restsAgree(2, 2));
 }
 
-/** The word one slip away that most of the searchable items have, and about how many do. */
-export function* correctionOf(corpus: Corpus, typed: string, searchable: Bits) {
+/** The word one slip away that most of the searchable items have in `scopes`, and how many do. */
+export function* correctionOf(corpus: Corpus, typed: string, scopes: number, searchable: Bits) {
   if (typed.length < SHORTEST_CORRECTED || !isSpelled(typed) || /\d/.test(typed)) return undefined;
   const probe = slipsOf(typed);
-  const counts = new Map<string, number>();
-  const add = (word: string, count: number) => counts.set(word, (counts.get(word) ?? 0) + count);
+  const having = new Map<string, Bits>();
+  const itemsWith = (word: string) =>
+    having.get(word) ?? having.set(word, noBits(corpus.slotCount)).get(word)!;
   for (const { segment, slots } of corpus.members) {
-    for (const term of new Set(yield* probe.termsIn(segment))) {
+    for (const term of (yield* probe.termsIn(segment)) ?? []) {
       const word = wordAt(segment.words, term);
-      if (probe.gradeOf(word)) add(word, countSlots(segment.words, slots, term, searchable));
+      if (probe.gradeOf(word) === undefined) continue;
+      yield* addSlots(segment.words, slots, [term], scopes, itemsWith(word));
     }
     yield;
   }
-  yield* eachInBacklog(corpus, probe, ANY_SCOPE, (slot, _scope, _grade, word) => {
-    if (hasBit(searchable, slot)) add(word, 1);
-  });
-  const [best] = Array.from(counts).sort((one, other) => other[1] - one[1]);
-  return best && best[1] > 0 ? { word: best[0], count: best[1] } : undefined;
+  yield* eachInBacklog(corpus, probe, scopes, (slot, _scope, _grade, word) =>
+    setBit(itemsWith(word), slot),
+  );
+  let best: { word: string; count: number } | undefined;
+  for (const [word, items] of having) {
+    const count = countBits(both(searchable, items));
+    if (count > (best?.count ?? 0)) best = { word, count };
+    yield;
+  }
+  return best;
 }
 
 function slipsOf(typed: string): Probe {
