@@ -1,9 +1,8 @@
 import type { TextScope } from "../filter/filter";
-import { openDocument } from "../markdown/document";
+import { oneLine, plainWords } from "../markdown/plain-words";
 import { allPosts, oldestFirst } from "../records/posts";
 import type { Thread } from "../records/record";
-import type { Clock } from "../scheduling/clock";
-import { createPacer } from "../scheduling/pacer";
+import type { Pace } from "../scheduling/pacer";
 import { findMatches, foldTerm, foldText, type MatchRange } from "../text/fold";
 
 export interface Excerpt {
@@ -18,6 +17,7 @@ const LENGTH = 160;
 /** Past this many posts whose match does not show, its source will do. */
 const MOST_PARSED = 3;
 
+/** For what the parser drops, and so cannot give as words. */
 const SIGNS_AROUND_HIDDEN_TEXT = /!?\[|\]\(|<!--|-->|<\/?[a-z]+|[a-z]+="|\/?>|["*`)]/g;
 
 /** The words around the first match, as the thread shows them: from the body, or else the posts. */
@@ -25,9 +25,8 @@ export async function excerpt(
   thread: Thread,
   terms: readonly string[],
   scopes: TextScope[],
-  clock: Clock,
+  pace: Pace,
 ): Promise<Excerpt | undefined> {
-  const pace = createPacer(clock).begin();
   const wanted = terms.map(foldTerm);
   const holding: string[] = [];
   for (const { body } of [
@@ -37,9 +36,7 @@ export async function excerpt(
     await pace.breathe();
     const folded = foldText(body);
     if (!wanted.some((term) => folded.includes(term))) continue;
-    const document = openDocument(body);
-    await document.finish(clock);
-    const shown = around(document.blocks.map(({ text }) => text).join(" "), terms);
+    const shown = around(await pace.run(plainWords(body)), terms);
     if (shown) return shown;
     if (holding.push(body) === MOST_PARSED) break;
   }
@@ -60,14 +57,5 @@ function lineAround(body: string, match: MatchRange): string {
   // Begin at a word, in scripts that have spaces.
   if (start > 0) start += body.slice(start, match.start).search(/\s/) + 1;
   const end = Math.max(start + LENGTH, match.end);
-  const line = body
-    .slice(wholeCharacterAt(body, start), wholeCharacterAt(body, end))
-    .replace(/\s+/g, " ")
-    .trim();
-  return `${start > 0 ? "…" : ""}${line}${end < body.length ? "…" : ""}`;
-}
-
-/** Moves an offset out of the middle of a surrogate pair. */
-function wholeCharacterAt(text: string, offset: number): number {
-  return (text.charCodeAt(offset) & 0xfc00) === 0xdc00 ? offset + 1 : offset;
+  return `${start > 0 ? "…" : ""}${oneLine(body, start, end)}${end < body.length ? "…" : ""}`;
 }

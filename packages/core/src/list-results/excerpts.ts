@@ -1,10 +1,12 @@
+import type { IssueRow } from "../cache/cache";
 import type { IssueRef } from "../contract/issue";
 import { logFault } from "../faults";
 import { ALL_SCOPES } from "../filter/filter";
+import { createPacer } from "../scheduling/pacer";
 import { perSession } from "../session/per-session";
 import { foldTerm, foldText } from "../text/fold";
 import { excerpt, type Excerpt } from "./excerpt";
-import type { Terms } from "./page";
+import { termsOfRow, type Page, type Terms } from "./page";
 import { threadReaderOf } from "./thread-reader";
 
 /** The terms that a row's title does not account for, and that an excerpt should show. */
@@ -16,23 +18,30 @@ export function termsBeyondTitle(title: string, terms: Terms): string[] {
   return words.filter((forms) => !forms.some(inTitle)).flat();
 }
 
+/** What a row's thread opens at: nothing, if its title says why it is listed. */
+export function termsToFind(page: Page, row: IssueRow): string[] {
+  const terms = termsOfRow(page, row);
+  return termsBeyondTitle(row.title, terms).length > 0 ? terms.text : [];
+}
+
 type Deliver = (found: Excerpt | null) => void;
 
 /** Reads a row's excerpt when its turn comes. Asking returns what withdraws the request. */
 export const excerptReaderOf = perSession((session) => {
   const read = threadReaderOf(session);
+  const pacer = createPacer(session.clock);
   return (ref: IssueRef, terms: string[], deliver: Deliver, scopes = ALL_SCOPES) => {
-    let wanted = true;
+    const stop = new AbortController();
     const withdraw = read(ref, async (thread) => {
       try {
-        const found = thread && (await excerpt(thread, terms, scopes, session.clock));
-        if (wanted) deliver(found ?? null);
+        const found = thread && (await excerpt(thread, terms, scopes, pacer.begin(stop.signal)));
+        if (!stop.signal.aborted) deliver(found ?? null);
       } catch (error) {
         logFault("making an excerpt", error);
       }
     });
     return () => {
-      wanted = false;
+      stop.abort();
       withdraw();
     };
   };

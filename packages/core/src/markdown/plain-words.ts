@@ -14,6 +14,15 @@ export function* blocksOf(text: string): Work<Block[]> {
  * HTML's tags and comments, and the addresses behind links are gone. Folded words are kept.
  */
 export function* plainWords(text: string): Work<string> {
-  const blocks = yield* blocksOf(text);
+  return wordsIn(yield* blocksOf(text));
+}
+
+export function wordsIn(blocks: Block[]): string {
   return blocks.flatMap((block) => block.text.replace(/^\n+|\n+$/g, "") || []).join("\n");
+}
+
+/** The words from `start` to `end` on one line, with no emoji cut in half. */
+export function oneLine(words: string, start: number, end: number): string {
+  const whole = (at: number) => ((words.charCodeAt(at) & 0xfc00) === 0xdc00 ? at + 1 : at);
+  return words.slice(whole(start), whole(end)).replace(/\s+/g, " ").trim();
 }

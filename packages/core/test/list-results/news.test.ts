@@ -86,7 +86,7 @@ test.each([
   ],
   ["```\ncode\n```\n- [x] Takes a vector<char>", "Takes a vector<char>"],
   ["> only a quote", "only a quote"],
-  ["😀".repeat(500), "😀".repeat(140)],
+  [`a${"😀".repeat(500)}`, `a${"😀".repeat(80)}`],
 ])("the first words of %j", (markdown, words) => {
   expect(firstWords(markdown)).toBe(words);
 });
