@@ -1,4 +1,5 @@
 import type { IssueRef } from "@issue-client/core/contract/issue";
+import { termsToFind } from "@issue-client/core/list-results/excerpts";
 import { sameIssue } from "@issue-client/core/list-results/order";
 import { useSelector } from "@legendapp/state/react";
 import { useIsFocused } from "expo-router";
@@ -13,8 +14,8 @@ export interface ListNeighbours {
   position: number | null;
   /** The 133. Null too while the list is still counting. */
   count: number | null;
-  /** What the list's search looks for in bodies and comments. */
-  terms: string[];
+  /** What a neighbour's thread opens at, as when its row is tapped. */
+  termsOf(ref: IssueRef): string[];
 }
 
 const LOOK_AHEAD = 5;
@@ -28,7 +29,6 @@ export function useListNeighbours({ repoId, number }: IssueRef): ListNeighbours 
   const focused = useIsFocused();
   const refs = useSelector(() => feed.page().refs) ?? [];
   const length = useSelector(() => feed.page().length);
-  const terms = useSelector(() => feed.page().terms.text);
   const at = refs.findIndex((ref) => sameIssue(ref, { repoId, number }));
   const listed = at >= 0;
   const nearEnd = listed && at + LOOK_AHEAD >= refs.length;
@@ -45,6 +45,9 @@ export function useListNeighbours({ repoId, number }: IssueRef): ListNeighbours 
     next: listed ? (refs[at + 1] ?? null) : null,
     position: listed ? at + 1 : null,
     count: listed ? length : null,
-    terms,
+    termsOf(ref) {
+      const row = feed.row(ref);
+      return row ? termsToFind(feed.page(), row) : [];
+    },
   };
 }

@@ -6,6 +6,7 @@ import type { ResolvedView } from "../list-criteria/resolve";
 import { exactly } from "../query-syntax/ranges";
 import type { CloseMatches } from "../search-index/relevance/close-matches";
 import type { SearchResults } from "../search-index/search";
+import { foldTerm } from "../text/fold";
 import { firstRefs } from "./order";
 
 /** The rows of a list that are no exact matches. Counts, saved filters and Mark all leave them out. */
@@ -38,7 +39,7 @@ export async function findRows(
   const { filter, sort, loose } = view;
   if (!loose) return { results: await cache.search(filter, sort, signal), close: NO_CLOSE_ROWS };
 
-  const [word = "", otherWord] = loose.words;
+  const [word = "", otherWord] = loose.words.map(foldTerm);
   const namesItem = BARE_NUMBER.test(word) && !otherWord && sort.field === "relevance";
   const numbered = namesItem ? inRange("number", exactly(Number(word))) : null;
   const firstOf = async (parts: Parameters<typeof allOf>[0]) =>
@@ -51,8 +52,9 @@ export async function findRows(
   const matches = await cache.search(filter, sort, signal);
   const few = matches.complete && matches.length < ENOUGH_MATCHES;
   const offered = few ? await cache.closeMatches(loose, signal) : null;
-  const led = new Set(leading.map(issueKey));
-  const trailing = offered?.refs.filter((ref) => !led.has(issueKey(ref))) ?? [];
+  // An edit between the two searches can put an item in both.
+  const above = new Set([...leading, ...firstRefs(matches, ENOUGH_MATCHES)].map(issueKey));
+  const trailing = offered?.refs.filter((ref) => !above.has(issueKey(ref))) ?? [];
   const keys = new Set(
     [...leading, ...trailing].map(issueKey).filter((key) => !leadingMatches?.has(key)),
   );

@@ -2,11 +2,12 @@ import { describe, expect, test } from "vitest";
 
 import { viewsOf } from "../../src/list-criteria/views";
 import { excerpt } from "../../src/list-results/excerpt";
-import { termsBeyondTitle } from "../../src/list-results/excerpts";
+import { termsBeyondTitle, termsToFind } from "../../src/list-results/excerpts";
 import { homeListOf } from "../../src/list-results/lists";
 import { markAll } from "../../src/list-results/marks";
 import { termsOfRow } from "../../src/list-results/page";
 import { respell } from "../../src/query-syntax/respell";
+import { createPacer } from "../../src/scheduling/pacer";
 import { hastyClock } from "../cache/fixtures";
 import { syncedHarness } from "../support/harness";
 
@@ -52,6 +53,7 @@ describe("the order", () => {
     const { feed, rowsFor } = await openList();
     expect(await rowsFor("4")).toBe("~4 3");
     expect(feed.page()).toMatchObject({ count: 1, length: 2, close: { firstKey: null } });
+    expect(await rowsFor("４")).toBe("~4 3");
     expect(await rowsFor("4 is:open")).toBe("3");
   });
 });
@@ -84,6 +86,20 @@ describe("close matches", () => {
     expect(terms.title).toEqual(expect.arrayContaining(["wallet", "crashes"]));
     expect(termsBeyondTitle("Wallet crashes", terms)).toEqual([]);
     expect(termsBeyondTitle("Wallet", terms)).toContain("crashed");
+    const tray = feed.row({ repoId: 1, number: 2 });
+    expect(termsToFind(feed.page(), tray)).toContain("wallet");
+  });
+
+  test("never repeat an exact match that was edited between the two searches", async () => {
+    const { app, feed, rowsFor } = await openList();
+    const { closeMatches } = app.cache;
+    app.cache.closeMatches = async (query) => {
+      const [tray] = await app.cache.outlines([{ repoId: 1, number: 2 }]);
+      await app.cache.putIssues([{ ...tray, body: "It crashed." }]);
+      return closeMatches(query);
+    };
+    expect(await rowsFor("crashing")).toMatch(/^2 ~\d ~\d ~\d$/);
+    expect(feed.page().close.keys.size).toBe(3);
   });
 
   test("Did you mean rewrites only the unquoted word", async () => {
@@ -121,7 +137,7 @@ describe("an excerpt", () => {
   const post = (body) => ({ body, createdAt: "2026-01-01T00:00:00Z" });
   const excerptOf = async (body, term, scopes = ["body", "comments"], posts = {}) => {
     const thread = { issue: { body }, comments: [], reviews: [], lineComments: [], ...posts };
-    return excerpt(thread, [term], scopes, hastyClock());
+    return excerpt(thread, [term], scopes, createPacer(hastyClock()).begin());
   };
 
   test("is one line of plain words around the first match", async () => {

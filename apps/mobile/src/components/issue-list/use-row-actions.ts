@@ -1,6 +1,5 @@
 import type { IssueRow } from "@issue-client/core/cache/cache";
-import { termsBeyondTitle } from "@issue-client/core/list-results/excerpts";
-import { termsOfRow } from "@issue-client/core/list-results/page";
+import { termsToFind } from "@issue-client/core/list-results/excerpts";
 import { Keyboard } from "react-native";
 
 import { useViews } from "@/hooks/use-views";
@@ -22,12 +21,11 @@ export function useRowActions(): RowActions {
   const views = useViews();
   return {
     open(row) {
-      const terms = termsOfRow(feed.page(), row);
-      const inText = termsBeyondTitle(row.title, terms).length > 0;
+      const terms = termsToFind(feed.page(), row);
       Keyboard.dismiss();
       feed.visit({ repoId: row.repoId, number: row.number });
       views.recent.add(views.current().text);
-      openIssue(row, { terms: inText ? terms.text : [] });
+      openIssue(row, { terms });
     },
     toggleRead({ repoId, number, unread }) {
       const ref = { repoId, number };

@@ -77,11 +77,12 @@ export function ThreadDock({ repository, issue, writable, atEnd, onJump }: Threa
 
 function Neighbours({ repoId, number }: IssueRef) {
   const { cache } = useSession();
-  const { previous, next, position, count, terms } = useListNeighbours({ repoId, number });
+  const { previous, next, position, count, termsOf } = useListNeighbours({ repoId, number });
 
   function go(to: IssueRef | null) {
     const repoName = to && cache.repository(to.repoId)?.fullName;
-    if (to && repoName) router.replace(issueHref({ repoName, number: to.number }, { terms }));
+    if (to && repoName)
+      router.replace(issueHref({ repoName, number: to.number }, { terms: termsOf(to) }));
   }
 
   const place =
