@@ -1,17 +1,19 @@
 import { allOf, anyOf, flag, has, inRange, named, not } from "../filter/build";
+import { withEmoji } from "../markdown/emoji";
 import type { QueryContext } from "../query-syntax/context";
 import { ALL_SCOPES, EVERYTHING, type Bounds, type Filter } from "../filter/filter";
 import { attempt, QueryProblem } from "../query-syntax/problem";
 import { KINDS, STATES } from "../query-syntax/qualifiers";
 import { above, below, exactly, plainDigits, readCount, readDate } from "../query-syntax/ranges";
 import { MAX_QUERY_LENGTH } from "../query-syntax/syntax";
-import { loginsMeant } from "../query-syntax/values";
+import { loginsMeant, shownName } from "../query-syntax/values";
 import { textFilter } from "../query-syntax/words";
+import { foldTerm } from "../text/fold";
 import { formatCount } from "../text/numbers";
 import { conditionsOf, FIELD_RULES, isGroup, MAX_CONDITIONS } from "./conditions";
 import type { Condition, ConditionGroup, Operator } from "./conditions";
 
-type Context = Pick<QueryContext, "login" | "now">;
+type Context = Pick<QueryContext, "login" | "now" | "names">;
 
 const STATE_FILTERS = new Map([
   ...Object.entries(STATES),
@@ -26,7 +28,24 @@ function compare(operator: Operator, point: Bounds): Bounds {
   return operator === "before" || operator === "lt" ? below(point) : point;
 }
 
+/** `🐛 defect` and `:bug: defect` are one name, since they look the same. */
+function namedAsShown(
+  field: "label" | "milestone",
+  text: string,
+  match: "exact" | "contains",
+  context: Context,
+): Filter {
+  const meets = (name: string, wanted: string) =>
+    match === "exact" ? name === wanted : name.includes(wanted);
+  const [written, shown] = [foldTerm(text), foldTerm(withEmoji(text))];
+  const others = context
+    .names(field)
+    .filter((it) => !meets(it.folded, written) && meets(shownName(it), shown));
+  return anyOf([named(field, text, match), ...others.map(({ name }) => named(field, name))]);
+}
+
 function matching({ field, operator }: Condition, text: string, context: Context): Filter {
+  const match = operator === "contains" ? "contains" : "exact";
   switch (field) {
     case "text":
       // The value is a phrase with or without quotes around it.
@@ -46,12 +65,14 @@ function matching({ field, operator }: Condition, text: string, context: Context
     }
     case "type":
       return KINDS.get(text.toLowerCase()) ?? named(field, text);
-    default: {
-      const isPerson = field === "author" || field === "assignee";
-      const names = isPerson ? loginsMeant(text, context.login) : [text];
-      const match = operator === "contains" ? "contains" : "exact";
-      return anyOf(names.map((name) => named(field, name, match)));
-    }
+    case "repo":
+      return named(field, text, match);
+    case "author":
+    case "assignee":
+      return anyOf(loginsMeant(text, context.login).map((name) => named(field, name, match)));
+    case "label":
+    case "milestone":
+      return namedAsShown(field, text, match, context);
   }
 }
 
@@ -95,7 +116,7 @@ export function toFilter(root: ConditionGroup, context: Context): Filter | Query
 /** Why the conditions cannot be applied or saved, or null if they can. */
 export function problemOf(item: Condition | ConditionGroup): string | null {
   const root: ConditionGroup = isGroup(item) ? item : { op: "and", items: [item] };
-  // Validity depends on neither the viewer nor the day.
-  const filter = toFilter(root, { login: "", now: 0 });
+  // Validity depends on neither the viewer, the day nor the cache.
+  const filter = toFilter(root, { login: "", now: 0, names: () => [] });
   return filter instanceof QueryProblem ? filter.message : null;
 }

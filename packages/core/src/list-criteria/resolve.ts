@@ -5,8 +5,10 @@ import { queryContext, type QueryContext, type QuerySession } from "../query-syn
 import { ALL_SCOPES, BEST_MATCH, DEFAULT_SORT } from "../filter/filter";
 import type { Filter, Sort, TextFilter, TextScope } from "../filter/filter";
 import { factsUsed, wantedLikes, wantedTerms } from "../filter/inspect";
+import { withEmoji } from "../markdown/emoji";
 import { parseQuery } from "../query-syntax/parse";
 import { QueryProblem } from "../query-syntax/problem";
+import { shownName } from "../query-syntax/values";
 import type { LooseQuery } from "../search-index/relevance/close-matches";
 import { foldTerm } from "../text/fold";
 import { plural } from "../text/numbers";
@@ -51,8 +53,8 @@ export function goneNameNotice(condition: Condition, context: QueryContext): str
   const name = String(value).trim();
   const comparesName = (operator === "is" || operator === "isNot") && /^[^@]/.test(name);
   if (!names || !comparesName || presets.some((preset) => preset.value === name)) return null;
-  const wanted = foldTerm(name);
-  if (context.names(names).some(({ folded }) => folded === wanted)) return null;
+  const wanted = foldTerm(withEmoji(name));
+  if (context.names(names).some((it) => shownName(it) === wanted)) return null;
   return absenceNotice(label.toLowerCase(), name, context, names);
 }
 

@@ -95,6 +95,10 @@ export function names(noun: string, field: NameField): Values {
   return { fields: [field], read: (reading) => readName(noun, [field], reading) };
 }
 
+/** A name as it is shown, folded. */
+export const shownName = ({ name, folded }: NameCount): string =>
+  folded.includes(":") ? foldTerm(withEmoji(name)) : folded;
+
 /** As `names`, where `🐛 defect` and `:bug: defect` are one name, since they look the same. */
 export function emojiNames(noun: string, field: NameField): Values {
   return {
@@ -102,10 +106,8 @@ export function emojiNames(noun: string, field: NameField): Values {
     read(reading) {
       const { text, typing, context, notify } = reading;
       const [written, typed] = [foldTerm(text), foldTerm(withEmoji(text))];
-      const shown = ({ name, folded }: NameCount) =>
-        folded.includes(":") ? foldTerm(withEmoji(name)) : folded;
-      const begun = context.names(field).filter((it) => shown(it).startsWith(typed));
-      const whole = begun.filter((it) => shown(it) === typed);
+      const begun = context.names(field).filter((it) => shownName(it).startsWith(typed));
+      const whole = begun.filter((it) => shownName(it) === typed);
       const meant = whole.length === 0 && typing ? begun : whole;
       if (meant.every(({ folded }) => folded.startsWith(written))) {
         return readName(noun, [field], reading);
