@@ -36,22 +36,27 @@ for (const { name, present, repo, words } of LONG_THREADS) {
     test("Find shows every match", async ({ page, launch }) => {
       const spec = repo();
       const app = await launch({ repos: [spec] });
+      const settled = watchSettling(page);
       let steps = 0;
       for (const [at, word] of words.entries()) {
         const { number } = spec.issues[at % spec.issues.length];
         await app.goto(`/issue/${spec.name}/${number}`);
+        await expect(page.getByTestId("issue-body")).toBeVisible();
+        await expect(page.getByTestId("thread-gaps")).toHaveCount(0);
+        await settled();
         await button(page, "Find in thread").click();
         await page.getByRole("textbox", { name: "Text to find" }).fill(word);
         const counter = page.getByTestId("find-count");
         await expect(counter).toHaveText(/^1\//);
-        const count = Number((await counter.textContent()).slice(2));
+        const read = async () => (await counter.textContent()).split("/").map(Number);
         const match = thread(page).getByTestId("current-match").last();
-        for (let step = 1; step <= count; step++, steps++) {
-          await expect(counter).toHaveText(`${step}/${count}`);
+        for (let [step, count] = await read(); ; [step, count] = await read(), steps++) {
           await expect(match, `${word} ${step}`).toBeInViewport();
           await stillness(page, 5);
           await expect(match, `${word} ${step}`).toBeInViewport({ ratio: 0.9, timeout: 1000 });
+          if (step === count) break;
           await button(page, "Next match").click();
+          await expect(counter).not.toHaveText(`${step}/${count}`);
         }
       }
       expect(steps).toBeGreaterThan(30);

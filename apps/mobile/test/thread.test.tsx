@@ -87,6 +87,29 @@ test("a linked comment is marked, and one that is gone is said to be", async () 
   expect(await screen.findByText("The linked comment is gone from GitHub")).toBeOnTheScreen();
 });
 
+test("a phone's list goes to a link, to the end and to a match", async () => {
+  const comments = Array.from({ length: 600 }, (_, at) => ({
+    id: at + 1,
+    body: `Reply ${at + 1}.`,
+  }));
+  await launch(
+    { repos: [{ name: "acme/tool", issues: [{ comments }] }] },
+    "/issue/acme/tool/1?comment=300",
+  );
+  await screen.findByTestId("thread");
+  await layOutLists();
+  expect(await screen.findByText("Reply 301.")).toBeOnTheScreen();
+  expect(screen.queryByText("Reply 1.")).toBeNull();
+
+  await fireEvent.press(await screen.findByRole("button", { name: "Jump to end" }));
+  expect(await screen.findByText("Reply 599.")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Jump to top" })).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByRole("button", { name: "Find in thread" }));
+  await fireEvent.changeText(screen.getByLabelText("Text to find"), "Reply 150.");
+  expect(await screen.findByTestId("current-match")).toHaveTextContent("Reply 150.");
+});
+
 test("a deleted account is shown as ghost, and is not taken for the issue's author", async () => {
   await open({ author: null, comments: [{ body: "Gone too", author: null }] });
   expect(screen.getAllByRole("heading", { name: "ghost" })).toHaveLength(2);

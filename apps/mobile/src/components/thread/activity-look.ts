@@ -24,6 +24,7 @@ import Unlink from "lucide-react-native/icons/unlink";
 import User from "lucide-react-native/icons/user";
 
 import type { Glyph } from "@/components/ui/icon";
+import { stateLook } from "@/components/ui/issue-state";
 import type { Tone } from "@/constants/theme";
 import { humanize, plural, shortReference } from "@/lib/format";
 
@@ -31,7 +32,7 @@ import { humanize, plural, shortReference } from "@/lib/format";
 type Look = [verb: string, glyph: Glyph, more?: { link?: string; tone?: Tone }];
 
 const LOOKS: Record<IssueEvent["kind"], Look> = {
-  closed: ["Closed", CircleCheck, { link: "in", tone: "violet" }],
+  closed: ["Closed", CircleCheck, { link: "in" }],
   reopened: ["Reopened", CircleDot, { tone: "mint" }],
   merged: ["Merged", GitMerge, { link: "in", tone: "violet" }],
   labeled: ["Labelled", Tag],
@@ -45,8 +46,8 @@ const LOOKS: Record<IssueEvent["kind"], Look> = {
   unlocked: ["Unlocked", LockOpen, { tone: "amber" }],
   referenced: ["Referenced", GitCommit, { link: "in" }],
   "cross-referenced": ["Referenced", Link, { link: "in" }],
-  review_requested: ["Review asked", Eye, { link: "of" }],
-  review_request_removed: ["No review asked", EyeOff, { link: "of" }],
+  review_requested: ["Review requested", Eye, { link: "from" }],
+  review_request_removed: ["Request removed", EyeOff, { link: "for" }],
   review_dismissed: ["Dismissed review", EyeOff, { link: "of" }],
   ready_for_review: ["Marked ready", GitPullRequest, { tone: "mint" }],
   convert_to_draft: ["Marked as draft", GitPullRequestDraft],
@@ -70,7 +71,7 @@ const LOOKS: Record<IssueEvent["kind"], Look> = {
 };
 
 /** An activity in words: "Closed", "as not planned". Labels are left to their pills. */
-export function activityLook(activity: Activity, repoName: string | undefined) {
+export function activityLook(activity: Activity, repoName: string, isPullRequest: boolean) {
   // Of a run of pushes, the last forced one tells most.
   const event = activity.findLast(({ kind }) => kind === "head_ref_force_pushed") ?? activity[0];
   const [verb, glyph, { link, tone } = {}] = LOOKS[event.kind];
@@ -79,10 +80,17 @@ export function activityLook(activity: Activity, repoName: string | undefined) {
   // GitHub gives "reopened" as the reason for reopening.
   const hasReason = reason && !source && event.kind !== "reopened";
   const object = hasReason ? `as ${humanize(reason)}` : thing && link ? `${link} ${thing}` : thing;
-  return { event, verb, glyph, tone, object };
+  const icon = event.kind === "closed" ? closedLook(reason, isPullRequest) : { glyph, tone };
+  return { event, verb, object, glyph: icon.glyph, tone: icon.tone };
 }
 
-function thingIn(activity: Activity, here: string | undefined): string | undefined {
+/** As the state's pill shows it. */
+function closedLook(reason: string | undefined, isPullRequest: boolean) {
+  const stateReason = reason === "not_planned" || reason === "duplicate" ? reason : null;
+  return stateLook({ state: "closed", stateReason, isPullRequest, draft: false, merged: false });
+}
+
+function thingIn(activity: Activity, here: string): string | undefined {
   const [first] = activity;
   const { label, milestone, rename, source, commitId, repoName } = first;
   if (label) return;

@@ -18,9 +18,13 @@ import { useThreadContext } from "./thread-context";
 
 /** One line. What does not fit is cut from its middle, so the verb and the person stay. */
 export function ActivityRow({ activity }: { activity: Activity }) {
-  const { repository } = useThreadContext();
+  const { repository, issue } = useThreadContext();
   const now = useNow();
-  const { event, verb, glyph, tone, object } = activityLook(activity, repository.fullName);
+  const { event, verb, glyph, tone, object } = activityLook(
+    activity,
+    repository.fullName,
+    issue.isPullRequest,
+  );
   const { actorLogin, createdAt, source } = event;
   const line = (
     <View style={styles.line}>

@@ -95,10 +95,12 @@ function Filing({ issue }: { issue: Issue }) {
         {assignees.map(({ login, avatarUrl }) => (
           <FactLink
             key={login}
-            label={`Assigned to ${login}`}
+
             onPress={narrowTo("assignee", login)}
           >
-            <Avatar login={login} url={avatarUrl} size={20} />
+            <View role="img" aria-label="Assigned to">
+              <Avatar login={login} url={avatarUrl} size={20} />
+            </View>
             <Name>{login}</Name>
           </FactLink>
         ))}
