@@ -1,4 +1,4 @@
-import { rowKeyOf } from "@issue-client/core/thread/position";
+import { rowKeyOf, type Position } from "@issue-client/core/thread/position";
 import type { ThreadRow } from "@issue-client/core/thread/rows";
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
@@ -25,19 +25,21 @@ interface ThreadListProps extends Pick<Place, "keeper" | "start" | "destination"
 export function ThreadList(props: ThreadListProps) {
   const { rows, keeper, start, destination, inView, onView, onRefresh, children } = props;
   const list = useRef<LegendListRef>(null);
-  // The list finds its first position by an index, so its rows stand still until it has.
-  const [firstRows] = useState(rows);
-  const data = inView ? rows : firstRows;
-  const [initial] = useState(() => {
-    const index = rows.findIndex((row) => row.key === start.postKey);
-    return index > 0 ? { index, viewOffset: -start.offset, viewPosition: 0 } : undefined;
-  });
+  const [first] = useState(() => firstFrame(rows, start));
+  const [loaded, setLoaded] = useState(false);
+  // The list finds its first position by an index, so its rows stand still until it is at rest there.
+  const isPlaced = first.isPartial ? loaded : inView !== undefined;
+  const data = isPlaced ? rows : first.rows;
   // Until the reader scrolls on it stays mounted, so that it can be measured from anywhere.
   const destinationRow = inView?.scrolled
     ? undefined
     : rowKeyOf(destination, (key) => data.some((row) => row.key === key));
   useEffect(() => keeper.check(), [keeper, data]);
-  useEffect(() => () => keeper.setList(null), [keeper]);
+  useEffect(() => {
+    if (!loaded) return;
+    keeper.setList(list.current);
+    return () => keeper.setList(null);
+  }, [keeper, loaded]);
 
   return (
     <View
@@ -58,14 +60,15 @@ export function ThreadList(props: ThreadListProps) {
         recycleItems={false}
         estimatedItemSize={200}
         drawDistance={400}
-        initialScrollIndex={initial}
+        initialScrollIndex={first.initial}
+        alignItemsAtEnd={first.isPartial && !loaded}
         alwaysRender={{ keys: destinationRow === undefined ? [] : [destinationRow] }}
         maintainVisibleContentPosition
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={FILL}
         refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        onLoad={() => keeper.setList(list.current)}
+        onLoad={() => setLoaded(true)}
         onUserScroll={keeper.takeOver}
         onScroll={keeper.check}
         onItemSizeChanged={keeper.check}
@@ -76,6 +79,20 @@ export function ThreadList(props: ThreadListProps) {
       {children}
     </View>
   );
+}
+
+/** So many rows are higher than a phone's screen, even if all are events. */
+const SCREEN_OF_ROWS = 30;
+
+/**
+ * Scrolling to the start costs the list a few blank frames. Far down a thread it can instead begin
+ * with the start's row, and get those above it next, as a chat does.
+ */
+function firstFrame(rows: ThreadRow[], { postKey, offset }: Position) {
+  const index = rows.findIndex((row) => row.key === postKey);
+  if (index > SCREEN_OF_ROWS && offset === 0) return { rows: rows.slice(index), isPartial: true };
+  const initial = index > 0 ? { index, viewOffset: -offset, viewPosition: 0 } : undefined;
+  return { rows, initial, isPartial: false };
 }
 
 const keyOf = (row: ThreadRow) => row.key;
