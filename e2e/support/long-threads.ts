@@ -91,6 +91,6 @@ export const LONG_THREADS = [
     name: "the 20 longest real threads",
     present: existsSync(REAL_DUMP),
     repo: realThreads,
-    words: ["thanks", "qt", "nit"],
+    words: ["ack", "qt", "commit"],
   },
 ];
