@@ -1,10 +1,11 @@
+import { isUnanswered } from "../api/error";
 import { MAX_IN_FLIGHT, type Lane } from "../api/request-queue";
 import type { IssueRef } from "../contract/issue";
 import { logFault } from "../faults";
 import { dueListings, hasAllIssues, hasAllPosts, wasFilled, type Checkpoint } from "./checkpoint";
 import { readSpan, spanKey } from "./feeds";
 import { createFirstThreads } from "./first-threads";
-import { Abandoned, stopsEverything, type Job } from "./job";
+import { stopsEverything } from "./job";
 import type { Ledger } from "./ledger";
 import { finishListing } from "./listings";
 import { isReconcileDue, reconcile } from "./reconcile";
@@ -17,8 +18,9 @@ export type Backlog = ReturnType<typeof createBacklog>;
 /** A repository whose visit left work to do. */
 interface Entry {
   repoId: number;
-  /** The listings and spans that are being read, or that failed and wait for the next visit. */
+  /** The listings and spans that are being read. */
   taken: Set<string>;
+  /** Those that wait for the next visit. */
   failed: Set<string>;
 }
 
@@ -116,22 +118,22 @@ export function createBacklog(parts: SyncParts, ledger: Ledger) {
 
   function threadTask(): Task | undefined {
     const ref = threads.waiting.shift();
-    if (ref) return () => readThread(job(ref.repoId, "backlog"), ref.number);
+    if (ref) return () => readThread(ref);
     if (!threads.mayBeMore || threads.picking) return undefined;
     threads.picking = true;
     return pickMoreThreads;
   }
 
-  /** A failure does no harm, since the feed brings these comments too. */
-  async function readThread(threadJob: Job, number: number) {
-    try {
+  async function readThread({ repoId, number }: IssueRef) {
+    await ledger.attempt(repoId, async () => {
+      const threadJob = job(repoId, "backlog");
       threadJob.proceed();
-      await refreshComments(threadJob, number);
-    } catch (error) {
-      if (error instanceof Abandoned) return;
-      if (stopsEverything(error) || !monitor.answering()) threads.waiting.length = 0;
-      logFault("reading a thread ahead", error);
-    }
+      await refreshComments(threadJob, number).catch((error) => {
+        if (stopsEverything(error) || isUnanswered(error)) throw error;
+        // No harm is done, since the feed brings these comments too.
+        logFault("reading a thread ahead", error);
+      });
+    });
   }
 
   async function pickMoreThreads() {
@@ -164,9 +166,6 @@ export function createBacklog(parts: SyncParts, ledger: Ledger) {
     },
     drain: pool.drain,
     /** What is left is stored in the checkpoints, and comes back with the next visits. */
-    clear() {
-      entries.clear();
-      threads.waiting.length = 0;
-    },
+    clear: () => entries.clear(),
   };
 }

@@ -31,6 +31,8 @@ const spanSchema = z.object({
   from: z.number().nullable(),
   to: z.number(),
   page: z.string().optional(),
+  /** Where reading it began, and how many pages ago, which tells how many are left. */
+  read: z.object({ since: z.number(), pages: z.number() }).optional(),
   /** They are stored already, as an older release had them. */
   again: z.boolean().optional(),
 });

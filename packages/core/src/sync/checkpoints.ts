@@ -1,6 +1,8 @@
 import type { IssueCache } from "../cache/cache";
 import { parseJson } from "../json";
+import type { Clock } from "../scheduling/clock";
 import { takeTurns } from "../scheduling/concurrency";
+import { createPacer } from "../scheduling/pacer";
 import { checkpointSchema, UNVISITED, type Checkpoint } from "./checkpoint";
 
 /** The cache lost data of the repository during a sync, whose place therefore means nothing. */
@@ -18,7 +20,7 @@ export interface CheckpointHandle {
 
 export type Checkpoints = ReturnType<typeof openCheckpoints>;
 
-export function openCheckpoints(cache: IssueCache) {
+export function openCheckpoints(cache: IssueCache, clock: Clock) {
   const inTurn = takeTurns();
   const beginnings = new Map<number, number>();
   const parsed = new Map<number, { json?: string; checkpoint?: Checkpoint }>();
@@ -35,7 +37,18 @@ export function openCheckpoints(cache: IssueCache) {
   const put = (repoId: number, checkpoint: Checkpoint) =>
     cache.putCheckpoint(repoId, JSON.stringify(checkpoint));
 
+  async function parseAll() {
+    await cache.ready;
+    const pace = createPacer(clock).begin();
+    for (const { id } of cache.repositories()) {
+      await pace.breathe();
+      find(id);
+    }
+  }
+
   return {
+    /** Resolves when the cache is ready, and looking at every checkpoint no longer takes long. */
+    loaded: parseAll(),
     find,
     /** Comes before a repository's first page, so that any later loss of data is noticed. */
     begin: (repoId: number) =>

@@ -4,18 +4,20 @@ import type { Content } from "./sync";
 import type { SyncParts } from "./sync-parts";
 import { mismatchOf } from "./threads";
 
-export function missingFromRepositories(parts: SyncParts, repoIds: number[]): Content[] {
-  const isStored = { issues: true, comments: true, reviews: true, events: true };
-  for (const repoId of repoIds) {
-    const checkpoint = parts.checkpoints.find(repoId) ?? UNVISITED;
-    const hasDetails =
-      wasFilled(checkpoint) && parts.cache.issueCounts(repoId).withoutDetails === 0;
-    isStored.issues &&= hasAllIssues(checkpoint);
-    isStored.comments &&= wasFilled(checkpoint) && hasAllPosts(checkpoint.comments);
-    isStored.reviews &&= hasDetails && hasAllPosts(checkpoint.lineComments);
-    isStored.events &&= hasDetails;
-  }
-  return lacking(isStored);
+export const CONTENTS: Content[] = ["issues", "comments", "reviews", "events"];
+
+export function missingFromRepository(
+  { cache, checkpoints }: SyncParts,
+  repoId: number,
+): Content[] {
+  const checkpoint = checkpoints.find(repoId) ?? UNVISITED;
+  const hasDetails = wasFilled(checkpoint) && cache.issueCounts(repoId).withoutDetails === 0;
+  return lacking({
+    issues: hasAllIssues(checkpoint),
+    comments: wasFilled(checkpoint) && hasAllPosts(checkpoint.comments),
+    reviews: hasDetails && hasAllPosts(checkpoint.lineComments),
+    events: hasDetails,
+  });
 }
 
 export function missingFromThread({ cache, checkpoints }: SyncParts, ref: IssueRef): Content[] {
@@ -37,5 +39,5 @@ export function missingFromThread({ cache, checkpoints }: SyncParts, ref: IssueR
 }
 
 function lacking(isStored: Partial<Record<Content, boolean>>): Content[] {
-  return (Object.keys(isStored) as Content[]).filter((content) => !isStored[content]);
+  return CONTENTS.filter((content) => isStored[content] === false);
 }

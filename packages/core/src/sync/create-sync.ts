@@ -6,19 +6,17 @@ import { withPageRetries } from "../api/retries";
 import type { Transport } from "../api/transport";
 import type { IssueCache } from "../cache/cache";
 import { mayReadProjects } from "../contract/facts";
-import { logFault } from "../faults";
 import type { Clock } from "../scheduling/clock";
 import type { Persisted } from "../storage/persisted";
 import type { Settings } from "../user/settings";
 import { openCheckpoints } from "./checkpoints";
-import { missingFromRepositories, missingFromThread } from "./completeness";
 import { openDirectory } from "./directory";
 import { Abandoned } from "./job";
 import { createLedger, readSavedStatus } from "./ledger";
 import { createRunner } from "./runner";
 import { openStatus } from "./status";
 import type { Directory, Sync } from "./sync";
-import { includedRepositories, jobFor, type SyncParts } from "./sync-parts";
+import { jobFor, type SyncParts } from "./sync-parts";
 import { refreshThread } from "./threads";
 import { createAlarm, createTimetable } from "./timetable";
 
@@ -56,13 +54,13 @@ export function createSync({ transport, ...given }: SyncOptions): RunningSync {
     chores: backgroundApi("chores"),
   };
   const directory = openDirectory(cache, apis.tap, monitor.serverNow);
-  const checkpoints = openCheckpoints(cache);
+  const checkpoints = openCheckpoints(cache, clock);
   const parts: SyncParts = { ...given, apis, checkpoints, directory, monitor };
 
   const ledger = createLedger(parts, saved, (repoId) => status.update(repoId));
   const status = openStatus(parts, ledger, saved);
-  const onRest = () => timetable.plan();
-  const runner = createRunner({ parts, ledger, status, queue, closed: closing.signal, onRest });
+  const onEnd = () => timetable.plan();
+  const runner = createRunner({ parts, ledger, status, queue, closed: closing.signal, onEnd });
   const timetable = createTimetable(parts, runner, status.activity);
   const pauseAlarm = createAlarm(clock);
 
@@ -92,12 +90,6 @@ export function createSync({ transport, ...given }: SyncOptions): RunningSync {
     else timetable.plan();
   });
   watchPause();
-  cache.ready
-    .then(() => closing.signal.aborted || status.update())
-    .catch((error) => logFault("opening the cache", error));
-
-  const readableIds = () =>
-    includedRepositories(parts).flatMap(({ id }) => (ledger.refused.has(id) ? [] : id));
 
   return {
     api: apis.tap,
@@ -126,8 +118,8 @@ export function createSync({ transport, ...given }: SyncOptions): RunningSync {
           () => status.update(repoId),
         ),
       lastSyncedAt: (repoId) => ledger.syncedAt.get(repoId) ?? null,
-      missingFrom: (repoIds = readableIds()) => missingFromRepositories(parts, repoIds),
-      missingFromThread: (ref) => missingFromThread(parts, ref),
+      missingFrom: status.missingFrom,
+      missingFromThread: status.missingFromThread,
     },
     close() {
       closing.abort();

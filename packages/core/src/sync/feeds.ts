@@ -10,6 +10,8 @@ const FEW_POSTS = 20;
 const SHORTEST_SPAN_PAGES = 4;
 /** A span is read from its oldest end, so a longer one is halved to get to its newer half first. */
 const LONGEST_SPAN_PAGES = 80;
+/** Posts come in bursts, so fewer pages say little about a span's length. */
+const PAGES_TO_JUDGE_BY = 5;
 
 const FEEDS = {
   comments: { kind: "comment", call: "commentFeed" },
@@ -96,10 +98,12 @@ function restOf(span: Span, { times, next }: FeedPage, idleWorkers: number): Spa
   // More than a page of posts shares one second, so only the link leads on.
   if (last <= (span.from ?? 0)) return [{ ...span, page: next }];
 
+  const read = { since: span.read?.since ?? first, pages: (span.read?.pages ?? 0) + 1 };
   const secondsLeft = (span.to - last) / SECOND;
-  const pagesLeft = secondsLeft / Math.max((last - first) / SECOND, 1);
+  const pagesLeft = (read.pages * secondsLeft) / Math.max((last - read.since) / SECOND, 1);
+  const isLong = read.pages >= PAGES_TO_JUDGE_BY && pagesLeft > LONGEST_SPAN_PAGES;
   const parts = Math.max(
-    pagesLeft > LONGEST_SPAN_PAGES ? 2 : 1,
+    isLong ? 2 : 1,
     Math.min(idleWorkers + 1, Math.floor(pagesLeft / SHORTEST_SPAN_PAGES)),
   );
   const edge = (index: number) => last + Math.floor((secondsLeft * index) / parts) * SECOND;
@@ -107,5 +111,6 @@ function restOf(span: Span, { times, next }: FeedPage, idleWorkers: number): Spa
     from: edge(index),
     to: edge(index + 1),
     again: span.again,
+    read: parts === 1 ? read : undefined,
   }));
 }

@@ -16,8 +16,9 @@ export const STATUS_KEY = "sync.status";
 const savedSchema = z.object({
   browsable: z.boolean(),
   pausedUntil: z.number().nullable(),
-  /** When the repositories were last listed completely. */
   syncedAt: z.number().nullable(),
+  /** When the repositories were last listed completely. */
+  listedAt: z.number().nullish(),
   /** Each repository's id, and the time up to which all of it is stored. */
   visits: z.array(z.tuple([z.number(), z.number()])),
   /** Repositories that GitHub refuses to show. */
@@ -51,7 +52,7 @@ export function createLedger(
   const syncedAt = new Map(saved.visits);
   const refused = new Set(saved.refused);
   const listing = {
-    at: saved.syncedAt,
+    at: saved.listedAt ?? saved.syncedAt,
     hiddenBySso: false,
     openCounts: {} as RepositoryListing["openCounts"],
   };
@@ -134,6 +135,7 @@ export function createLedger(
       syncedAt.set(repoId, visit.at);
       visits.delete(repoId);
       owed.delete(repoId);
+      failures.delete(repoId);
     },
   };
 }

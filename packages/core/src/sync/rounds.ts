@@ -25,7 +25,7 @@ export function createRounds(
   backlog: Backlog,
   status: SyncStatus,
 ) {
-  const { apis, cache, checkpoints, clock, directory, monitor, settings } = parts;
+  const { apis, checkpoints, clock, directory, monitor, settings } = parts;
   /** They stay wanted until a round has listed the repositories. */
   const wanted = new Set<Scope>();
 
@@ -65,11 +65,11 @@ export function createRounds(
   }
 
   async function visit(repoId: number) {
-    const lane = hasBegun(checkpoints.find(repoId)) ? "news" : "backlog";
+    const isFirst = !hasBegun(checkpoints.find(repoId));
     await checkpoints.begin(repoId);
-    const job = jobFor(parts, repoId, lane, ledger.proceed);
+    const job = jobFor(parts, repoId, isFirst ? "backlog" : "news", ledger.proceed);
     await readNewIssues(job);
-    status.update(repoId);
+    if (isFirst) status.update(repoId);
     if (isFeedDue(job.checkpoint.get().comments, monitor.serverNow())) {
       await readNewPosts(job, "comments");
     }
@@ -94,7 +94,7 @@ export function createRounds(
     async run(): Promise<void> {
       ledger.beginRound();
       try {
-        await cache.ready;
+        await checkpoints.loaded;
         await list();
         void directory.refreshAccount(apis.backlog);
         const due = choose();

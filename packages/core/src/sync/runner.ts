@@ -14,14 +14,13 @@ interface RunnerOptions {
   status: SyncStatus;
   queue: RequestQueue;
   closed: AbortSignal;
-  /** A round or a whole run has ended. */
-  onRest(): void;
+  onEnd(): void;
 }
 
 export type Runner = ReturnType<typeof createRunner>;
 
 /** A run is one or more rounds, and the backlog that they leave. Chores follow it. */
-export function createRunner({ parts, ledger, status, queue, closed, onRest }: RunnerOptions) {
+export function createRunner({ parts, ledger, status, queue, closed, onEnd }: RunnerOptions) {
   const backlog = createBacklog(parts, ledger);
   const rounds = createRounds(parts, ledger, backlog, status);
   const roundLoop = repeatable(async () => (closed.aborted ? undefined : rounds.run()));
@@ -55,7 +54,7 @@ export function createRunner({ parts, ledger, status, queue, closed, onRest }: R
     queue.holdChores(false);
     status.activity.running = false;
     status.update();
-    onRest();
+    onEnd();
     if (parts.monitor.answering() && ledger.run.error === null) void choreLoop.request();
   }
 
@@ -71,7 +70,7 @@ export function createRunner({ parts, ledger, status, queue, closed, onRest }: R
     start(scope: Scope): Promise<void> {
       if (closed.aborted) return Promise.resolve();
       rounds.want(scope);
-      void roundLoop.request().then(onRest);
+      void roundLoop.request();
       if (!status.activity.running) {
         Object.assign(status.activity, { running: true, listing: true });
         queue.holdChores(true);
@@ -79,7 +78,8 @@ export function createRunner({ parts, ledger, status, queue, closed, onRest }: R
       status.update();
       return runLoop.request();
     },
-    isVisiting: roundLoop.isRunning,
+    /** Null unless a round is under way. */
+    roundsEnded: roundLoop.finished,
     isComplete,
     runsWithoutProgress: () => runsWithoutProgress,
   };

@@ -1,11 +1,14 @@
 import { observable } from "@legendapp/state";
 
 import { hasErrorCode, isUnanswered, messageOf } from "../api/error";
+import type { IssueRef } from "../contract/issue";
+import { logFault } from "../faults";
 import { HOUR } from "../scheduling/clock";
 import { expectedSize, hasBegun, UNVISITED, wasFilled } from "./checkpoint";
+import { CONTENTS, missingFromRepository, missingFromThread } from "./completeness";
 import { STATUS_KEY, type Ledger, type SavedStatus } from "./ledger";
 import { ROTATION_THRESHOLD } from "./rotation";
-import type { Progress, SyncState } from "./sync";
+import type { Content, Progress, SyncState } from "./sync";
 import { includedRepositories, type SyncParts } from "./sync-parts";
 
 /** So many issues can be browsed long before any repository's last one is stored. */
@@ -22,14 +25,16 @@ export interface Activity {
 
 type Summary = ReturnType<typeof summarise>;
 
-function summarise({ cache, checkpoints }: SyncParts, id: number, quiet: boolean) {
+function summarise(parts: SyncParts, id: number, quiet: boolean) {
+  const { cache, checkpoints } = parts;
   const checkpoint = checkpoints.find(id) ?? UNVISITED;
   const filled = wasFilled(checkpoint);
   const { total, cachedComments } = cache.issueCounts(id);
   const stored = { items: total, comments: cachedComments };
   const expected = filled ? stored : expectedSize(checkpoint);
   const listed = checkpoint.listedAt !== null;
-  return { id, quiet, filled, listed, begun: hasBegun(checkpoint), stored, expected };
+  const missing = missingFromRepository(parts, id);
+  return { id, quiet, filled, listed, begun: hasBegun(checkpoint), stored, expected, missing };
 }
 
 export type SyncStatus = ReturnType<typeof openStatus>;
@@ -40,11 +45,18 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
   const activity: Activity = { running: false, listing: true, connected: true, refreshes: 0 };
   /** Of the included repositories, most recently active first. */
   const summaries = new Map<number, Summary>();
-  const kept = { browsable: saved.browsable, json: "", error: null as string | null };
-  summariseAll();
+  const kept = { ...saved, isLoaded: false, json: "", error: null as string | null };
   const state$ = observable(derive());
+  const updates$ = observable(0);
+  parts.checkpoints.loaded
+    .then(() => {
+      kept.isLoaded = true;
+      update();
+    })
+    .catch((error) => logFault("reading sync's places", error));
 
   function summariseAll() {
+    if (!kept.isLoaded) return;
     summaries.clear();
     for (const { id, quiet } of includedRepositories(parts)) {
       summaries.set(id, summarise(parts, id, quiet));
@@ -56,7 +68,8 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
     const all = [...summaries.values()];
     const readable = all.filter(({ id }) => !refused.has(id));
     const left = all.filter(({ id }) => owed.has(id));
-    const syncedAt = oldestVisit(readable, all.length > ROTATION_THRESHOLD);
+    if (kept.isLoaded) kept.syncedAt = oldestVisit(readable, all.length > ROTATION_THRESHOLD);
+    const { syncedAt } = kept;
     kept.browsable ||= syncedAt !== null || isBrowsable(all, activity.running);
     // Silence is no repository's fault when the connection as a whole was lost.
     const isOwnFault = (error: unknown) =>
@@ -73,7 +86,7 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
       githubSilent: activity.connected && monitor.silence() === "github",
       pausedUntil: monitor.pausedUntil("core") ?? (waitsForQuota ? monitor.reservedUntil() : null),
       syncedAt,
-      error: run.error ?? kept.error,
+      error: run.error,
       failures: [...failures]
         .filter(([repoId, error]) => summaries.has(repoId) && isOwnFault(error))
         .map(([repoId, error]) => ({ repoId, message: messageOf(error) })),
@@ -99,7 +112,8 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
     const status: SavedStatus = {
       browsable: kept.browsable,
       pausedUntil: monitor.pausedUntil("core"),
-      syncedAt: ledger.listing.at,
+      syncedAt: kept.syncedAt,
+      listedAt: ledger.listing.at,
       visits: [...ledger.syncedAt],
       refused: [...ledger.refused],
     };
@@ -112,23 +126,37 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
     }
   }
 
-  function publish(mustSave: boolean) {
-    const before = state$.peek();
+  /** After a step in one repository; or, without one, after anything else. */
+  function update(repoId?: number) {
+    const summary = repoId === undefined ? undefined : summaries.get(repoId);
+    if (repoId === undefined) summariseAll();
+    if (summary) summaries.set(summary.id, summarise(parts, summary.id, summary.quiet));
     const state = derive();
-    if (!mustSave && state.browsable === before.browsable) return state$.set(state);
-    save();
-    state$.set({ ...state, error: ledger.run.error ?? kept.error });
+    if (repoId === undefined || state.browsable !== state$.peek().browsable) save();
+    state$.set({ ...state, error: state.error ?? kept.error });
+    updates$.set((count) => count + 1);
+  }
+
+  function missingFrom(repoIds?: number[]): Content[] {
+    updates$.get();
+    if (!kept.isLoaded) return kept.syncedAt === null ? CONTENTS : [];
+    // Whole repositories may be missing until they have been listed.
+    if (!repoIds && ledger.listing.at === null) return CONTENTS;
+    const missing = (
+      repoIds ?? [...summaries.keys()].filter((id) => !ledger.refused.has(id))
+    ).flatMap((id) => summaries.get(id)?.missing ?? missingFromRepository(parts, id));
+    return CONTENTS.filter((content) => missing.includes(content));
   }
 
   return {
     state$,
     activity,
-    /** After a step in one repository; or, without one, after anything else. */
-    update(repoId?: number) {
-      const summary = repoId === undefined ? undefined : summaries.get(repoId);
-      if (repoId === undefined) summariseAll();
-      if (summary) summaries.set(summary.id, summarise(parts, summary.id, summary.quiet));
-      publish(repoId === undefined);
+    update,
+    missingFrom,
+    missingFromThread(ref: IssueRef): Content[] {
+      updates$.get();
+      cache.revision$.get();
+      return missingFromThread(parts, ref);
     },
   };
 }

@@ -60,11 +60,11 @@ export interface Sync {
   refreshThread(ref: IssueRef): Promise<ThreadRefresh>;
   lastSyncedAt(repoId: number): number | null;
   /**
-   * What is not wholly stored yet of these repositories, or else of all included ones. `state$`
-   * changes whenever the answer does.
+   * What is not wholly stored yet of these repositories, or else of all included ones. A selector
+   * that calls it follows the answer.
    */
   missingFrom(repoIds?: number[]): Content[];
-  /** The same for one cached item. It also changes with the cache's `revision$`. */
+  /** The same for one cached item. */
   missingFromThread(ref: IssueRef): Content[];
 }
 

@@ -31,10 +31,18 @@ export function createTimetable(
   /** When the last sync of this launch began that was not a mere retry. */
   let startedAt: number | null = null;
 
+  const interval = () => settings.get().syncMinutes * MINUTE;
+
   function start(scope: Scope): Promise<void> {
     alarm.clear();
+    const done = runner.start(scope);
     if (scope !== "owed") startedAt = clock.now();
-    return runner.start(scope);
+    void runner.roundsEnded()?.then(() => {
+      // Where visiting takes most of the interval, the next sync waits, so that chores get a turn.
+      if (scope !== "owed") startedAt = Math.max(startedAt!, clock.now() - interval() / 2);
+      plan();
+    });
+    return done;
   }
 
   function retryDelay(): number {
@@ -48,9 +56,8 @@ export function createTimetable(
   function plan(obstacleGone = false) {
     alarm.clear();
     if (!foreground || !activity.connected || startedAt === null) return;
-    if (runner.isVisiting() || monitor.pausedUntil("core") !== null) return;
-    const interval = settings.get().syncMinutes * MINUTE;
-    const untilTimed = Math.min(startedAt + interval - clock.now(), interval);
+    if (runner.roundsEnded() !== null || monitor.pausedUntil("core") !== null) return;
+    const untilTimed = Math.min(startedAt + interval() - clock.now(), interval());
     const untilRetry = retryDelay();
     if (untilTimed <= 0) void start("timed");
     else if (obstacleGone && untilRetry < Infinity) void start("owed");

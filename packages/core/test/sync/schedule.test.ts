@@ -50,6 +50,17 @@ describe("a sync runs", () => {
     expect(app.session.sync.lastSyncedAt(1)).toBe(app.clock.now());
   });
 
+  test("not back to back, where visiting all takes longer than the interval", async () => {
+    const app = await inForeground({
+      repos: repositories(100, { issues: 0 }),
+      latency: 5 * SECOND,
+    });
+    const endings = [];
+    app.session.sync.state$.running.onChange(({ value }) => value || endings.push(app.clock.now()));
+    await app.clock.advance(25 * MINUTE);
+    expect(endings.length).toBeGreaterThanOrEqual(2);
+  });
+
   test("on time after the device's clock was set back", async () => {
     const app = await inForeground();
     app.device.clockError = -24 * HOUR;

@@ -1,8 +1,9 @@
+import { observe } from "@legendapp/state";
 import { describe, expect, test } from "vitest";
 
 import { HOUR, MINUTE, SECOND } from "../../src/scheduling/clock";
 import { createHarness, syncedHarness } from "../support/harness";
-import { repositories, repository } from "../support/repositories";
+import { repositories, repository, withPullRequests } from "../support/repositories";
 
 const exclude = ({ session: { settings } }, excludedRepoIds) =>
   settings.set({ ...settings.get(), excludedRepoIds });
@@ -95,6 +96,15 @@ describe("what is missing", () => {
     releaseComments();
     await app.clock.settle();
     expect([sync.missingFrom(), sync.missingFromThread(first)]).toEqual([[], []]);
+  });
+
+  test("is everything before the repositories are listed, and a selector follows it", async () => {
+    const app = createHarness({ repos: [withPullRequests(repository("acme/a", { issues: 150 }))] });
+    await app.signIn();
+    const answers = [];
+    observe(() => void answers.push(app.session.sync.missingFrom().join()));
+    await app.sync();
+    expect([answers[0], answers.at(-1)]).toEqual(["issues,comments,reviews,events", ""]);
   });
 
   test("is nothing for a thread whose count GitHub has wrong", async () => {

@@ -42,6 +42,7 @@ describe("a checkpoint of format 1", () => {
     const spans = [{ from: START - DAY - 10 * MINUTE, to: null, page: null }];
     const feedWalk = { startedAt: START, spans };
     const app = await relaunchedWith({ ...FORMAT_1, feedCursor: null, feedEtag: null, feedWalk });
+    await app.clock.settle();
     expect(app.session.sync.missingFrom()).toContain("comments");
     await app.sync();
     expect(app.github.requests("direction=asc")).toHaveLength(1);
