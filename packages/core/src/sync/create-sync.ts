@@ -117,6 +117,7 @@ export function createSync({ transport, ...given }: SyncOptions): RunningSync {
         refreshThread(jobFor(parts, repoId, "tap"), number, mayReadProjects(parts.scopes)).finally(
           () => status.update(repoId),
         ),
+      hasSpareQuota: () => monitor.pausedUntil("core") === null && monitor.hasSpareQuota(),
       lastSyncedAt: (repoId) => ledger.syncedAt.get(repoId) ?? null,
       missingFrom: status.missingFrom,
       missingFromThread: status.missingFromThread,

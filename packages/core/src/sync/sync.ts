@@ -58,6 +58,8 @@ export interface Sync {
   setConnected(connected: boolean): void;
   /** Replaces one item, its posts and its events with GitHub's, ahead of any waiting request. */
   refreshThread(ref: IssueRef): Promise<ThreadRefresh>;
+  /** Over half of the hourly quota is left, and no limit has paused requests. */
+  hasSpareQuota(): boolean;
   lastSyncedAt(repoId: number): number | null;
   /**
    * What is not wholly stored yet of these repositories, or else of all included ones. A selector
