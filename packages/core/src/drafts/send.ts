@@ -98,7 +98,10 @@ async function findDeparture(
   if (issueNumber === null) return undefined;
   try {
     const lookup = await api.issue({ repoId, number: issueNumber });
-    return lookup.status === "found" ? undefined : lookup;
+    // Issues can be turned on again, and a departure would bar Submit for good.
+    const isThere =
+      lookup.status === "found" || ("reason" in lookup && lookup.reason === "issues_off");
+    return isThere ? undefined : lookup;
   } catch (error) {
     logFault("looking for a departed issue", error);
     return undefined;

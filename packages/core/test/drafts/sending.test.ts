@@ -105,6 +105,14 @@ describe("a draft that GitHub has moved on from", () => {
     },
   );
 
+  it("can still be submitted after issues were turned off", async () => {
+    const { github, drafts, send } = await writer();
+    drafts().edit(ON_4, { body: "ok" });
+    github.fail({ match: "/issues/4", status: 410, message: "Issues are disabled" });
+    expect((await send(ON_4)).message).toMatch(/turned off.*Your text is kept/);
+    expect(drafts().get(ON_4).departure).toBeUndefined();
+  });
+
   it("follows a transfer, and does not post again what a lost send had added", async () => {
     const { github, drafts, send, sendInDoubt } = await writer();
     drafts().edit(ON_4, { body: "ok" });
