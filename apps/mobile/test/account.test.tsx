@@ -1,6 +1,6 @@
 import { draftsOf } from "@issue-client/core/drafts/drafts";
 import { faults$, logFault } from "@issue-client/core/faults";
-import { act, cleanup, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanup, fireEvent, screen } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import * as Linking from "expo-linking";
 
@@ -17,7 +17,8 @@ test("Sign in again replaces the session, and keeps drafts", async () => {
   await press("Sign in");
   await screen.findByTestId("user-code");
   github.approve();
-  await waitFor(() => expect(screen.queryByTestId("user-code")).toBeNull());
+  await screen.findByText(`Signed in as ${github.viewer}`);
+  expect(screen.queryByTestId("user-code")).toBeNull();
   expect(client.session()).not.toBe(session);
   expect(draftsOf(client.session()).get(TARGET).body).toBe("Unsent");
 });

@@ -4,6 +4,7 @@ import { Sheet, type SheetProps } from "@/components/ui/sheet";
 import { SheetForm } from "@/components/ui/sheet-form";
 import { Text } from "@/components/ui/text";
 import { deviceClient } from "@/lib/device-client";
+import { showToast } from "@/state/toast";
 
 import { SignInSteps } from "./sign-in-steps";
 
@@ -17,8 +18,14 @@ export function SignInAgainSheet({ children, ...sheet }: SignInAgainSheetProps) 
   const client = deviceClient();
   useEffect(() => {
     if (!sheet.visible) return;
-    // A sign-in that expires meanwhile hands the attempt on to the Sign-in screen.
-    return () => void (client.session() && client.cancelSignIn());
+    const before = client.session();
+    return () => {
+      const session = client.session();
+      // A sign-in that expires meanwhile hands the attempt on to the Sign-in screen.
+      if (!session) return;
+      client.cancelSignIn();
+      if (session !== before) showToast(`Signed in as ${session.account.login}`);
+    };
   }, [client, sheet.visible]);
 
   return (
