@@ -96,6 +96,19 @@ test("a new issue's labels follow GitHub, and its toast leads to it", async ({ p
   await expect(page).toHaveURL(/issue\/acme\/site\/1$/);
 });
 
+test("an issue filed in an excluded repository can be opened", async ({ page, launch }) => {
+  const app = await launch(world);
+  await app.goto("/repositories");
+  await page.getByRole("checkbox", { name: "Sync acme/site" }).click();
+  await expect(page.getByText(/^Excluded/)).toBeVisible();
+  await app.goto("/compose?repoId=2");
+  await page.getByRole("textbox", { name: "Title" }).fill("Broken link");
+  await button(page, "Submit").click();
+  await expect(page.getByTestId("issue-row")).toHaveCount(2);
+  await button(page, "View").click();
+  await expect(page.getByRole("heading", { name: "Broken link" })).toBeVisible();
+});
+
 test("a comment follows its issue to another repository", async ({ page, launch }) => {
   const app = await launch(world);
   await app.goto("/compose?repoId=1&number=1");
