@@ -51,7 +51,11 @@ function OpenSheet({
   const modal = useRef<BottomSheetModal>(null);
   const layer = useSheetLayer(visible, onClose);
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const gapAbove = insets.top + theme.space.md;
+  // The library pushes a sheet off the screen if this changes, as it does on turning the phone.
+  const [topInset] = useState(gapAbove);
+  const tallest = height - Math.max(gapAbove, topInset);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -90,9 +94,10 @@ function OpenSheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + theme.space.md}
+      topInset={topInset}
+      maxDynamicContentSize={tallest}
       enableDynamicSizing={size === "fit"}
-      snapPoints={size === "tall" ? FULL_HEIGHT : undefined}
+      snapPoints={size === "tall" ? [tallest] : undefined}
       keyboardBlurBehavior="restore"
       style={{
         marginHorizontal: Math.max(insets.left, insets.right, (width - theme.size.content) / 2),
@@ -132,8 +137,6 @@ export function SheetScroll({ children }: { children: ReactNode }) {
     </BottomSheetScrollView>
   );
 }
-
-const FULL_HEIGHT = ["100%"];
 
 // The library's own parts announce themselves as sliders and buttons; the heading has a Dismiss button.
 function Background() {
