@@ -1,6 +1,7 @@
 import { viewOfScope } from "@issue-client/core/list-criteria/list-view";
 import { viewsOf } from "@issue-client/core/list-criteria/views";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -70,6 +71,13 @@ test("a milestone is one tap away, with its progress and due date", async () => 
   expect(await screen.findByText("1 result")).toBeOnTheScreen();
   await button("Milestone: 3.2");
   expect(await screen.findByText("1 of 2 closed")).toBeOnTheScreen();
+
+  await act(async () =>
+    router.navigate({ pathname: "/", params: { q: `github.com/${REPO}/milestone/1?closed=1` } }),
+  );
+  await screen.findByRole("checkbox", { name: "1 closed", checked: true });
+  await press("Milestone: 3.2");
+  await screen.findByRole("checkbox", { name: /^3\.2 1 item/, checked: true });
 });
 
 test("a view shows its query, which can be changed", async () => {

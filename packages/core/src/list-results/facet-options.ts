@@ -6,6 +6,7 @@ import { withEmoji } from "../markdown/emoji";
 import { loginsMeant } from "../query-syntax/values";
 import type { Session } from "../session/client";
 import { foldTerm } from "../text/fold";
+import { milestoneTitle } from "./milestones";
 
 export interface FacetOption {
   /** Null stands for the items that have none. */
@@ -56,7 +57,7 @@ export async function facetOptions(
   // Listed even with no result, or it could not be taken back.
   const picked = chosen.flatMap((value) => {
     if (value === null) return [];
-    const folded = keyOf(value);
+    const folded = keyOf(facet === "milestone" ? milestoneTitle(session, value) : value);
     const count = others.get(folded)?.count ?? 0;
     others.delete(folded);
     return { value, folded, count, chosen: true };

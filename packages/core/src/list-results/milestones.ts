@@ -1,8 +1,14 @@
 import type { Milestone } from "../contract/repository";
+import { queryContext, type QuerySession } from "../query-syntax/context";
 import { DAY } from "../scheduling/clock";
 import type { Directory } from "../sync/sync";
 import { foldTerm } from "../text/fold";
 import { plural } from "../text/numbers";
+
+/** The title of a chosen milestone, which a pasted address gives by its number. */
+export function milestoneTitle(session: QuerySession, written: string): string {
+  return queryContext(session).numberedMilestone(written)?.title ?? written;
+}
 
 /** Repositories may share a title. The open milestone that is due first then stands for them all. */
 export function findMilestone(

@@ -14,6 +14,7 @@ import { colors } from "@/constants/theme";
 import { useDirectoryValue } from "@/hooks/use-directory-value";
 import { formatCount, plural } from "@/lib/format";
 import { labelColor } from "@/lib/label-color";
+import { useSession } from "@/state/session";
 
 import { valueName } from "./facet-names";
 import { MilestoneProgress } from "./milestone-progress";
@@ -31,7 +32,7 @@ const REPOSITORIES_FOR_COLORS = 12;
 
 export function FacetRow({ facet, option, repoIds, onPress }: FacetRowProps) {
   const { value, count, chosen } = option;
-  const name = valueName(facet, value);
+  const name = valueName(useSession(), facet, value);
   const hasProgress = facet === "milestone" && value !== null;
   return (
     <Touchable

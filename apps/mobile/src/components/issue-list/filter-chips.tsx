@@ -8,8 +8,10 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { FIELD_GLYPHS } from "@/components/filter-builder/field-glyphs";
 import { Chip } from "@/components/ui/chip";
+import { useDirectoryValue } from "@/hooks/use-directory-value";
 import { useSavedFilters, useViewPart, useViews } from "@/hooks/use-views";
 import { usePage } from "@/state/list-feed";
+import { useSession } from "@/state/session";
 
 import { facetName, valueName } from "./facet-names";
 
@@ -55,9 +57,11 @@ function ActiveFilterChip() {
 }
 
 function FacetChip({ facet, on, onFacet }: ChipsProps & { facet: NameFacet }) {
-  const chosen = useViewPart((view) =>
-    chosenValues(view, facet)
-      .map((value) => valueName(facet, value))
+  const session = useSession();
+  const views = useViews();
+  const chosen = useDirectoryValue(() =>
+    chosenValues(views.current(), facet)
+      .map((value) => valueName(session, facet, value))
       .join(", "),
   );
   const pointless = usePage((page) => facet === "repo" && page.repoId !== null);

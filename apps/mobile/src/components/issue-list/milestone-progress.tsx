@@ -1,7 +1,6 @@
 import { chosenValues } from "@issue-client/core/list-criteria/facets";
 import { viewOfScope } from "@issue-client/core/list-criteria/list-view";
-import { dueLine, findMilestone } from "@issue-client/core/list-results/milestones";
-import { queryContext } from "@issue-client/core/query-syntax/context";
+import { dueLine, findMilestone, milestoneTitle } from "@issue-client/core/list-results/milestones";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -70,7 +69,7 @@ function useDue(title: string, repoId: number | null) {
   const milestone = useDirectoryValue((directory) => {
     const { excludedRepoIds } = session.settings.get();
     const included = repositories.map(({ id }) => id).filter((id) => !excludedRepoIds.includes(id));
-    const named = queryContext(session).numberedMilestone(title)?.title ?? title;
+    const named = milestoneTitle(session, title);
     return findMilestone(directory, repoId === null ? included : [repoId], named);
   });
   return milestone && dueLine(milestone, now);
