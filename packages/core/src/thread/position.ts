@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { isLineCommentKey } from "./posts";
+import { BODY_KEY, isLineCommentKey } from "./posts";
 import { blockRowKey, END_KEY, TITLE_KEY, type ThreadRow } from "./rows";
 
 /** A place in a thread. It names no row by its index, so it outlasts any change of the rows. */
@@ -28,11 +28,13 @@ const LINE_COMMENT_CONTEXT = 140;
 
 /** Where a link or a jump to a post lands. */
 export function arrivalAt(postKey: string): Position {
+  // The body is best read under its title.
+  if (postKey === BODY_KEY) return threadTop();
   return { postKey, offset: isLineCommentKey(postKey) ? -LINE_COMMENT_CONTEXT : 0 };
 }
 
-export const threadTop = () => arrivalAt(TITLE_KEY);
-export const threadEnd = () => arrivalAt(END_KEY);
+export const threadTop = (): Position => ({ postKey: TITLE_KEY, offset: 0 });
+export const threadEnd = (): Position => ({ postKey: END_KEY, offset: 0 });
 
 export const isSpot = (destination: Destination): destination is Spot => "match" in destination;
 

@@ -6,7 +6,7 @@ import type { Session } from "../session/client";
 import { bookmarksOf } from "./bookmarks";
 import { conversationsOf } from "./entries";
 import { arrivalAt, type Position } from "./position";
-import { BODY_KEY, findPost, isReply, kindOf, postKey, postsOf, type Post } from "./posts";
+import { findPost, isReply, kindOf, postKey, postsOf, type Post } from "./posts";
 import { SUMMARY_KEY } from "./rows";
 
 /** What the screen has in view. */
@@ -73,13 +73,12 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
       return posts.filter(isUnshown);
     },
 
-    /** Where a half-read thread was left, or else its first unread post. Undefined for its top. */
+    /** Where a half-read thread was left, or else its first unread post. */
     resumeAt(thread: Thread): Position | undefined {
       const [firstNew] = newPosts(thread);
       if (position && stillHas(thread, position) && !(finished && firstNew)) return position;
       finished = false;
-      // The body is best read under its title.
-      return firstNew && postKey(firstNew) !== BODY_KEY ? arrivalAt(postKey(firstNew)) : undefined;
+      return firstNew && arrivalAt(postKey(firstNew));
     },
 
     /** Marks the thread read once all of it has been shown. */

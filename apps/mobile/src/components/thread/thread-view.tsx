@@ -64,7 +64,7 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
     opening: opening.position ?? (targetKey === undefined ? undefined : arrivalAt(targetKey)),
     onCover,
   });
-  const { reading, keeper, start, destination } = place;
+  const { reading, keeper, start, destination, inView, moveTo } = place;
 
   const newPosts = reading.newPosts(thread);
   const unread = useSelector(() => reading.unshown(newPosts.filter(isReply)));
@@ -78,14 +78,16 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
   });
   function goTo(to: Destination) {
     reveal(to.postKey);
-    place.goTo(to);
+    moveTo(to);
   }
 
   // A link to a blank review finds its post only once the line comments are stored.
-  const followLink = useEffectEvent(
-    () => linked.key && linked.key !== start.postKey && goTo(arrivalAt(linked.key)),
-  );
-  useEffect(() => void followLink(), [linked.key]);
+  const followLink = useEffectEvent((key: string) => {
+    if (key !== start.postKey && !opening.position) goTo(arrivalAt(key));
+  });
+  useEffect(() => {
+    if (linked.key) followLink(linked.key);
+  }, [linked.key]);
   useOnPosted(draftsOf(session), ({ ref, commentId }) => {
     const isHere = commentId !== null && issueKey(ref) === issueKey(issue);
     if (isHere) goTo(arrivalAt(commentKey(commentId)));
@@ -105,7 +107,7 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
 
   const steady = useSteadyEvents(thread.events);
   const refreshAll = () => refresh.refetch().then(steady.showAll);
-  const longPosts = useLongPosts(thread, start.postKey, place.inView !== undefined);
+  const longPosts = useLongPosts(thread, start.postKey, inView !== undefined);
   const isShown = useBlockVisibility();
   const rows = threadRows(thread, {
     events: steady.events,
@@ -155,12 +157,12 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
           rows={rows}
           keeper={keeper}
           start={start}
-          inView={place.inView}
+          inView={inView}
           destination={destination}
           onView={steady.onView}
           onRefresh={refreshAll}
         >
-          <UnreadChip thread={thread} unread={unread} inView={place.inView} onJump={goTo} />
+          <UnreadChip thread={thread} unread={unread} inView={inView} onJump={goTo} />
         </ThreadList>
       </ThreadContext>
       <ThreadNotices
@@ -173,7 +175,7 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
         repository={repository}
         issue={issue}
         writable={!departure}
-        atEnd={place.inView?.atEnd ?? false}
+        atEnd={inView?.atEnd ?? false}
         onJump={goTo}
       />
       <PostMenu

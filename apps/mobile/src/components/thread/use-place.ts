@@ -1,3 +1,4 @@
+import { logFault } from "@issue-client/core/faults";
 import type { Thread } from "@issue-client/core/records/record";
 import {
   isSpot,
@@ -45,7 +46,12 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
   const cancelSave = useRef(() => {});
   const save = useEffectEvent(() => {
     cancelSave.current();
-    orToast(reading.save);
+    try {
+      reading.save();
+    } catch (error) {
+      // Not worth a message after every scroll, as a full disk would bring.
+      logFault("storing the place in a thread", error);
+    }
   });
 
   const onRest = useEffectEvent<OnRest>((state, scrolled) => {
@@ -57,7 +63,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
     cancelSave.current = session.clock.after(SAVE_MS, save);
   });
 
-  function goTo(next: Destination) {
+  function moveTo(next: Destination) {
     lastSight.current = undefined;
     setInView((shown) => shown && { ...shown, scrolled: false });
     // A copy, so that going to the same place again counts.
@@ -67,7 +73,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
   // A browser forgets how far a covered screen was scrolled.
   const stay = useEffectEvent(() => {
     const position = lastSight.current?.position;
-    if (position) goTo(position);
+    if (position) moveTo(position);
     // Without a sight, the list was still on its way.
     onCover(position ?? (isSpot(destination) ? arrivalAt(destination.postKey) : destination));
   });
@@ -92,7 +98,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
     keeper,
     start,
     destination,
-    goTo,
+    moveTo,
     inView,
     showsTitle: inView?.atTop ?? start.postKey === TITLE_KEY,
   };
