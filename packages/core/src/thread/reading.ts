@@ -2,6 +2,7 @@ import { observable } from "@legendapp/state";
 
 import { POST_KINDS, type IssueRef } from "../contract/issue";
 import type { Thread } from "../records/record";
+import { toSince } from "../scheduling/clock";
 import type { Session } from "../session/client";
 import { bookmarksOf } from "./bookmarks";
 import { conversationsOf } from "./entries";
@@ -24,6 +25,9 @@ export type Reading = ReturnType<typeof startReading>;
 
 const timeOf = (post: Post) => Date.parse(post.createdAt);
 
+/** As GitHub writes a time, so that posts are compared with it unparsed. Letters sort after digits. */
+const asText = (time: number) => (Number.isFinite(time) ? toSince(time) : "never");
+
 const stillHas = (thread: Thread, { postKey: key }: Position) =>
   key === SUMMARY_KEY ||
   findPost(thread, key) !== undefined ||
@@ -34,7 +38,7 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
   const ref = { repoId, number };
   const { readMarks } = session.cache;
   const bookmarks = bookmarksOf(session);
-  const readUpTo = new Map(POST_KINDS.map((kind) => [kind, readMarks.readUpTo(ref, kind)]));
+  const readUpTo = new Map(POST_KINDS.map((kind) => [kind, asText(readMarks.readUpTo(ref, kind))]));
   const earlier = bookmarks.get(ref);
   const shownEarlier = new Set(earlier?.shown);
   const shown = new Set(shownEarlier);
@@ -45,7 +49,7 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
 
   const isBeyondMark = (post: Post) =>
     post.authorLogin !== session.account.login &&
-    timeOf(post) > readUpTo.get(isReply(post) ? kindOf(post) : "comment")!;
+    post.createdAt > readUpTo.get(isReply(post) ? kindOf(post) : "comment")!;
   const isUnshown = (post: Post) => !shown.has(postKey(post));
 
   /** What was unread when the visit began, or has come since, in reading order. */
