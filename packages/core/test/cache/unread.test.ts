@@ -74,7 +74,7 @@ test("marking all read covers the changes that wait for their facts", async () =
   const { app, edit, unread } = await synced();
   const recover = app.github.fail({ match: "/graphql", status: 502, times: Infinity });
   await edit(ISSUE, { state: "closed" }, "ana");
-  expect(await markAll(app.session, viewOfScope("all"), "read")).toBe(0);
+  expect((await markAll(app.session, viewOfScope("all"), "read")).changed).toBe(0);
   recover();
   await app.sync();
   expect([app.cache.missingFactsCount(), unread()]).toEqual([0, false]);
