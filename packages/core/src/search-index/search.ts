@@ -1,11 +1,10 @@
 import type { IssueRef } from "../contract/issue";
 import type { Filter, Sort } from "../filter/filter";
-import { wantedLikes } from "../filter/inspect";
+import { leaves } from "../filter/inspect";
 import type { Pace } from "../scheduling/pacer";
 import { countBits, type Bits } from "./bits";
 import { FieldOrder, type Candidate, type Order } from "./field-order";
 import { BestFirst, tiersOf, wordsToScore, type Basis } from "./relevance/best-first";
-import { likenessTo } from "./relevance/likeness";
 import type { Searchable } from "./searchable";
 import { select, type Selection } from "./selection";
 
@@ -105,10 +104,9 @@ async function orderedSelection(source: Searchable, filter: Filter, sort: Sort, 
   const ranked = field === "relevance";
   const words = ranked ? await pace.run(wordsToScore(source, filter)) : [];
   const selection = await select(filter, source, pace);
-  const likenesses = [];
-  for (const ref of ranked ? wantedLikes(filter) : []) {
-    likenesses.push(await likenessTo(source, ref, pace));
-  }
+  const likenesses = leaves(filter).flatMap(
+    ({ filter: leaf, negated }) => (ranked && !negated && selection.alike.get(leaf)) || [],
+  );
   const basis: Basis = { words, likenesses, sign: dir === "desc" ? 1 : -1 };
   const order: Order =
     words.length + likenesses.length > 0

@@ -4,7 +4,7 @@ import type { Pace, Work } from "../scheduling/pacer";
 import { both, countBits, either, hasBit, listBits, noBits, without, type Bits } from "./bits";
 import { itemsMeeting, searchableItems, type Surroundings } from "./conditions";
 import type { TextMatch } from "./match-memory";
-import { likenessTo } from "./relevance/likeness";
+import { likenessTo, type Likeness } from "./relevance/likeness";
 import type { SearchIndex } from "./search-index";
 import type { Searchable } from "./searchable";
 import { termOf } from "./term";
@@ -39,6 +39,8 @@ export class Selection implements Estimate {
     private readonly searchable: Bits,
     private readonly plan: Plan,
     private readonly texts: TextMatch[],
+    /** For each `similar` leaf of the filter. */
+    readonly alike: Map<Filter, Likeness>,
   ) {
     this.update();
   }
@@ -84,9 +86,9 @@ export async function select(
   within?: Bits,
 ): Promise<Selection> {
   // These come first, since they read stored text.
-  const alike = new Map<Filter, Bits>();
+  const alike = new Map<Filter, Likeness>();
   for (const { filter: leaf } of leaves(filter)) {
-    if (leaf.kind === "similar") alike.set(leaf, (await likenessTo(source, leaf.to, pace)).items);
+    if (leaf.kind === "similar") alike.set(leaf, await likenessTo(source, leaf.to, pace));
   }
   const searchable = within ?? (await pace.run(searchableItems(source)));
   return pace.run(selectNow(filter, source, searchable, alike));
@@ -96,7 +98,7 @@ function* selectNow(
   filter: Filter,
   surroundings: Surroundings,
   searchable: Bits,
-  alike: Map<Filter, Bits>,
+  alike: Map<Filter, Likeness>,
 ): Work<Selection> {
   const { index } = surroundings;
   const texts: TextMatch[] = [];
@@ -124,7 +126,7 @@ function* selectNow(
         return { kind: "leaf", found };
       }
       case "similar":
-        return { kind: "leaf", found: exactly(alike.get(node)!) };
+        return { kind: "leaf", found: exactly(alike.get(node)!.items) };
       default:
         return { kind: "leaf", found: exactly(yield* itemsMeeting(node, surroundings)) };
     }
@@ -143,7 +145,7 @@ function* selectNow(
     return { kind: "and", items };
   }
 
-  return new Selection(index, searchable, yield* planOf(filter, true), texts);
+  return new Selection(index, searchable, yield* planOf(filter, true), texts, alike);
 }
 
 /** Where nothing is in doubt, `sure` and `maybe` are one array, and the work is done once. */

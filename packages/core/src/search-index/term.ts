@@ -18,6 +18,8 @@ export interface Term {
 /** More than this many rule out little more. */
 const MAX_PIECES = 10;
 const MAX_PAIR_KEYS = 32;
+/** Pasted Chinese has a piece for each character, and sorting a thousand would hold the thread. */
+const PIECES_COMPARED = 60;
 
 export const maskOf = (scopes: TextScope[]): number =>
   scopes.reduce((bits, scope) => bits | SCOPE_BITS[scope], 0);
@@ -26,7 +28,9 @@ export function termOf(text: string, scopes: TextScope[]): Term {
   const folded = foldTerm(text);
   const words = wordsOf(folded);
   const mask = maskOf(scopes);
-  const pieces = piecesOf(words).sort((a, b) => rarityOf(b) - rarityOf(a));
+  const pieces = piecesOf(words)
+    .slice(0, PIECES_COMPARED)
+    .sort((a, b) => rarityOf(b) - rarityOf(a));
   return {
     key: mask + folded,
     folded,

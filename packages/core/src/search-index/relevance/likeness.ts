@@ -1,7 +1,7 @@
 import type { IssueRef } from "../../contract/issue";
 import { DAY } from "../../scheduling/clock";
 import type { Pace, Work } from "../../scheduling/pacer";
-import { both, clearBit, countBits, either, listBits, noBits, setBit, type Bits } from "../bits";
+import { both, clearBit, countBits, either, noBits, setBit, type Bits } from "../bits";
 import { byRepository, searchableItems } from "../conditions";
 import type { RowSet } from "../row-set";
 import type { Searchable } from "../searchable";
@@ -10,7 +10,7 @@ import { sectionOfWord } from "../words";
 import { addPresence, corpusOf, nowhere, type Corpus } from "./presence";
 import { formsOf } from "./probe";
 import { distinctWords } from "./query-words";
-import { rarityOf, scoresOf, type ScoredWord } from "./score";
+import { mayReach, rarityOf, scoresOf, type ScoredWord } from "./score";
 
 /** The items that are like another, and by slot how much so. */
 export interface Likeness {
@@ -122,9 +122,9 @@ function* rank(rows: RowSet, own: number, words: ScoredWord[], searchable: Bits)
   }
   const sharing = words.length > 2 ? sharingTwo : sharingOne;
   clearBit(sharing, own);
-  const slots = listBits(sharing);
-  const scores = yield* scoresOf(rows, words, slots);
   const least = LEAST_LIKENESS * (yield* scoresOf(rows, words, [own]))[0]!;
+  const slots = yield* mayReach(least, words, sharing);
+  const scores = yield* scoresOf(rows, words, slots);
   const filed = timesOf(own).created;
   for (let at = 0; at < slots.length; at++) {
     if (at % 1000 === 0) yield;

@@ -1,5 +1,5 @@
 import type { Work } from "../../scheduling/pacer";
-import { both, countBits, type Bits } from "../bits";
+import { both, countBits, either, listBits, noBits, type Bits } from "../bits";
 import type { RowSet } from "../row-set";
 import { SCOPE_BITS } from "../term-table";
 import type { Presence } from "./presence";
@@ -23,6 +23,14 @@ const BODY = { worth: worthByMarks(SCOPE_BITS.body, 1), usualLength: 1400 };
 const POSTS = { worth: worthByMarks(SCOPE_BITS.comments, 0.5), usualLength: 2500 };
 /** Times an update time, it is too small to do more than break ties. */
 const RECENCY = 1e-17;
+/** More than that ever adds. */
+const TIE_BREAK = 1e-3;
+/** For each value of `Presence.marks`, the largest share of its weight that a word can give. */
+const CEILINGS = TITLE.worth.map((inTitle, marks) => {
+  const strength = (inTitle + BODY.worth[marks]! + POSTS.worth[marks]!) / (1 - LENGTH_SHARE);
+  return strength / (strength + SATURATION);
+});
+const HIGHEST_CEILING = Math.max(...CEILINGS);
 const ITEMS_IN_A_STEP = 1000;
 
 /** For each value of `Presence.marks`, what its best grade in one field is worth. */
@@ -88,6 +96,35 @@ function scoreSome(
       score += (weights[word]! * strength) / (strength + SATURATION);
     }
     scores[at] = score;
+  }
+}
+
+/**
+ * Those of the candidates that can score `least`, which is much quicker to tell than their scores:
+ * it takes each field to be as short as can be, and visits only the items that have a word.
+ */
+export function* mayReach(least: number, words: ScoredWord[], candidates: Bits): Work<number[]> {
+  // The lightest words cannot reach it together, so an item needs one of the others.
+  let withHeavyWord = noBits(candidates.length * 32);
+  let ceiling = TIE_BREAK;
+  for (const { presence, weight } of [...words].sort((one, other) => one.weight - other.weight)) {
+    ceiling += weight * HIGHEST_CEILING;
+    if (ceiling >= least) withHeavyWord = either(withHeavyWord, presence.items);
+    yield;
+  }
+  const promising = both(candidates, withHeavyWord);
+  const ceilings = new Float64Array(candidates.length * 32).fill(TIE_BREAK);
+  for (const { presence, weight } of words) {
+    addCeilings(ceilings, listBits(both(promising, presence.items)), presence.marks, weight);
+    yield;
+  }
+  return listBits(promising).filter((slot) => ceilings[slot]! >= least);
+}
+
+function addCeilings(ceilings: Float64Array, slots: number[], marks: Uint16Array, weight: number) {
+  for (let at = slots.length - 1; at >= 0; at--) {
+    const slot = slots[at]!;
+    ceilings[slot]! += weight * CEILINGS[marks[slot]!]!;
   }
 }
 
