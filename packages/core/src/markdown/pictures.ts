@@ -1,3 +1,4 @@
+import { MINUTE } from "../scheduling/clock";
 import type { Picture } from "./ast";
 import { type Place, resolveAddress, websitePath } from "./place";
 
@@ -9,6 +10,9 @@ export interface PictureSource {
   /** The id under which a private repository's upload gets its signed address. */
   attachmentId?: string;
 }
+
+/** GitHub's signed addresses last about five minutes. */
+export const SIGNATURE_LIFE = 4 * MINUTE;
 
 /** In pixels: no taller than a line of text with its leading. */
 const ICON_SIZE = 32;

@@ -3,12 +3,14 @@ import { z } from "zod";
 
 import { logFault } from "../faults";
 import { takeTurns } from "../scheduling/concurrency";
+import { createPacer } from "../scheduling/pacer";
 import type { Session } from "../session/client";
 import { persisted } from "../storage/persisted";
 import type { Fetch } from "./download";
 import { fileNameOf, type PictureFolder } from "./folder";
-import { runRound, type RoundResult } from "./round";
+import { runRound, tidy, type RoundResult } from "./round";
 import { openShelf } from "./shelf";
+import { forgetFindings } from "./wanted";
 
 export const PICTURE_BUDGET = 200_000_000;
 
@@ -46,6 +48,14 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
 
   async function removeAll() {
     for (const name of shelf.names()) await shelf.remove(name);
+    await forgetFindings(session);
+  }
+
+  /** A repository's pictures must leave with it, also while none may be fetched. */
+  async function removeUnwanted(signal: AbortSignal) {
+    await session.cache.ready;
+    if (shelf.usage().count === 0) await forgetFindings(session);
+    else await tidy(session, shelf, createPacer(session.clock).begin(signal));
   }
 
   async function fetchAhead(signal: AbortSignal) {
@@ -89,12 +99,15 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
     /** Runs a round after each sync, for as long as it may. Returns what stops it. */
     start(): () => void {
       let round = new AbortController();
-      const stop = observe(nextStep, ({ value: step }) => {
+      const situation = () => `${nextStep()}, syncing: ${state$.get().running}`;
+      const stop = observe(situation, () => {
+        const step = nextStep();
         round.abort();
         const { signal } = (round = new AbortController());
-        report({ step: step! });
+        report({ step });
         if (step === "off") inBackground(removeAll);
-        if (step === "fetching") inBackground(() => fetchAhead(signal));
+        else if (step === "fetching") inBackground(() => fetchAhead(signal));
+        else if (!state$.peek().running) inBackground(() => removeUnwanted(signal));
       });
       return () => {
         stop();

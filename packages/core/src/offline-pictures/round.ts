@@ -1,16 +1,13 @@
 import { z } from "zod";
 
-import type { Attachments } from "../contract/replies";
-import { issueKey } from "../contract/issue";
-import { replyNamed } from "../markdown/links";
 import { DAY, HOUR } from "../scheduling/clock";
-import { createPacer } from "../scheduling/pacer";
+import { createPacer, type Pace } from "../scheduling/pacer";
 import type { Session } from "../session/client";
 import { readJson } from "../storage/persisted";
 import { download, LARGEST_PICTURE, type Fetch } from "./download";
 import type { Shelf } from "./shelf";
+import { createSigner } from "./signer";
 import { wantedPictures, type WantedPicture } from "./wanted";
-import { logFault } from "../faults";
 
 export interface Round {
   session: Session;
@@ -32,30 +29,13 @@ const retriesSchema = z.record(z.string(), z.number());
 const RETRY_AFTER = { failed: HOUR, refused: 7 * DAY };
 /** After as many failures in a row, a host is left alone for the rest of the round. */
 const HOST_FAILURES = 3;
-/** A signature takes a request of the hourly quota, which sync and the user need more. */
-const SIGNINGS = 40;
 
-/** Gives the address to fetch a picture from, or undefined if it has to wait for another round. */
-function createSigner({ api, cache, sync }: Session) {
-  let left = SIGNINGS;
-  // They expire within minutes, so only those of the present post are kept.
-  let last: { post: string; attachments: Attachments | undefined } | undefined;
-  return async ({ url, ref, post: postKey, attachmentId }: WantedPicture) => {
-    if (attachmentId === undefined || !cache.repository(ref.repoId)?.private) return url;
-    const post = `${issueKey(ref)} ${postKey}`;
-    if (last?.post !== post) {
-      if (left-- <= 0 || sync.state$.peek().pausedUntil !== null) return;
-      const { id, kind } = replyNamed(postKey) ?? {};
-      last = {
-        post,
-        attachments: await api
-          .attachments(ref, id, kind)
-          .catch((error) => logFault("signing an image", error)),
-      };
-    }
-    const { attachments } = last;
-    return attachments && (attachments.find(({ id }) => id === attachmentId)?.signedUrl ?? url);
-  };
+/** Removes the pictures that no open item has any more, and gives those that are wanted. */
+export async function tidy(session: Session, shelf: Shelf, pace: Pace): Promise<WantedPicture[]> {
+  const wanted = await wantedPictures(session, pace);
+  const names = new Set(wanted.map(({ name }) => name));
+  for (const name of shelf.names()) if (!names.has(name)) await shelf.remove(name);
+  return wanted;
 }
 
 /** Brings the shelf in line with the open items: the most wanted pictures, as many as fit. */
@@ -63,21 +43,22 @@ export async function runRound(round: Round): Promise<RoundResult> {
   const { session, shelf, fetch, budget, signal } = round;
   const { cache, clock } = session;
   const pace = createPacer(clock).begin(signal);
-  const wanted = await wantedPictures(session, pace);
+  const wanted = await tidy(session, shelf, pace);
   const names = new Set(wanted.map(({ name }) => name));
-  for (const name of shelf.names()) if (!names.has(name)) await shelf.remove(name);
 
   const waits = Object.entries(readJson(cache.extras, RETRIES_KEY, retriesSchema) ?? {});
   const retries = new Map(waits.filter(([name, time]) => names.has(name) && time > clock.now()));
   const failures = new Map<string, number>();
-  const sign = createSigner(session);
+  const addressOf = createSigner(session);
 
   async function fetchPicture(picture: WantedPicture) {
     const { host } = new URL(picture.url);
     const failed = failures.get(host) ?? 0;
-    const address = failed < HOST_FAILURES ? await sign(picture) : undefined;
-    if (address === undefined || signal.aborted) return;
-    const result = await download(address, { fetch, clock, signal });
+    if (failed >= HOST_FAILURES) return;
+    const address = await addressOf(picture);
+    if (address.status === "later" || signal.aborted) return;
+    const result =
+      address.status === "known" ? await download(address.url, { fetch, clock, signal }) : address;
     if (signal.aborted) return;
     failures.set(host, result.status === "failed" ? failed + 1 : 0);
     if (result.status === "done") return result;

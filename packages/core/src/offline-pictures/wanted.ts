@@ -77,6 +77,12 @@ async function openItems({ cache, account }: Session): Promise<IssueRef[]> {
   return [...(await matches(pressing)), ...(await matches(not(pressing)))];
 }
 
+/** They hold addresses from private posts, so they go when nothing keeps them up to date. */
+export async function forgetFindings({ cache }: Session): Promise<void> {
+  const [stored] = await cache.documents.read([FINDINGS_KEY]);
+  if (stored !== undefined) await cache.documents.write([[FINDINGS_KEY, undefined]]);
+}
+
 /** The pictures of open items, each once, most wanted first. Only changed threads are read again. */
 export async function wantedPictures(session: Session, pace: Pace): Promise<WantedPicture[]> {
   const { cache } = session;

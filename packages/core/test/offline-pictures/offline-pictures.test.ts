@@ -1,5 +1,5 @@
 import { attachmentUrl } from "@issue-client/stand-in/assets/attachments";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { LARGEST_PICTURE } from "../../src/offline-pictures/download";
 import { openOfflinePictures } from "../../src/offline-pictures/offline-pictures";
@@ -176,4 +176,50 @@ test("reviews and line comments have their uploads signed too", async () => {
   const asked = [...(await sync()), ...(await sync())];
   expect(asked.map((url) => url.includes("jwt="))).toEqual([true, true]);
   expect(pictures.uriOf(attachmentUrl("line"))).toBeDefined();
+});
+
+test.each([
+  ["on a metered connection", (pictures) => pictures.setUnmetered(false)],
+  ["with the switch off", (pictures) => pictures.setEnabled(false)],
+])("a removed repository leaves no picture and no address, %s", async (_, prepare) => {
+  const { app, pictures, files, sync } = await start(issuesWith("quagga"), { private: true });
+  await sync();
+  expect(files.size).toBe(1);
+  prepare(pictures);
+  app.github.removeRepo(1);
+  await sync();
+  await app.clock.until(app.cache.settle());
+  expect(files.size).toBe(0);
+  expect(app.device.storage.values().filter(({ value }) => /quagga/.test(value))).toEqual([]);
+});
+
+describe("signing", () => {
+  const issues = [{ body: ["a", "b"].map((name) => `![](${attachmentUrl(name)})`).join("") }];
+  const isSigning = (url) => url.includes("/attachments");
+  const signings = (app) => app.device.urls.filter(isSigning).length;
+
+  test("waits while less than half of the quota is left", async () => {
+    const { app, sync } = await start(issues, { private: true });
+    app.github.setQuota(2000, { resetIn: 30 * MINUTE });
+    expect([await sync(), signings(app)]).toEqual([[], 0]);
+    await app.clock.advance(HOUR);
+    expect(await sync()).toHaveLength(2);
+  });
+
+  test("that fails is not repeated after every sync", async () => {
+    const { app, sync } = await start(issues, { private: true });
+    const { fetch } = app.device;
+    app.device.fetch = (url, init) => fetch(isSigning(url) ? url.replace("1-1", "1-9") : url, init);
+    await sync();
+    await sync();
+    expect(signings(app)).toBe(1);
+  });
+
+  test("is repeated when a post's pictures outlast it, and nothing of it is stored", async () => {
+    const answer = () => ((app.device.clockError += 5 * MINUTE), {});
+    const { app, sync } = await start(issues, { private: true, answer });
+    await sync();
+    expect(signings(app)).toBe(2);
+    expect(app.device.storage.values().filter(({ value }) => /jwt=/.test(value))).toEqual([]);
+  });
 });

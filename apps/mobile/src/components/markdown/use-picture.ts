@@ -1,8 +1,7 @@
 import type { Picture } from "@issue-client/core/markdown/ast";
-import { MINUTE } from "@issue-client/core/scheduling/clock";
 import { replyNamed } from "@issue-client/core/markdown/links";
 import { pictureMemoryOf } from "@issue-client/core/markdown/picture-memory";
-import { pictureFrame, pictureSource } from "@issue-client/core/markdown/pictures";
+import { pictureFrame, pictureSource, SIGNATURE_LIFE } from "@issue-client/core/markdown/pictures";
 import { issueUrl } from "@issue-client/core/thread/posts";
 import { useSelector } from "@legendapp/state/react";
 import { useQuery } from "@tanstack/react-query";
@@ -18,9 +17,6 @@ import { useSession } from "@/state/session";
 
 import { useFollow, useLinkTarget } from "./links";
 import { ScopeContext, textId, usePlace } from "./scope";
-
-/** GitHub's signed addresses last about five minutes. */
-const SIGNATURE_LIFE = 4 * MINUTE;
 
 export type PictureState =
   | { status: "signing" | "offline" }
