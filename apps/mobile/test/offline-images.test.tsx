@@ -1,8 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
-import { pictureFolder } from "@/lib/storage/picture-folder";
+import { destroyPictureFolders, pictureFolder } from "@/lib/storage/picture-folder";
 
 import { launch } from "./support/app";
 
@@ -56,4 +56,28 @@ test.each(["clearCache", "signOut"])("%s wipes them, and a late one is not kept"
   await client[wipe]();
   await expect(folder.write("late", new ArrayBuffer(1), "image/png")).rejects.toThrow("wiped");
   expect(files()).toEqual([]);
+});
+
+describe("a folder", () => {
+  const write = (folder) => folder.write("a", new ArrayBuffer(10), "image/png");
+  afterEach(() => {
+    jest.restoreAllMocks();
+    return destroyPictureFolders("cut");
+  });
+
+  test("keeps nothing of a write that was cut short", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(async function () {
+      this.writeSync(new ArrayBuffer(5));
+      throw new Error("Killed");
+    });
+    await expect(write(pictureFolder("cut"))).rejects.toThrow("Killed");
+    const relaunched = pictureFolder("cut");
+    expect([await relaunched.list(), files()]).toEqual([[], []]);
+    expect([await write(relaunched)]).toEqual(await relaunched.list());
+  });
+
+  test("leaves the last of the disk to drafts and sync", async () => {
+    jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(50_000_000);
+    await expect(write(pictureFolder("cut"))).rejects.toThrow("out of storage");
+  });
 });
