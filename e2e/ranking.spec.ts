@@ -6,6 +6,8 @@ const issues = [
   { title: "Crash on resume with an open wallet", state: "closed" },
   ...["after sleep", "on a laptop", "at night"].map((when) => ({ title: `Wallet crash ${when}` })),
   { title: "Tray icon is blurred", body: "Not the wallet, and no crash." },
+  // A word that every item has makes none of them alike.
+  ...Array.from({ length: 20 }, (_, at) => ({ title: `Translation ${at}` })),
 ];
 const world = { repos: [{ name: "acme/tool", issues }] };
 
@@ -42,4 +44,18 @@ test("a thread offers similar items with their states, and a way to the rest", a
   await expect(page.getByTestId("search-input").last()).toHaveValue("similar:acme/tool#1");
   await page.getByRole("button", { name: "Back" }).last().click();
   await expect(similar).toBeVisible();
+});
+
+test("similar items are looked for only once the thread's end is near", async ({
+  page,
+  launch,
+}) => {
+  const long = { title: "Wallet crash", body: "A line.\n\n".repeat(150) };
+  const app = await launch({ repos: [{ name: "acme/tool", issues: [long, long] }] });
+  await app.goto("/issue/acme/tool/1");
+  await page.getByTestId("issue-body").first().waitFor();
+  await page.waitForTimeout(1000);
+  await expect(page.getByTestId("similar")).toHaveCount(0);
+  await page.getByRole("button", { name: "Jump to end" }).click();
+  await expect(page.getByTestId("similar")).toBeVisible();
 });

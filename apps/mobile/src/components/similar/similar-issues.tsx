@@ -13,11 +13,20 @@ import { Row } from "@/components/ui/row";
 import { openIssue, searchFor } from "@/lib/navigation";
 import { useSession } from "@/state/session";
 
+interface SimilarIssuesProps extends IssueRef {
+  repoName: string;
+  /** The search is costly in a large cache, so it waits until the reader is about to see this. */
+  isNear: boolean;
+}
+
 /** The few items that are most like this one, and a way to the rest. Nothing while there are none. */
-export function SimilarIssues({ repoId, number, repoName }: IssueRef & { repoName: string }) {
+export function SimilarIssues({ repoId, number, repoName, isNear }: SimilarIssuesProps) {
   const session = useSession();
   const [similar, setSimilar] = useState<Similar>();
-  useEffect(() => findSimilar(session, { repoId, number }, setSimilar), [session, repoId, number]);
+  const isDue = isNear && !similar;
+  useEffect(() => {
+    if (isDue) return findSimilar(session, { repoId, number }, setSimilar);
+  }, [session, repoId, number, isDue]);
   if (!similar || similar.rows.length === 0) return null;
 
   return (

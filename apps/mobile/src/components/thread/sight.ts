@@ -14,6 +14,8 @@ export interface ListSight extends Sight {
   edges: string[];
   /** Those of the reached posts that are on the screen. */
   posts: Post[];
+  /** The last row is at most a screen away. */
+  nearEnd: boolean;
 }
 
 /** What the list shows. A fling skips frames, so all since `previous` counts as reached. */
@@ -38,5 +40,6 @@ export function sightOf(
     scrolled,
     atTop: heightAbove(1) < -TITLE_REMNANT,
     atEnd: last === rows.length - 1,
+    nearEnd: -heightAbove(rows.length - 1) <= 2 * scrollLength,
   };
 }

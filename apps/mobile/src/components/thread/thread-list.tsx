@@ -11,7 +11,7 @@ import { ActivityRow, FoldRow } from "./activity-row";
 import { ConversationRow } from "./conversation-row";
 import { IssueSummary, IssueTitle } from "./issue-summary";
 import { BlockRow, PostRow } from "./post-row";
-import { ThreadEnd } from "./thread-end";
+import { NearEndContext, ThreadEnd } from "./thread-end";
 import type { Place } from "./use-place";
 
 interface ThreadListProps extends Pick<Place, "keeper" | "start" | "destination" | "inView"> {
@@ -51,31 +51,33 @@ export function ThreadList(props: ThreadListProps) {
         return false;
       }}
     >
-      <LegendList
-        ref={list}
-        data={data}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={renderRow}
-        recycleItems={false}
-        estimatedItemSize={200}
-        drawDistance={400}
-        initialScrollIndex={first.initial}
-        alignItemsAtEnd={first.isPartial && !loaded}
-        alwaysRender={{ keys: destinationRow === undefined ? [] : [destinationRow] }}
-        maintainVisibleContentPosition
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={FILL}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-        onLoad={() => setLoaded(true)}
-        onUserScroll={keeper.takeOver}
-        onScroll={keeper.check}
-        onItemSizeChanged={keeper.check}
-        onViewableItemsChanged={({ viewableItems }) =>
-          onView(viewableItems.map(({ item }) => item))
-        }
-      />
+      <NearEndContext value={inView?.nearEnd ?? false}>
+        <LegendList
+          ref={list}
+          data={data}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={renderRow}
+          recycleItems={false}
+          estimatedItemSize={200}
+          drawDistance={400}
+          initialScrollIndex={first.initial}
+          alignItemsAtEnd={first.isPartial && !loaded}
+          alwaysRender={{ keys: destinationRow === undefined ? [] : [destinationRow] }}
+          maintainVisibleContentPosition
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          style={FILL}
+          refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+          onLoad={() => setLoaded(true)}
+          onUserScroll={keeper.takeOver}
+          onScroll={keeper.check}
+          onItemSizeChanged={keeper.check}
+          onViewableItemsChanged={({ viewableItems }) =>
+            onView(viewableItems.map(({ item }) => item))
+          }
+        />
+      </NearEndContext>
       {children}
     </View>
   );

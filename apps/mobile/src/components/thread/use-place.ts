@@ -22,7 +22,7 @@ import { sightOf, type ListSight } from "./sight";
 /** The place is stored once scrolling has paused for this long. */
 const SAVE_MS = 300;
 
-export type InView = Pick<ListSight, "atTop" | "atEnd" | "scrolled" | "posts">;
+export type InView = Pick<ListSight, "atTop" | "atEnd" | "nearEnd" | "scrolled" | "posts">;
 
 interface PlaceOptions {
   thread: Thread;
@@ -109,6 +109,7 @@ export type Place = ReturnType<typeof usePlace>;
 const isSameView = (a: InView, b: InView) =>
   a.atTop === b.atTop &&
   a.atEnd === b.atEnd &&
+  a.nearEnd === b.nearEnd &&
   a.scrolled === b.scrolled &&
   a.posts[0] === b.posts[0] &&
   a.posts.at(-1) === b.posts.at(-1);
