@@ -14,6 +14,9 @@ export type Corrections = [
 /** All that folding may change but spaces. It leaves other printable ASCII and ideographs alone. */
 const FOLDABLE = /[^ -@[-~\u3400-\u9fff]+/g;
 
+/** UTF-8 cannot hold one, so storage puts U+FFFD in its place. The corrections' JSON escapes it. */
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
 /** Nearly every run is one of these followed by a few capitals, and so needs only a number. */
 const BREAKS = ["", "\n", "\r\n", "\n\n", "\r\n\r\n"];
 const COMMON_RUN = /^([\r\n]*)([A-Z]{0,3})$/;
@@ -38,7 +41,7 @@ export function foldReversibly(text: string): { folded: string; corrections: Cor
   let end = 0;
   const spaced = text.replace(FOLDABLE, (run: string, at: number) => {
     const { shape, plain } = commonRuns.get(run) ?? foldRun(run);
-    if (plain === run) return run;
+    if (plain === run && !LONE_SURROGATE.test(run)) return run;
     runs[runs.length] = (at - end) * SHAPE_COUNT + shape;
     if (shape === NO_SHAPE) runs.push(plain.length, run);
     end = at + run.length;

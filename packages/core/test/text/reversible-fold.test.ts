@@ -5,14 +5,21 @@ import { foldText } from "../../src/text/fold";
 import { foldReversibly, unfold } from "../../src/text/reversible-fold";
 import { prose } from "../cache/arbitraries";
 
+/** MMKV keeps strings as UTF-8, which has no way to write half of a surrogate pair. */
+const asStored = (text) => Buffer.from(text).toString();
+
 function expectReversible(text) {
   const { folded, corrections } = foldReversibly(text);
   expect(folded).toBe(foldText(text));
-  expect(unfold(folded, JSON.parse(JSON.stringify(corrections)))).toBe(text);
+  expect(unfold(asStored(folded), JSON.parse(asStored(JSON.stringify(corrections))))).toBe(text);
 }
 
 test("any text folds as search expects, and comes back exactly", async () => {
-  const awkward = fc.constantFrom(..."aZQ \n\r\t\u00a0\u200b\u0301İßΣ𐐀Ａ程");
+  const awkward = fc.constantFrom(
+    ..."aZQ \0\n\r\t\u00a0\u200b\u2028\u0301İßΣς𐐀Ａ程",
+    "\ud83d",
+    "\ude00",
+  );
   const texts = fc.oneof(
     prose(40),
     fc.string({ unit: awkward, maxLength: 30, size: "max" }),
