@@ -121,7 +121,8 @@ export function* revise(head: Head, before: IssueRecord, after: IssueRecord): Wo
       partCount: (rewritten ? 0 : head.partCount) + Number(hasText),
       summary: hasText ? yield* extendSummary(kept, text) : kept,
       hasHistory: head.hasHistory || historyChanged,
-      lineCommentCount: historyChanged
+      // Also for an equal history, since a kill may have stored that one without its head.
+      lineCommentCount: history
         ? after.history.conversations.reduce((sum, { commentCount }) => sum + commentCount, 0)
         : head.lineCommentCount,
     }),

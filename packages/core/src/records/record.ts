@@ -88,11 +88,13 @@ export function withDetails(record: IssueRecord, entry: DetailsEntry, time: numb
   if (!record.issue) return record;
   const { details, askedAt = record.issue.updatedAt } = entry;
   const facts = details?.facts ?? null;
+  const factsStale = askedAt !== record.issue.updatedAt;
   // Most refreshes find nothing new, and a new time alone is not worth a write.
-  const isKnown = hasCurrentFacts(record) && factsJson(facts) === factsJson(record.facts);
+  const isKnown =
+    !factsStale && hasCurrentFacts(record) && factsJson(facts) === factsJson(record.facts);
   const next = {
     ...record,
-    ...(!isKnown && { facts, factsAt: time, factsStale: askedAt !== record.issue.updatedAt }),
+    ...(!isKnown && { facts, factsAt: time, factsStale }),
     detailsVersion: DETAILS_VERSION,
   };
   if (!details) return next;
