@@ -81,6 +81,9 @@ test("a rebuild of the index shows its progress, and only while it runs", async 
   const { session } = await openList();
   await act(async () => session.cache.rebuilt$.set(0.25));
   expect(screen.getByText(/^Rebuilding the index: 25%/)).toBeOnTheScreen();
+  await act(async () => session.cache.needsRoom$.set(true));
+  expect(screen.getByText(/^This device is out of storage/)).toBeOnTheScreen();
+  await act(async () => session.cache.needsRoom$.set(false));
   await act(async () => session.cache.rebuilt$.set(null));
   expect(screen.queryByText(/^Rebuilding/)).toBeNull();
 });

@@ -99,6 +99,8 @@ export interface CacheLifecycle {
   readonly ready: Promise<void>;
   /** While `ready` waits for a lost or outdated index to be rebuilt, the share that is done. */
   readonly rebuilt$: ObservableReadable<number | null>;
+  /** That rebuild is converting older records, and waits because the disk is full. */
+  readonly needsRoom$: ObservableReadable<boolean>;
   /** Indexes the backlog and stores the index now, and not a few seconds after the last write. */
   settle(): Promise<void>;
   /** Stops background work. Writes that come later are dropped. */

@@ -52,6 +52,8 @@ export function openCache(options: CacheOptions): IssueCache {
     indexStore: openIndexStore(instances.bulk, index),
     viewerLogin,
     rebuilt$: observable<number | null>(null),
+    needsRoom$: observable(false),
+    clock,
   };
 
   const revision$ = observable(0);
@@ -81,6 +83,7 @@ export function openCache(options: CacheOptions): IssueCache {
     revision$,
     ready: queue.ready,
     rebuilt$: stores.rebuilt$,
+    needsRoom$: stores.needsRoom$,
     settle: upkeep.settle,
     close: () => upkeep.close().finally(() => (released = true)),
     readMarks: marks.readMarks,

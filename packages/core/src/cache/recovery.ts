@@ -5,6 +5,7 @@ import { decodeHead, encodeHead } from "../records/head-codec";
 import { emptyRecord } from "../records/record";
 import { searchedTextOf } from "../records/text-part";
 import { upgradeRecord } from "../records/upgrade";
+import { SECOND, sleep } from "../scheduling/clock";
 import type { Pace, Work } from "../scheduling/pacer";
 import { buildRows } from "../search-index/build-rows";
 import type { RowSet } from "../search-index/row-set";
@@ -16,8 +17,10 @@ import { textAddressAt } from "./rows";
 import { removalOfFoldedCopy, shardOf, writeOf, type ItemWrite } from "./shards";
 import { inBatches, type Stores } from "./stores";
 
+const ROOM_CHECK_EVERY = 5 * SECOND;
+
 /** Fills the index from what is stored. Returns the items whose writes may have been cut short. */
-export async function load(stores: Stores, pace: Pace): Promise<Touched[]> {
+export async function load(stores: Stores, pace: Pace, closing: AbortSignal): Promise<Touched[]> {
   const { indexStore, shards, repositories } = stores;
   const stored = await indexStore.load(pace);
   if (!stored) await indexStore.abandon(pace);
@@ -31,14 +34,14 @@ export async function load(stores: Stores, pace: Pace): Promise<Touched[]> {
     await dropMissing(stores, shard, pace);
   }
   await reindex(stores, touched, pace);
-  await rebuild(stores, unindexed, pace).finally(() => stores.rebuilt$.set(null));
+  await rebuild(stores, unindexed, pace, closing).finally(() => stores.rebuilt$.set(null));
   // A new cache needs a manifest, or a kill before its first save would look like a loss.
   if (!stored && unindexed.length === 0) await indexStore.save(pace).catch(ignoreFullDisk);
   return touched;
 }
 
 /** It takes minutes in a large cache, so each shard is saved, and the next launch goes on from there. */
-async function rebuild(stores: Stores, unindexed: number[], pace: Pace): Promise<void> {
+async function rebuild(stores: Stores, unindexed: number[], pace: Pace, closing: AbortSignal) {
   const { index, indexStore, shards, repositories, rebuilt$ } = stores;
   const total = Math.max(shards.inUse().length, unindexed.length);
   for (const [at, shard] of unindexed.entries()) {
@@ -49,13 +52,27 @@ async function rebuild(stores: Stores, unindexed: number[], pace: Pace): Promise
     }
     const items = (await shards.refsIn(shard)).map((ref) => ({ ref, withText: true }));
     for (const batch of inBatches(items)) {
-      await reindex(stores, batch, pace);
+      await onceThereIsRoom(stores, closing, () => reindex(stores, batch, pace));
       if (index.words.backlogCharacters >= BATCH_CHARACTERS)
         await pace.run(index.words.indexBatch());
     }
     await index.rows.mergeOnce(false, pace);
     await sweepShard(stores, shard, pace);
     await indexStore.save(pace, unindexed.slice(at + 1)).catch(ignoreFullDisk);
+  }
+}
+
+/** Nothing can be searched until all records are converted, so a full disk is waited out. */
+async function onceThereIsRoom(
+  { needsRoom$, clock }: Stores,
+  closing: AbortSignal,
+  convert: () => Promise<void>,
+) {
+  for (;;) {
+    const isDone = await convert().then(() => true, ignoreFullDisk);
+    needsRoom$.set(!isDone);
+    if (isDone) return;
+    if (!closing.aborted) await sleep(clock, ROOM_CHECK_EVERY, closing);
   }
 }
 

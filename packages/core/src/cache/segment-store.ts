@@ -92,6 +92,9 @@ export async function sweepSegments(bulk: Bulk, isInUse: (key: string) => boolea
     await pace.breathe();
     const store = instanceOf(bulk, instance);
     const strays = (await store.keys()).filter((key) => !isInUse(key));
-    if (strays.length > 0) await store.write(strays.map((key) => [key, undefined]));
+    if (strays.length === 0) continue;
+    await store.write(strays.map((key) => [key, undefined]));
+    // The first release never trimmed, and converting its records may need that room.
+    store.trim();
   }
 }

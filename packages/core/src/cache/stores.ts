@@ -1,5 +1,6 @@
 import type { Observable } from "@legendapp/state";
 
+import type { Clock } from "../scheduling/clock";
 import type { SearchIndex } from "../search-index/search-index";
 import type { SmallStore } from "../storage/storage";
 import type { IndexStore } from "./index-store";
@@ -15,6 +16,8 @@ export interface Stores {
   indexStore: IndexStore;
   viewerLogin: string;
   rebuilt$: Observable<number | null>;
+  needsRoom$: Observable<boolean>;
+  clock: Clock;
 }
 
 /** How many items are read and committed together. */

@@ -7,12 +7,13 @@ export type WriteQueue = ReturnType<typeof openWriteQueue>;
 
 /** Loads the cache, then runs its writes one at a time. */
 export function openWriteQueue(stores: Stores, pacer: Pacer, afterWrite: () => void) {
-  const closing = { aborted: false };
+  const closer = new AbortController();
+  const closing = closer.signal;
   let loaded = false;
   /** The last write in the queue, if it is of changes and has not begun. */
   let waiting: { changes: Change[]; done: Promise<void> } | undefined;
 
-  const loading = load(stores, pacer.begin(closing)).then((touched) => {
+  const loading = load(stores, pacer.begin(closing), closing).then((touched) => {
     loaded = true;
     return touched;
   }, ignoreAbort);
@@ -65,7 +66,7 @@ export function openWriteQueue(stores: Stores, pacer: Pacer, afterWrite: () => v
     isLoaded: () => loaded,
     isClosed: () => closing.aborted,
     close() {
-      closing.aborted = true;
+      closer.abort();
       return last;
     },
   };

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { draftsOf } from "../../src/drafts/drafts";
 import { openViews } from "../../src/list-criteria/views";
 import { homeListOf } from "../../src/list-results/lists";
+import { MINUTE } from "../../src/scheduling/clock";
 import { flag, name, numbers, ref, text } from "../cache/fixtures";
 import { discussionsInCache, discussionsOnGitHub, inCache, onGitHub } from "../support/truth";
 import sample from "./release-0.2.0.json";
@@ -99,4 +100,29 @@ test("it gains reviews and line comments behind the scenes, and nothing old turn
   expect(await numbers(app.cache, text("nitpick"))).toEqual([2]);
   expect(await numbers(app.cache, name("lastCommenter", "cy"))).toEqual([2]);
   expect(await numbers(app.cache, flag("unread"))).toEqual([3]);
+});
+
+test("a disk that fills at any point of the conversion is waited out, with no new launch", async () => {
+  let waits = 0;
+  for (let writes = 0; writes < 60; writes += 3) {
+    const app = await launchedWith(sample, WORLD);
+    app.device.storage.fillAfter(writes);
+    await app.clock.advance(MINUTE);
+    waits += Number(app.cache.needsRoom$.peek());
+    for (const { issue, comments } of records) {
+      expect(await app.cache.thread(issue)).toMatchObject({ issue, comments });
+    }
+    app.device.storage.freeSpace();
+    await app.clock.until(expectWhole(app));
+    expect(app.cache.needsRoom$.peek()).toBe(false);
+  }
+  expect(waits).toBeGreaterThan(0);
+});
+
+test("a conversion that waits for room does not keep the cache from closing", async () => {
+  const app = await launchedWith(sample, WORLD);
+  app.device.storage.fillAfter(0);
+  await app.clock.settle();
+  expect(app.cache.needsRoom$.peek()).toBe(true);
+  await app.cache.close();
 });

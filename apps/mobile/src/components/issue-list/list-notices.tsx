@@ -18,6 +18,7 @@ import { useSession } from "@/state/session";
 export function ListNotices() {
   const { cache, sync } = useSession();
   const rebuilt = useSelector(() => cache.rebuilt$.get());
+  const needsRoom = useSelector(() => cache.needsRoom$.get());
   const offline = useSyncState((state) => state.offline);
   const pausedUntil = useSyncState((state) => state.pausedUntil);
   const error = useSyncState((state) => state.error);
@@ -30,10 +31,17 @@ export function ListNotices() {
   return (
     <View style={styles.notices}>
       <StatusBanner />
-      {rebuilt !== null && (
+      {needsRoom && (
+        <Notice
+          tone="red"
+          glyph={TriangleAlert}
+          message="This device is out of storage. Free some space, and the update of your cached issues goes on."
+        />
+      )}
+      {rebuilt !== null && !needsRoom && (
         <Notice
           glyph={DatabaseZap}
-          message={`Rebuilding the index: ${Math.floor(rebuilt * 100)}%. Search and threads wait for it.`}
+          message={`Rebuilding the index: ${Math.floor(rebuilt * 100)}%. Search and sync wait for it.`}
         />
       )}
       {offline && <OfflineNotice />}
