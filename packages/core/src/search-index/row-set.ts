@@ -19,6 +19,7 @@ export interface Place {
 export interface IssueCounts {
   open: number;
   total: number;
+  pullRequests: number;
   /** As many as GitHub reports. */
   comments: number;
   cachedComments: number;
@@ -36,6 +37,7 @@ interface RepositoryRows {
 const NO_COUNTS: IssueCounts = {
   open: 0,
   total: 0,
+  pullRequests: 0,
   comments: 0,
   cachedComments: 0,
   withoutDetails: 0,
@@ -179,7 +181,7 @@ export class RowSet {
 function tally(counts: IssueCounts, member: RowMember, start: number, end: number, sign: 1 | -1) {
   const { slots } = member;
   const { flags, comments, cachedComments, updated } = member.segment.columns;
-  const { hasIssue, open, hasDetails } = FLAG_BITS;
+  const { hasIssue, open, pullRequest, hasDetails } = FLAG_BITS;
   for (let doc = start; doc < end; doc++) {
     if (slots[doc] === DEAD) continue;
     const bits = flags[doc]!;
@@ -188,6 +190,7 @@ function tally(counts: IssueCounts, member: RowMember, start: number, end: numbe
     counts.total += sign;
     counts.comments += sign * comments[doc]!;
     if (bits & open) counts.open += sign;
+    if (bits & pullRequest) counts.pullRequests += sign;
     if ((bits & hasDetails) === 0) counts.withoutDetails += sign;
     if (updated[doc]! > counts.updatedAt) counts.updatedAt = updated[doc]!;
   }

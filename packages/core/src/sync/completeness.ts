@@ -1,5 +1,6 @@
 import type { IssueRef } from "../contract/issue";
 import { hasAllIssues, hasAllPosts, UNVISITED, wasFilled } from "./checkpoint";
+import { lineMismatchOf } from "./line-comments";
 import type { Content } from "./sync";
 import type { SyncParts } from "./sync-parts";
 import { mismatchOf } from "./threads";
@@ -11,11 +12,14 @@ export function missingFromRepository(
   repoId: number,
 ): Content[] {
   const checkpoint = checkpoints.find(repoId) ?? UNVISITED;
-  const hasDetails = wasFilled(checkpoint) && cache.issueCounts(repoId).withoutDetails === 0;
+  const { withoutDetails, pullRequests } = cache.issueCounts(repoId);
+  const hasDetails = wasFilled(checkpoint) && withoutDetails === 0;
+  // The checkpoint learns of pull requests from a chore, which may be waiting for quota.
+  const lineComments = { ...checkpoint.lineComments, inUse: pullRequests > 0 };
   return lacking({
     issues: hasAllIssues(checkpoint),
     comments: wasFilled(checkpoint) && hasAllPosts(checkpoint.comments),
-    reviews: hasDetails && hasAllPosts(checkpoint.lineComments),
+    reviews: hasDetails && hasAllPosts(lineComments),
     events: hasDetails,
   });
 }
@@ -29,7 +33,8 @@ export function missingFromThread({ cache, checkpoints }: SyncParts, ref: IssueR
     digest.cachedCommentCount >= digest.commentCount ||
     mismatches[ref.number] === mismatchOf(digest);
   const hasLineComments =
-    digest.cachedLineCommentCount >= digest.lineCommentCount || ref.number in lineMismatches;
+    digest.cachedLineCommentCount >= digest.lineCommentCount ||
+    lineMismatches[ref.number] === lineMismatchOf(digest);
   const hasDetails = digest.details !== "none";
   return lacking({
     comments: hasComments,

@@ -7,11 +7,11 @@ import type { Job } from "./job";
 import { forEachItem } from "./reconcile";
 import { replacePosts } from "./threads";
 
-/** Resolves to whether anything was stored, as does `readOlderPosts`. */
+/** Resolves to whether anything was stored, as do the other chores here. */
 export async function readNewLineComments(job: Job): Promise<boolean> {
   const { repoId, cache, checkpoint, monitor } = job;
   if (!checkpoint.get().lineComments.inUse) {
-    if (!(await cache.digests(repoId)).some(({ isPullRequest }) => isPullRequest)) return false;
+    if (cache.issueCounts(repoId).pullRequests === 0) return false;
     await checkpoint.update(({ lineComments }) => ({
       lineComments: { ...lineComments, inUse: true },
     }));
@@ -45,12 +45,12 @@ export async function readOlderPosts(job: Job): Promise<boolean> {
 }
 
 /** No feed reports a deleted line comment, but its pull request's details count one less. */
-export async function checkLineCommentCounts(job: Job): Promise<void> {
+export async function checkLineCommentCounts(job: Job): Promise<boolean> {
   const { repoId, cache, checkpoint } = job;
   const { lineComments, lineMismatches } = checkpoint.get();
-  if (!lineComments.inUse || !hasAllPosts(lineComments)) return;
+  if (!lineComments.inUse || !hasAllPosts(lineComments)) return false;
   const suspects = (await cache.digests(repoId)).filter((digest) => {
-    const mismatch = digest.details === "current" && mismatchOf(digest);
+    const mismatch = digest.details === "current" && lineMismatchOf(digest);
     return mismatch && mismatch !== lineMismatches[digest.number];
   });
 
@@ -58,13 +58,16 @@ export async function checkLineCommentCounts(job: Job): Promise<void> {
   await forEachItem(job, numbers, async (number) => {
     await replacePosts(job, number, "line-comment");
     const digest = cache.digest({ repoId, number });
-    const left = digest && mismatchOf(digest);
+    const left = digest && lineMismatchOf(digest);
     await checkpoint.update(({ lineMismatches: { [number]: _tried, ...others } }) => ({
       lineMismatches: left ? { ...others, [number]: left } : others,
     }));
   });
+  return numbers.length > 0;
 }
 
-function mismatchOf({ cachedLineCommentCount: found, lineCommentCount, updatedAt }: IssueDigest) {
+/** Undefined when as many line comments are cached as the details report. */
+export function lineMismatchOf(digest: IssueDigest) {
+  const { cachedLineCommentCount: found, lineCommentCount, updatedAt } = digest;
   return found === lineCommentCount ? undefined : `${found}/${lineCommentCount}@${updatedAt}`;
 }

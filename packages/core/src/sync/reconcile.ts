@@ -3,12 +3,15 @@ import { MAX_IN_FLIGHT } from "../api/request-queue";
 import type { IssueDigest } from "../cache/cache";
 import { logFault } from "../faults";
 import { eachLimited } from "../scheduling/concurrency";
-import { OVERLAP, stopsEverything, type Job } from "./job";
+import { Abandoned, OVERLAP, stopsEverything, type Job } from "./job";
 import { storeIssues } from "./listings";
 import { mismatchOf, refreshComments, refreshIssue } from "./threads";
 
 /** When more items than this fail in a row, the fault is not theirs. */
 const MOST_FAILURES_IN_A_ROW = 5;
+
+/** Up to this many items are checked even from the quota's reserve, as a part of the news. */
+const FEW_ITEMS = 10;
 
 /** GitHub's count of the repository's open items, if the repository list gave one. */
 type OpenCount = number | undefined;
@@ -106,6 +109,7 @@ export async function forEachItem(
   const failures = { total: 0, inARow: 0 };
   await eachLimited(numbers, MAX_IN_FLIGHT, async (number) => {
     job.proceed();
+    if (numbers.length > FEW_ITEMS && job.monitor.reservedUntil() !== null) throw new Abandoned();
     try {
       await work(number);
       failures.inARow = 0;

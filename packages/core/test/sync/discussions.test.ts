@@ -97,3 +97,13 @@ test("a repository with no pull request is never asked for line comments", async
   const app = await syncedHarness({ repos: [repository("acme/a", { issues: 150, age: DAY })] });
   expect(app.github.requests("/pulls")).toEqual([]);
 });
+
+test("a line comment that is missing is named, although the thread's count was wrong before", async () => {
+  const app = await idle();
+  const checkpoint = { ...JSON.parse(app.cache.checkpoint(1)), lineMismatches: { 1: "0/1@0" } };
+  await app.cache.putCheckpoint(1, JSON.stringify(checkpoint));
+  app.github.addLineComment(1, 1, "Here");
+  app.github.fail({ match: "/pulls/", status: 404 });
+  await app.sync();
+  expect(app.session.sync.missingFromThread(PULL)).toEqual(["reviews"]);
+});
