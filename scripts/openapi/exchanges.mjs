@@ -2,6 +2,7 @@ import { createHttpApi } from "../../packages/core/src/api/http-api.ts";
 import { createHttpTransport } from "../../packages/core/src/api/transport.ts";
 import { systemClock } from "../../packages/core/src/scheduling/clock.ts";
 import { createInMemoryBackend } from "../../packages/server/src/in-memory.ts";
+import { formerCalls } from "../../packages/server/test/support/former-calls.ts";
 import { API_PATH } from "../../packages/stand-in/src/paths.ts";
 
 const jsonOf = async (message) => JSON.parse((await message.clone().text()) || "null");
@@ -29,6 +30,7 @@ export function openRecordedApp(options) {
 
   const { token } = standIn.controls.issueToken();
   const transport = createHttpTransport({ ...backend, clock: systemClock });
-  const api = createHttpApi((call) => transport({ ...call, token }));
+  const signed = (call) => transport({ ...call, token });
+  const api = { ...createHttpApi(signed), ...formerCalls(signed) };
   return { api, github: standIn.controls, exchanges };
 }

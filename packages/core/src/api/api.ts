@@ -1,15 +1,7 @@
 import type { DeviceCode, Grant, Health, PollResult, Viewer } from "../contract/auth";
 import type { DetailsPage, TimelinePage, TimelineRequest } from "../contract/details";
-import type { FactsRequest, IssueFacts } from "../contract/facts";
-import type {
-  Comment,
-  Issue,
-  IssueEvent,
-  IssueRef,
-  Label,
-  Person,
-  PostKind,
-} from "../contract/issue";
+import type { FactsRequest } from "../contract/facts";
+import type { Comment, Issue, IssueRef, Label, Person, PostKind } from "../contract/issue";
 import type { Attachments, IssueLookup, Page, RepositoryPage } from "../contract/replies";
 import type { Milestone, Readme } from "../contract/repository";
 import type { LineComment } from "../contract/review";
@@ -87,12 +79,8 @@ export interface Api {
   comments(ref: IssueRef, options?: FeedOptions): Promise<Conditional<Page<Comment>>>;
   /** GET /issues/:id/line-comments, oldest first. Only a pull request has them. */
   lineComments(ref: IssueRef, options?: ListOptions): Promise<Conditional<Page<LineComment>>>;
-  /** GET /issues/:id/events, oldest first. */
-  events(ref: IssueRef, options?: ListOptions): Promise<Conditional<Page<IssueEvent>>>;
   /** GET /issues/:id/attachments?comment=&kind=, for the body or for one post. */
   attachments(ref: IssueRef, postId?: number, kind?: PostKind): Promise<Attachments>;
-  /** POST /facts. Items that GitHub no longer knows are left out. */
-  facts(request: FactsRequest): Promise<IssueFacts[]>;
   /** POST /details: facts, related items and the latest page of each timeline. See `readDetails`. */
   details(request: FactsRequest): Promise<DetailsPage[]>;
   /** POST /timeline: an earlier page, or null when GitHub no longer knows the item. */

@@ -8,15 +8,7 @@ import {
   viewerSchema,
 } from "../contract/auth";
 import { detailsPageSchema, timelinePageSchema } from "../contract/details";
-import { issueFactsSchema } from "../contract/facts";
-import {
-  commentSchema,
-  issueEventSchema,
-  issueKey,
-  issueSchema,
-  labelSchema,
-  personSchema,
-} from "../contract/issue";
+import { commentSchema, issueKey, issueSchema, labelSchema, personSchema } from "../contract/issue";
 import {
   attachmentsSchema,
   issueLookupSchema,
@@ -37,8 +29,6 @@ const lineCommentPage = pageSchema(lineCommentSchema);
 const milestonePage = pageSchema(milestoneSchema);
 const personPage = pageSchema(personSchema);
 const labelPage = pageSchema(labelSchema);
-const eventPage = pageSchema(issueEventSchema);
-const factsList = z.array(issueFactsSchema);
 const detailsList = z.array(detailsPageSchema);
 const timelinePageOrNull = timelinePageSchema.nullable();
 const emojiList = z.array(emojiEntrySchema);
@@ -89,13 +79,11 @@ export function createHttpApi(transport: Transport): Api {
     comments: (ref, options) => list(commentPage, `/issues/${issueKey(ref)}/comments`, options),
     lineComments: (ref, options) =>
       list(lineCommentPage, `/issues/${issueKey(ref)}/line-comments`, options),
-    events: (ref, options) => list(eventPage, `/issues/${issueKey(ref)}/events`, options),
     attachments: (ref, comment, kind) =>
       ask(attachmentsSchema, {
         ...get(`/issues/${issueKey(ref)}/attachments`),
         query: { comment, kind },
       }),
-    facts: (request) => ask(factsList, graphql(post("/facts", request))),
     details: (request) => ask(detailsList, graphql(post("/details", request))),
     timeline: (request) => ask(timelinePageOrNull, graphql(post("/timeline", request))),
     createIssue: (issue) => ask(issueSchema, post("/issues", issue)),

@@ -4,6 +4,7 @@ import { createHttpTransport } from "@issue-client/core/api/transport";
 
 import { createApi } from "../../src/api";
 import { realGitHub } from "../../src/github/settings";
+import { formerCalls } from "./former-calls";
 
 export const NOW = Date.parse("2027-01-05T12:00:00Z");
 export const TOKEN = "gho_secretToken";
@@ -31,7 +32,8 @@ export function scriptedFetch(...answers) {
 /** The app's own client, over any `fetch`. */
 export function apiAt({ baseUrl, fetch }, token = undefined) {
   const transport = createHttpTransport({ baseUrl, fetch, clock: systemClock });
-  return createHttpApi((call) => transport({ ...call, token }));
+  const signed = (call) => transport({ ...call, token });
+  return { ...createHttpApi(signed), ...formerCalls(signed) };
 }
 
 /** The backend in real mode, with no network: GitHub's side is the script. */
