@@ -12,6 +12,15 @@ afterEach(() => jest.restoreAllMocks());
 
 const filesOf = (prefix) => [...disk.files].filter(([id]) => id.startsWith(prefix));
 
+const open = (prefix) =>
+  openCache({
+    storage: deviceStorage,
+    prefix,
+    userStore: deviceStorage.small("user"),
+    viewerLogin: "me",
+    clock: deviceClock,
+  });
+
 test("a pause waits for no timer, and so for no frame", async () => {
   const timer = jest.spyOn(globalThis, "setTimeout");
   await deviceClock.yield();
@@ -19,13 +28,7 @@ test("a pause waits for no timer, and so for no frame", async () => {
 });
 
 test("at rest, the cache's files take at most twice what they hold", async () => {
-  const cache = openCache({
-    storage: deviceStorage,
-    prefix: "a.",
-    userStore: deviceStorage.small("user"),
-    viewerLogin: "me",
-    clock: deviceClock,
-  });
+  const cache = open("a.");
   const words = (seed) => Array.from({ length: 400 }, (_, at) => (seed * 400 + at).toString(36));
   await cache.putRepositories([repository(1)]);
   await cache.putIssues(
@@ -50,4 +53,21 @@ test("a wipe lets other work run between its instances", async () => {
   });
   await deviceStorage.destroy("b.");
   expect(leftAtPauses).toEqual([3, 2, 1]);
+});
+
+test("no file keeps the text of a repository that was removed", async () => {
+  const cache = open("c.");
+  // Repositories 1 and 65 share a shard.
+  await cache.putRepositories([repository(1), repository(65)]);
+  await cache.putIssues([issue(1, { body: "public ".repeat(5000) })]);
+  await cache.putIssues([issue(1, { repoId: 65, body: "confidential" })]);
+  await cache.settle();
+  const holders = () => filesOf("c.").filter(([, { bytes }]) => bytes.includes("confidential"));
+  expect(holders()).not.toHaveLength(0);
+
+  await cache.removeRepository(65);
+  await cache.settle();
+  expect(holders().map(([id]) => id)).toEqual([]);
+  expect((await cache.thread({ repoId: 1, number: 1 })).issue.body).toHaveLength(35_000);
+  await cache.close();
 });

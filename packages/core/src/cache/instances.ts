@@ -27,13 +27,13 @@ export function openInstances(storage: DeviceStorage, prefix: string, isClosed: 
         },
       };
     },
-    /** With `all`, even a deletion counts, so that no file keeps the bytes of what was removed. */
-    async trim(all: boolean, pace: Pace) {
+    /** With `scrub`, even a deletion counts, so that no file keeps the bytes of what was removed. */
+    async trim(scrub: boolean, pace: Pace) {
       for (const [name, size] of Array.from(written)) {
-        if (!all && size < WORTH_TRIMMING) continue;
+        if (!scrub && size < WORTH_TRIMMING) continue;
         await pace.breathe();
         written.delete(name);
-        open(name).trim();
+        open(name).trim(scrub);
       }
     },
   };

@@ -15,6 +15,6 @@ export function bulkWhileOpen(store: BulkStore, isClosed: () => boolean): BulkSt
     read: async (keys) => (isClosed() ? keys.map(() => undefined) : store.read(keys)),
     keys: async () => (isClosed() ? [] : store.keys()),
     write: async (entries) => (isClosed() ? undefined : store.write(entries)),
-    trim: () => (isClosed() ? undefined : store.trim()),
+    trim: (scrub) => (isClosed() ? undefined : store.trim(scrub)),
   };
 }

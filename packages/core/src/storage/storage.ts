@@ -14,8 +14,8 @@ export interface BulkStore {
   /** An undefined value deletes its key. */
   write(entries: [key: string, value: BulkValue | undefined][]): Promise<void>;
   keys(): Promise<string[]>;
-  /** Gives back the room that the instance has reserved, and drops the bytes of deleted values. */
-  trim(): void;
+  /** Gives back reserved room. With `scrub`, no byte of a deleted value stays in the file. */
+  trim(scrub?: boolean): void;
 }
 
 /** Each name is an instance of its own, so damage to one leaves the others whole. */

@@ -15,6 +15,8 @@ const TEAMS_KEY = "directory.teams";
 const peopleKey = (repoId: number) => `directory.people.${repoId}`;
 const labelsKey = (repoId: number) => `directory.labels.${repoId}`;
 const milestonesKey = (repoId: number) => `directory.milestones.${repoId}`;
+/** Its screen stores it, and it goes with its repository like the lists here. */
+export const readmeKey = (repoId: number) => `readme/${repoId}`;
 
 /** The directory as sync keeps it fresh. Neither refresh ever rejects. */
 export interface SyncedDirectory extends Directory {
@@ -90,6 +92,7 @@ export function openDirectory(
         [peopleKey(repoId), undefined],
         [labelsKey(repoId), undefined],
         [milestonesKey(repoId), undefined],
+        [readmeKey(repoId), undefined],
       ]),
   };
 }

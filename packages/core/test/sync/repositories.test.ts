@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { DAY, HOUR, MINUTE } from "../../src/scheduling/clock";
 import { DEFAULT_SORT, EVERYTHING } from "../../src/filter/filter";
+import { readmeKey } from "../../src/sync/directory";
 import { createHarness, syncedHarness } from "../support/harness";
 import { repositories, repository } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";
@@ -44,6 +45,7 @@ describe("the repository list", () => {
         { ...repository("acme/lost"), collaborators: ["lost-person"] },
       ],
     });
+    await app.cache.documents.write([[readmeKey(2), "About acme/lost"]]);
     app.github.setRole(2, "none");
     await app.sync();
     expect(names(app)).toEqual(["acme/kept"]);

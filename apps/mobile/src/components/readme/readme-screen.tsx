@@ -1,4 +1,5 @@
 import { hasErrorCode, isUnanswered } from "@issue-client/core/api/error";
+import { readmeKey } from "@issue-client/core/sync/directory";
 import { useLocalSearchParams } from "expo-router";
 import BookOpen from "lucide-react-native/icons/book-open";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -50,7 +51,7 @@ export function ReadmeScreen() {
 function ReadmeBody({ repoId }: { repoId: number }) {
   const { api } = useSession();
   const { data, error, restoring, fetching, refetch } = useCachedQuery({
-    key: `readme/${repoId}`,
+    key: readmeKey(repoId),
     // That there is none is an answer too, and is remembered like one.
     fetch: () =>
       api.readme(repoId).catch((failure: unknown) => {

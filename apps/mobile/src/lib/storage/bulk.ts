@@ -1,10 +1,12 @@
 import type { BulkStore } from "@issue-client/core/storage/storage";
 
-import { instance, put } from "./instances";
+import { instance, put, scrubFile } from "./instances";
 
 // MMKV does not record a value's type, so the key does.
 const TEXT = "t";
 const BYTES = "b";
+/** If a kill leaves it behind, the cache takes it for a stray value of no item. */
+const FILLER = `${TEXT}filler.blank`;
 
 export function bulkStore(name: string): BulkStore {
   return {
@@ -25,7 +27,7 @@ export function bulkStore(name: string): BulkStore {
       instance(name)
         .getAllKeys()
         .map((key) => key.slice(1)),
-    trim: () => instance(name).trim(),
+    trim: (scrub) => (scrub ? scrubFile(instance(name), FILLER) : instance(name).trim()),
   };
 }
 

@@ -38,15 +38,27 @@ export function put(mmkv: MMKV, key: string, value: string | ArrayBuffer): void 
 /** The largest page of memory on a phone, which is what `clearAll` shrinks a file to. */
 const PAGE_BYTES = 16_384;
 
-/** Empties an instance. It is not deleted: the library's app-state listeners would go on using it. */
-function erase(mmkv: MMKV): void {
-  mmkv.clearAll();
+function appendBlanks(mmkv: MMKV, key: string, length: number): void {
   try {
-    // What is left of the file still holds the old bytes.
-    mmkv.set("blank", " ".repeat(PAGE_BYTES));
+    mmkv.set(key, " ".repeat(length));
   } catch {
     // A full disk must not stop a wipe.
   }
+}
+
+/** Trimming leaves up to half of a file unused, with the old bytes in it, so that half is overwritten. */
+export function scrubFile(mmkv: MMKV, fillerKey: string): void {
+  mmkv.trim();
+  appendBlanks(mmkv, fillerKey, mmkv.byteSize + PAGE_BYTES);
+  mmkv.remove(fillerKey);
+  mmkv.trim();
+}
+
+/** Empties an instance. It is not deleted: the library's app-state listeners would go on using it. */
+function erase(mmkv: MMKV): void {
+  mmkv.clearAll();
+  // What is left of the file still holds the old bytes.
+  appendBlanks(mmkv, "blank", PAGE_BYTES);
   mmkv.clearAll();
 }
 
