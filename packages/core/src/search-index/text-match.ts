@@ -21,7 +21,7 @@ import type { ReadPairs, WaitingText, WordMember, WordSet } from "./word-set";
 import type { Piece } from "./words";
 
 /** What reading an item's text costs, counted in postings. */
-const READ_COST = 300;
+const READ_COST = 200;
 /** The backlog is scanned in steps of about this many characters. */
 const SCAN_STEP = 200_000;
 
