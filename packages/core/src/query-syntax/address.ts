@@ -9,17 +9,19 @@ const PAGE =
   /^(?:(?:https?:\/\/)?(?:www\.)?github\.com|(?=\/(?:issues|pulls)\/[a-z-]+$))(\/[^?#]+?)\/?(?:\?([^#]*))?(?:#.*)?$/i;
 const IN_REPOSITORY = /^\/([\w.-]+\/[\w.-]+)\/(issues|pulls|labels|milestone)(?:\/(.+))?$/;
 
+const openItems = (terms: string) => `is:open ${terms} archived:false`;
+
 /** What the website lists on each tab of its dashboard. */
 const DASHBOARD = new Map([
-  ["/issues", "is:issue assignee:@me"],
-  ["/issues/assigned", "is:issue assignee:@me"],
-  ["/issues/created", "is:issue author:@me"],
-  ["/issues/mentioned", "is:issue mentions:@me"],
-  ["/issues/recent", "is:issue involves:@me"],
-  ["/pulls", "is:pr author:@me"],
-  ["/pulls/assigned", "is:pr assignee:@me"],
-  ["/pulls/mentioned", "is:pr mentions:@me"],
-  ["/pulls/review-requested", "is:pr review-requested:@me"],
+  ["/issues", openItems("is:issue assignee:@me")],
+  ["/issues/assigned", openItems("is:issue assignee:@me")],
+  ["/issues/created", openItems("is:issue author:@me")],
+  ["/issues/mentioned", openItems("is:issue mentions:@me")],
+  ["/issues/recent", "is:issue involves:@me updated:>@today-1w"],
+  ["/pulls", openItems("is:pr author:@me")],
+  ["/pulls/assigned", openItems("is:pr assignee:@me")],
+  ["/pulls/mentioned", openItems("is:pr mentions:@me")],
+  ["/pulls/review-requested", openItems("is:pr review-requested:@me")],
 ]);
 const PERSON_TABS = new Map([
   ["created_by", "author"],
@@ -84,12 +86,18 @@ function termsOfSection(repoName: string, section: string, rest: string): string
     : undefined;
 }
 
+/** The dashboard opens an item beside its list, as `issue=OWNER|NAME|NUMBER`. */
+function itemInPanel(parameters: string): string | undefined {
+  const item = /^([\w.-]+)\|([\w.-]+)\|(\d+)$/.exec(parameter(parameters, "issue") ?? "");
+  return item ? `${item[1]}/${item[2]}#${item[3]}` : undefined;
+}
+
 /** The search that a list page stands for when its address holds none. */
 function defaultOfPage(address: string): string | undefined {
   const [, path = "", parameters = ""] = PAGE.exec(address) ?? [];
   if (/(^|&)q=[^&]/.test(parameters)) return undefined;
   const tab = DASHBOARD.get(path);
-  if (tab) return `is:open ${tab} archived:false`;
+  if (tab) return itemInPanel(parameters) ?? tab;
 
   const [, repoName, section = "", rest = ""] = IN_REPOSITORY.exec(path) ?? [];
   const terms = repoName && termsOfSection(repoName, section, rest);

@@ -24,6 +24,8 @@ test.each([
   ["github.com/acme/tool/pulls/", "repo:acme/tool is:open is:pr"],
   ["https://github.com/acme/tool/pulls/ana", "repo:acme/tool is:open is:pr author:ana"],
   ["https://github.com/acme/tool/labels/c++%20ui", 'repo:acme/tool is:open label:"c++ ui"'],
+  ["https://github.com/issues/recent", "is:issue involves:@me updated:>@today-1w"],
+  ["https://github.com/issues/recent?issue=acme%7Ctool%7C9", "acme/tool#9"],
   ["https://github.com/acme/tool/milestone/3", "repo:acme/tool is:open milestone:acme/tool#3"],
   ["github.com/acme/tool/milestone/3?closed=1", "repo:acme/tool is:closed milestone:acme/tool#3"],
   ["github.com/acme/tool/issues/created_by/ana", "repo:acme/tool is:open is:issue author:ana"],
