@@ -1,10 +1,7 @@
 import { observable } from "@legendapp/state";
 
-import { messageOf } from "../api/error";
 import type { IssueRow } from "../cache/cache";
-import type { SearchResults } from "../search-index/search";
 import { issueKey, type IssueRef } from "../contract/issue";
-import { AbortedError } from "../scheduling/pacer";
 import type { Session } from "../session/client";
 import { isBareScope } from "../list-criteria/list-view";
 import { repositoryInView, resolveView } from "../list-criteria/resolve";
@@ -14,9 +11,10 @@ import { findRows } from "./close-rows";
 import { countByState } from "./counts";
 import { inputsOf } from "./inputs";
 import { keepForLaunch, launchPage } from "./launch-rows";
-import { firstRefs, movesNothing, sameIssue, withKept } from "./order";
-import { BLANK_PAGE, describeCloseRows, describeView, type Page } from "./page";
+import { movesNothing, sameIssue } from "./order";
+import { BLANK_PAGE, describeCloseRows, describeView, failedPage, type Page } from "./page";
 import { stableRows } from "./rows";
+import { during, newRun, rowsToShow, type Found, type Run } from "./run";
 
 /**
  * How the list is being used. At its `top` it follows the cache; while it is being `read`, rows
@@ -46,38 +44,9 @@ export interface Feed {
   restart(): void;
 }
 
-const FIRST_ROWS = 30;
 const MORE_ROWS = 120;
 /** A sync writes many times a second. */
 export const FOLLOW_MS = 600;
-
-/** One view's stay on the screen. */
-interface Run {
-  stop: AbortController;
-  kept: Set<string>;
-  /** How many matches the list has asked for. */
-  size: number;
-  /** The search whose order is shown. */
-  results: SearchResults | null;
-  /** How many matches that search has. */
-  count: number | null;
-  /** Of the inputs, when the last search began. */
-  stamp: string | null;
-  /** A search is under way, or waits for its turn. */
-  busy: boolean;
-}
-
-function newRun(): Run {
-  return {
-    stop: new AbortController(),
-    kept: new Set(),
-    size: FIRST_ROWS,
-    results: null,
-    count: null,
-    stamp: null,
-    busy: false,
-  };
-}
 
 interface FeedOptions {
   /** Its first rows are stored, and stand in at the next launch until the cache has loaded. */
@@ -105,43 +74,12 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     return page;
   }
 
-  /** Rejects once the run is over, so that nothing of it is published. */
-  async function during<Value>({ stop }: Run, work: Promise<Value>): Promise<Value> {
-    const value = await work;
-    if (stop.signal.aborted) throw new AbortedError();
-    return value;
-  }
-
   function reportFailure({ stop }: Run, error: unknown) {
-    if (stop.signal.aborted) return;
-    publish({
-      refs: [],
-      launchRows: null,
-      hasMore: false,
-      outdated: false,
-      count: 0,
-      states: null,
-      error: `The search failed. ${messageOf(error)}`,
-    });
+    if (!stop.signal.aborted) publish(failedPage(error));
   }
 
-  function rowsOf(
-    { size, kept }: Run,
-    results: SearchResults,
-    count: number | null,
-    { close }: Pick<Page, "close"> = page,
-  ) {
-    const matches = firstRefs(results, size);
-    const refs = withKept(matches, page.refs ?? [], kept);
-    const present =
-      kept.size === 0 ? refs : refs.filter((ref) => !kept.has(issueKey(ref)) || cachedRow(ref));
-    const unchanged = page.refs?.length === present.length && movesNothing(page.refs, present);
-    return {
-      refs: unchanged ? page.refs! : present,
-      length: count === null ? null : count + close.keys.size + present.length - matches.length,
-      hasMore: results.length > size || !results.complete,
-    };
-  }
+  const rowsOf = (current: Run, found: Found, { close }: Pick<Page, "close"> = page) =>
+    rowsToShow(current, found, { refs: page.refs, close }, cachedRow);
 
   async function ask(current: Run) {
     const view = views.current();
@@ -170,7 +108,7 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     publish({
       ...described,
       ...near,
-      ...rowsOf(current, results, count, near),
+      ...rowsOf(current, { results, count }, near),
       // Whoever scrolled the launch rows stays there.
       edition: page.launchRows ? page.edition : page.edition + 1,
       launchRows: null,
@@ -182,7 +120,7 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     if (counts) return;
     const states = await counting;
     current.count = states.count;
-    publish({ ...rowsOf(current, results, states.count), count: states.count, states });
+    publish({ ...rowsOf(current, { results, count: states.count }), count: states.count, states });
   }
 
   async function follow(current: Run) {
@@ -192,7 +130,7 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     // After the count, during which more rows may have been asked for.
     if (current.size > results.length) await during(current, results.finish());
 
-    const rows = { ...near, ...rowsOf(current, results, count, near) };
+    const rows = { ...near, ...rowsOf(current, { results, count }, near) };
     const outdated = attention !== "top" && !movesNothing(page.refs ?? [], rows.refs);
     if (!outdated) Object.assign(current, { results, count });
     publish({ ...described, ...(!outdated && rows), count, states, outdated });
@@ -236,7 +174,7 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
     while (current.size > current.results.length && !current.results.complete) {
       await during(current, current.results.finish());
     }
-    publish(rowsOf(current, current.results, current.count));
+    publish(rowsOf(current, { results: current.results, count: current.count }));
   }
 
   views.current$.onChange(restart);

@@ -1,3 +1,4 @@
+import { messageOf } from "../api/error";
 import type { IssueRow } from "../cache/cache";
 import { issueKey, type IssueRef } from "../contract/issue";
 import { DEFAULT_SORT, type Sort, type TextScope } from "../filter/filter";
@@ -72,6 +73,18 @@ export const BLANK_PAGE: Page = {
   error: null,
   notice: null,
 };
+
+export function failedPage(error: unknown): Partial<Page> {
+  return {
+    refs: [],
+    launchRows: null,
+    hasMore: false,
+    outdated: false,
+    count: 0,
+    states: null,
+    error: `The search failed. ${messageOf(error)}`,
+  };
+}
 
 /** The parts of a page that its view decides. Equal terms stay the same object, so no row redraws. */
 export function describeView(resolved: ResolvedView, page: Page) {
