@@ -60,17 +60,25 @@ export function withoutSpan(query: string, { start, end }: Span): string {
   return rest === "" ? query.slice(0, start).trimEnd() : query.slice(0, start) + rest;
 }
 
-/** Rewrites each name that follows `repo:`, for which `rename` has another. */
+/**
+ * Rewrites each repository for which `rename` has another name: after `repo:`, in a value of the
+ * form `OWNER/NAME#N`, and in the pasted address of a list. Any other query stays as it is.
+ */
 export function withRepositoriesRenamed(
   query: string,
   rename: (fullName: string) => string | undefined,
 ): string {
-  return tokenize(query, isQualifierKey)
-    .flatMap((token) => (token.kind === "qualifier" && token.key === "repo" ? token.values : []))
-    .reduceRight((text, { text: name, start, end }) => {
-      const renamed = rename(name);
-      return renamed ? text.slice(0, start) + renamed + text.slice(end) : text;
-    }, query);
+  const read = withAddressesRead(query);
+  const rewritten = tokenize(read, isQualifierKey)
+    .flatMap((token) =>
+      token.kind === "qualifier" ? token.values.map((value) => ({ key: token.key, ...value })) : [],
+    )
+    .reduceRight((text, { key, text: value, start, end }) => {
+      const [, name = value, number = ""] = /^(.+)(#\d+)$/.exec(value) ?? [];
+      const renamed = (key === "repo" || number !== "") && rename(name);
+      return renamed ? text.slice(0, start) + renamed + number + text.slice(end) : text;
+    }, read);
+  return rewritten === read ? query : rewritten;
 }
 
 export function withoutSort(query: string): string {

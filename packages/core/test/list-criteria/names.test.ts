@@ -9,7 +9,7 @@ import { syncedHarness } from "../support/harness";
 
 const WORLD = {
   repos: [
-    { name: "acme/tool", issues: [{ labels: ["bug"] }, {}] },
+    { name: "acme/tool", issues: [{ labels: ["bug"] }, { milestone: "3.2" }] },
     { name: "zed/site", issues: [{ labels: ["css"] }] },
   ],
 };
@@ -27,15 +27,19 @@ test("filters follow a repository that is renamed, also while the app is closed"
   const { saved, showSaved } = viewsOf(app.session);
   saved.save("Typed", viewOf("repo:ACME/tool,zed/site"));
   showSaved(saved.save("Built", viewOf("", { op: "or", items: [is("repo", "acme/tool")] })));
+  saved.save("Pasted", viewOf("https://github.com/acme/tool/milestone/1"));
+  saved.save("Elsewhere", viewOf("https://github.com/zed/site/issues"));
   await app.clock.advance(MINUTE);
   app.github.renameRepo("acme/tool", "acme/hammer");
   app.restart();
   await app.sync();
 
   const views = viewsOf(app.session);
-  const [typed, built] = views.saved.all();
+  const [typed, built, pasted, elsewhere] = views.saved.all();
   expect(await outcome(app, typed)).toEqual([3, null]);
   expect(await outcome(app, built)).toEqual([2, null]);
+  expect(await outcome(app, pasted)).toEqual([1, null]);
+  expect(elsewhere.text).toBe("https://github.com/zed/site/issues");
   expect(views.current()).toMatchObject({ root: built.root, savedId: built.id });
 });
 
