@@ -10,6 +10,24 @@ export function milestoneTitle(session: QuerySession, written: string): string {
   return queryContext(session).numberedMilestone(written)?.title ?? written;
 }
 
+/**
+ * Fetches what showing a chosen milestone needs. Sync skips the milestones of quiet repositories,
+ * and reads the others' only daily.
+ */
+export async function fetchMilestone(
+  session: QuerySession,
+  written: string,
+  repoInView: number | null,
+): Promise<void> {
+  const { cache, directory } = session;
+  await cache.ready;
+  const numbered = () => queryContext(session).numberedMilestone(written);
+  const repoId = numbered()?.repository.id ?? repoInView;
+  if (repoId === null) return;
+  await directory.freshen(repoId);
+  if (numbered() && numbered()?.title === undefined) await directory.refresh(repoId);
+}
+
 /** Repositories may share a title. The open milestone that is due first then stands for them all. */
 export function findMilestone(
   directory: Directory,

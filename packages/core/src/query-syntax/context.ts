@@ -19,8 +19,15 @@ export interface QueryContext {
   repositoriesWithItem(number: number): Pick<Repository, "id" | "fullName">[];
   /** The one repository that the list is narrowed to, if any. */
   repositoryInView(): number | null;
-  /** The milestone that `OWNER/NAME#N` stands for. */
-  numberedMilestone(reference: string): { repoName: string; title: string } | undefined;
+  /** The milestone that `OWNER/NAME#N` stands for, if that repository is cached. */
+  numberedMilestone(reference: string): NumberedMilestone | undefined;
+}
+
+export interface NumberedMilestone {
+  repository: Pick<Repository, "id" | "fullName">;
+  number: number;
+  /** Undefined when the milestones that are stored have no such number. */
+  title: string | undefined;
 }
 
 export type QuerySession = Pick<Session, "account" | "cache" | "clock" | "directory" | "settings">;
@@ -42,9 +49,10 @@ export function queryContext(session: QuerySession): QueryContext {
     numberedMilestone(reference) {
       const [, repoName = "", digits] = /^(.+)#(\d+)$/.exec(reference) ?? [];
       const repository = cache.repositoryNamed(repoName);
-      const milestones = repository ? directory.milestones(repository.id) : [];
-      const milestone = milestones.find(({ number }) => number === Number(digits));
-      return milestone && { repoName, title: milestone.title };
+      if (!repository) return undefined;
+      const number = Number(digits);
+      const milestone = directory.milestones(repository.id).find((it) => it.number === number);
+      return { repository, number, title: milestone?.title };
     },
   };
 }

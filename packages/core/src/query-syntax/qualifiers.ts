@@ -1,5 +1,15 @@
 import { foldTerm } from "../text/fold";
-import { allOf, flag, has, IS_ISSUE, IS_PULL_REQUEST, named, namesOf, not } from "../filter/build";
+import {
+  allOf,
+  flag,
+  has,
+  IS_ISSUE,
+  IS_PULL_REQUEST,
+  named,
+  namesOf,
+  not,
+  NOTHING,
+} from "../filter/build";
 import type { Filter, TextScope } from "../filter/filter";
 import { QueryProblem } from "./problem";
 import { reviewers, reviewValues, teamMemberValues } from "./reviews";
@@ -141,7 +151,14 @@ const milestoneValues: Values = {
   read(reading) {
     const numbered = reading.context.numberedMilestone(reading.text);
     if (!numbered) return milestoneNames.read(reading);
-    return allOf([named("repo", numbered.repoName), named("milestone", numbered.title)]);
+    const { repository, number, title } = numbered;
+    if (title !== undefined) {
+      return allOf([named("repo", repository.fullName), named("milestone", title)]);
+    }
+    reading.notify(
+      `Milestone ${number} of ${repository.fullName} is not synced yet, or does not exist.`,
+    );
+    return NOTHING;
   },
 };
 

@@ -1,7 +1,14 @@
+import { logFault } from "@issue-client/core/faults";
 import { chosenValues } from "@issue-client/core/list-criteria/facets";
 import { viewOfScope } from "@issue-client/core/list-criteria/list-view";
-import { dueLine, findMilestone, milestoneTitle } from "@issue-client/core/list-results/milestones";
+import {
+  dueLine,
+  fetchMilestone,
+  findMilestone,
+  milestoneTitle,
+} from "@issue-client/core/list-results/milestones";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -11,6 +18,7 @@ import { useCacheValue } from "@/hooks/use-cache-value";
 import { useDirectoryValue } from "@/hooks/use-directory-value";
 import { useMatchCount } from "@/hooks/use-match-count";
 import { useNow } from "@/hooks/use-now";
+import { useSyncState } from "@/hooks/use-sync-state";
 import { useViewPart } from "@/hooks/use-views";
 import { formatCount } from "@/lib/format";
 import { usePage } from "@/state/list-feed";
@@ -24,6 +32,15 @@ export function ChosenMilestone() {
     const [first, second] = chosenValues(view, "milestone");
     return second === undefined ? first : undefined;
   });
+  const session = useSession();
+  const repoId = usePage((page) => page.repoId);
+  const offline = useSyncState((state) => state.offline);
+  useEffect(() => {
+    if (!title || offline) return;
+    fetchMilestone(session, title, repoId).catch((error) =>
+      logFault("fetching a milestone", error),
+    );
+  }, [session, title, repoId, offline]);
   if (!title) return null;
   return (
     <View style={styles.chosen}>
@@ -42,6 +59,7 @@ export function MilestoneProgress({ title }: { title: string }) {
   const done =
     total === undefined || open === undefined || partial ? null : Math.max(0, total - open);
   const due = useDue(title, repoId);
+  if (total === 0 && !due) return null;
   return (
     <View testID="milestone-progress" style={styles.progress}>
       <View style={styles.words}>
