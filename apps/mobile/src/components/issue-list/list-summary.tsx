@@ -18,12 +18,14 @@ import { tick } from "@/lib/haptics";
 import { usePage } from "@/state/list-feed";
 
 import { DidYouMean } from "./close-matches";
+import { ReviewsStillSyncing } from "./reviews-still-syncing";
 import { useMissingContent } from "./use-missing-content";
 
 /** The line above the rows: how many there are, in which state, and in what order. */
 export function ListSummary() {
   const notice = usePage((page) => page.notice);
-  const incomplete = useMissingContent() !== null;
+  const missing = useMissingContent();
+  const incomplete = missing !== null;
   const line = usePage(countLine);
   return (
     <>
@@ -45,6 +47,7 @@ export function ListSummary() {
         <StateCount state="closed" />
         <SortButton />
       </View>
+      {missing === "reviews" && <ReviewsStillSyncing />}
       <DidYouMean />
       {notice !== null && (
         <Text

@@ -1,0 +1,44 @@
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { connect, launch, renderApp } from "./support/app";
+
+const REPO = "acme/tool";
+
+test("a count that waits for reviews says so, with their progress", async () => {
+  const issues = [{ title: "Crash" }, { isPullRequest: true, reviews: [{ body: "It may crash" }] }];
+  const { client, github } = connect({ repos: [{ name: REPO, issues }] });
+  const release = github.hang({ match: "/graphql" });
+  client.signIn$.onChange(({ value }) => value.step === "waiting" && github.approve());
+  await client.signIn();
+  await client.session().sync.run();
+  await renderApp("/?q=crash");
+  await screen.findByText("1 result so far");
+  expect(screen.getByTestId("sync-state")).toHaveTextContent(/^Synced/);
+  expect(screen.getByText("Reviews and events are still syncing: 0%")).toBeOnTheScreen();
+
+  await act(async () => release());
+  await screen.findByText("2 results");
+  expect(screen.queryByTestId("still-syncing")).toBeNull();
+});
+
+test("a pasted milestone that sync has not stored is fetched, or said to be missing", async () => {
+  const { github, session } = await launch({ repos: [{ name: REPO, issues: 2 }] });
+  await screen.findByText("2 results");
+  // Sync has the repository's milestones for today, so it will not look again.
+  await session.directory.freshen(1);
+  github.editIssue(REPO, 2, { milestone: "3.2" });
+  await act(() => session.sync.run());
+  expect(session.directory.milestones(1)).toEqual([]);
+  const paste = (number) =>
+    act(async () =>
+      router.navigate({ pathname: "/", params: { q: `github.com/${REPO}/milestone/${number}` } }),
+    );
+
+  await paste(1);
+  await screen.findByText("1 result");
+  await screen.findByRole("button", { name: "Milestone: 3.2" });
+
+  await paste(7);
+  await screen.findByText(/Milestone 7 of acme\/tool is not synced yet, or does not exist/);
+});
