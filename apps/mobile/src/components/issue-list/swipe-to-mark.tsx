@@ -62,7 +62,8 @@ export function SwipeToMark({ row, onSwiped, children }: SwipeToMarkProps) {
     onDeactivate({ translationX, canceled }) {
       "worklet";
       if (!canceled && Math.abs(translationX) >= FAR_ENOUGH) scheduleOnRN(commit);
-      offset.set(withTiming(0, RETURN, () => scheduleOnRN(rest)));
+      // A second swipe cuts the return short, and holds the row until its own end.
+      offset.set(withTiming(0, RETURN, (arrived) => arrived && scheduleOnRN(rest)));
     },
   });
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
