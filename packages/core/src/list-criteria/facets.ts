@@ -73,7 +73,7 @@ function choicesOfText(view: Criteria) {
   return { text, terms };
 }
 
-/** Each chip asks on each key press, and a view never changes. */
+/** Cached, since every chip reads the choices on every key press. Views are immutable. */
 const knownChoices = new WeakMap<Criteria, Choice[]>();
 
 /** What the view has chosen, whether by a chip, a condition or a typed qualifier. */

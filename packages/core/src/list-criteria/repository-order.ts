@@ -11,7 +11,10 @@ const QUIET_AFTER = 30 * DAY;
 /** So many are in view however quiet they are, since folding them would save nothing. */
 const FEW = 5;
 
-/** The most recently active first. The quiet and the empty ones are set apart to be folded, except one that the list shows. */
+/**
+ * The most recently active first. The quiet and the empty ones are set apart to be folded, except
+ * one that the list shows.
+ */
 export function byActivity<Item extends RepositoryActivity & { isShown: boolean }>(
   repositories: Item[],
   now: number,

@@ -24,7 +24,7 @@ export function IssueListScreen() {
   );
 }
 
-/** `/?q=` is an order, not a state: it is taken off the address, so the same link works twice. */
+/** Shows the query of `/?q=` and takes it off the address, so that the same link works twice. */
 function useLinkedQuery() {
   const views = useViews();
   const navigation = useNavigation<DrawerNavigationProp<{ index: { q?: string } }>>();

@@ -11,7 +11,7 @@ export function useMissingContent(): Content | null {
   const readsPosts = usePage((page) => page.readsPosts);
   const matters = (content: Content) =>
     content === "issues" || (readsPosts && content !== "events");
-  // The last reviews change the cache, and not sync's state.
+  // Follows both, since storing the last reviews changes only the cache.
   return useCacheValue(() => {
     sync.state$.get();
     return sync.missingFrom(repoId === null ? undefined : [repoId]).find(matters) ?? null;
