@@ -56,6 +56,7 @@ interface FeedOptions {
 export function openFeed(session: Session, views: Views, { showsAtLaunch }: FeedOptions): Feed {
   const { cache, clock } = session;
   const inputs = inputsOf(session);
+  const excluded = () => session.settings.get().excludedRepoIds.join();
   const revision$ = observable(0);
   const withheldNews = new Set<string>();
   const cachedRow = stableRows(cache, (key) => attention !== "top" && withheldNews.add(key));
@@ -154,13 +155,15 @@ export function openFeed(session: Session, views: Views, { showsAtLaunch }: Feed
 
   function catchUp() {
     if (!run || run.busy || attention === "hidden") return;
+    // The user's own choice of repositories is not held back as new activity.
+    if (run.excluded !== excluded()) return restart();
     const behind = run.stamp !== inputs.stamp();
     if (behind || (page.outdated && attention === "top")) search(run, follow);
   }
 
   function restart() {
     run?.stop.abort();
-    run = newRun();
+    run = newRun(excluded());
     withheldNews.clear();
     const isLaunching = page.refs === null || page.launchRows !== null;
     if (showsAtLaunch && isLaunching) publish(launchPage(session, views.current()));

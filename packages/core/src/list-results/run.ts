@@ -19,12 +19,15 @@ export interface Run {
   count: number | null;
   /** The inputs' stamp when the last search began. */
   stamp: string | null;
+  /** The repositories that were excluded when it began. */
+  excluded: string;
   /** A search is under way, or waits for its turn. */
   busy: boolean;
 }
 
-export function newRun(): Run {
+export function newRun(excluded: string): Run {
   return {
+    excluded,
     stop: new AbortController(),
     kept: new Set(),
     size: FIRST_ROWS,

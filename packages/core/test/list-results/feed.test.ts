@@ -184,6 +184,15 @@ describe("during a sync", () => {
     expect(list.page.outdated).toBe(false);
   });
 
+  test("the rows of a repository that is excluded go at once, also while being read", async () => {
+    const list = await openList(3);
+    list.feed.setAttention("hidden");
+    list.app.session.settings.set({ syncMinutes: 5, excludedRepoIds: [1] });
+    list.feed.setAttention("reading");
+    await list.rest();
+    expect(list.page).toMatchObject({ refs: [], count: 0, outdated: false });
+  });
+
   test("the held order goes on as it was when more is loaded", async () => {
     const list = await openList(60);
     list.feed.setAttention("reading");
