@@ -44,6 +44,13 @@ test("an unread row tells why, and a swipe marks it without opening it", async (
   await swipe(page, rows(page), -130);
   await expect(page.getByTestId("unread-dot")).toHaveCount(0);
   await expect(page.getByTestId("thread")).toHaveCount(0);
+
+  // The offer to undo must not lie over the rows of a sheet.
+  await button(page, "List actions").click();
+  const sheet = page.getByRole("dialog");
+  await expect(sheet).toBeInViewport({ ratio: 1 });
+  const toast = await page.getByTestId("toast").boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await sheet.boundingBox()).y);
   await button(page, "Undo").click();
   await expect(page.getByTestId("row-news")).toHaveText(/^1 new post/);
 });
@@ -123,3 +130,17 @@ for (const [name, repos] of Object.entries({
     await expect(field(page)).toBeInViewport({ ratio: 1 });
   });
 }
+
+test("the count, the states and the sort share one line on a small phone", async ({
+  page,
+  launch,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const issues = Array.from({ length: 220 }, (_, at) => ({ state: at % 2 ? "open" : "closed" }));
+  await launch({ repos: [{ name: REPO, issues }] });
+  await checkbox(page, "110 open").click();
+  await expect(count(page)).toHaveText("110 results");
+  const sort = page.getByRole("button", { name: /^Sort/ });
+  await expect(sort).toBeInViewport({ ratio: 1 });
+  expect((await sort.boundingBox()).y).toBe((await checkbox(page, "110 open").boundingBox()).y);
+});

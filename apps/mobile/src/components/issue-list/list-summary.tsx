@@ -5,7 +5,7 @@ import { sortFieldOf, sortLabel } from "@issue-client/core/query-syntax/sorts";
 import ArrowDown from "lucide-react-native/icons/arrow-down-wide-narrow";
 import ArrowUp from "lucide-react-native/icons/arrow-up-narrow-wide";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { SortSheet } from "@/components/filter-builder/sort-sheet";
@@ -27,9 +27,10 @@ export function ListSummary() {
   const missing = useMissingContent();
   const incomplete = missing !== null;
   const line = usePage(countLine);
+  const largeText = useWindowDimensions().fontScale > 1;
   return (
     <>
-      <View style={styles.line}>
+      <View style={[styles.line, largeText && styles.wraps]}>
         {line !== null && (
           <Text
             testID="result-count"
@@ -123,11 +124,12 @@ const SORT_LINE = 22;
 const styles = StyleSheet.create((theme) => ({
   line: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
     paddingHorizontal: theme.space.gutter,
   },
-  count: { marginRight: 6 },
+  wraps: { flexWrap: "wrap" },
+  // On a narrow phone it breaks after its number, so that the line stays one target high.
+  count: { flexShrink: 1, minWidth: 52, marginRight: 6 },
   state: {
     alignItems: "center",
     paddingHorizontal: 6,
@@ -135,7 +137,13 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.round,
   },
   chosen: { marginHorizontal: 3, backgroundColor: theme.colors.text },
-  sort: { flexGrow: 1, width: theme.size.target },
+  // Part of its target lies in the margin.
+  sort: {
+    flexGrow: 1,
+    width: theme.size.target,
+    marginRight: -theme.space.md,
+    paddingRight: theme.space.md,
+  },
   sortLine: {
     flexDirection: "row-reverse",
     flexWrap: "wrap",

@@ -38,9 +38,13 @@ export function useSheetLayer(open: boolean, onClose: () => void) {
   return outOfReach(useSelector(() => stack$.get().slice(0, -1).includes(id)));
 }
 
+export function useAnySheetOpen(): boolean {
+  return useSelector(() => stack$.get().length > 0);
+}
+
 /** Holds the screens. `aria-modal` cannot hide them: it is for iOS only, and for siblings only. */
 export function UnderSheets({ children }: { children: ReactNode }) {
-  const covered = useSelector(() => stack$.get().length > 0);
+  const covered = useAnySheetOpen();
   return (
     <View {...outOfReach(covered)} collapsable={false} style={FILL}>
       {children}

@@ -10,6 +10,7 @@ import { hideToast, orToast, toast$ } from "@/state/toast";
 
 import { Button } from "./button";
 import { Icon } from "./icon";
+import { useAnySheetOpen } from "./sheet-stack";
 import { Text } from "./text";
 
 const UNDER_HEADER = 64;
@@ -17,17 +18,19 @@ const ABOVE_DOCK = 88;
 
 /**
  * Shows what `showToast` was last given. It sits under the header, clear of the keyboard; one with
- * an action sits at the bottom, where a thumb reaches it.
+ * an action sits at the bottom, where a thumb reaches it, unless a sheet's rows are there.
  */
 export function ToastHost() {
   const toast = useSelector(toast$);
   const insets = useSafeAreaInsets();
+  const overSheet = useAnySheetOpen();
   if (!toast) return null;
   const { message, action } = toast;
   const failed = toast.kind === "error";
-  const place = action
-    ? { bottom: insets.bottom + ABOVE_DOCK }
-    : { top: insets.top + UNDER_HEADER };
+  const place =
+    action && !overSheet
+      ? { bottom: insets.bottom + ABOVE_DOCK }
+      : { top: insets.top + UNDER_HEADER };
   return (
     <View style={[styles.layer, place]}>
       <View
