@@ -9,7 +9,7 @@ export const EXAMPLES: { topic: string; examples: Example[] }[] = [
     topic: "Triage",
     examples: [
       { purpose: "Not looked at yet", query: "is:open is:issue no:label no:assignee" },
-      { purpose: "Opened this week", query: "created:>@today-1w" },
+      { purpose: "Opened in the past week", query: "created:>@today-1w" },
       { purpose: "From newcomers", query: "is:open association:first_time_contributor,none" },
       { purpose: "Quiet for a year", query: "is:open updated:<@today-1y sort:updated-asc" },
       { purpose: "Most wanted", query: "is:open is:issue sort:reactions-+1" },
@@ -18,10 +18,10 @@ export const EXAMPLES: { topic: string; examples: Example[] }[] = [
   {
     topic: "Pull requests",
     examples: [
-      { purpose: "Ready to merge", query: "is:open review:approved status:success" },
+      { purpose: "Ready to merge", query: "is:open review:approved status:success draft:false" },
       { purpose: "Nobody has reviewed", query: "is:open review:none draft:false" },
       { purpose: "Yours that fail their checks", query: "is:open author:@me status:failure" },
-      { purpose: "Merged this month", query: "merged:>@today-1m" },
+      { purpose: "Merged in the past month", query: "merged:>@today-1m" },
     ],
   },
   {

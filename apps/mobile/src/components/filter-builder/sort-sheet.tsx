@@ -39,9 +39,12 @@ const FIELDS: [Sort["field"], Glyph][] = [
   ["reactions", Smile],
 ];
 
+/** "Least recently updated" is too long for half a line. */
+const BY_RECENCY = { desc: "Most recent", asc: "Least recent" };
+
 /** A field and a direction. Each tap takes effect at once, and the sheet stays for the other. */
 export function SortSheet({ visible, sort, automatic, onChange, onClose }: SortSheetProps) {
-  const { labels } = sortFieldOf(sort.field);
+  const labels = sort.field === "updated" ? BY_RECENCY : sortFieldOf(sort.field).labels;
   const byReactions = sort.field.startsWith("reactions");
   const row = byReactions ? "reactions" : sort.field;
   return (

@@ -65,9 +65,17 @@ export function SearchBar({ onFocus }: { onFocus: () => void }) {
           {/* As a placeholder it would be cut off. */}
           {showsViewQuery && (
             <View testID="view-query" aria-hidden style={styles.viewQuery}>
-              <Text variant="mono" tone="soft" numberOfLines={2} maxFontSizeMultiplier={1.2}>
-                {viewQuery.replaceAll(" ", "\n")}
-              </Text>
+              {viewQuery.split(" ").map((term) => (
+                <Text
+                  key={term}
+                  variant="mono"
+                  tone="soft"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {term}
+                </Text>
+              ))}
             </View>
           )}
         </View>

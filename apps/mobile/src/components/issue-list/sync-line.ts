@@ -10,7 +10,7 @@ export function syncLine(
 ): string {
   const { done, total, syncedAt } = state;
   const percent = state.progress && `${Math.floor(state.progress.share * 100)}%`;
-  const repositories = total === null || done === total ? null : `${done}/${total}`;
+  const repositories = total === null || total === 1 || done === total ? null : `${done}/${total}`;
   const progress = [percent, repositories].filter((part) => part !== null).join(" · ");
   if (state.pausedUntil !== null) return `Paused ${progress}`.trim();
   if (state.running) return total === null ? "Syncing" : `Syncing ${progress}`.trim();
