@@ -12,13 +12,14 @@ export function missingFromRepository(
   repoId: number,
 ): Content[] {
   const checkpoint = checkpoints.find(repoId) ?? UNVISITED;
-  const { withoutDetails, pullRequests } = cache.issueCounts(repoId);
+  const { withoutDetails, pullRequests, comments, cachedComments } = cache.issueCounts(repoId);
+  const hasFailedThreads = checkpoint.retryAt !== null && cachedComments < comments;
   const hasDetails = wasFilled(checkpoint) && withoutDetails === 0;
   // The checkpoint learns of pull requests from a chore, which may be waiting for quota.
   const lineComments = { ...checkpoint.lineComments, inUse: pullRequests > 0 };
   return lacking({
     issues: hasAllIssues(checkpoint),
-    comments: wasFilled(checkpoint) && hasAllPosts(checkpoint.comments),
+    comments: wasFilled(checkpoint) && hasAllPosts(checkpoint.comments) && !hasFailedThreads,
     reviews: hasDetails && hasAllPosts(lineComments),
     events: hasDetails,
   });

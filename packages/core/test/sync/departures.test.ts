@@ -133,3 +133,17 @@ describe("one lookup that fails", () => {
     expect(await inCache(app)).toEqual(onGitHub(app));
   });
 });
+
+test("comments are not called whole while those of a transferred issue keep failing", async () => {
+  const app = await syncedHarness({ repos: repositories(2, { issues: 30 }) });
+  await app.clock.advance(HOUR);
+  app.github.transferIssue(1, 1, 2);
+  app.github.fail({ match: "/issues/31/comments", status: 404 });
+  await app.sync();
+  expect(app.session.sync.missingFrom([2])).toEqual(["comments"]);
+
+  app.github.clearFaults();
+  await app.clock.advance(HOUR);
+  await app.sync();
+  expect(app.session.sync.missingFrom()).toEqual([]);
+});
