@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   name: "Github Issue Client",
   slug: "github-issue-client",
   scheme: "github-issue-client",
-  version: "0.2.0",
+  version: "0.3.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "dark",
   backgroundColor: PAGE,
