@@ -25,6 +25,12 @@ export interface Reader {
 
 type Post = Issue | Comment | Review;
 
+interface Reason {
+  text: string;
+  /** What brought it about, where that is known. */
+  event?: Pick<IssueEvent, "actorLogin">;
+}
+
 const VERDICTS: Partial<Record<Review["verdict"], string>> = {
   approved: "approved",
   changes_requested: "requested changes",
@@ -64,26 +70,37 @@ export function newsOf(thread: Thread, reader: Reader): News {
 
   const isOpen = issue.state === "open";
   const asked = [...(facts?.requestedUsers ?? []), ...(facts?.requestedTeams ?? [])];
-  const wasAssigned = events.some((it) => it.kind === "assigned" && isOwn(it.assigneeLogin));
-  const calls = [
-    mention && "Mentions you",
-    isOpen && asked.some(isOwn) && "Awaits your review",
-    wasAssigned && issue.assignees.some(({ login }) => isOwn(login)) && "Assigned to you",
-  ].filter(Boolean);
-  const ended = !isOpen && isUnread(issue.closedAt) && (issue.mergedAt ? "Merged" : "Closed");
-  const reasons = [isNew && "New", ...calls, ended].filter(Boolean);
+  const awaitsReview = isOpen && asked.some(isOwn);
+  const request = events.findLast((it) => it.kind === "review_requested" && isOwn(it.reviewer));
+  const assignment =
+    issue.assignees.some(({ login }) => isOwn(login)) &&
+    events.findLast((it) => it.kind === "assigned" && isOwn(it.assigneeLogin));
+  const ending = events.findLast(({ kind }) => kind === "closed" || kind === "merged");
 
-  function otherwise(): string {
-    if (replies.length > 0) return plural(replies.length, "new post");
-    const event = events.findLast(({ kind }) => kind in CHANGES);
-    return (event && CHANGES[event.kind]) ?? (change ? "Changed" : "Marked unread");
+  const calls: Reason[] = [];
+  if (mention) calls.push({ text: "Mentions you" });
+  if (awaitsReview) calls.push({ text: "Awaits your review", event: request });
+  if (assignment) calls.push({ text: "Assigned to you", event: assignment });
+  const reasons: Reason[] = isNew ? [{ text: "New" }, ...calls] : [...calls];
+  if (!isOpen && isUnread(issue.closedAt)) {
+    reasons.push({ text: issue.mergedAt ? "Merged" : "Closed", event: ending });
   }
+  if (reasons.length === 0) reasons.push(lesserReason(replies.length, events, change));
+
   const shown = mention ?? posts.at(-1);
+  const actor = reasons.at(-1)?.event?.actorLogin;
   return {
-    headline: reasons.join(" · ") || otherwise(),
+    headline: reasons.map(({ text }) => text).join(" · "),
     calls: calls.length > 0,
-    detail: shown ? quote(shown) : change ? `by ${change.actorLogin}` : "",
+    detail: shown ? quote(shown) : actor ? `by ${actor}` : "",
   };
+}
+
+function lesserReason(newPosts: number, events: IssueEvent[], change: Reason["event"]): Reason {
+  if (newPosts > 0) return { text: plural(newPosts, "new post") };
+  const event = events.findLast(({ kind }) => kind in CHANGES);
+  const text = (event && CHANGES[event.kind]) ?? (change ? "Changed" : "Marked unread");
+  return { text, event: event ?? change };
 }
 
 /** Each with the time at which others could first see it. */

@@ -62,6 +62,20 @@ test.each([
     "! Assigned to you | by bo",
     changed(change("assigned", { assigneeLogin: "me" }), { assignees: [{ login: "me" }] }),
   ],
+  [
+    "Closed | by cy",
+    {
+      ...changed(change("labeled"), { state: "closed", closedAt: at(19) }),
+      events: [change("closed", { actorLogin: "cy", createdAt: at(19) }), change("labeled")],
+    },
+  ],
+  [
+    "! Awaits your review | ",
+    {
+      events: [change("labeled")],
+      facts: facts({ lastChanges: [change("labeled")], requestedUsers: ["me"] }),
+    },
+  ],
   ["Marked unread | ", { comments: [comment(5, 1)] }],
 ])("%s", (line, parts) => {
   expect(told(parts)).toBe(line);
