@@ -25,7 +25,7 @@ export type Reading = ReturnType<typeof startReading>;
 
 const timeOf = (post: Post) => Date.parse(post.createdAt);
 
-/** As GitHub writes a time, so that posts are compared with it unparsed. Letters sort after digits. */
+/** A time as GitHub writes it, to compare with posts' times as text. "never" sorts after any date. */
 const asText = (time: number) => (Number.isFinite(time) ? toSince(time) : "never");
 
 const stillHas = (thread: Thread, { postKey: key }: Position) =>
@@ -46,6 +46,8 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
   let { position, finished = false } = earlier ?? {};
   /** The thread as it was last shown, and its posts beyond the read mark. */
   let last: { thread: Thread; beyondMark: Post[]; isMarkedRead: boolean } | undefined;
+  /** What takes back this visit's marks, the latest first. */
+  const undos: (() => void)[] = [];
 
   const isBeyondMark = (post: Post) =>
     post.authorLogin !== session.account.login &&
@@ -64,9 +66,14 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
     for (const post of posts) if (isBeyondMark(post)) shown.add(postKey(post));
     shownCount$.set(shown.size);
     // Until the cache is ready it knows no item, and would take no mark.
-    if (last.isMarkedRead || !session.cache.digest(ref) || last.beyondMark.some(isUnshown)) return;
-    last.isMarkedRead = true;
-    readMarks.markRead([ref]);
+    if (last.isMarkedRead || !session.cache.digest(ref)) return;
+    if (last.beyondMark.some(isUnshown)) {
+      // The screen follows the cache a moment later, so a mark may have covered what just arrived.
+      for (const undo of undos.splice(0)) undo();
+    } else {
+      last.isMarkedRead = true;
+      undos.unshift(readMarks.markRead([ref]));
+    }
   }
 
   return {
@@ -88,8 +95,9 @@ export function startReading(session: Session, { repoId, number }: IssueRef) {
     /** Marks the thread read once all of it has been shown. */
     see(thread: Thread, sight: Sight) {
       finished ||= sight.atEnd;
-      if (sight.atTop || sight.atEnd) position = undefined;
-      else if (sight.scrolled) position = sight.position;
+      // A jump, such as to a match in the title, is only a look elsewhere.
+      if (sight.atEnd) position = undefined;
+      else if (sight.scrolled) position = sight.atTop ? undefined : sight.position;
       show(thread, sight.reached);
     },
     markAllRead: (thread: Thread) => show(thread, postsOf(thread)),

@@ -84,6 +84,28 @@ test("it reopens where scrolling left off, but at new comments once it was finis
   expect((await visit()).opensAt).toBe("c");
 });
 
+test("a comment that is stored just before the screen has it is not marked read", async () => {
+  const { app, arrive, visit, isUnread } = await threadWith(["a"]);
+  const reading = startReading(app.session, REF);
+  const onScreen = await app.cache.thread(REF);
+  const sight = { reached: onScreen.comments, position: arrivalAt("body") };
+  await arrive("b");
+  reading.see(onScreen, sight);
+  reading.see(await app.cache.thread(REF), sight);
+  reading.save();
+  expect(isUnread()).toBe(true);
+  expect((await visit()).news).toEqual(["b"]);
+});
+
+test("a jump to the top keeps the place, and scrolling there gives it up", async () => {
+  const { visit } = await threadWith(["a", "b"]);
+  (await visit()).see(["a", "b"], { scrolled: true });
+  (await visit()).see(["old"], { atTop: true });
+  expect((await visit()).opensAt).toBe("a");
+  (await visit()).see(["old"], { atTop: true, scrolled: true });
+  expect((await visit()).opensAt).toBeUndefined();
+});
+
 test("a place in a comment that was deleted is forgotten", async () => {
   const { app, visit } = await threadWith(["a", "b"]);
   (await visit()).see(["a"], { scrolled: true });
