@@ -108,6 +108,15 @@ test("a thread that is not all stored says what it lacks", async () => {
   expect(screen.getByText("The linked comment is not on this device")).toBeOnTheScreen();
 });
 
+test("a linked review that could not be fetched is not called gone", async () => {
+  const { github } = await signIn(worldOf({ ...pull, updatedAt: day(6) }));
+  const { id } = github.addReview("acme/tool", 1, { state: "APPROVED", body: "Good now." });
+  github.fail({ match: "graphql", status: 403 });
+  await renderApp(`/issue/acme/tool/1?post=pullrequestreview-${id}`);
+  await shown();
+  expect(await screen.findByText("The linked comment is not on this device")).toBeOnTheScreen();
+});
+
 test("an issue that answers 404 when opened says so, and is not called deleted", async () => {
   const { github } = await signIn(worldOf({ body: "Still here" }));
   github.fail({ match: "/issues/1", status: 404, times: Infinity });

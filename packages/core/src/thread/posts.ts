@@ -28,6 +28,7 @@ export function postKey(post: Post): string {
 }
 
 export const commentKey = (commentId: number) => KEY_PREFIXES.comment + commentId;
+export const isReviewKey = (key: string) => key.startsWith(KEY_PREFIXES.review);
 export const isLineCommentKey = (key: string) => key.startsWith(KEY_PREFIXES["line-comment"]);
 
 /** In reading order, which keeps a conversation's replies together. */

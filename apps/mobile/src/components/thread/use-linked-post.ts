@@ -1,6 +1,6 @@
 import { logFault } from "@issue-client/core/faults";
 import type { Thread } from "@issue-client/core/records/record";
-import { linkedPost, postKey } from "@issue-client/core/thread/posts";
+import { isReviewKey, linkedPost, postKey } from "@issue-client/core/thread/posts";
 import { useEffect, useState } from "react";
 
 import { useSession } from "@/state/session";
@@ -26,18 +26,22 @@ export function useLinkedPost(thread: Thread, link: string | undefined, refresh:
   }, [isFound]);
 
   // `thread` follows the cache a moment later, so the cache itself is asked what the refresh brought.
-  const [isGone, setGone] = useState(false);
+  const [refreshedLoss, setRefreshedLoss] = useState<LinkLoss>();
   const { repoId, number } = thread.issue;
   const isRefreshed = refresh.data !== undefined;
   useEffect(() => {
     if (link === undefined || isFound || !isRefreshed) return;
+    // A refresh also succeeds when it could not fetch the reviews.
+    const mayLackIt = isReviewKey(link) && cache.digest({ repoId, number })?.details !== "current";
     cache.thread({ repoId, number }).then(
-      (stored) => setGone(!stored || !linkedPost(stored, link)),
+      (stored) => {
+        if (!stored || !linkedPost(stored, link)) setRefreshedLoss(mayLackIt ? "absent" : "gone");
+      },
       (error) => logFault("looking for a linked post", error),
     );
   }, [cache, repoId, number, link, isFound, isRefreshed]);
 
-  const loss: LinkLoss = isGone ? "gone" : refresh.error ? "absent" : "looking";
+  const loss: LinkLoss = refreshedLoss ?? (refresh.error ? "absent" : "looking");
   return {
     key,
     markedKey: faded ? undefined : key,
