@@ -8,6 +8,8 @@ import type { LegendListState } from "@legendapp/list/react-native";
 const GLIMPSE = 80;
 /** With no more than this of it left, the title has scrolled away. */
 const TITLE_REMNANT = 16;
+/** In screens. A longer move in one frame, as by a scrollbar, is a jump and passes over nothing. */
+const LONGEST_FLING = 2;
 
 export interface ListSight extends Sight {
   /** The keys of the first and the last row on the screen. */
@@ -18,7 +20,7 @@ export interface ListSight extends Sight {
   nearEnd: boolean;
 }
 
-/** What the list shows. A fling skips frames, so all since `previous` counts as reached. */
+/** What the list shows. A fling skips frames, so the rows since `previous` count as reached. */
 export function sightOf(
   state: LegendListState,
   scrolled: boolean,
@@ -30,8 +32,10 @@ export function sightOf(
   const isPeeking = heightAbove(last) + scrollLength < Math.min(GLIMPSE, state.sizeAtIndex(last));
   const lastShown = isPeeking ? last - 1 : last;
 
+  const isNear = (index: number) => Math.abs(heightAbove(index)) <= LONGEST_FLING * scrollLength;
   const passed = scrolled ? (previous?.edges ?? []) : [];
-  const span = [first, lastShown, ...passed.flatMap((key) => state.indexByKey(key) ?? [])];
+  const edgesBefore = passed.flatMap((key) => state.indexByKey(key) ?? []).filter(isNear);
+  const span = [first, lastShown, ...edgesBefore];
   return {
     edges: [first, lastShown].flatMap((index) => rows[index]?.key ?? []),
     posts: postsIn(rows.slice(first, lastShown + 1)),
