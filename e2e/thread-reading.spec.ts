@@ -69,6 +69,28 @@ test("comments stay unread until they are shown, or marked", async ({ page, laun
   await expect(unreadDot(page)).toHaveCount(0);
 });
 
+test("a leap of the scrollbar leaves what it skips unread", async ({ page, launch }) => {
+  await withUnread(page, launch, replies(30, 9));
+  await open(page);
+  await stillness(page);
+  await scrollBy(page, 20_000);
+  await expect(page.getByRole("button", { name: /^\d+ new comments$/ })).toBeVisible();
+  await button(page, "Back").click();
+  await expect(unreadDot(page)).toHaveCount(1);
+});
+
+test("Find starts where the reader is", async ({ page, launch }) => {
+  const comments = ["A quasar.", ...replies(20), "The last quasar.", ...replies(5, 21)];
+  const app = await launch(one({ comments }));
+  await app.goto(`/issue/acme/tool/1?comment=${app.github.issue("acme/tool", 1).comments[9].id}`);
+  await expect(page.getByText("Reply 9.")).toBeInViewport();
+  await stillness(page);
+  await button(page, "Find in thread").click();
+  await page.getByRole("textbox", { name: "Text to find" }).pressSequentially("quasar");
+  await expect(page.getByTestId("find-count")).toHaveText("2/2");
+  await expect(page.getByText("The last")).toBeInViewport();
+});
+
 test("a half-read thread reopens where it was left, also after a restart", async ({
   page,
   launch,
@@ -105,6 +127,17 @@ test("a scroll that is no gesture is not undone", async ({ page, launch }) => {
   await stillness(page);
   await expect(page.getByText("Reply 19.")).toBeInViewport();
   await expect(page.getByTestId("link-mark")).toHaveCount(0);
+});
+
+test("a footnote leads to its note, and back", async ({ page, launch }) => {
+  await launch(one({ body: `A claim.[^1]\n\n${longPost}\n\n[^1]: Its source.` }));
+  await open(page);
+  await stillness(page);
+  await thread(page).getByText("A claim.").getByRole("link").click();
+  await expect(page.getByText("Its source.")).toBeInViewport();
+  await stillness(page);
+  await page.getByText("Its source.").getByRole("link").click();
+  await expect(page.getByText("A claim.")).toBeInViewport();
 });
 
 test("after posting, the reader sees their comment", async ({ page, launch }) => {

@@ -43,6 +43,17 @@ export async function findInThread(
   return spots;
 }
 
+/** The index of the first of `spots` in the post with this key or below it, or else 0. */
+export function firstSpotFrom(thread: Thread, spots: Spot[], key: string | undefined): number {
+  const keys = postsOf(thread).map(postKey);
+  const start = keys.findIndex((other) => other === key);
+  const onward = new Set(start < 0 ? [] : keys.slice(start));
+  return Math.max(
+    0,
+    spots.findIndex((spot) => onward.has(spot.postKey)),
+  );
+}
+
 /** The post in which a search of the cache found its words. Markdown may hide them. */
 export function firstPostWith(thread: Thread, terms: string[]): Post | undefined {
   if (terms.length === 0) return;

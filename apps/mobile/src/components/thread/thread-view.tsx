@@ -98,9 +98,11 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
     visible: false,
   });
 
+  const topPost = inView?.atTop ? undefined : inView?.posts[0];
   const find = useFind({
     thread,
     initial: { terms: opening.terms, postKey: targetKey },
+    readerAt: topPost && postKey(topPost),
     onSpot: goTo,
   });
   const { marks } = find;

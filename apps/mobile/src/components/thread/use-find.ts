@@ -1,5 +1,5 @@
 import type { Thread } from "@issue-client/core/records/record";
-import { findInThread, HEADING } from "@issue-client/core/thread/find";
+import { findInThread, firstSpotFrom, HEADING } from "@issue-client/core/thread/find";
 import type { Spot } from "@issue-client/core/thread/position";
 import { useEffect, useEffectEvent, useState } from "react";
 
@@ -31,6 +31,8 @@ interface FindOptions {
   thread: Thread;
   /** The terms of the search that opened the thread, and the post in which it found them. */
   initial: { terms: string[]; postKey: string | undefined };
+  /** The key of the first post on the screen, unless the title is there too. */
+  readerAt: string | undefined;
   onSpot(spot: Spot): void;
 }
 
@@ -39,13 +41,15 @@ const NO_TERMS: string[] = [];
 const isSameSpot = (a: Spot, b: Spot) =>
   a.postKey === b.postKey && a.blockKey === b.blockKey && a.match === b.match;
 
-export function useFind({ thread, initial, onSpot }: FindOptions): Find {
+export function useFind({ thread, initial, readerAt, onSpot }: FindOptions): Find {
   const { clock } = useSession();
   const [query, setQuery] = useState({
     text: initial.terms.length > 0 ? initial.terms.join(" ") : null,
     terms: initial.terms,
     from: initial.postKey,
   });
+  // Typed words are looked for from where the reader was when the bar opened.
+  const [openedAt, setOpenedAt] = useState<string>();
   const [found, setFound] = useState({
     terms: initial.terms,
     spots: [] as Spot[],
@@ -67,10 +71,8 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
       setFound({ ...found, spots, position: same >= 0 ? same : nearest });
       return;
     }
-    const position = Math.max(
-      0,
-      spots.findIndex((spot) => spot.postKey === from && spot.blockKey !== HEADING),
-    );
+    const searched = spots.findIndex((spot) => spot.postKey === from && spot.blockKey !== HEADING);
+    const position = searched >= 0 ? searched : firstSpotFrom(thread, spots, openedAt);
     setFound({ terms, spots, position, done: true });
     if (spots[position]) onSpot(spots[position]);
   });
@@ -96,6 +98,7 @@ export function useFind({ thread, initial, onSpot }: FindOptions): Find {
     onlyHidden: found.done && count === 0 && query.from !== undefined,
     position: found.position,
     setText(text) {
+      if (query.text === null) setOpenedAt(readerAt);
       const term = text?.trim();
       setQuery({ text, terms: term ? [term] : NO_TERMS, from: undefined });
       if (term) return;
