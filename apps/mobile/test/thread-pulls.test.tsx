@@ -63,14 +63,16 @@ test("a pull request shows where it stands, its reviews, and its conversations",
 
   expect(screen.getByTestId("commented-code")).toHaveTextContent(/load\(\);−wait\(\);\+poll\(\);/);
   expect(screen.getByTestId("line-comment")).toHaveTextContent(/−poll\(\);\+listen\(\);/);
-  await fireEvent.press(screen.getByRole("button", { name: /old\.ts.*Resolved/, expanded: false }));
-  expect(await screen.findByText("A typo.")).toBeOnTheScreen();
+  const folded = { name: /old\.ts.*Resolved.*A typo\./, expanded: false };
+  await fireEvent.press(await screen.findByRole("button", folded));
+  expect(screen.getAllByTestId("line-comment").at(-1)).toHaveTextContent(/A typo\./);
 });
 
 test("a link opens the folded conversation that holds its comment", async () => {
   await launch(worldOf(pull), "/issue/acme/tool/1?post=discussion_r9");
   await shown();
   expect(await screen.findByText("A typo.")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /old\.ts/, expanded: true })).toBeOnTheScreen();
   expect(screen.getByTestId("link-mark")).toBeOnTheScreen();
 });
 

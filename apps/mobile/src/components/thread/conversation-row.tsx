@@ -1,4 +1,5 @@
-import type { Anchor } from "@issue-client/core/contract/review";
+import type { Anchor, LineComment } from "@issue-client/core/contract/review";
+import { oneLine } from "@issue-client/core/markdown/plain-words";
 import type { RowOf } from "@issue-client/core/thread/rows";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -9,6 +10,7 @@ import { ChangedLines } from "@/components/markdown/changed-lines";
 import { codeText } from "@/components/markdown/code-text";
 import { PieceFrame } from "@/components/markdown/piece-frame";
 import { Sideways } from "@/components/markdown/sideways";
+import { usePlainWords } from "@/components/markdown/use-plain-words";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
@@ -54,11 +56,25 @@ export function ConversationRow({
                 )}
               </View>
             )}
+            {!open && <Gist comment={comments[0]!} />}
           </View>
         </Touchable>
         {open && anchor && anchor.code !== "" && <Code anchor={anchor} />}
       </PieceFrame>
     </View>
+  );
+}
+
+/** In characters: more than a line of a wide screen holds. */
+const GIST_LENGTH = 200;
+
+/** How a folded conversation begins. The line has its height before its words, so nothing moves. */
+function Gist({ comment }: { comment: LineComment }) {
+  const words = usePlainWords(comment.hiddenReason === null ? comment.body : undefined);
+  return (
+    <Text variant="small" tone="soft" numberOfLines={1}>
+      {oneLine(words ?? "", 0, GIST_LENGTH) || "\u00a0"}
+    </Text>
   );
 }
 
