@@ -27,7 +27,7 @@ export type ThreadRow = { key: string } & (
   /** `blocks` is there once a long post is parsed. */
   | ({ kind: "post"; at: string; blocks?: Block[]; news?: "first" | "later" } & PostPart)
   | ({ kind: "block"; postKey: string; block: Block } & PostPart)
-  /** `alone` says that it does not belong with what stands before it. */
+  /** `alone` is false when it came in one review with the entry before it. */
   | {
       kind: "conversation";
       at: string;

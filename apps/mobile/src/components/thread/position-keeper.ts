@@ -160,8 +160,8 @@ function restOf({ data, start, end, scroll, positionAtIndex }: LegendListState) 
 }
 
 /**
- * Finds a scroll that reports no gesture: a scrollbar's, a screen reader's or a script's. The list
- * scrolls by itself only to keep one row in place, so it was not the list if none stayed.
+ * Finds a scroll that reports no gesture: a scrollbar's, a screen reader's or a script's. When the
+ * list scrolls by itself, one row keeps its place on the screen. If all moved, someone else did it.
  */
 function wasScrolledSince(rest: Rest, { data, scroll, positionAtIndex }: LegendListState) {
   if (data !== rest.data || Math.abs(scroll - rest.scroll) <= TOLERANCE) return false;

@@ -59,7 +59,7 @@ function linesOf(thread: Thread, facts: IssueFacts): Line[] {
       mono: true,
     });
   }
-  // Facts that were stored without the other details tell no more for certain.
+  // Checks and verdicts are complete only once the item's details are stored.
   if (!thread.hasDetails) return lines;
 
   if (facts.hasChecks && checkStatus) lines.push(CHECKS[checkStatus]);

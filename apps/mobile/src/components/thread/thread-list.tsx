@@ -83,12 +83,12 @@ export function ThreadList(props: ThreadListProps) {
   );
 }
 
-/** So many rows are higher than a phone's screen, even if all are events. */
+/** Enough rows to fill a phone's screen, even if all are one-line events. */
 const SCREEN_OF_ROWS = 30;
 
 /**
- * Scrolling to the start costs the list a few blank frames. Far down a thread it can instead begin
- * with the start's row, and get those above it next, as a chat does.
+ * The rows of the first paint. Scrolling to an index shows a few blank frames, so a thread that
+ * opens far down first gets only the rows from there on. Those above are added once it has loaded.
  */
 function firstFrame(rows: ThreadRow[], { postKey, offset }: Position) {
   const index = rows.findIndex((row) => row.key === postKey);

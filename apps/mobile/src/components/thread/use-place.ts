@@ -74,7 +74,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
   const stay = useEffectEvent(() => {
     const position = lastSight.current?.position;
     if (position) moveTo(position);
-    // Without a sight, the list was still on its way.
+    // There is no sight yet if the screen was covered during a jump.
     onCover(position ?? (isSpot(destination) ? arrivalAt(destination.postKey) : destination));
   });
 
@@ -90,7 +90,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
       stay();
     };
   }, [keeper, focused]);
-  // A change that adds no row, such as a new label, has been shown too.
+  // Looks again after a change that moves no row, such as a new label, so that it is marked read.
   useEffect(() => void session.cache.ready.then(keeper.check), [session, keeper, thread]);
 
   return {

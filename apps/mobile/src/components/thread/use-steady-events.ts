@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useSession } from "@/state/session";
 
-/** So soon after opening or refreshing a thread, the reader is still at its first row. */
+/** Events that come this soon after opening or refreshing show at once: reading has not begun. */
 const GRACE = SECOND;
 
 /** Events that come late wait, if they would land among the rows in view, until those scroll away. */
