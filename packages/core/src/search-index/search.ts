@@ -22,7 +22,7 @@ const FIRST_ROWS = 30;
 const READ_BATCH = 96;
 const WALK_BATCH = 500;
 /** Narrowing costs about one text's reading for this many candidates. */
-const CANDIDATES_PER_READ = 50;
+const CANDIDATES_PER_READ = 200;
 
 export async function search(
   source: Searchable,
