@@ -30,6 +30,11 @@ export function sleep(clock: Clock, ms: number, signal?: AbortSignal): Promise<v
   });
 }
 
+/** A time far in the future was taken while the device's clock was wrong, and counts as long ago. */
+export function hasPassed(span: number, since: number, now: number): boolean {
+  return Math.abs(now - since) >= span;
+}
+
 /** As GitHub takes a time: in whole seconds. */
 export function toSince(time: number): string {
   return `${new Date(time).toISOString().slice(0, 19)}Z`;

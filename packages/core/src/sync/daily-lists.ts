@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { isRefusal } from "../api/error";
 import { itemsOf, knownPagesSchema, readPages, type FetchPage, type KnownPage } from "../api/pages";
-import { DAY } from "../scheduling/clock";
+import { DAY, hasPassed } from "../scheduling/clock";
 import { pageSchema, type Page } from "../contract/replies";
 import type { BulkStore } from "../storage/storage";
 import { logFault } from "../faults";
@@ -56,7 +56,7 @@ export function dailyLists<Item>({ documents, serverNow, onChange }: Shelf, item
     async refresh(key: string, fetchPage: FetchPage<Page<Item>>, maxAge = DAY) {
       await load(key);
       const known = lists.get(key) ?? empty;
-      if (Math.abs(serverNow() - known.fetchedAt) < maxAge) return;
+      if (!hasPassed(maxAge, known.fetchedAt, serverNow())) return;
       const pages = await readPages(fetchPage, known.pages).catch((error) => {
         // Asking again at every sync would only spend quota.
         if (isRefusal(error)) return known.pages;

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import type { IssueDigest } from "../cache/cache";
 import { issueKey, type IssueRef } from "../contract/issue";
-import { HOUR } from "../scheduling/clock";
+import { hasPassed, HOUR } from "../scheduling/clock";
 import { persisted } from "../storage/persisted";
 import { storeInBatches, type DetailsJob } from "./detail-batches";
 
@@ -61,7 +61,7 @@ async function refreshIfDue(job: DetailsJob, items: IssueDigest[]): Promise<void
   const { cache, withProjects, serverNow } = job;
   const refresh = persisted(cache.extras, "facts.refresh", refreshSchema, NEVER_REFRESHED);
   const last = refresh.get();
-  const isTime = last.reached === null && serverNow() - last.startedAt >= REFRESH_EVERY;
+  const isTime = last.reached === null && hasPassed(REFRESH_EVERY, last.startedAt, serverNow());
   const current =
     isTime || (withProjects && !last.withProjects)
       ? { startedAt: serverNow(), withProjects, reached: { repoId: 0, number: 0 } }
@@ -69,7 +69,9 @@ async function refreshIfDue(job: DetailsJob, items: IssueDigest[]): Promise<void
   const { reached, startedAt } = current;
   if (reached === null) return;
 
-  const left = items.filter((item) => item.factsAt! <= startedAt && inOrder(item, reached) > 0);
+  const isFresh = ({ factsAt }: IssueDigest) =>
+    factsAt! > startedAt && !hasPassed(REFRESH_EVERY, factsAt!, serverNow());
+  const left = items.filter((item) => !isFresh(item) && inOrder(item, reached) > 0);
   await storeInBatches(job, left.sort(inOrder), (batch) => {
     const { repoId, number } = batch.at(-1)!;
     refresh.set({ ...current, reached: { repoId, number } });

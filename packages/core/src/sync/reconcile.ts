@@ -2,6 +2,7 @@ import { ApiError, hasErrorCode } from "../api/error";
 import { MAX_IN_FLIGHT } from "../api/request-queue";
 import type { IssueDigest } from "../cache/cache";
 import { logFault } from "../faults";
+import { hasPassed } from "../scheduling/clock";
 import { eachLimited } from "../scheduling/concurrency";
 import { Abandoned, OVERLAP, stopsEverything, type Job } from "./job";
 import { storeIssues } from "./listings";
@@ -39,8 +40,9 @@ export async function reconcile(job: Job, openCount: OpenCount): Promise<void> {
   }));
 }
 
+/** `time` was set one `OVERLAP` ahead. */
 const hasCome = ({ monitor }: Job, time: number | null) =>
-  time !== null && time <= monitor.serverNow();
+  time !== null && hasPassed(OVERLAP, time - OVERLAP, monitor.serverNow());
 
 function openDifference({ repoId, cache }: Job, openCount: OpenCount): number {
   return openCount === undefined ? 0 : openCount - cache.issueCounts(repoId).open;

@@ -75,6 +75,16 @@ describe("details", () => {
     expect(batches.flat()).toHaveLength(30);
   });
 
+  test("are still refreshed after the device's clock jumped ahead as a refresh began", async () => {
+    const app = await syncedHarness({ repos });
+    const ahead = { startedAt: app.clock.now() + 30 * DAY, withProjects: true, reached: null };
+    app.cache.extras.set("facts.refresh", JSON.stringify(ahead));
+    const batches = watchBatches(app);
+    await app.clock.advance(6 * HOUR);
+    await app.sync();
+    expect(batches.flat()).toHaveLength(30);
+  });
+
   test("are refreshed from where the last launch stopped, with no write unless they changed", async () => {
     const app = await syncedHarness({ repos: [{ name: "acme/a", issues: Array(120).fill({}) }] });
     const before = await app.cache.digests(1);
