@@ -92,6 +92,8 @@ test("chips that are on stay in view beside recent searches", async ({ page, lau
   for (const query of ["a long search for a cold start", "another one for the kumquat switch"]) {
     await field(page).fill(query);
     await field(page).press("Enter");
+    // The field gives up the focus a moment later, which would undo the next tap into it.
+    await expect(field(page)).not.toBeFocused();
   }
   await field(page).fill("");
   await expect(button(page, /^Recent search/)).toHaveCount(2);
