@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { connect, launch, renderApp } from "./support/app";
@@ -16,10 +16,13 @@ test("a count that waits for reviews says so, with their progress", async () => 
   await screen.findByText("1 result so far");
   expect(screen.getByTestId("sync-state")).toHaveTextContent(/^Synced/);
   expect(screen.getByText("Reviews and events are still syncing: 0%")).toBeOnTheScreen();
+  await fireEvent.press(screen.getByRole("button", { name: "Open menu" }));
+  await screen.findByText("Counts cover only what has synced.");
 
   await act(async () => release());
-  await screen.findByText("2 results");
-  expect(screen.queryByTestId("still-syncing")).toBeNull();
+  await screen.findByText("2 results", { includeHiddenElements: true });
+  expect(screen.queryByTestId("still-syncing", { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText(/Counts cover only/)).toBeNull();
 });
 
 test("a pasted milestone that sync has not stored is fetched, or said to be missing", async () => {

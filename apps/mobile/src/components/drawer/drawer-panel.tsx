@@ -8,6 +8,7 @@ import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
+import { PartialCounts } from "@/components/issue-list/partial-counts";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
@@ -51,6 +52,7 @@ export function DrawerPanel({ onClose }: { onClose: () => void }) {
       style={[styles.panel, { paddingTop: top, paddingLeft: left, paddingBottom: bottom }]}
     >
       <Entries onClose={close} />
+      <PartialCounts style={styles.partial} />
       <AccountRow onClose={close} />
     </View>
   );
@@ -112,6 +114,7 @@ const FILL = { flex: 1 };
 const styles = StyleSheet.create((theme) => ({
   panel: { flex: 1 },
   search: { padding: 12, paddingBottom: theme.space.sm },
+  partial: { paddingHorizontal: theme.space.md, paddingVertical: theme.space.sm },
   footer: {
     padding: theme.space.sm,
     borderTopWidth: 1,

@@ -21,6 +21,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { PartialCounts } from "@/components/issue-list/partial-counts";
 import { ListSheet } from "@/components/issue-list/list-sheet";
 import { SaveFilterSheet } from "@/components/saved-filters/save-filter-sheet";
 import { Button } from "@/components/ui/button";
@@ -114,6 +115,7 @@ function FilterBuilder({ draft, setRoot, setSort, onClose }: FilterBuilderProps)
               {matches.notice}
             </Text>
           ) : null}
+          <PartialCounts />
         </SheetForm>
         {used === 0 && (
           <FieldList

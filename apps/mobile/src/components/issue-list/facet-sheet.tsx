@@ -20,6 +20,7 @@ import { useSession } from "@/state/session";
 import { facetName } from "./facet-names";
 import { FacetRow } from "./facet-row";
 import { ListSheet } from "./list-sheet";
+import { PartialCounts } from "./partial-counts";
 
 interface FacetSheetProps {
   facet: NameFacet;
@@ -49,6 +50,7 @@ function FacetPicker({ facet, onClose }: PickerProps) {
     <>
       <SheetForm fixed>
         <SearchField label="Find by name" value={typed} onChangeText={setTyped} />
+        <PartialCounts />
       </SheetForm>
       <SheetScroll>
         {counted === null ? (

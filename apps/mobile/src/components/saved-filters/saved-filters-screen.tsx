@@ -9,6 +9,7 @@ import Check from "lucide-react-native/icons/check";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { Fragment, useState } from "react";
 
+import { PartialCounts } from "@/components/issue-list/partial-counts";
 import { Card, Divider } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
@@ -106,6 +107,7 @@ export function SavedFiltersScreen() {
             ))}
           </Card>
         )}
+        {filters.length > 0 && <PartialCounts />}
       </ScreenBody>
       {menu && <SavedFilterMenu key={menu.key} filter={menu.filter} />}
     </Screen>
