@@ -121,7 +121,9 @@ test("a private attachment is signed when shown, and zooms in the viewer", async
   launch,
   outsideRequests,
 }) => {
-  const app = await launch(withBody(`![shot](${attachmentUrl("shot")})`, { private: true }));
+  // The images of an open issue would be fetched ahead, and need no signature.
+  const issues = [{ body: `![shot](${attachmentUrl("shot")})`, state: "closed" }];
+  const app = await launch({ repos: [{ name: "acme/tool", private: true, issues }] });
   await app.goto(ISSUE);
   const picture = page.getByRole("button", { name: "shot", exact: true });
   await expect(picture.locator("img")).toHaveAttribute("src", /jwt=/);

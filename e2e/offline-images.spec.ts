@@ -28,6 +28,8 @@ test("offline, threads that were never opened show their images, until Sign out"
   await expect(page.getByTestId("image-space")).toHaveText("0.1 MB of 200 MB · 2 images");
   expect(await audit(page)).toEqual([]);
 
+  const asked = [];
+  page.on("request", (request) => asked.push(request.url()));
   await page.route(/\/api\/|private-user-images|githubusercontent/, (route) => route.abort());
   for (const [path, name, width] of [
     ["tool/1", "plan", 300],
@@ -37,6 +39,7 @@ test("offline, threads that were never opened show their images, until Sign out"
     const image = page.getByRole("button", { name, exact: true }).locator("img");
     await expect(image).toHaveJSProperty("naturalWidth", width);
   }
+  expect(asked.filter((url) => /attachments|user-images/.test(url))).toEqual([]);
 
   await app.goto("/settings");
   await page.getByRole("button", { name: "Sign out" }).click();

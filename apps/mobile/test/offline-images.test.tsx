@@ -2,13 +2,17 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 
-import { destroyPictureFolders, pictureFolder } from "@/lib/storage/picture-folder";
+import * as folders from "@/lib/storage/picture-folder";
 
-import { launch } from "./support/app";
+import { launch, layOutLists } from "./support/app";
 
+const { destroyPictureFolders, pictureFolder } = folders;
 const WORLD = {
   repos: [
-    { name: "acme/tool", issues: [{ body: "![](https://user-images.githubusercontent.com/a)" }] },
+    {
+      name: "acme/tool",
+      issues: [{ body: "Look:\n\n![](https://user-images.githubusercontent.com/a)" }],
+    },
   ],
 };
 const root = new Directory(Paths.cache, "pictures");
@@ -56,6 +60,20 @@ test.each(["clearCache", "signOut"])("%s wipes them, and a late one is not kept"
   await client[wipe]();
   await expect(folder.write("late", new ArrayBuffer(1), "image/png")).rejects.toThrow("wiped");
   expect(files()).toEqual([]);
+});
+
+test("a thread asks for no image before the folder says what it holds", async () => {
+  let finishListing;
+  const listing = new Promise((resolve) => (finishListing = resolve));
+  jest.spyOn(folders, "pictureFolder").mockReturnValueOnce({ list: () => listing });
+  await launch(WORLD, "/issue/acme/tool/1");
+  await screen.findByTestId("thread");
+  await layOutLists();
+  await screen.findByText("Look:");
+  expect(screen.queryByRole("button", { name: "Image" })).toBeNull();
+
+  await act(async () => finishListing([]));
+  expect(await screen.findByRole("button", { name: "Image" })).toBeTruthy();
 });
 
 describe("a folder", () => {

@@ -80,6 +80,8 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
   }
 
   return {
+    /** False for a moment after launch, while `uriOf` cannot tell yet. */
+    isListed: shelf.isListed,
     /** Where the picture of this address is on the device, if it is. */
     uriOf: shelf.uriOf,
     usage: shelf.usage,

@@ -4,10 +4,11 @@ import { fileNameOf, type PictureFile, type PictureFolder } from "./folder";
 
 export type Shelf = ReturnType<typeof openShelf>;
 
-/** The files of a folder, for reading at once. A selector follows `uriOf` and `usage`. */
+/** The files of a folder, for reading at once. A selector follows `isListed`, `uriOf` and `usage`. */
 export function openShelf(folder: PictureFolder) {
   const files = new Map<string, PictureFile>();
   const revision$ = observable(0);
+  const listed$ = observable(false);
   let bytes = 0;
 
   function note(name: string, file: PictureFile | undefined) {
@@ -27,9 +28,14 @@ export function openShelf(folder: PictureFolder) {
 
   return {
     async load(): Promise<void> {
-      for (const file of await folder.list()) note(file.name, file);
-      changed();
+      try {
+        for (const file of await folder.list()) note(file.name, file);
+        changed();
+      } finally {
+        listed$.set(true);
+      }
     },
+    isListed: () => listed$.get(),
     names: () => Array.from(files.keys()),
     bytesOf: (name: string) => files.get(name)?.bytes,
     async put(name: string, content: ArrayBuffer, mediaType: string): Promise<void> {

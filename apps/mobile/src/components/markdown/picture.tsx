@@ -35,7 +35,7 @@ function Figure({ picture }: { picture: Picture }) {
   const width = frame.width ?? "100%";
   const shape = { width, maxWidth: "100%", aspectRatio: frame.aspectRatio } as const;
 
-  if (state.status === "signing") return <View style={[styles.loading, shape]} />;
+  if (state.status === "locating") return <View style={[styles.loading, shape]} />;
   if (state.status !== "shown") return <Placeholder state={state} name={name} small={small} />;
   return (
     <Touchable

@@ -19,7 +19,7 @@ import { useFollow, useLinkTarget } from "./links";
 import { ScopeContext, textId, usePlace } from "./scope";
 
 export type PictureState =
-  | { status: "signing" | "offline" }
+  | { status: "locating" | "offline" }
   | { status: "waiting"; host: string; onPress: () => void }
   | { status: "failed"; isLink: boolean; onPress: () => void }
   | { status: "shown"; image: ImageProps; isLink: boolean; onPress: () => void };
@@ -53,9 +53,10 @@ export function usePicture(picture: Picture) {
   const source = pictureSource(picture.src, place);
   const { url = "", host = "" } = source ?? {};
   const offline = useSyncState((state) => state.offline);
+  const isListed = useSelector(onDevice.isListed);
   const storedUri = useSelector(() => onDevice.uriOf(url));
   const { signedUrl, signing } = useSignedUrl(
-    storedUri ? undefined : source?.attachmentId,
+    isListed && !storedUri ? source?.attachmentId : undefined,
     offline,
   );
   const size = useSelector(() => memory.sizeOf(url));
@@ -80,7 +81,7 @@ export function usePicture(picture: Picture) {
     if (!source.trusted && !allowed) {
       return { status: "waiting", host, onPress: () => memory.allow(textId(scope), host) };
     }
-    if (signing) return { status: "signing" };
+    if (!isListed || signing) return { status: "locating" };
     if (attempt === failedAttempt) return offline && !isLink ? { status: "offline" } : failed;
     const file = {
       source: { uri: storedUri ?? signedUrl ?? url, cacheKey: url },
