@@ -1,3 +1,4 @@
+import { saveFirstScreen } from "@issue-client/core/cache/first-screen";
 import { openCache } from "@issue-client/core/cache/open-cache";
 import { disk } from "react-native-mmkv";
 
@@ -58,9 +59,11 @@ test("a wipe lets other work run between its instances", async () => {
 test("no file keeps the text of a repository that was removed", async () => {
   const cache = open("c.");
   // Repositories 1 and 65 share a shard.
-  await cache.putRepositories([repository(1), repository(65)]);
+  await cache.putRepositories([repository(1), { ...repository(65), fullName: "a/confidential" }]);
   await cache.putIssues([issue(1, { body: "public ".repeat(5000) })]);
   await cache.putIssues([issue(1, { repoId: 65, body: "confidential" })]);
+  saveFirstScreen(cache, "all", { rows: [cache.row({ repoId: 65, number: 1 })], count: 1 });
+  cache.extras.set("other", "kept");
   await cache.settle();
   const holders = () => filesOf("c.").filter(([, { bytes }]) => bytes.includes("confidential"));
   expect(holders()).not.toHaveLength(0);

@@ -118,7 +118,7 @@ export interface IssueCache
     IssueSearch,
     Tallies {
   readonly readMarks: ReadMarks;
-  /** Small re-fetchable values that go with the cache: emoji, labels, the first screen. */
+  /** Small re-fetchable values that go with the cache, such as the first screen. */
   readonly extras: SmallStore;
   /** Large re-fetchable values that are read on demand, such as READMEs. */
   readonly documents: BulkStore;

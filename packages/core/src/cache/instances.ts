@@ -1,18 +1,24 @@
 import type { Pace } from "../scheduling/pacer";
-import type { BulkStore, DeviceStorage } from "../storage/storage";
-import { bulkWhileOpen } from "./while-open";
+import type { BulkStore, DeviceStorage, Scrubbable, SmallStore } from "../storage/storage";
+import { bulkWhileOpen, whileOpen } from "./while-open";
 
 /** Trimming rewrites an instance, so it waits until this many characters or bytes were written. */
 const WORTH_TRIMMING = 100_000;
 
 export type Instances = ReturnType<typeof openInstances>;
 
-/** The cache's bulk instances. It notes which were written, to trim those. */
+/** The cache's instances. It notes which were written, to trim those. */
 export function openInstances(storage: DeviceStorage, prefix: string, isClosed: () => boolean) {
   const written = new Map<string, number>();
+  const smallStores: Scrubbable[] = [];
   const open = (name: string) => bulkWhileOpen(storage.bulk(prefix + name), isClosed);
 
   return {
+    small(name: string): SmallStore {
+      const store = storage.small(prefix + name);
+      smallStores.push(store);
+      return whileOpen(store, isClosed);
+    },
     bulk(name: string): BulkStore {
       const store = open(name);
       return {
@@ -34,6 +40,10 @@ export function openInstances(storage: DeviceStorage, prefix: string, isClosed: 
         await pace.breathe();
         written.delete(name);
         open(name).trim(scrub);
+      }
+      for (const store of scrub ? smallStores : []) {
+        await pace.breathe();
+        if (!isClosed()) store.scrub();
       }
     },
   };

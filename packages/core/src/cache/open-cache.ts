@@ -41,7 +41,7 @@ export function openCache(options: CacheOptions): IssueCache {
   // The queue closes at once, but storage only after the write that is under way.
   let released = false;
   const instances = openInstances(storage, prefix, () => released);
-  const catalog = whileOpen(storage.small(`${prefix}catalog`), () => released);
+  const catalog = instances.small("catalog");
   const repositories = openRepositoryList(catalog);
   const index = new SearchIndex();
   const stores: Stores = {
@@ -68,7 +68,7 @@ export function openCache(options: CacheOptions): IssueCache {
     return place && { ...digestAt(place), ...activityAt(place) };
   };
   const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, queue, publish);
-  const extras = whileOpen(storage.small(`${prefix}extras`), queue.isClosed);
+  const extras = whileOpen(instances.small("extras"), queue.isClosed);
   const source: Searchable = {
     index,
     repositories,

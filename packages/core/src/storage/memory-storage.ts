@@ -72,6 +72,7 @@ function mount(disk: Disk): MemoryStorage {
       set: (key, value) => put(name, key, value),
       delete: (key) => put(name, key, undefined),
       keys: () => keysOf(name),
+      scrub() {},
     }),
     bulk: (name) => ({
       read: async (keys) => keys.map((key) => copyOf(get(name, key))),

@@ -6,6 +6,11 @@ export interface SmallStore {
   keys(): string[];
 }
 
+export interface Scrubbable {
+  /** Leaves no byte of a deleted or replaced value in the file. */
+  scrub(): void;
+}
+
 export type BulkValue = string | ArrayBuffer;
 
 /** Large values. A write may stop between two entries, so their order matters. */
@@ -21,7 +26,7 @@ export interface BulkStore {
 /** Each name is an instance of its own, so damage to one leaves the others whole. */
 export interface DeviceStorage {
   /** With `salvage`, a damaged instance keeps what can be read of it, and is not discarded. */
-  small(name: string, salvage?: boolean): SmallStore;
+  small(name: string, salvage?: boolean): SmallStore & Scrubbable;
   bulk(name: string): BulkStore;
   /** Deletes every instance whose name starts with `prefix`. */
   destroy(prefix: string): Promise<void>;

@@ -2,7 +2,7 @@ import { finishAll } from "@issue-client/core/scheduling/concurrency";
 import type { DeviceStorage } from "@issue-client/core/storage/storage";
 
 import { bulkStore, destroyBulkStores } from "./bulk";
-import { destroyInstances, instance, put, remove } from "./instances";
+import { destroyInstances, instance, put, remove, scrubFile } from "./instances";
 import { destroyPictureFolders } from "./picture-folder";
 
 export const deviceStorage: DeviceStorage = {
@@ -11,6 +11,7 @@ export const deviceStorage: DeviceStorage = {
     set: (key, value) => put(instance(name, salvage), key, value),
     delete: (key) => remove(instance(name, salvage), key),
     keys: () => instance(name, salvage).getAllKeys(),
+    scrub: () => scrubFile(instance(name, salvage), "blank"),
   }),
   bulk: bulkStore,
   destroy: (prefix) =>
