@@ -1,4 +1,4 @@
-import { MINUTE } from "@issue-client/core/scheduling/clock";
+import { MINUTE, systemClock } from "@issue-client/core/scheduling/clock";
 import { draftsOf } from "@issue-client/core/drafts/drafts";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform, RefreshControl } from "react-native";
@@ -43,8 +43,15 @@ test("a cold start offline shows the list, a thread and its draft, and syncs onc
   const keychain = jest.spyOn(secrets, "read");
 
   await setAppState("active");
+  // As on a slow phone, the list is laid out before the first search has answered.
+  const turn = Promise.withResolvers();
+  const slowness = jest.spyOn(systemClock, "yield").mockReturnValue(turn.promise);
   const relaunched = startClient().session();
   await renderApp();
+  await screen.findByTestId("issue-list");
+  await layOutLists();
+  slowness.mockRestore();
+  await act(async () => turn.resolve());
   await expectRow("Crash on launch");
   expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
   expect(draftsOf(relaunched).list()).toMatchObject([{ body: "Unsent words" }]);

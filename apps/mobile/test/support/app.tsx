@@ -20,6 +20,7 @@ let backend;
 
 afterEach(async () => {
   await cleanup();
+  View.prototype.measure.mockReset();
   await client?.signOut();
   client = undefined;
 });
@@ -70,8 +71,7 @@ export async function layOutLists() {
   const lists = screen.container.queryAll(
     (node) => node.type === "RCTScrollView" && node.props.onLayout,
   );
-  // Its rows take no press until they have been measured.
+  // Its rows take no press until they have been measured, and a search may bring them only later.
   View.prototype.measure.mockImplementation((report) => report(0, 0, layout.width, 60));
   for (const list of lists) await fireEvent(list, "layout", { nativeEvent: { layout } });
-  View.prototype.measure.mockReset();
 }
