@@ -17,6 +17,8 @@ interface ChoreControls {
   /** Throws when the chores should go no further. */
   proceed(): void;
   onStored(repoId: number): void;
+  /** Names the repositories in which a changed item's details could not be fetched. */
+  onBehind(repoIds: number[]): void;
 }
 
 /**
@@ -63,9 +65,11 @@ export async function doChores(parts: SyncParts, controls: ChoreControls): Promi
     for (const repoId of repoIds) items.push(await cache.digests(repoId));
     const details = planDetails(detailsJob(parts, controls), items.flat());
     const isAnswering = await details.current().then(() => true, noteDetails);
+    const reportBehind = () => controls.onBehind(details.behind());
+    reportBehind();
     // These two draw on different quotas.
     await Promise.all([
-      isAnswering && details.archive().catch(noteDetails),
+      isAnswering && details.archive().catch(noteDetails).then(reportBehind),
       forEach(repoIds, "fetching older posts", readOlderPosts),
     ]);
     await forEach(repoIds, "counting line comments", checkLineCommentCounts);

@@ -1,10 +1,11 @@
 import { z } from "zod";
 
 import type { IssueDigest } from "../cache/cache";
-import { issueKey, type IssueRef } from "../contract/issue";
+import type { IssueRef } from "../contract/issue";
 import { hasPassed, HOUR } from "../scheduling/clock";
 import { persisted } from "../storage/persisted";
 import { storeInBatches, type DetailsJob } from "./detail-batches";
+import { openUnanswered } from "./unanswered";
 
 /** Checks, resolved conversations and references change without moving an item's update time. */
 const REFRESH_EVERY = 6 * HOUR;
@@ -19,8 +20,8 @@ const NEVER_REFRESHED = { startedAt: 0, withProjects: false, reached: null };
 
 /** Sorts the work of fetching what only GraphQL tells into two steps. Each goes newest first. */
 export function planDetails(job: DetailsJob, items: IssueDigest[]) {
-  const unanswered = persisted(job.cache.extras, "facts.unanswered", z.array(z.string()), []);
-  const retries = new Map<string, IssueRef | null>(unanswered.get().map((key) => [key, null]));
+  const unanswered = openUnanswered(job);
+  const retries: IssueDigest[] = [];
   const open: IssueDigest[] = [];
   const changed: IssueDigest[] = [];
   const archive: IssueDigest[] = [];
@@ -28,31 +29,31 @@ export function planDetails(job: DetailsJob, items: IssueDigest[]) {
   for (const item of items) {
     if (item.details === "current") {
       if (item.open || (job.withProjects && !item.hasProjects)) refreshable.push(item);
-    } else if (retries.has(issueKey(item))) retries.set(issueKey(item), item);
+    } else if (unanswered.has(item)) retries.push(item);
     else (item.open ? open : item.details === "stale" ? changed : archive).push(item);
   }
 
-  function putLastUnlessAnswered([item]: IssueRef[], answered: boolean) {
-    const key = issueKey(item!);
-    if (!answered) unanswered.set([...unanswered.get().filter((other) => other !== key), key]);
-  }
-  const store = (refs: IssueRef[]) => storeInBatches(job, refs, putLastUnlessAnswered);
+  const stale = [...open, ...changed, ...retries].filter(({ details }) => details === "stale");
+  const store = (refs: IssueRef[]) =>
+    storeInBatches(job, refs, ([item], answered) => answered || unanswered.add(item!));
 
   return {
     /** Open items, those that changed, and the periodic refresh. */
     async current() {
+      unanswered.keepOnly(retries);
       await store([...open.sort(newestFirst), ...changed.sort(newestFirst)]);
       await refreshIfDue(job, refreshable);
     },
     /** Closed items; and last those that GitHub did not answer for, so that they hold up no others. */
     async archive() {
       await store(archive.sort(newestFirst));
-      const toRetry = Array.from(retries.values()).filter((item) => item !== null);
-      const isPast = (key: string) => retries.get(key) === null;
-      if (toRetry.length < retries.size)
-        unanswered.set(unanswered.get().filter((key) => !isPast(key)));
-      await store(toRetry);
+      await store(retries.filter(unanswered.isDue));
     },
+    /** The repositories with an item that has changed, and still has its earlier details. */
+    behind: (): number[] =>
+      stale
+        .filter((item) => job.cache.digest(item)?.details === "stale")
+        .map(({ repoId }) => repoId),
   };
 }
 

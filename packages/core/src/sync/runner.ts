@@ -26,7 +26,12 @@ export function createRunner({ parts, ledger, status, queue, closed, onEnd }: Ru
   const roundLoop = repeatable(async () => (closed.aborted ? undefined : rounds.run()));
   const runLoop = repeatable(run);
   const choreLoop = repeatable(() =>
-    doChores(parts, { refused: ledger.refused, proceed: choresProceed, onStored: status.update }),
+    doChores(parts, {
+      refused: ledger.refused,
+      proceed: choresProceed,
+      onStored: status.update,
+      onBehind: status.setBehind,
+    }),
   );
   let runsWithoutProgress = 0;
 

@@ -46,6 +46,8 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
   /** Of the included repositories, most recently active first. */
   const summaries = new Map<number, Summary>();
   const kept = { ...saved, isLoaded: false, json: "", error: null as string | null };
+  /** Repositories in which chores could not fetch the details of an item that changed. */
+  let behind = new Set<number>();
   const state$ = observable(derive());
   const updates$ = observable(0);
   parts.checkpoints.loaded
@@ -142,9 +144,11 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
     if (!kept.isLoaded) return kept.syncedAt === null ? CONTENTS : [];
     // Whole repositories may be missing until they have been listed.
     if (!repoIds && ledger.listing.at === null) return CONTENTS;
-    const missing = (
-      repoIds ?? [...summaries.keys()].filter((id) => !ledger.refused.has(id))
-    ).flatMap((id) => summaries.get(id)?.missing ?? missingFromRepository(parts, id));
+    const ids = repoIds ?? [...summaries.keys()].filter((id) => !ledger.refused.has(id));
+    const missing = ids.flatMap(
+      (id) => summaries.get(id)?.missing ?? missingFromRepository(parts, id),
+    );
+    if (ids.some((id) => behind.has(id))) missing.push("reviews", "events");
     return CONTENTS.filter((content) => missing.includes(content));
   }
 
@@ -152,6 +156,10 @@ export function openStatus(parts: SyncParts, ledger: Ledger, saved: SavedStatus)
     state$,
     activity,
     update,
+    setBehind(repoIds: number[]) {
+      behind = new Set(repoIds);
+      updates$.set((count) => count + 1);
+    },
     missingFrom,
     missingFromThread(ref: IssueRef): Content[] {
       updates$.get();

@@ -45,7 +45,8 @@ export interface SyncState {
 export type Content = "issues" | "comments" | "reviews" | "events";
 
 export type ThreadRefresh =
-  | { status: "current" }
+  /** `withoutDetails`: GraphQL failed, so its reviews and events are as they were. */
+  | { status: "current"; withoutDetails?: true }
   | { status: "deleted"; reason: GoneReason }
   | { status: "transferred"; to: IssueLink };
 

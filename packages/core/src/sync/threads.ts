@@ -30,21 +30,33 @@ export async function refreshThread(
   if (comments.status === "rejected") throw comments.reason;
   await noteCommentCount(job, number, comments.value);
   if (rest.status === "rejected") throw rest.reason;
-  if (!isCached) await refreshRest();
-  return issue.value;
+  const hasDetails = isCached ? rest.value : await refreshRest();
+  return hasDetails ? issue.value : { ...issue.value, withoutDetails: true };
 }
 
-/** Its line comments, reviews and events. */
-function refreshDiscussion(job: Job, number: number, withProjects: boolean): Promise<void> {
+/** Its line comments, reviews and events. Resolves to whether the last two could be fetched. */
+async function refreshDiscussion(
+  job: Job,
+  number: number,
+  withProjects: boolean,
+): Promise<boolean> {
   const { repoId, api, cache, monitor } = job;
   const ref = { repoId, number };
-  return finishAll([
+  // GraphQL has a quota of its own. Without it the thread says what it lacks, and a chore tries again.
+  const details = storeDetails({ api, cache, withProjects, serverNow: monitor.serverNow }, [
+    ref,
+  ]).then(
+    () => true,
+    (error) => {
+      logFault("fetching a thread's reviews and events", error);
+      return false;
+    },
+  );
+  await finishAll([
     cache.digest(ref)?.isPullRequest ? replacePosts(job, number, "line-comment") : undefined,
-    // GraphQL has a quota of its own. Without it the thread says what it lacks, and a chore tries again.
-    storeDetails({ api, cache, withProjects, serverNow: monitor.serverNow }, [ref]).catch((error) =>
-      logFault("fetching a thread's reviews and events", error),
-    ),
+    details,
   ]);
+  return details;
 }
 
 /** Stores GitHub's copy of an issue, or drops an issue that has left its repository. */

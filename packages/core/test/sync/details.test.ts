@@ -166,8 +166,40 @@ describe("details", () => {
     expect(app.cache.missingFactsCount()).toBe(12);
 
     failing.length = 0;
+    await app.clock.advance(HOUR);
     await app.sync();
     expect(app.cache.missingFactsCount()).toBe(0);
+  });
+
+  test("that always fail are asked for ever more rarely, also after a restart, until their item changes", async () => {
+    const app = createHarness({ repos: [{ name: "acme/a", issues: [{ state: "closed" }] }] });
+    await app.signIn();
+    const batches = watchBatches(app, () => true);
+    for (let minutes = 0; minutes < 6 * 60; minutes += 5) {
+      app.restart();
+      await app.sync();
+      await app.clock.advance(5 * MINUTE);
+    }
+    // After 0, 5, 15, 35, 75, 155 and 315 minutes.
+    expect(batches.splice(0)).toHaveLength(7);
+
+    app.github.editIssue(1, 1, { title: "Changed" });
+    await app.sync();
+    expect(batches.splice(0)).toEqual([[1]]);
+  });
+
+  test("of a changed item are said to be missing for as long as GitHub fails on them", async () => {
+    const app = await syncedHarness({ repos });
+    app.github.fail({ match: "/graphql", status: 502, times: Infinity });
+    await app.clock.advance(MINUTE);
+    app.github.editIssue(1, 1, { state: "closed" });
+    await app.sync();
+    expect(app.session.sync.missingFrom()).toEqual(["reviews", "events"]);
+
+    app.github.clearFaults();
+    await app.clock.advance(5 * MINUTE);
+    await app.sync();
+    expect(app.session.sync.missingFrom()).toEqual([]);
   });
 
   test("cost a few requests for each sync while GraphQL is down", async () => {

@@ -89,7 +89,10 @@ test("an opened thread is refreshed although GraphQL's quota is spent", async ()
   const app = await idle();
   app.github.setQuota(0, { resource: "graphql" });
   app.github.addLineComment(1, 1, "New");
-  expect(await app.session.sync.refreshThread(PULL)).toEqual({ status: "current" });
+  expect(await app.session.sync.refreshThread(PULL)).toEqual({
+    status: "current",
+    withoutDetails: true,
+  });
   expect((await app.cache.thread(PULL)).lineComments).toHaveLength(3);
 });
 
