@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { connect, launch, renderApp } from "./support/app";
+import { connect, launch, layOutLists, renderApp } from "./support/app";
 
 const REPO = "acme/tool";
 
@@ -14,7 +14,7 @@ test("a count that waits for reviews says so, with their progress", async () => 
   await client.session().sync.run();
   await renderApp("/?q=crash");
   await screen.findByText("1 result so far");
-  expect(screen.getByTestId("sync-state")).toHaveTextContent(/^Synced/);
+  expect(screen.getByTestId("sync-state")).toHaveTextContent(/^Synced, reviews 0%/);
   expect(screen.getByText("Reviews and events are still syncing: 0%")).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole("button", { name: "Open menu" }));
   await screen.findByText("Counts cover only what has synced.");
@@ -23,6 +23,24 @@ test("a count that waits for reviews says so, with their progress", async () => 
   await screen.findByText("2 results", { includeHiddenElements: true });
   expect(screen.queryByTestId("still-syncing", { includeHiddenElements: true })).toBeNull();
   expect(screen.queryByText(/Counts cover only/)).toBeNull();
+  await screen.findByText(/^Synced just now/, { includeHiddenElements: true });
+});
+
+test("a repository whose reviews have not arrived is not called synced without a word", async () => {
+  const { client, github } = connect({
+    repos: [{ name: REPO, issues: [{ isPullRequest: true }] }],
+  });
+  const release = github.hang({ match: "/graphql" });
+  client.signIn$.onChange(({ value }) => value.step === "waiting" && github.approve());
+  await client.signIn();
+  await client.session().sync.run();
+  await renderApp("/repositories");
+  await screen.findByText("1 repository");
+  await layOutLists();
+  await screen.findByText("Synced in part just now");
+
+  await act(async () => release());
+  expect(await screen.findByText("Synced just now")).toBeOnTheScreen();
 });
 
 test("a pasted milestone that sync has not stored is fetched, or said to be missing", async () => {

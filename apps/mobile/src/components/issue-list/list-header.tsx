@@ -1,5 +1,6 @@
 import { BUILT_IN_VIEWS } from "@issue-client/core/list-criteria/list-view";
 import { originOf } from "@issue-client/core/list-criteria/views";
+import { detailsShare } from "@issue-client/core/list-results/details-share";
 import { router, useNavigation } from "expo-router";
 import type { DrawerNavigationProp } from "expo-router/drawer";
 import Menu from "lucide-react-native/icons/menu";
@@ -60,10 +61,16 @@ function useViewName(): string {
 }
 
 function SyncSubtitle() {
-  const { account, cache } = useSession();
+  const session = useSession();
+  const { account, cache, sync } = session;
   const now = useNow();
   const line = useSyncState((state) =>
-    syncLine(state, now, (repoId) => cache.repository(repoId)?.fullName),
+    syncLine(state, {
+      now,
+      nameOf: (repoId) => cache.repository(repoId)?.fullName,
+      partShare:
+        !state.running && sync.missingFrom().length > 0 ? detailsShare(session, null) : null,
+    }),
   );
   const troubled = useSyncState(
     (state) => !state.running && (state.error !== null || state.failures.length > 0),

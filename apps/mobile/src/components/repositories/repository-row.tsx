@@ -29,7 +29,10 @@ export function RepositoryRow({ repository }: { repository: Repository }) {
   const failure = useSyncState(
     ({ failures }) => failures.find(({ repoId }) => repoId === id)?.message ?? null,
   );
-  const synced = syncedAt === null ? "Not synced yet" : `Synced ${timeAgo(syncedAt, now)}`;
+  const extent = useSyncState(() =>
+    sync.missingFrom([id]).length > 0 ? "Synced in part" : "Synced",
+  );
+  const synced = syncedAt === null ? "Not synced yet" : `${extent} ${timeAgo(syncedAt, now)}`;
 
   return (
     <View testID="repository-row" style={styles.row}>
