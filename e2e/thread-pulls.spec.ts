@@ -62,6 +62,23 @@ test("a pull request that was never opened is whole offline, and accessible on a
   expect(await audit(page)).toEqual([]);
 });
 
+test("Find brings a file's name and the far end of its code into view", async ({
+  page,
+  launch,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const far = `@@ -1 +1 @@\n+poll(${"argument, ".repeat(12)}pulsar);`;
+  const conversations = [{ path: PATH, diffHunk: far, resolved: true, comments: ["Why?"] }];
+  await launch({ repos: [{ name: "acme/tool", issues: [{ ...pull, conversations }] }] });
+  await open(page);
+  await button(page, "Find in thread").click();
+  for (const text of ["long-name.tsx", "pulsar", "lies/deep"]) {
+    await page.getByLabel("Text to find").fill(text);
+    const match = page.getByTestId("current-match").filter({ hasText: text });
+    await expect(match).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
 test("a new reply in a resolved conversation is unread, and the thread opens at it", async ({
   page,
   launch,

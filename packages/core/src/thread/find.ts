@@ -6,16 +6,25 @@ import type { Thread } from "../records/record";
 import type { Clock } from "../scheduling/clock";
 import { createPacer } from "../scheduling/pacer";
 import { findMatches } from "../text/fold";
+import { fileLabel, shownCode } from "./anchor";
+import { conversationsOf } from "./entries";
 import type { Position, Spot } from "./position";
 import { postKey, postsOf, type Post } from "./posts";
 import { TITLE_KEY } from "./rows";
 
 /** Stands for a block's key where the words are the title's, or an author's name. */
 export const HEADING = "heading";
+/** The same for what stands above a conversation. Its key then stands for a post's. */
+export const FILE = "file";
+export const CODE = "code";
+
+/** Each conversation, by the key of its first comment. */
+const conversationStarts = (thread: Thread) =>
+  new Map(conversationsOf(thread).map((it) => [postKey(it.comments[0]!), it]));
 
 /**
- * Every match in the title, the authors' names and the posts' visible words, in reading order. Stops
- * early when aborted.
+ * Every match in the title, the authors' names, the conversations' files and code, and the posts'
+ * visible words, in reading order. Stops early when aborted.
  */
 export async function findInThread(
   thread: Thread,
@@ -29,9 +38,15 @@ export async function findInThread(
   const pace = createPacer(clock).begin();
   await pace.pause();
   search(TITLE_KEY, HEADING, plainTitle(thread.issue.title));
+  const starts = conversationStarts(thread);
   for (const post of postsOf(thread)) {
     await pace.breathe();
     if (signal?.aborted) break;
+    const conversation = starts.get(postKey(post));
+    if (conversation?.anchor) {
+      search(conversation.key, FILE, fileLabel(conversation.anchor));
+      search(conversation.key, CODE, shownCode(conversation.anchor).text);
+    }
     search(postKey(post), HEADING, post.authorLogin);
     const document = openDocument(post.body);
     await document.finish(clock);
@@ -48,6 +63,9 @@ export function firstSpotFrom(thread: Thread, spots: Spot[], key: string | undef
   const keys = postsOf(thread).map(postKey);
   const start = keys.findIndex((other) => other === key);
   const onward = new Set(start < 0 ? [] : keys.slice(start));
+  for (const [first, conversation] of conversationStarts(thread)) {
+    if (onward.has(first)) onward.add(conversation.key);
+  }
   return Math.max(
     0,
     spots.findIndex((spot) => onward.has(spot.postKey)),

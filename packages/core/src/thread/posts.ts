@@ -51,8 +51,11 @@ export function linkedPost(thread: Thread, key: string): Post | undefined {
   return findPost(thread, key) ?? thread.lineComments.find(isOfReview);
 }
 
+/** The conversation with this key, or with a comment of this key. */
 export function conversationHolding(thread: Thread, key: string): CodeConversation | undefined {
-  return conversationsOf(thread).find(({ comments }) => comments.some((it) => postKey(it) === key));
+  return conversationsOf(thread).find(
+    (it) => it.key === key || it.comments.some((comment) => postKey(comment) === key),
+  );
 }
 
 /** Of the other kinds of post, `updatedAt` also moves for reasons that are no edit. */

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { MINUTE, systemClock } from "../../src/scheduling/clock";
 import { commentedLines } from "../../src/thread/entries";
-import { findInThread } from "../../src/thread/find";
+import { findInThread, firstSpotFrom } from "../../src/thread/find";
 import { linkedPost, postKey, postsOf, postUrl, wasEdited } from "../../src/thread/posts";
 import { startReading } from "../../src/thread/reading";
 import { postsIn, threadRows } from "../../src/thread/rows";
@@ -76,6 +76,22 @@ test("Find goes through every kind of post", async () => {
     "pullrequestreview-1",
     "discussion_r1",
   ]);
+});
+
+test("Find reads a conversation's file and code as they are shown, ahead of its comments", async () => {
+  const shown = { path: "src/word.c", line: 3, startLine: null, code: "   word();\n+  sword();" };
+  const lineComments = [{ ...thread.lineComments[0], anchor: shown }];
+  const withCode = { ...thread, lineComments };
+  const spots = await findInThread(withCode, ["word"], systemClock);
+  expect(spots.slice(2)).toMatchObject([
+    { postKey: "conversation-1", blockKey: "file", match: 0 },
+    { postKey: "conversation-1", blockKey: "code", match: 0 },
+    { postKey: "conversation-1", blockKey: "code", match: 1 },
+    { postKey: "discussion_r1" },
+  ]);
+  expect(await findInThread(withCode, ["+"], systemClock)).toEqual([]);
+  // From a reader who is at that comment, the code above it comes first.
+  expect(firstSpotFrom(withCode, spots, "discussion_r1")).toBe(2);
 });
 
 test("each kind has its address, and publishing a line comment is no edit", () => {

@@ -1,5 +1,7 @@
 import type { Anchor, LineComment } from "@issue-client/core/contract/review";
 import { oneLine } from "@issue-client/core/markdown/plain-words";
+import { fileLabel, shownCode } from "@issue-client/core/thread/anchor";
+import { CODE, FILE } from "@issue-client/core/thread/find";
 import type { RowOf } from "@issue-client/core/thread/rows";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -12,6 +14,7 @@ import { PieceFrame } from "@/components/markdown/piece-frame";
 import { Sideways } from "@/components/markdown/sideways";
 import { usePlainWords } from "@/components/markdown/use-plain-words";
 import { Icon } from "@/components/ui/icon";
+import { markedText } from "@/components/ui/marked-text";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -19,6 +22,7 @@ import { colors } from "@/constants/theme";
 import { plural } from "@/lib/format";
 
 import { useThreadContext } from "./thread-context";
+import { useHeadingMatches } from "./use-heading-matches";
 
 /** The head of a conversation's card. Its comments follow as rows of their own. */
 export function ConversationRow({
@@ -27,7 +31,7 @@ export function ConversationRow({
   row: RowOf<"conversation">;
 }) {
   const { setOpen } = useThreadContext();
-  const { anchor, comments, resolved, outdated } = conversation;
+  const { key, anchor, comments, resolved, outdated } = conversation;
   const people = [...new Set(comments.map((comment) => comment.authorLogin))].join(", ");
   return (
     <View testID="conversation" style={[styles.row, !open && styles.folded]}>
@@ -40,9 +44,11 @@ export function ConversationRow({
         >
           <Icon glyph={open ? ChevronDown : ChevronRight} size={16} tone="secondary" />
           <View style={styles.texts}>
-            <View style={styles.line}>
-              <File anchor={anchor} />
-            </View>
+            {anchor ? (
+              <File conversationKey={key} anchor={anchor} whole={open} />
+            ) : (
+              <Text variant="mono">On the code</Text>
+            )}
             {(!open || resolved || outdated) && (
               <View style={[styles.line, styles.states]}>
                 {resolved && <Pill text="Resolved" tone="violet" />}
@@ -59,7 +65,7 @@ export function ConversationRow({
             {!open && <Gist comment={comments[0]!} />}
           </View>
         </Touchable>
-        {open && anchor && anchor.code !== "" && <Code anchor={anchor} />}
+        {open && anchor && anchor.code !== "" && <Code conversationKey={key} anchor={anchor} />}
       </PieceFrame>
     </View>
   );
@@ -78,41 +84,39 @@ function Gist({ comment }: { comment: LineComment }) {
   );
 }
 
-/** The folders give way first, since the file's name and the line tell most. */
-function File({ anchor }: { anchor: Anchor | null }) {
-  if (!anchor) return <Text variant="mono">On the code</Text>;
-  const { path, line, startLine } = anchor;
-  const nameStart = path.lastIndexOf("/") + 1;
-  const lines = line === null ? "" : `:${startLine === null ? "" : `${startLine}-`}${line}`;
+interface AnchorProps {
+  conversationKey: string;
+  anchor: Anchor;
+}
+
+/** Unless it is `whole`, the folders give way first, since the file's name and the line tell most. */
+function File({ conversationKey, anchor, whole }: AnchorProps & { whole: boolean }) {
+  const label = fileLabel(anchor);
+  const matches = useHeadingMatches(conversationKey, label, FILE);
+  const nameStart = label.lastIndexOf("/") + 1;
+  const lines = whole ? undefined : 1;
   return (
-    <>
-      <Text variant="mono" tone="secondary" numberOfLines={1} style={styles.folders}>
-        {path.slice(0, nameStart)}
+    <View style={[styles.line, whole && styles.wraps]}>
+      <Text variant="mono" tone="secondary" numberOfLines={lines} style={styles.folders}>
+        {markedText(label.slice(0, nameStart), 0, matches)}
       </Text>
-      <Text variant="mono" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
-        {path.slice(nameStart) + lines}
+      <Text variant="mono" numberOfLines={lines} ellipsizeMode="middle" style={styles.name}>
+        {markedText(label.slice(nameStart), nameStart, matches)}
       </Text>
-    </>
+    </View>
   );
 }
 
-function Code({ anchor }: { anchor: Anchor }) {
-  const lines = anchor.code.split("\n");
-  // Deep in a function, the shared indentation alone would fill a phone's width.
-  const indent = Math.min(
-    ...lines.map((line) => line.slice(1).search(/\S/)).filter((start) => start >= 0),
-  );
+function Code({ conversationKey, anchor }: AnchorProps) {
+  const code = shownCode(anchor);
+  const matches = useHeadingMatches(conversationKey, code.text, CODE);
   return (
     <View testID="commented-code" style={styles.code}>
       <Sideways whole={anchor} isLast ground={colors.code}>
         <View style={styles.lines}>
-          {lines.map((line, index) => (
-            <ChangedLines
-              key={index}
-              change={line[0] === "+" ? "added" : line[0] === "-" ? "removed" : "kept"}
-              lineCount={1}
-            >
-              <NativeText style={codeText.code}>{line.slice(1 + indent)}</NativeText>
+          {code.lines.map(({ change, text, offset }) => (
+            <ChangedLines key={offset} change={change} lineCount={1}>
+              <NativeText style={codeText.code}>{markedText(text, offset, matches)}</NativeText>
             </ChangedLines>
           ))}
         </View>
@@ -136,6 +140,7 @@ const styles = StyleSheet.create((theme) => ({
   texts: { flex: 1, gap: theme.space.xs },
   line: { flexDirection: "row", alignItems: "center" },
   states: { flexWrap: "wrap", columnGap: 6 },
+  wraps: { flexWrap: "wrap" },
   people: { flex: 1, minWidth: 80 },
   folders: { flexShrink: 1 },
   name: { flexShrink: 0, maxWidth: "100%" },

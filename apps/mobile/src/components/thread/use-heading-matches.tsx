@@ -7,12 +7,12 @@ import type { Matches } from "@/components/ui/marked-text";
 
 import { useThreadContext } from "./thread-context";
 
-/** Find's matches in the title, or in the name of a post's author. */
-export function useHeadingMatches(postKey: string, text: string): Matches {
+/** Find's matches outside Markdown: in the title, an author's name, or a conversation's head. */
+export function useHeadingMatches(postKey: string, text: string, part = HEADING): Matches {
   const { marks, destination, setMarker } = useThreadContext();
   const { spot, unmarked, termsIn } = marks;
   const holds = (place: Destination | undefined) =>
-    place?.postKey === postKey && place.blockKey === HEADING;
+    place?.postKey === postKey && place.blockKey === part;
   return {
     matches: findMatches(text, termsIn(postKey)),
     unmarked,
