@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { launch, layOutLists, renderApp, signIn } from "./support/app";
 import { setConnected } from "./support/device";
@@ -74,6 +74,61 @@ test("a link opens the folded conversation that holds its comment", async () => 
   expect(await screen.findByText("A typo.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /old\.ts/, expanded: true })).toBeOnTheScreen();
   expect(screen.getByTestId("link-mark")).toBeOnTheScreen();
+});
+
+test("a pull request counts comments as the list does, and names what it has besides", async () => {
+  await launch(worldOf({ ...pull, comments: ["Thanks."] }), "/issue/acme/tool/1");
+  await shown();
+  expect(await screen.findByText("1 comment · 3 reviews · 2 on code")).toBeOnTheScreen();
+});
+
+test("Find marks a file's name, which opens its conversation, and the code above a comment", async () => {
+  await launch(worldOf(pull), "/issue/acme/tool/1");
+  await shown();
+  await screen.findByRole("button", { name: /old\.ts/, expanded: false });
+  await fireEvent.press(screen.getByRole("button", { name: "Find in thread" }));
+  const find = (text) => fireEvent.changeText(screen.getByLabelText("Text to find"), text);
+
+  await find("src/old");
+  const head = await screen.findByRole("button", { name: /old\.ts/, expanded: true });
+  expect(within(head).getAllByTestId("current-match")).not.toEqual([]);
+
+  await find("wait()");
+  await waitFor(() => expect(screen.getByTestId("current-match")).toHaveTextContent("wait()"));
+});
+
+test("a conversation that is resolved while it is being read stays open", async () => {
+  const { github, session } = await signIn(worldOf(pull));
+  await session.sync.refreshThread({ repoId: 1, number: 1 });
+  await renderApp("/issue/acme/tool/1");
+  await shown();
+  await screen.findByText("1 unresolved conversation");
+  const { id } = github.lineComments(1).find(({ body }) => body.includes("suggestion"));
+  github.editConversation(1, id, { resolved: true });
+  await act(() => session.sync.refreshThread({ repoId: 1, number: 1 }));
+  expect(await screen.findByRole("button", { name: /load\.ts.*Resolved/ })).toBeExpanded();
+});
+
+test("unresolved conversations are counted before their comments are stored", async () => {
+  const { session } = await signIn(worldOf(pull));
+  await session.sync.refreshThread({ repoId: 1, number: 1 });
+  await setConnected(false);
+  await session.cache.replacePosts("line-comment", { repoId: 1, number: 1 }, () => []);
+  await renderApp("/issue/acme/tool/1");
+  await shown();
+  expect(await screen.findByText("1 unresolved conversation")).toBeOnTheScreen();
+});
+
+test("a changed pull request whose reviews could not be refreshed says so", async () => {
+  const { github, session } = await signIn(worldOf({ ...pull, updatedAt: day(6) }));
+  await session.sync.refreshThread({ repoId: 1, number: 1 });
+  github.addReview("acme/tool", 1, { state: "APPROVED", body: "Good now." });
+  github.fail({ match: "graphql", status: 502, times: Infinity });
+  await renderApp("/issue/acme/tool/1");
+  await shown();
+  expect(
+    await screen.findByText("The latest reviews and events may be missing."),
+  ).toBeOnTheScreen();
 });
 
 test("linked issues stand in one block, each with its state and title", async () => {

@@ -2,12 +2,10 @@ import type { Issue, Label } from "@issue-client/core/contract/issue";
 import { withEmoji } from "@issue-client/core/markdown/emoji";
 import { plainTitle } from "@issue-client/core/markdown/title";
 import { qualifierText } from "@issue-client/core/query-syntax/edit";
-import { postsOf } from "@issue-client/core/thread/posts";
 import { TITLE_KEY } from "@issue-client/core/thread/rows";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Lock from "lucide-react-native/icons/lock";
-import MessageSquare from "lucide-react-native/icons/message-square";
 import Milestone from "lucide-react-native/icons/milestone";
 import Shapes from "lucide-react-native/icons/shapes";
 import Tag from "lucide-react-native/icons/tag";
@@ -16,18 +14,18 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Avatar } from "@/components/ui/avatar";
-import { Icon } from "@/components/ui/icon";
 import { stateLook } from "@/components/ui/issue-state";
 import { LabelPill, Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { titleText } from "@/components/ui/title-text";
 import { Touchable } from "@/components/ui/touchable";
-import { formatCount, humanize, plural, shortReference } from "@/lib/format";
+import { humanize, plural, shortReference } from "@/lib/format";
 import { openIssue, searchFor } from "@/lib/navigation";
 
 import { FactLink, FactGroup } from "./fact-group";
 import { PullStanding } from "./pull-standing";
 import { RelatedItems } from "./related-items";
+import { ReplyCount } from "./reply-count";
 import { useThreadContext } from "./thread-context";
 import { useHeadingMatches } from "./use-heading-matches";
 
@@ -53,8 +51,6 @@ export function IssueTitle() {
 
 export function IssueSummary() {
   const { issue, thread } = useThreadContext();
-  // GitHub's count leaves out a pull request's reviews and line comments.
-  const replies = issue.commentCount + postsOf(thread).length - 1 - thread.comments.length;
   const state = stateLook({ ...issue, merged: issue.mergedAt !== null });
   return (
     <View style={styles.summary}>
@@ -68,12 +64,7 @@ export function IssueSummary() {
             text={issue.lockReason ? `Locked as ${humanize(issue.lockReason)}` : "Locked"}
           />
         )}
-        <View accessible role="img" aria-label={plural(replies, "comment")} style={styles.count}>
-          <Icon glyph={MessageSquare} size={13} tone="secondary" />
-          <Text variant="mono" tone="secondary">
-            {formatCount(replies)}
-          </Text>
-        </View>
+        <ReplyCount thread={thread} />
       </View>
       <Filing issue={issue} />
       <PullStanding thread={thread} />
@@ -189,7 +180,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 11,
   },
   groups: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.space.md },
-  count: { flexDirection: "row", alignItems: "center", gap: 5 },
   shrinks: { flexShrink: 1 },
   more: { alignItems: "flex-start" },
 }));

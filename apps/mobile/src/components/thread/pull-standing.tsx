@@ -1,6 +1,5 @@
 import type { IssueFacts } from "@issue-client/core/contract/facts";
 import type { Thread } from "@issue-client/core/records/record";
-import { conversationsOf } from "@issue-client/core/thread/entries";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import CircleX from "lucide-react-native/icons/circle-x";
@@ -77,7 +76,7 @@ function linesOf(thread: Thread, facts: IssueFacts): Line[] {
     const text = awaited ? `Waiting for ${awaited}` : "A review is required";
     lines.push({ text, glyph: Clock, tone: "amber" });
   }
-  const unresolved = conversationsOf(thread).filter(({ resolved }) => !resolved).length;
+  const unresolved = thread.conversations.filter(({ resolved }) => !resolved).length;
   if (unresolved > 0) {
     const text = plural(unresolved, "unresolved conversation");
     lines.push({ text, glyph: MessageSquareCode, tone: "secondary" });

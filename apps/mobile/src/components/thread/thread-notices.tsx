@@ -81,20 +81,26 @@ function LostLink({ loss }: { loss: LinkLoss }) {
 }
 
 function Gaps({ thread, refresh }: Pick<ThreadNoticesProps, "thread" | "refresh">) {
-  const { sync } = useSession();
+  const { cache, sync } = useSession();
   const { issue, comments } = thread;
+  const { data, error } = refresh;
+  const keptOldDetails = error !== null || (data?.status === "current" && data.withoutDetails);
   const message = useSelector(() => {
     const missing = sync.missingFromThread(issue);
     // After a refresh, a count that is still higher is GitHub's own error.
-    const lacksComments = missing.includes("comments") && !refresh.data;
+    const lacksComments = missing.includes("comments") && !data;
     // Events alone are not worth a bar for the moment that a refresh takes.
     const others = missing.filter(
       (content) => content === "reviews" || (content === "events" && !refresh.isFetching),
     );
+    const isBehind = keptOldDetails && cache.digest(issue)?.details === "stale";
     return [
       lacksComments &&
         `This device has ${formatCount(comments.length)} of ${plural(issue.commentCount, "comment")}.`,
-      others.length > 0 && `Not all ${others.join(" and ")} are downloaded yet.`,
+      others.length > 0
+        ? `Not all ${others.join(" and ")} are downloaded yet.`
+        : isBehind &&
+          `The latest ${issue.isPullRequest ? "reviews and events" : "events"} may be missing.`,
     ]
       .filter(Boolean)
       .join(" ");

@@ -1,5 +1,5 @@
 import type { Thread } from "@issue-client/core/records/record";
-import type { CodeConversation } from "@issue-client/core/thread/entries";
+import { conversationsOf, type CodeConversation } from "@issue-client/core/thread/entries";
 import { conversationHolding, postKey, type Post } from "@issue-client/core/thread/posts";
 import { useState } from "react";
 
@@ -10,10 +10,20 @@ interface FoldOptions {
   news: Post[];
 }
 
+const isLive = ({ resolved, outdated }: CodeConversation) => !resolved && !outdated;
+
 /** What the reader has opened or closed in a thread, outside the posts' own text. */
 export function useFolds({ thread, startKey, news }: FoldOptions) {
   const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
-  const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(new Map());
+  // What starts open stays open, so that a refresh folds nothing away from the reader.
+  const [choices, setChoices] = useState<ReadonlyMap<string, boolean>>(
+    () =>
+      new Map(
+        conversationsOf(thread)
+          .filter(isLive)
+          .map(({ key }) => [key, true]),
+      ),
+  );
   const setOpen = ({ key }: CodeConversation, open: boolean) =>
     setChoices((known) => (known.get(key) === open ? known : new Map(known).set(key, open)));
   const wanted = new Set([startKey, ...news.map(postKey)]);
@@ -23,9 +33,9 @@ export function useFolds({ thread, startKey, news }: FoldOptions) {
     open: (key: string) => setOpened((keys) => new Set(keys).add(key)),
     setOpen,
     /** A resolved or outdated conversation starts folded, unless the reader came for a post in it. */
-    isOpen: ({ key, resolved, outdated, comments }: CodeConversation) =>
-      choices.get(key) ??
-      (!(resolved || outdated) || comments.some((comment) => wanted.has(postKey(comment)))),
+    isOpen: (it: CodeConversation) =>
+      choices.get(it.key) ??
+      (isLive(it) || it.comments.some((comment) => wanted.has(postKey(comment)))),
     /** Opens the conversation that holds this post, if one does. */
     reveal(key: string) {
       const conversation = conversationHolding(thread, key);
