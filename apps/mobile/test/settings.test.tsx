@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
 
 import { launch, layOutLists, renderApp, signIn } from "./support/app";
+import { setConnected } from "./support/device";
 
 const world = { repos: [{ name: "acme/tool", private: true, issues: 2 }] };
 
@@ -19,6 +20,14 @@ test("Settings sets the interval, and names unsent drafts before it signs out", 
   ).toBeOnTheScreen();
   await fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
   expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+});
+
+test("signing out offline promises no more tries than the app makes", async () => {
+  await signIn(world);
+  await setConnected(false);
+  await renderApp("/settings");
+  await fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  expect(screen.getByText(/tries for an hour, and only while it stays open/)).toBeOnTheScreen();
 });
 
 test("Repositories counts, excludes, and links to GitHub's access page", async () => {

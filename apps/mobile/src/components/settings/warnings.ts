@@ -11,7 +11,8 @@ export function signOutWarning(drafts: Draft[], offline: boolean): string {
     drafts.length > 0 &&
       `${plural(drafts.length, "unsent draft")} will be lost:\n${names.join("\n")}`,
     "Cached issues, saved filters and settings will be removed from this device.",
-    offline && "You are offline, so GitHub cannot be told to end this sign-in yet.",
+    offline &&
+      "You are offline, so GitHub cannot be told to end this sign-in. The app tries for an hour, and only while it stays open.",
   );
 }
 
