@@ -68,6 +68,21 @@ test("a pull request shows where it stands, its reviews, and its conversations",
   expect(screen.getAllByTestId("line-comment").at(-1)).toHaveTextContent(/A typo\./);
 });
 
+test("a suggestion drops the indentation that all its lines share, and Find still marks it", async () => {
+  const body = "```suggestion\n        if (ready)\n          listen();\n```";
+  const conversations = [{ line: 1, diffHunk: "@@ -1 +1 @@\n+        poll();", comments: [body] }];
+  await launch(worldOf({ ...pull, conversations }), "/issue/acme/tool/1?terms=listen");
+  await shown();
+  const comment = within(await screen.findByTestId("line-comment"));
+  const asWritten = { normalizer: (text) => text };
+  expect(comment.getByTestId("removed-lines")).toHaveTextContent("−poll();", asWritten);
+  expect(comment.getByTestId("added-lines")).toHaveTextContent(
+    /\+if \(ready\)\n {2}listen/,
+    asWritten,
+  );
+  expect(await comment.findByText("listen")).toBeOnTheScreen();
+});
+
 test("a link opens the folded conversation that holds its comment", async () => {
   await launch(worldOf(pull), "/issue/acme/tool/1?post=discussion_r9");
   await shown();

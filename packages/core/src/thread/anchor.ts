@@ -1,4 +1,5 @@
 import type { Anchor } from "../contract/review";
+import { sharedIndent } from "./indentation";
 
 /** Such as `src/load.ts:3-5`. */
 export function fileLabel({ path, line, startLine }: Anchor): string {
@@ -15,10 +16,7 @@ export interface ShownLine {
 /** The code above a conversation, without its signs. */
 export function shownCode({ code }: Anchor): { text: string; lines: ShownLine[] } {
   const signed = code.split("\n");
-  // Deep in a function, the shared indentation alone would fill a phone's width.
-  const indent = Math.min(
-    ...signed.map((line) => line.slice(1).search(/\S/)).filter((start) => start >= 0),
-  );
+  const indent = sharedIndent(signed.map((line) => line.slice(1)));
   const lines: ShownLine[] = [];
   let offset = 0;
   for (const line of signed) {

@@ -1,8 +1,9 @@
 import type { Listing, NodeOf } from "@issue-client/core/markdown/ast";
 import { colorsOf } from "@issue-client/core/markdown/colors";
 import type { ColorRun } from "@issue-client/core/markdown/shiki";
+import { sharedIndent } from "@issue-client/core/thread/indentation";
 import Copy from "lucide-react-native/icons/copy";
-import { startTransition, use, useEffect, useState } from "react";
+import { Fragment, startTransition, use, useEffect, useState } from "react";
 import { Text, useWindowDimensions, View, type StyleProp, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -58,6 +59,17 @@ function coloredText({ text, start, offset }: Code, runs: ColorRun[], matches: M
   });
 }
 
+/** For a suggestion, which has no colours. Each line keeps its offset, so that matches stay in place. */
+function unindentedText({ text, offset }: Code, indent: number, matches: Matches) {
+  let lineStart = offset;
+  return text.split(/^/m).map((line, index) => {
+    const cut = Math.min(indent, line.search(/[^ \t]|$/));
+    const shown = markedText(line.slice(cut), lineStart + cut, matches);
+    lineStart += line.length;
+    return <Fragment key={index}>{shown}</Fragment>;
+  });
+}
+
 function captionOf({ language, lineCount, text }: Listing): string {
   if (language === SUGGESTION) return text === "" ? "Suggested change: delete" : "Suggested change";
   return (language && `${language} · `) + plural(lineCount, "line");
@@ -73,10 +85,11 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
   const { commentedLines = [] } = use(ScopeContext);
   const isSuggestion = listing.language === SUGGESTION;
   const lineCount = text.split("\n").length;
+  const indent = isSuggestion ? sharedIndent([...commentedLines, ...listing.text.split("\n")]) : 0;
 
   // Every piece is as wide as the whole, and keeps its last line even if that is empty.
   const size = {
-    minWidth: Math.min(listing.width, WIDEST_LINE) * letter,
+    minWidth: Math.min(Math.max(listing.width - indent, 0), WIDEST_LINE) * letter,
     maxWidth: WIDEST_LINE * letter + 1,
     minHeight: lineCount * LINE_HEIGHT * fontScale,
   };
@@ -84,7 +97,7 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
   const isOneLine = !continued && !continues && lineCount === 1 && !isSuggestion;
   const code = (
     <Text selectable style={[codeText.code, size]}>
-      {coloredText(node, runs, matches)}
+      {indent > 0 ? unindentedText(node, indent, matches) : coloredText(node, runs, matches)}
     </Text>
   );
   const copy = (
@@ -116,7 +129,9 @@ export function CodeBlock({ node, style }: { node: Code; style: StyleProp<ViewSt
           <View style={[styles.lines, isOneLine && styles.only, !continues && styles.last]}>
             {isSuggestion && !continued && commentedLines.length > 0 && (
               <ChangedLines change="removed" lineCount={commentedLines.length}>
-                <Text style={codeText.code}>{commentedLines.join("\n")}</Text>
+                <Text style={codeText.code}>
+                  {commentedLines.map((line) => line.slice(indent)).join("\n")}
+                </Text>
               </ChangedLines>
             )}
             {!isSuggestion && <View style={styles.plain}>{code}</View>}
