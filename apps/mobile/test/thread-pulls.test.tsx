@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import * as Linking from "expo-linking";
 
 import { launch, layOutLists, renderApp, signIn } from "./support/app";
 import { setConnected } from "./support/device";
@@ -202,4 +203,19 @@ test("an item that is not cached can be opened on GitHub", async () => {
   await renderApp("/issue/acme/tool/5");
   expect(await screen.findByText("Not downloaded yet")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Open on GitHub" })).toBeOnTheScreen();
+});
+
+test("a pasted address offers GitHub only if its item is not cached", async () => {
+  await launch(worldOf({}));
+  await screen.findByText("1 result");
+  const paste = (text) => fireEvent.changeText(screen.getByTestId("search-input"), text);
+  for (const item of ["other/place/pull/7#discussion_r9", "acme/tool/issues/5"]) {
+    await paste(` https://github.com/${item}`);
+    await fireEvent.press(await screen.findByRole("button", { name: /Open on GitHub/ }));
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`https://github.com/${item}`);
+  }
+  expect(screen.getByText("acme/tool#5 is not on this device")).toBeOnTheScreen();
+
+  await paste("https://github.com/Acme/Tool/issues/1");
+  expect(screen.queryByText("Open on GitHub")).toBeNull();
 });

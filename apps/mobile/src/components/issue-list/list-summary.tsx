@@ -18,6 +18,7 @@ import { tick } from "@/lib/haptics";
 import { usePage } from "@/state/list-feed";
 
 import { DidYouMean } from "./close-matches";
+import { PastedItem } from "./pasted-item";
 import { ReviewsStillSyncing } from "./reviews-still-syncing";
 import { useMissingContent } from "./use-missing-content";
 
@@ -49,6 +50,7 @@ export function ListSummary() {
         <SortButton />
       </View>
       {missing === "reviews" && <ReviewsStillSyncing />}
+      <PastedItem />
       <DidYouMean />
       {notice !== null && (
         <Text
