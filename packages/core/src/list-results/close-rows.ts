@@ -27,6 +27,8 @@ export const NO_CLOSE_ROWS: CloseRows = {
 const ENOUGH_MATCHES = 10;
 const MOST_NUMBERED = 5;
 const BARE_NUMBER = /^[1-9]\d{0,14}$/;
+/** Its parts, such as `https` and `com`, say nothing of what is looked for. */
+const ADDRESS = /^https?:\/\//;
 
 type Search = Pick<IssueCache, "search" | "count" | "closeMatches">;
 
@@ -51,7 +53,8 @@ export async function findRows(
 
   const matches = await cache.search(filter, sort, signal);
   const few = matches.complete && matches.length < ENOUGH_MATCHES;
-  const offered = few ? await cache.closeMatches(loose, signal) : null;
+  const isAddress = ADDRESS.test(word) && !otherWord;
+  const offered = few && !isAddress ? await cache.closeMatches(loose, signal) : null;
   // An edit between the two searches can put an item in both.
   const above = new Set([...leading, ...firstRefs(matches, ENOUGH_MATCHES)].map(issueKey));
   const trailing = offered?.refs.filter((ref) => !above.has(issueKey(ref))) ?? [];

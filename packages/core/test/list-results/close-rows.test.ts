@@ -165,3 +165,11 @@ describe("an excerpt", () => {
     expect((await excerptOf("a **b**", "**b")).text).toBe("a **b**");
   });
 });
+
+test("nothing comes close to an address, and no part of one is respelled", async () => {
+  const issues = [{ title: "Disk full", body: "See https://github.com/acme/tool" }];
+  const { feed, rowsFor } = await openList([{ name: "acme/tool", issues }]);
+  expect(await rowsFor("https://github.com/other/tool/pull/7")).toBe("");
+  expect(feed.page().close.corrections).toEqual([]);
+  expect(await rowsFor("https://github.com/acme")).toBe("1");
+});
