@@ -163,6 +163,17 @@ test("linked issues stand in one block, each with its state and title", async ()
   expect(related.getAllByText(/^Part/)).toHaveLength(5);
 });
 
+test("a linked issue shows the state that it has been given since", async () => {
+  const world = worldOf({}, { title: "The part", parent: 1 });
+  const { github, session } = await launch(world, "/issue/acme/tool/1");
+  await shown();
+  await screen.findByRole("link", { name: /Open.*The part/ });
+  github.fail({ match: "graphql", status: 502, times: Infinity });
+  github.editIssue(1, 2, { state: "closed" });
+  await act(() => session.sync.refreshThread({ repoId: 1, number: 2 }));
+  expect(await screen.findByRole("link", { name: /Closed.*The part/ })).toBeOnTheScreen();
+});
+
 test("a thread that is not all stored says what it lacks", async () => {
   const { session, github } = await signIn(worldOf({}));
   const [issue] = await session.cache.outlines([{ repoId: 1, number: 1 }]);

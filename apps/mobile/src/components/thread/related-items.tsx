@@ -3,6 +3,7 @@ import type { Thread } from "@issue-client/core/records/record";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { cachedRow } from "@/components/markdown/links";
 import { previewIssue } from "@/components/markdown/previewed-issue";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -10,6 +11,7 @@ import { stateLook } from "@/components/ui/issue-state";
 import { Text } from "@/components/ui/text";
 import { titleText } from "@/components/ui/title-text";
 import { Touchable } from "@/components/ui/touchable";
+import { useCacheValue } from "@/hooks/use-cache-value";
 import { shortReference } from "@/lib/format";
 import { openIssue } from "@/lib/navigation";
 
@@ -64,7 +66,9 @@ function Group({ relation, items }: { relation: Relation; items: RelatedItem[] }
 
 function Item({ item }: { item: RelatedItem }) {
   const { repository } = useThreadContext();
-  const { text, glyph, tone } = stateLook(item);
+  // A change of the linked item does not make this one's details due, so its own row is asked first.
+  const title = useCacheValue((cache) => (cachedRow(cache, item) ?? item).title);
+  const { text, glyph, tone } = useCacheValue((cache) => stateLook(cachedRow(cache, item) ?? item));
   return (
     <Touchable
       role="link"
@@ -77,7 +81,7 @@ function Item({ item }: { item: RelatedItem }) {
         <Icon glyph={glyph} size={15} tone={tone} />
       </View>
       <Text numberOfLines={2} style={styles.title}>
-        {titleText(item.title, undefined, TITLE_SIZE)}
+        {titleText(title, undefined, TITLE_SIZE)}
       </Text>
       <Text
         variant="mono"
