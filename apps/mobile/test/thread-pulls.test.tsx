@@ -113,6 +113,15 @@ test("Find marks a file's name, which opens its conversation, and the code above
   await waitFor(() => expect(screen.getByTestId("current-match")).toHaveTextContent("wait()"));
 });
 
+test("Find goes to its first match also when that arrives later", async () => {
+  const { github, session } = await launch(worldOf(pull), "/issue/acme/tool/1?terms=quasar");
+  await shown();
+  expect(await screen.findByTestId("find-count")).toHaveTextContent("None");
+  github.editLineComment(1, 9, "A quasar.");
+  await act(() => session.sync.refreshThread({ repoId: 1, number: 1 }));
+  expect(await screen.findByTestId("current-match")).toHaveTextContent("quasar");
+});
+
 test("a conversation that is resolved while it is being read stays open", async () => {
   const { github, session } = await signIn(worldOf(pull));
   await session.sync.refreshThread({ repoId: 1, number: 1 });

@@ -64,8 +64,8 @@ export function useFind({ thread, initial, readerAt, onSpot }: FindOptions): Fin
 
   const show = useEffectEvent((spots: Spot[]) => {
     const { terms, from } = query;
-    // The thread was refreshed: the count follows, and the reader stays in place.
-    if (found.done && found.terms === terms) {
+    // The thread was refreshed: the count follows, and a reader who is at a match stays in place.
+    if (found.spots.length > 0 && found.terms === terms) {
       const same = spots.findIndex((other) => spot && isSameSpot(other, spot));
       const nearest = Math.max(0, Math.min(found.position, spots.length - 1));
       setFound({ ...found, spots, position: same >= 0 ? same : nearest });
