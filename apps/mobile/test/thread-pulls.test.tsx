@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import * as Linking from "expo-linking";
 
 import { launch, layOutLists, renderApp, signIn } from "./support/app";
 import { setConnected } from "./support/device";
@@ -68,12 +69,91 @@ test("a pull request shows where it stands, its reviews, and its conversations",
   expect(screen.getAllByTestId("line-comment").at(-1)).toHaveTextContent(/A typo\./);
 });
 
+test("a suggestion drops the indentation that all its lines share, and Find still marks it", async () => {
+  const body = "```suggestion\n        if (ready)\n          listen();\n```";
+  const conversations = [{ line: 1, diffHunk: "@@ -1 +1 @@\n+        poll();", comments: [body] }];
+  await launch(worldOf({ ...pull, conversations }), "/issue/acme/tool/1?terms=listen");
+  await shown();
+  const comment = within(await screen.findByTestId("line-comment"));
+  const asWritten = { normalizer: (text) => text };
+  expect(comment.getByTestId("removed-lines")).toHaveTextContent("−poll();", asWritten);
+  expect(comment.getByTestId("added-lines")).toHaveTextContent(
+    /\+if \(ready\)\n {2}listen/,
+    asWritten,
+  );
+  expect(await comment.findByText("listen")).toBeOnTheScreen();
+});
+
 test("a link opens the folded conversation that holds its comment", async () => {
   await launch(worldOf(pull), "/issue/acme/tool/1?post=discussion_r9");
   await shown();
   expect(await screen.findByText("A typo.")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /old\.ts/, expanded: true })).toBeOnTheScreen();
   expect(screen.getByTestId("link-mark")).toBeOnTheScreen();
+});
+
+test("a pull request counts comments as the list does, and names what it has besides", async () => {
+  await launch(worldOf({ ...pull, comments: ["Thanks."] }), "/issue/acme/tool/1");
+  await shown();
+  expect(await screen.findByText("1 comment · 3 reviews · 2 on code")).toBeOnTheScreen();
+});
+
+test("Find marks a file's name, which opens its conversation, and the code above a comment", async () => {
+  await launch(worldOf(pull), "/issue/acme/tool/1");
+  await shown();
+  await screen.findByRole("button", { name: /old\.ts/, expanded: false });
+  await fireEvent.press(screen.getByRole("button", { name: "Find in thread" }));
+  const find = (text) => fireEvent.changeText(screen.getByLabelText("Text to find"), text);
+
+  await find("src/old");
+  const head = await screen.findByRole("button", { name: /old\.ts/, expanded: true });
+  expect(within(head).getAllByTestId("current-match")).not.toEqual([]);
+
+  await find("wait()");
+  await waitFor(() => expect(screen.getByTestId("current-match")).toHaveTextContent("wait()"));
+});
+
+test("Find goes to its first match also when that arrives later", async () => {
+  const { github, session } = await launch(worldOf(pull), "/issue/acme/tool/1?terms=quasar");
+  await shown();
+  expect(await screen.findByTestId("find-count")).toHaveTextContent("None");
+  github.editLineComment(1, 9, "A quasar.");
+  await act(() => session.sync.refreshThread({ repoId: 1, number: 1 }));
+  expect(await screen.findByTestId("current-match")).toHaveTextContent("quasar");
+});
+
+test("a conversation that is resolved while it is being read stays open", async () => {
+  const { github, session } = await signIn(worldOf(pull));
+  await session.sync.refreshThread({ repoId: 1, number: 1 });
+  await renderApp("/issue/acme/tool/1");
+  await shown();
+  await screen.findByText("1 unresolved conversation");
+  const { id } = github.lineComments(1).find(({ body }) => body.includes("suggestion"));
+  github.editConversation(1, id, { resolved: true });
+  await act(() => session.sync.refreshThread({ repoId: 1, number: 1 }));
+  expect(await screen.findByRole("button", { name: /load\.ts.*Resolved/ })).toBeExpanded();
+});
+
+test("unresolved conversations are counted before their comments are stored", async () => {
+  const { session } = await signIn(worldOf(pull));
+  await session.sync.refreshThread({ repoId: 1, number: 1 });
+  await setConnected(false);
+  await session.cache.replacePosts("line-comment", { repoId: 1, number: 1 }, () => []);
+  await renderApp("/issue/acme/tool/1");
+  await shown();
+  expect(await screen.findByText("1 unresolved conversation")).toBeOnTheScreen();
+});
+
+test("a changed pull request whose reviews could not be refreshed says so", async () => {
+  const { github, session } = await signIn(worldOf({ ...pull, updatedAt: day(6) }));
+  await session.sync.refreshThread({ repoId: 1, number: 1 });
+  github.addReview("acme/tool", 1, { state: "APPROVED", body: "Good now." });
+  github.fail({ match: "graphql", status: 502, times: Infinity });
+  await renderApp("/issue/acme/tool/1");
+  await shown();
+  expect(
+    await screen.findByText("The latest reviews and events may be missing."),
+  ).toBeOnTheScreen();
 });
 
 test("linked issues stand in one block, each with its state and title", async () => {
@@ -90,6 +170,17 @@ test("linked issues stand in one block, each with its state and title", async ()
   expect(related.getAllByText(/^Part/)).toHaveLength(3);
   await fireEvent.press(related.getByRole("button", { name: "Show 2 more" }));
   expect(related.getAllByText(/^Part/)).toHaveLength(5);
+});
+
+test("a linked issue shows the state that it has been given since", async () => {
+  const world = worldOf({}, { title: "The part", parent: 1 });
+  const { github, session } = await launch(world, "/issue/acme/tool/1");
+  await shown();
+  await screen.findByRole("link", { name: /Open.*The part/ });
+  github.fail({ match: "graphql", status: 502, times: Infinity });
+  github.editIssue(1, 2, { state: "closed" });
+  await act(() => session.sync.refreshThread({ repoId: 1, number: 2 }));
+  expect(await screen.findByRole("link", { name: /Closed.*The part/ })).toBeOnTheScreen();
 });
 
 test("a thread that is not all stored says what it lacks", async () => {
@@ -132,4 +223,19 @@ test("an item that is not cached can be opened on GitHub", async () => {
   await renderApp("/issue/acme/tool/5");
   expect(await screen.findByText("Not downloaded yet")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Open on GitHub" })).toBeOnTheScreen();
+});
+
+test("a pasted address offers GitHub only if its item is not cached", async () => {
+  await launch(worldOf({}));
+  await screen.findByText("1 result");
+  const paste = (text) => fireEvent.changeText(screen.getByTestId("search-input"), text);
+  for (const item of ["other/place/pull/7#discussion_r9", "acme/tool/issues/5"]) {
+    await paste(` https://github.com/${item}`);
+    await fireEvent.press(await screen.findByRole("button", { name: /Open on GitHub/ }));
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`https://github.com/${item}`);
+  }
+  expect(screen.getByText("acme/tool#5 is not on this device")).toBeOnTheScreen();
+
+  await paste("https://github.com/Acme/Tool/issues/1");
+  expect(screen.queryByText("Open on GitHub")).toBeNull();
 });
