@@ -19,10 +19,10 @@ export function openUnanswered({ cache, serverNow }: DetailsJob) {
 
   return {
     has: (item: IssueRef) => failureOf(item) !== undefined,
-    /** Each failure doubles the wait. */
+    /** One failure may be chance, so the next sync tries again. Each further one doubles the wait. */
     add(item: IssueRef) {
       const last = failureOf(item);
-      const wait = last ? Math.min(last.wait * 2, LONGEST_WAIT) : FIRST_WAIT;
+      const wait = last ? Math.min(last.wait * 2 || FIRST_WAIT, LONGEST_WAIT) : 0;
       failures.set({ ...failures.get(), [issueKey(item)]: { at: serverNow(), wait } });
     },
     /** Its wait is over, or it has changed since. */

@@ -180,8 +180,8 @@ describe("details", () => {
       await app.sync();
       await app.clock.advance(5 * MINUTE);
     }
-    // After 0, 5, 15, 35, 75, 155 and 315 minutes.
-    expect(batches.splice(0)).toHaveLength(7);
+    // After 0, 5, 10, 20, 40, 80, 160 and 320 minutes.
+    expect(batches.splice(0)).toHaveLength(8);
 
     app.github.editIssue(1, 1, { title: "Changed" });
     await app.sync();
@@ -197,7 +197,6 @@ describe("details", () => {
     expect(app.session.sync.missingFrom()).toEqual(["reviews", "events"]);
 
     app.github.clearFaults();
-    await app.clock.advance(5 * MINUTE);
     await app.sync();
     expect(app.session.sync.missingFrom()).toEqual([]);
   });
