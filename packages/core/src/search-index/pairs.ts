@@ -14,7 +14,8 @@ export type PairFilters = Int32Array<ArrayBuffer>;
 /**
  * Hashes of a word's first and last two (short) and three (long) letters. A pair of words sets two
  * bits: long tail with short head, and short tail with long head. Whole words would not do, since a
- * phrase may begin or end in the middle of one.
+ * phrase may begin or end in the middle of one. A long hash differs from its short one only in the
+ * last five bits, so both bits lie in one number of the filter, and one write sets them.
  */
 export interface Edges {
   shortHead: number;
@@ -34,18 +35,20 @@ export function edgesOf(word: string): Edges {
   const last = word.length - 1;
   // Of punctuation and ideographs, only the character next to the other word is used.
   const reach = isSpelled(word) ? word.length : 1;
-  const head = pack(word.charCodeAt(0), reach > 1 ? word.charCodeAt(1) : 0);
-  const tail = pack(word.charCodeAt(last), reach > 1 ? word.charCodeAt(last - 1) : 0);
+  const head = hash(pack(word.charCodeAt(0), reach > 1 ? word.charCodeAt(1) : 0) + 1);
+  const tail = hash(~pack(word.charCodeAt(last), reach > 1 ? word.charCodeAt(last - 1) : 0));
   return {
-    shortHead: hash(head + 1),
-    longHead: hash(hash(head + 2) + (reach > 2 ? word.charCodeAt(2) : 0)),
-    shortTail: hash(~tail),
-    longTail: hash(hash(~tail - 1) + (reach > 2 ? word.charCodeAt(last - 2) : 0)),
+    shortHead: head,
+    longHead: lengthened(head, reach > 2 ? word.charCodeAt(2) : 0),
+    shortTail: tail,
+    longTail: lengthened(tail, reach > 2 ? word.charCodeAt(last - 2) : 0),
     bridged: reach === 1 && isPunctuation(word),
   };
 }
 
 const pack = (first: number, second: number) => (first << 2) ^ (second << 15);
+
+const lengthened = (short: number, letter: number) => short ^ (((short >> 20) + letter) & 31);
 
 function hash(value: number): number {
   const mixed = Math.imul(value, 0x9e3779b1);

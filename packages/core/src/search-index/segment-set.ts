@@ -44,7 +44,9 @@ const LARGEST_MERGE = 3 * FULL_WEIGHT;
 const GROWTH = 6;
 /** The same once writes have stopped. It is worth more work then, as every segment slows a search. */
 const GROWTH_AT_REST = 1.25;
+/** A segment with a smaller share of live documents is written again without the dead ones. */
 const LEAST_LIVE_SHARE = 0.7;
+const LEAST_LIVE_SHARE_AT_REST = 0.9;
 
 /** Segments of one kind: adds them, marks documents dead, and tells which to merge. */
 export class SegmentSet<Of extends Segment> {
@@ -96,8 +98,9 @@ export class SegmentSet<Of extends Segment> {
       if (at > 0 && sum >= Math.min(growth * weightOf(small[at]!), LARGEST_MERGE)) count = at + 1;
     }
     if (count > 0) return small.slice(0, count);
+    const leastLive = atRest ? LEAST_LIVE_SHARE_AT_REST : LEAST_LIVE_SHARE;
     const worn = this.members.find(
-      ({ purge, liveCount, segment }) => purge || liveCount < segment.size * LEAST_LIVE_SHARE,
+      ({ purge, liveCount, segment }) => purge || liveCount < segment.size * leastLive,
     );
     return worn ? [worn] : [];
   }

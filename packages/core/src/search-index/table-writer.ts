@@ -1,6 +1,6 @@
 import { narrowed } from "./number-array";
 import { STEP, type Work } from "../scheduling/pacer";
-import { termsOf, type TermTable } from "./term-table";
+import { SKIPS, termsOf, type TermTable } from "./term-table";
 
 /** A term being collected. Each posting is a document, shifted left by three, and its scopes. */
 export interface DraftTerm {
@@ -15,7 +15,7 @@ export interface TableSource {
 }
 
 /** The most documents that one byte of postings can skip. */
-const LONGEST_SKIP = 31 * 32;
+const LONGEST_SKIP = SKIPS[31]!;
 /** Handling a term takes as long as this many postings. */
 const TERM_COST = 8;
 const TERMS_IN_A_STEP = STEP / TERM_COST;
@@ -30,7 +30,7 @@ export function addPosting({ postings }: DraftTerm, posting: number): void {
 export function* packTable(sections: DraftTerm[][], size: number): Work<TermTable> {
   const terms = ([] as DraftTerm[]).concat(...sections);
   const postingCount = terms.reduce((sum, { postings }) => sum + postings.length, 0);
-  const writer = new TableWriter(sections.length, terms.length, postingCount * 2, size);
+  const writer = new TableWriter(sections.length, terms.length, postingCount, size);
   for (let section = 0; section < sections.length; section++) {
     const ofSection = sections[section]!;
     for (let at = 0; at < ofSection.length; at++) {
@@ -46,8 +46,8 @@ export function* packTable(sections: DraftTerm[][], size: number): Work<TermTabl
 export function* mergeTables(sources: TableSource[], size: number): Work<TermTable> {
   const sectionCount = sources[0]!.table.sections.length;
   const termCount = sources.reduce((sum, { table }) => sum + table.termOffsets.length, 0);
-  const byteCount = sources.reduce((sum, { table }) => sum + table.postings.length, 0);
-  const writer = new TableWriter(sectionCount, termCount, byteCount, size);
+  const mostPostings = sources.reduce((sum, { table }) => sum + table.postings.length, 0);
+  const writer = new TableWriter(sectionCount, termCount, mostPostings, size);
   for (let section = 0; section < sectionCount; section++) {
     const texts: string[] = [];
     const places = new Map<string, number[]>();
@@ -99,11 +99,12 @@ class TableWriter {
   private filled = 0;
   private nextPause = STEP;
 
-  constructor(sectionCount: number, mostTerms: number, mostBytes: number, size: number) {
+  constructor(sectionCount: number, mostTerms: number, mostPostings: number, size: number) {
     this.sectionStarts = new Uint32Array(sectionCount + 1);
     this.termOffsets = new Uint32Array(mostTerms);
     this.postingStarts = new Uint32Array(mostTerms + 1);
-    this.postings = new Uint8Array(mostBytes + mostTerms * Math.ceil(size / LONGEST_SKIP));
+    // A posting takes at most three bytes, besides those of the longest skip.
+    this.postings = new Uint8Array(mostPostings * 3 + mostTerms * Math.ceil(size / LONGEST_SKIP));
   }
 
   write(list: number[]): void {
@@ -130,7 +131,7 @@ class TableWriter {
       for (let at = table.postingStarts[term]!, doc = 0; at < end; at++) {
         const posting = from[at]!;
         const scopes = posting & 7;
-        doc += scopes ? posting >> 3 : posting << 2;
+        doc += scopes ? posting >> 3 : SKIPS[posting >> 3]!;
         const distance = moves[doc]! - previous;
         if (scopes === 0 || distance < 0) continue;
         previous += distance;
@@ -175,8 +176,10 @@ class TableWriter {
 
 /** Writes the bytes that skip whole multiples of 32 documents. Returns the new length. */
 function skip(postings: Uint8Array, filled: number, distance: number): number {
-  for (let left = distance & ~31; left > 0; left -= LONGEST_SKIP) {
-    postings[filled++] = (left < LONGEST_SKIP ? left : LONGEST_SKIP) >> 2;
+  for (let left = distance; left > 31;) {
+    const code = left < 512 ? left >> 5 : left < LONGEST_SKIP ? (left >> 9) + 15 : 31;
+    postings[filled++] = code << 3;
+    left -= SKIPS[code]!;
   }
   return filled;
 }

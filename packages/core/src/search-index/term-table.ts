@@ -18,10 +18,13 @@ export interface TermTable {
   postingStarts: NumberArray;
   /**
    * A byte each: five bits for the distance from the previous document, then three for the scopes
-   * in which this one has the term. A byte with no scope skips 32 times its distance.
+   * in which this one has the term. A byte with no scope only moves on, by one of `SKIPS`.
    */
   postings: NumberArray;
 }
+
+/** The multiples of 32 below 512, then those of 512. The long ones keep rare words small. */
+export const SKIPS = Array.from({ length: 32 }, (_, at) => (at < 16 ? at * 32 : (at - 15) * 512));
 
 /** In order: the first is term number `sectionStarts[section]`. */
 export function termsOf(table: TermTable, section: number): string[] {
@@ -112,7 +115,7 @@ function addPostings(
     if (posting & scopes) {
       const slot = slots[(doc += posting >> 3)]!;
       bits[slot >> 5]! |= 1 << slot;
-    } else doc += posting & 7 ? posting >> 3 : posting << 2;
+    } else doc += posting & 7 ? posting >> 3 : SKIPS[posting >> 3]!;
   }
 }
 
@@ -125,7 +128,7 @@ export function countSlots(table: TermTable, slots: Slots, term: number, bits: B
     if (posting & 7) {
       const slot = slots[(doc += posting >> 3)]!;
       count += (bits[slot >> 5]! >>> slot) & 1;
-    } else doc += posting << 2;
+    } else doc += SKIPS[posting >> 3]!;
   }
   return count;
 }

@@ -9,6 +9,14 @@ interface Word extends DraftTerm {
   edges: Edges;
   /** Its latest posting. */
   last: number;
+  /** Of its postings. Hermes reads this sooner than an array's length. */
+  count: number;
+}
+
+/** Words in a row. On Hermes, following links is quicker than indexing an array. */
+interface Link {
+  word: Word;
+  next: Link | undefined;
 }
 
 /** Text is indexed in steps of about this many characters, with a chance to pause after each. */
@@ -21,7 +29,7 @@ export class WordIndexer {
   readonly filters: Bits[] = [];
   private readonly sections = Array.from({ length: WORD_SECTION_COUNT }, (): Word[] => []);
   /** The words of each stretch between spaces. Most stretches repeat, so few are split into words. */
-  private readonly byStretch = new Map<string, Word[]>();
+  private readonly byStretch = new Map<string, Link>();
   /** The last two words. They carry over to the next text, where an extra pair causes no wrong result. */
   private last = edgesOf("a");
   private beforeLast = this.last;
@@ -55,13 +63,13 @@ export class WordIndexer {
     let { last, beforeLast } = this;
     const stretches = text.split(" ");
     for (let next = 0, count = stretches.length; next < count; next++) {
-      const words = byStretch.get(stretches[next]!) ?? this.learn(stretches[next]!);
-      for (let at = 0, end = words.length; at < end; at++) {
-        const word = words[at]!;
+      const stretch = stretches[next]!;
+      for (let link = byStretch.get(stretch) ?? this.learn(stretch); link; link = link.next) {
+        const { word } = link;
         // The first use in this document, or else the first in this scope of it.
-        if ((word.last ^ posting) >= 8) word.postings[word.postings.length] = word.last = posting;
+        if ((word.last ^ posting) >= 8) word.postings[word.count++] = word.last = posting;
         else if ((word.last & posting & 7) === 0) {
-          word.postings[word.postings.length - 1] = word.last |= posting;
+          word.postings[word.count - 1] = word.last |= posting;
         }
 
         const { edges } = word;
@@ -69,9 +77,7 @@ export class WordIndexer {
         // The pair with the last word and, across punctuation, with the one before it.
         for (let left = last; ; left = beforeLast) {
           const first = left.longTail ^ shortHead;
-          const second = left.shortTail ^ longHead;
-          filter[(first >> 5) & mask]! |= 1 << first;
-          filter[(second >> 5) & mask]! |= 1 << second;
+          filter[(first >> 5) & mask]! |= (1 << first) | (1 << (left.shortTail ^ longHead));
           if (!last.bridged || left === beforeLast) break;
         }
         beforeLast = last;
@@ -82,20 +88,22 @@ export class WordIndexer {
     this.beforeLast = beforeLast;
   }
 
-  private learn(stretch: string): Word[] {
+  private learn(stretch: string): Link | undefined {
     const texts = wordsOf(stretch);
-    const words: Word[] = [];
-    for (let at = 0; at < texts.length; at++) {
+    if (texts.length === 1) return this.learnWord(stretch);
+    let next: Link | undefined;
+    for (let at = texts.length - 1; at >= 0; at--) {
       const text = texts[at]!;
-      words[at] = (this.byStretch.get(text) ?? this.learnWord(text))[0]!;
+      next = { word: (this.byStretch.get(text) ?? this.learnWord(text)).word, next };
     }
-    if (words.length !== 1) this.byStretch.set(stretch, words);
-    return words;
+    if (next) this.byStretch.set(stretch, next);
+    return next;
   }
 
-  private learnWord(text: string): Word[] {
-    const alone = [{ text, postings: [], last: NO_POSTING, edges: edgesOf(text) }];
-    this.sections[sectionOfWord(text)]!.push(alone[0]!);
+  private learnWord(text: string): Link {
+    const word = { text, postings: [], count: 0, last: NO_POSTING, edges: edgesOf(text) };
+    const alone = { word, next: undefined };
+    this.sections[sectionOfWord(text)]!.push(word);
     this.byStretch.set(text, alone);
     return alone;
   }

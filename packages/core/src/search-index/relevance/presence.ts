@@ -1,7 +1,7 @@
 import { STEP, type Work } from "../../scheduling/pacer";
 import { noBits, setBit, type Bits } from "../bits";
 import type { SearchIndex } from "../search-index";
-import { SCOPE_BITS, wordAt } from "../term-table";
+import { SCOPE_BITS, SKIPS, wordAt } from "../term-table";
 import type { WaitingText, WordMember } from "../word-set";
 import { wordAround } from "../words";
 import { ITSELF, type Grade, type Probe } from "./probe";
@@ -98,7 +98,7 @@ function markPostings(
       marks[slot]! |= found << shift;
       items[slot >> 5]! |= 1 << slot;
       if (found & 1) inTitle[slot >> 5]! |= 1 << slot;
-    } else doc += posting & 7 ? posting >> 3 : posting << 2;
+    } else doc += posting & 7 ? posting >> 3 : SKIPS[posting >> 3]!;
   }
   return end - start;
 }
