@@ -48,7 +48,9 @@ export function createStandIn(options: StandInOptions = {}) {
   const settings = { ...DEFAULT_SETTINGS, ...given };
   const world = new World(clock, viewer);
   world.teams.set(viewer, teams);
-  for (const repo of repos) world.addRepo(repo);
+  // Read once, or a second that ends meanwhile would put the later repositories first.
+  const now = world.now();
+  for (const repo of repos) world.addRepo(repo, now);
 
   const state: State = {
     clock,

@@ -1,10 +1,21 @@
 import { describe, expect, it } from "vitest";
 
+import { createStandIn } from "../src/stand-in";
 import { numbers, setUp, START } from "./harness";
 
 const ALL = "/repositories/1/issues?state=all&sort=updated&direction=desc&per_page=100";
 const FEED = "/repositories/1/issues/comments?sort=updated&direction=asc&per_page=100";
 const world = (issues, options) => setUp({ repos: [{ name: "acme/tool", issues }], ...options });
+
+it("repositories that are declared together are equally old, however long building takes", () => {
+  let now = START;
+  const clock = { now: () => (now += 1000), after: () => () => {} };
+  const repos = ["a/one", "a/two"].map((name) => ({ name, issues: 1 }));
+  const { controls } = createStandIn({ clock, repos });
+  const [one, two] = controls.repos();
+  expect(two.pushedAt).toBe(one.pushedAt);
+  expect(controls.issue(2, 1).updatedAt).toBe(controls.issue(1, 1).updatedAt);
+});
 
 describe("issue lists", () => {
   it("default to open items, newest first, with pull requests mixed in", async () => {

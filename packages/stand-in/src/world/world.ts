@@ -51,7 +51,7 @@ export class World {
     ));
   }
 
-  addRepo(spec: RepoSpec): Repo {
+  addRepo(spec: RepoSpec, now = this.now()): Repo {
     const {
       name,
       id,
@@ -63,7 +63,6 @@ export class World {
       issues: _,
       ...traits
     } = spec;
-    const now = this.now();
     const repo = new Repo(id ?? this.lastRepoId + 1, name, toStamp(pushedAt ?? now - DAY), {
       description: null,
       private: false,
