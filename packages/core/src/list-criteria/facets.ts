@@ -1,4 +1,5 @@
 import type { Filter } from "../filter/filter";
+import { leaves } from "../filter/inspect";
 import { withAddressesRead } from "../query-syntax/address";
 import type { QueryContext } from "../query-syntax/context";
 import { narrowQuery, qualifierText, requiredQualifiers, withoutSpan } from "../query-syntax/edit";
@@ -51,8 +52,13 @@ function choiceOf(filter: Filter | QueryProblem): Choice | undefined {
   return { facet, value: facet === "repo" ? leaf.name.replace(/^\//, "") : leaf.name };
 }
 
-const choiceOfQuery = (query: string, typedTo?: number) =>
-  choiceOf(parseQuery(query, AS_WRITTEN, typedTo).filter);
+const choiceOfQuery = (query: string) => choiceOf(parseQuery(query, AS_WRITTEN).filter);
+
+const namesPlace = (filter: Filter) =>
+  leaves(filter).some(
+    ({ filter: leaf, negated }) =>
+      !negated && leaf.kind === "name" && (leaf.field === "repo" || leaf.field === "owner"),
+  );
 
 const requiresAll = ({ op, items }: ConditionGroup) => op === "and" || items.length < 2;
 
@@ -65,12 +71,16 @@ function choicesOfText(view: Criteria) {
   const text = withAddressesRead(view.text);
   const terms = requiredQualifiers(text).map((span) => {
     const term = text.slice(span.start, span.end);
-    return {
-      span,
-      choice: choiceOfQuery(term, view.typedTo === span.end ? term.length : undefined),
-    };
+    const typedTo = view.typedTo === span.end ? term.length : undefined;
+    const { filter } = parseQuery(term, AS_WRITTEN, typedTo);
+    return { span, filter, choice: choiceOf(filter) };
   });
-  return { text, terms };
+  // Places side by side mean OR, so beside `org:` a `repo:` does not hold for every result.
+  const hasOtherPlaces = terms.some(({ filter, choice }) => !choice && namesPlace(filter));
+  return {
+    text,
+    terms: hasOtherPlaces ? terms.filter(({ choice }) => choice?.facet !== "repo") : terms,
+  };
 }
 
 /** Cached, since every chip reads the choices on every key press. Views are immutable. */

@@ -24,6 +24,9 @@ test.each([
   ["github.com/acme/tool/labels/bug", "repo=acme/tool state=open label=bug"],
   ["-label:bug label:a,b label:* (author:ana OR is:open)", ""],
   ["is:open OR label:bug", ""],
+  ["org:corp repo:acme/tool is:open", "state=open"],
+  ["repo:acme/tool repo:acme/site,acme/docs", ""],
+  ["-org:corp repo:acme/tool", "repo=acme/tool"],
 ])("%s has chosen %s", (text, choices) => {
   const found = choicesOf(viewOf(text)).map(({ facet, value }) => `${facet}=${value}`);
   expect(found.join(" ")).toBe(choices);

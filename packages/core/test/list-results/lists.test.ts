@@ -32,6 +32,15 @@ test("a side list leaves the home list's search and launch rows as they are", as
   expect(numbers(homeListOf(app.session))).toEqual([1]);
 });
 
+test("a list of one repository and of another owner's is not taken for one repository's", async () => {
+  const app = await syncedHarness({
+    repos: [REPO, "corp/site"].map((name) => ({ name, issues: 1 })),
+  });
+  const { feed } = openSideList(app.session, `repo:${REPO} org:corp`);
+  await app.clock.advance(2 * FOLLOW_MS);
+  expect(feed.page()).toMatchObject({ count: 2, repoId: null });
+});
+
 test("a list's length covers the rows that it keeps and the order that it holds", async () => {
   const { app, home, rest } = await openHome(50);
   app.cache.readMarks.markUnread(Array.from({ length: 40 }, (_, at) => ref(at + 1)));
