@@ -1,5 +1,6 @@
 import { GHOST_LOGIN } from "../contract/issue";
 import type { Filter } from "../filter/filter";
+import { bestMatches } from "../query-syntax/suggest";
 import type { Session } from "../session/client";
 import { MENTION_START } from "../text/mention";
 import { splice, type EditorState } from "./edits";
@@ -61,16 +62,10 @@ export async function suggest(
     : suggestIssues(sources, repoId, query);
 }
 
-/** Names that start with `query` come before those that only hold it. */
-function bestMatches(names: string[], query: string): string[] {
-  const starting: string[] = [];
-  const holding: string[] = [];
-  for (const name of names) {
-    const position = name.toLowerCase().indexOf(query);
-    if (position > 0) holding.push(name);
-    else if (position === 0 && starting.push(name) === SUGGESTION_LIMIT) break;
-  }
-  return [...starting, ...holding].slice(0, SUGGESTION_LIMIT);
+/** Logins and shortcodes are ASCII, so lower case is all the folding that they need. */
+function bestNames(names: string[], query: string): string[] {
+  const entries = names.map((name) => ({ name, folded: name.toLowerCase() }));
+  return bestMatches(entries, query, SUGGESTION_LIMIT).map(({ name }) => name);
 }
 
 function suggestPeople({ cache, directory }: Sources, repoId: number, query: string): Suggestion[] {
@@ -80,7 +75,7 @@ function suggestPeople({ cache, directory }: Sources, repoId: number, query: str
     ...cache.names("commenter", repoId).map(({ name }) => name),
   ]);
   const canMention = (login: string) => login !== GHOST_LOGIN && !login.endsWith("[bot]");
-  return bestMatches([...logins].filter(canMention), query).map((login) => ({
+  return bestNames([...logins].filter(canMention), query).map((login) => ({
     insert: `@${login} `,
     label: `@${login}`,
   }));
@@ -95,7 +90,7 @@ function suggestEmoji({ directory }: Sources, query: string): Suggestion[] {
           .map(({ shortcode }) => shortcode)
           .filter((shortcode) => shortcode.includes(query))
           .sort((one, other) => one.length - other.length || (one < other ? -1 : 1));
-  return bestMatches(shortcodes, query).map((shortcode) => ({
+  return bestNames(shortcodes, query).map((shortcode) => ({
     insert: `:${shortcode}: `,
     label: `:${shortcode}:`,
     imageUrl: directory.emojiUrl(shortcode),
