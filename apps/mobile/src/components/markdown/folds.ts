@@ -1,4 +1,4 @@
-import type { Block, Fold, Node } from "@issue-client/core/markdown/ast";
+import type { Block, Fold } from "@issue-client/core/markdown/ast";
 import { findMatches } from "@issue-client/core/text/fold";
 import { observable } from "@legendapp/state";
 import { useSelector } from "@legendapp/state/react";
@@ -38,17 +38,6 @@ export function toggleFold(fold: Fold, scope: MarkdownScope): void {
   choose(!open);
   visibility = newVisibility();
   toggles$.set((count) => count + 1);
-}
-
-/** The folds of these blocks that a match has opened stay open once the terms are gone. */
-export function keepFolds(blocks: Block[], scope: MarkdownScope): void {
-  const keep = (node: Node) => {
-    if (node.type === "details" && lookUp(node.fold, scope).open) {
-      states.get(node.fold)!.chosen.set(textId(scope), true);
-    }
-    node.children.forEach(keep);
-  };
-  for (const { node } of blocks) keep(node);
 }
 
 export function useFoldOpen(fold: Fold, scope: MarkdownScope): boolean {
