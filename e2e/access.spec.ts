@@ -1,6 +1,7 @@
 import { ASSETS } from "@issue-client/stand-in/world/spec";
 
 import { atRest, audit } from "./support/audit";
+import { hold, setVisibility } from "./support/device";
 import { expect, test } from "./support/test";
 
 const SIZES = {
@@ -106,9 +107,13 @@ for (const [device, viewport] of Object.entries(SIZES)) {
       await check("device code", page.getByTestId("user-code"));
       const recover = app.github.fail({ match: "/user/repos", status: 500 });
       app.github.approve();
+      await page.getByText("Fetching your issues").waitFor();
+      // Or a retry of the app's own could take the button away.
+      await setVisibility(page, "hidden");
       await check("initial sync", button(/Retry/));
       recover();
       await press(/Retry/);
+      await setVisibility(page, "visible");
       await app.synced();
     });
 
@@ -124,7 +129,7 @@ for (const [device, viewport] of Object.entries(SIZES)) {
       await field("Search issues").fill("watches");
       await check("excerpt", page.getByTestId("match"));
       await press("Clear search");
-      await row.click({ delay: 900 });
+      await hold(row, sheet(/^Crash/));
       await checkSheet(/^Crash/);
       await press(/^Sort/);
       await atRest(page).then(() => page.getByRole("radio", { name: "Reactions" }).first().click());

@@ -27,8 +27,7 @@ test("single sign-on is named, and signing in again brings what it hid", async (
 
 test("an expired account's data is removed from Sign-in", async ({ page, launch }) => {
   const app = await launch(world);
-  app.github.revokeTokens();
-  await page.reload();
+  await app.restartRevoked();
   await page.getByRole("button", { name: /^Remove .* data/ }).click();
   await page.getByRole("dialog").waitFor();
   expect(await audit(page)).toEqual([]);

@@ -33,6 +33,7 @@ test("a double tap opens one screen or sheet, and does nothing in it", async ({ 
   await expect(page.getByTestId("compose-body")).toHaveValue("");
 
   await page.goBack();
+  await expect(page.getByTestId("compose-body")).toHaveCount(0);
   await doubleTap(button("Back"));
   await expect(row).toBeVisible();
   await expect(page.getByTestId("drawer")).not.toBeInViewport();

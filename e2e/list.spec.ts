@@ -1,4 +1,7 @@
+import { hold } from "./support/device";
+import { detailsSynced, submitSearch } from "./support/list";
 import { expect, nextSecond, test } from "./support/test";
+import { stillness } from "./support/thread";
 
 const REPO = "acme/tool";
 const small = {
@@ -91,9 +94,7 @@ test("chips that are on stay in view beside recent searches", async ({ page, lau
   await chip.click();
   for (const query of ["a long search for a cold start", "another one for the kumquat switch"]) {
     await field(page).fill(query);
-    await field(page).press("Enter");
-    // The field gives up the focus a moment later, which would undo the next tap into it.
-    await expect(field(page)).not.toBeFocused();
+    await submitSearch(page);
   }
   await field(page).fill("");
   await expect(button(page, /^Recent search/)).toHaveCount(2);
@@ -115,9 +116,8 @@ test("Escape closes the top sheet alone", async ({ page, launch }) => {
 
 test("searching, filtering and sorting make no request", async ({ page, launch }) => {
   await launch(small);
-  // Sync's chores come after "Synced".
-  await page.waitForLoadState("networkidle");
-  await page.waitForTimeout(2000);
+  // They are the last of sync's chores.
+  await detailsSynced(page);
   const requests = [];
   page.on("request", (it) => it.url().includes("/api/") && requests.push(it.url()));
 
@@ -178,7 +178,7 @@ test("suggestions complete a qualifier and its value, and searches are remembere
   await expect(field(page)).toBeFocused();
   await expect(rows(page)).toHaveText([/Crash on launch/]);
 
-  await field(page).press("Enter");
+  await submitSearch(page);
   await field(page).fill("");
   await button(page, "Recent search: label:bug").click();
   await expect(count(page)).toHaveText("1 result");
@@ -248,11 +248,13 @@ test("activity by others is unread until it is read or marked", async ({ page, l
 
   await row(page, "Crash on launch").click();
   await expect(page.getByTestId("comment")).toBeVisible();
+  // A post counts as read once the thread has come to rest on it.
+  await stillness(page);
   await button(page, "Back").click();
   await expect(count(page)).toHaveText("2 results");
   await expect(rows(page)).toHaveCount(3);
 
-  await row(page, "Slow export").click({ delay: 900 });
+  await hold(row(page, "Slow export"), page.getByRole("dialog"));
   await button(page, "Mark as read").click();
   await expect(count(page)).toHaveText("1 result");
 
@@ -299,6 +301,6 @@ test("on a narrow phone, labels wrap and keep their names", async ({ page, launc
   await launch({ repos: [{ name: REPO, issues: [{ labels }] }] });
   for (const name of labels) {
     const label = rows(page).getByText(name, { exact: true });
-    expect(await label.evaluate((it) => it.scrollWidth - it.clientWidth), name).toBe(0);
+    await expect.poll(() => label.evaluate((it) => it.scrollWidth - it.clientWidth), name).toBe(0);
   }
 });

@@ -1,5 +1,7 @@
 import { audit } from "./support/audit";
+import { hold } from "./support/device";
 import { expect, test } from "./support/test";
+import { stillness } from "./support/thread";
 
 const ISSUE = "/issue/acme/tool/1";
 const withBody = (body: string) => ({
@@ -61,7 +63,7 @@ test("a table fades at each edge that it goes on beyond", async ({ page, launch 
 test("in Arabic, bullets and the bar of a quote stand on the right", async ({ page, launch }) => {
   const app = await launch(withBody("- مرحبا بالعالم\n\n> شكرا"));
   await app.goto(ISSUE);
-  expect((await page.getByText("•").boundingBox())!.x).toBeGreaterThan(300);
+  await expect.poll(async () => (await page.getByText("•").boundingBox())?.x).toBeGreaterThan(300);
   await expect(page.getByText("شكرا").locator("..")).toHaveCSS("border-right-width", "3px");
   await expect(page.getByText("شكرا")).toHaveCSS("text-align", "right");
 });
@@ -71,10 +73,11 @@ test("holding a reference previews it without leaving the thread", async ({ page
   // The first audit adds a phone's insets, which a sheet must have before it opens.
   await audit(page);
   await app.goto(ISSUE);
-  await page.getByRole("link", { name: "#2" }).hover();
-  await page.mouse.down();
+  const reference = page.getByRole("link", { name: "#2" });
+  await reference.waitFor();
+  await stillness(page);
+  await hold(reference, page.getByTestId("issue-preview"));
   await expect(page.getByTestId("issue-preview")).toContainText("Hang in open()");
-  await page.mouse.up();
   await expect(page.getByTestId("issue-preview")).toContainText("It hangs.");
   expect(await audit(page)).toEqual([]);
   expect(page.url()).toContain(ISSUE);

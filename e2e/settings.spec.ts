@@ -1,3 +1,4 @@
+import { atRest } from "./support/audit";
 import { expect, test } from "./support/test";
 
 const world = {
@@ -103,6 +104,7 @@ test("Repositories mounts few of 900 rows, and finds one by name", async ({ page
   await app.signIn("/repositories");
   await expect(page.getByText("900 repositories", { exact: true })).toBeVisible();
   await expect(page.getByRole("checkbox", { name: "Sync acme/part-0" })).toBeVisible();
+  await atRest(page);
   expect(await page.getByTestId("repository-row").count()).toBeLessThan(60);
   await page.getByRole("textbox", { name: "Find a repository" }).fill(" PART-899");
   await expect(page.getByRole("checkbox", { name: "Sync acme/part-899" })).toBeInViewport();

@@ -1,3 +1,4 @@
+import { setVisibility } from "./support/device";
 import { expect, test } from "./support/test";
 
 const world = {
@@ -63,8 +64,7 @@ test("a link that was opened before signing in leads to its issue", async ({ pag
 
 test("a revoked token leads back to sign-in, and the cache is kept", async ({ page, launch }) => {
   const app = await launch(world);
-  app.github.revokeTokens();
-  await page.reload();
+  await app.restartRevoked();
   await expect(page.getByText("Please sign in again")).toBeVisible();
 
   app.github.hang({ match: "/issues" });
@@ -76,6 +76,9 @@ test("a first sync that cannot start says why, and Retry goes on", async ({ page
   const app = await serve(world);
   const recover = app.github.fail({ match: "/user/repos", status: 500 });
   await app.signIn();
+  await page.getByText("Fetching your issues").waitFor();
+  // So that only the button tries again.
+  await setVisibility(page, "hidden");
   const retry = page.getByRole("button", { name: /Retry/ });
   await expect(retry).toBeVisible();
   recover();

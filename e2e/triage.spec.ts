@@ -4,6 +4,8 @@ import { fileURLToPath } from "node:url";
 import { readDump } from "@issue-client/stand-in/dump/read";
 import { generateRepos } from "@issue-client/stand-in/generate/repos";
 
+import { atRest } from "./support/audit";
+import { submitSearch } from "./support/list";
 import { expect, nextSecond, test } from "./support/test";
 
 const REPO = "acme/tool";
@@ -67,7 +69,7 @@ test("taps narrow the filter that the builder and the search field share", async
   ];
   await launch({ repos: [{ name: REPO, issues }] });
   await field(page).fill("is:open");
-  await field(page).press("Enter");
+  await submitSearch(page);
   await button(page, "Label").click();
   await checkbox(page, "bug 1 item").click();
   await noSheet(page);
@@ -86,14 +88,14 @@ test("taps narrow the filter that the builder and the search field share", async
 
 test("a pasted name is whole, a typed one is a prefix until Enter", async ({ page, launch }) => {
   await launch({
-    repos: [{ name: REPO, issues: [{ assignees: ["user12"] }, { assignees: ["user13"] }] }],
+    repos: [{ name: REPO, issues: [{ assignees: ["user12"] }, { assignees: ["user13"] }, {}] }],
   });
   await field(page).fill("assignee:user1");
   await expect(count(page)).toHaveText("0 results");
   await field(page).fill("");
   await field(page).pressSequentially("assignee:user1");
   await expect(count(page)).toHaveText("2 results");
-  await field(page).press("Enter");
+  await submitSearch(page);
   await expect(count(page)).toHaveText("0 results");
 
   await field(page).fill("");
@@ -113,7 +115,11 @@ for (const [name, repos] of Object.entries({
     test.skip(name === "gui.json" && !existsSync(GUI), "gui.json is not on this machine");
     test.slow();
     await page.setViewportSize({ width: 390, height: 844 });
-    await launch({ repos: repos() });
+    const app = await launch({ repos: repos() });
+    // The list follows a sync a moment later, and draws its rows over some frames.
+    const items = app.github.repos().flatMap(({ id }) => app.github.issues(id));
+    await expect(count(page)).toHaveText(`${items.length} results`);
+    await atRest(page);
     const wholeRows = () =>
       page.getByTestId("issue-list").evaluate((list) => {
         const frame = list.getBoundingClientRect();

@@ -26,6 +26,13 @@ export async function serveApp(page: Page, standIn: StandIn) {
     github,
     goto,
     synced,
+    /** Starts the app anew, with tokens that GitHub has revoked. */
+    async restartRevoked() {
+      // Or a chore that is still running might meet the refusal first.
+      await page.goto("about:blank");
+      github.revokeTokens();
+      await goto("/");
+    },
     /** Approves the code behind the app's back, and returns as the first sync starts. */
     async signIn(path = "/") {
       await goto(path);

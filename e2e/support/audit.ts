@@ -60,11 +60,16 @@ async function unnamedControls(page: Page): Promise<string[]> {
 async function stillness(): Promise<void> {
   const views = () => Array.from(document.querySelectorAll("div:not([role=progressbar] *)"));
   const places = () => JSON.stringify(views().map((view) => view.getClientRects()[0]));
+  // A sheet is laid out below the screen, and waits there before it slides in.
+  const isSheetDue = () =>
+    Array.from(document.querySelectorAll("[role=dialog]")).some(
+      (sheet) => sheet.getBoundingClientRect().top >= innerHeight,
+    );
   await document.fonts.ready;
   for (let still = 0, before = ""; still < 5;) {
     await new Promise(requestAnimationFrame);
     const now = places();
-    still = now === before ? still + 1 : 0;
+    still = now === before && !isSheetDue() ? still + 1 : 0;
     before = now;
   }
 }
