@@ -10,6 +10,7 @@ import {
   stillness,
   syncNow,
   thread,
+  watchSettling,
 } from "./support/thread";
 
 const longPost = `${"A paragraph of a long report.\n\n".repeat(150)}Its last line.`;
@@ -59,6 +60,7 @@ test("comments stay unread until they are shown, or marked", async ({ page, laun
   await expect(page.getByText("Reply 9.")).toBeInViewport();
   await stillness(page);
   await button(page, "Jump to end").click();
+  await button(page, "Jump to top").waitFor();
   await expect(page.getByRole("button", { name: /^\d new comments$/ })).toBeVisible();
   await button(page, "Back").click();
   await expect(unreadDot(page)).toHaveCount(1);
@@ -107,6 +109,7 @@ test("a half-read thread reopens where it was left, also after a restart", async
 
   await button(page, "Comment").click();
   await expect(page.getByTestId("compose-body")).toBeVisible();
+  await expect(page).toHaveURL(/\/compose/);
   await page.goBack();
   await isBack();
 
@@ -120,9 +123,10 @@ test("a half-read thread reopens where it was left, also after a restart", async
 test("a scroll that is no gesture is not undone", async ({ page, launch }) => {
   const app = await launch(one({ comments: replies(40) }));
   const { id } = app.github.issue("acme/tool", 1).comments[19];
+  const settled = watchSettling(page);
   await app.goto(`/issue/acme/tool/1?comment=${id}`);
   await expect(page.getByTestId("link-mark")).toBeInViewport();
-  await stillness(page);
+  await settled();
   await page.getByText("Reply 19.").evaluate((text) => text.scrollIntoView());
   await stillness(page);
   await expect(page.getByText("Reply 19.")).toBeInViewport();

@@ -1,5 +1,15 @@
 import { expect, nextSecond, test } from "./support/test";
-import { button, choose, one, open, replies, syncNow, thread } from "./support/thread";
+import {
+  button,
+  choose,
+  one,
+  open,
+  replies,
+  stillness,
+  syncNow,
+  thread,
+  watchSettling,
+} from "./support/thread";
 
 test("acceptance check 7: a reference opens its issue", async ({ page, launch }) => {
   const issues = [{ title: "Crash on launch" }, { title: "Second" }, { title: "The third issue" }];
@@ -37,9 +47,12 @@ test("a maintainer closes and reopens, and a refusal reverts", async ({ page, la
 
 test("a refresh follows added, edited and deleted comments", async ({ page, launch }) => {
   const app = await launch(one({ comments: ["First", "Second"] }));
+  const settled = watchSettling(page);
   await open(page);
   const comments = page.getByTestId("comment");
   await expect(comments).toHaveCount(2);
+  // Refresh would join the one that opening began.
+  await settled();
 
   app.github.addComment("acme/tool", 1, "Third");
   await choose(page, "Refresh");
@@ -65,6 +78,7 @@ test("it opens from the cache, and a refresh that lands later moves no text", as
   const reading = page.getByText("Reply 20.");
   await expect(reading).toBeInViewport();
   await nextSecond();
+  await stillness(page);
   const before = await reading.boundingBox();
 
   app.github.deleteComment("acme/tool", comments[2].id);
@@ -225,6 +239,7 @@ test("events that come late move no text, and show once their place has left the
   const reading = page.getByText("Reply 1.");
   await expect(reading).toBeInViewport();
   await nextSecond();
+  await stillness(page);
   const before = await reading.boundingBox();
   const fetched = page.waitForResponse("**/details");
   release.resolve(null);
