@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { launch, layOutLists } from "./support/app";
+import { launch, layOutLists, renderApp, signIn } from "./support/app";
 
 async function open(issue, repo = {}, query = "") {
   const issues = [
@@ -129,8 +129,15 @@ test("a short post is shown whole, however many elements it has", async () => {
 });
 
 test("pulling down fetches a new comment", async () => {
-  const { github } = await open({ comments: ["First", "Second"] });
-  await waitFor(() => expect(github.requests("/issues/1/comments")).not.toHaveLength(0));
+  const issues = [{ comments: ["First", "Second"] }];
+  const { github, session } = await signIn({ repos: [{ name: "acme/tool", issues }] });
+  const refreshThread = jest.spyOn(session.sync, "refreshThread");
+  await renderApp("/issue/acme/tool/1");
+  await screen.findByTestId("thread");
+  await layOutLists();
+  // A pull would join the refresh that opening began.
+  await waitFor(() => expect(refreshThread).toHaveBeenCalled());
+  await act(() => refreshThread.mock.results[0].value);
   github.addComment("acme/tool", 1, "Third");
   const [list] = screen.getByTestId("thread").queryAll((node) => node.props.refreshControl);
   list.props.refreshControl.props.onRefresh();

@@ -1,7 +1,14 @@
 import { systemClock } from "@issue-client/core/scheduling/clock";
 import { createClient } from "@issue-client/core/session/create-client";
 import { createInMemoryBackend } from "@issue-client/server/in-memory";
-import { cleanup, configure, fireEvent, render, screen } from "@testing-library/react-native";
+import {
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { View } from "react-native";
@@ -17,6 +24,12 @@ configure({ asyncUtilTimeout: 30_000 });
 
 let client;
 let backend;
+
+// A slow render can outlast the mark on a linked post. The browser's tests see it fade.
+jest.mock("@/components/thread/link-mark", () => ({
+  ...jest.requireActual("@/components/thread/link-mark"),
+  LINK_MARK_MS: 600_000,
+}));
 
 afterEach(async () => {
   await cleanup();
@@ -50,6 +63,8 @@ export async function signIn(world) {
   stop();
   const session = client.session();
   await session.sync.run();
+  // Reviews and events follow the run.
+  await waitFor(() => expect(session.sync.missingFrom()).toEqual([]));
   return { client, session, github };
 }
 
