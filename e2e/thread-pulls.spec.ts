@@ -45,6 +45,8 @@ test("a pull request that was never opened is whole offline, and accessible on a
   await app.signIn();
   await app.synced();
   await page.getByTestId("search-input").fill("quasar status:failure");
+  // It says "so far" until the reviews and line comments are stored.
+  await expect(page.getByTestId("result-count")).toHaveText("1 result");
   await expect(page.getByTestId("issue-row")).toHaveCount(1);
   await context.route("**/api/**", (route) => route.abort());
 

@@ -29,7 +29,6 @@ const timelineSchema = z.object({
   reviews: z.array(reviewSchema),
   conversations: z.array(conversationSchema),
 });
-export type Timeline = z.infer<typeof timelineSchema>;
 
 /** Pages run from the latest to the earliest. `earlier` is the opaque `page` value of the next. */
 export const timelinePageSchema = timelineSchema.extend({ earlier: z.string().nullable() });

@@ -72,14 +72,14 @@ interface CachedIssueProps {
 }
 
 function CachedIssue({ repository, issueRef, opening, onCover }: CachedIssueProps) {
-  const { thread, reading, refresh } = useThread(issueRef);
+  const { thread, isLoading, refresh } = useThread(issueRef);
   if (!thread) {
     return (
       <AbsentIssue
         repository={repository}
         number={issueRef.number}
         refresh={refresh}
-        waiting={reading}
+        waiting={isLoading}
       />
     );
   }

@@ -14,8 +14,6 @@ const MATCH_BAND = { from: 0.1, to: 0.5, aim: 0.3 };
 /** In points: the end is the last post, with only a glimpse of the suggestions that may follow it. */
 const END_GLIMPSE = 96;
 
-export type PositionKeeper = ReturnType<typeof createPositionKeeper>;
-
 /** `scrolled` says that the reader has scrolled since the last jump. */
 export type OnRest = (state: LegendListState, scrolled: boolean) => void;
 

@@ -12,7 +12,7 @@ import { ConversationRow } from "./conversation-row";
 import { IssueSummary, IssueTitle } from "./issue-summary";
 import { BlockRow, PostRow } from "./post-row";
 import { NearEndContext, ThreadEnd } from "./thread-end";
-import type { Place } from "./use-place";
+import type { Place } from "./use-reading-place";
 
 interface ThreadListProps extends Pick<Place, "keeper" | "start" | "destination" | "inView"> {
   rows: ThreadRow[];

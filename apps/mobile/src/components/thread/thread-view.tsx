@@ -30,7 +30,7 @@ import { useFind } from "./use-find";
 import { useFolds } from "./use-folds";
 import { useLinkedPost } from "./use-linked-post";
 import { useLongPosts } from "./use-long-posts";
-import { usePlace } from "./use-place";
+import { useReadingPlace } from "./use-reading-place";
 import { useSteadyEvents } from "./use-steady-events";
 import type { Refresh } from "./use-thread";
 
@@ -59,7 +59,7 @@ export function ThreadView({ repository, thread, opening, refresh, onCover }: Th
   const [matched] = useState(() => firstPostWith(thread, opening.terms));
   const linked = useLinkedPost(thread, opening.linkedKey, refresh);
   const targetKey = linked.key ?? (matched && postKey(matched));
-  const place = usePlace({
+  const place = useReadingPlace({
     thread,
     opening: opening.position ?? (targetKey === undefined ? undefined : arrivalAt(targetKey)),
     onCover,

@@ -10,7 +10,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Chip } from "@/components/ui/chip";
 import { plural } from "@/lib/format";
 
-import type { InView } from "./use-place";
+import type { InView } from "./use-reading-place";
 
 interface UnreadChipProps {
   thread: Thread;

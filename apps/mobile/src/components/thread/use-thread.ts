@@ -33,5 +33,5 @@ export function useThread({ repoId, number }: IssueRef) {
   }, [state, refetch]);
 
   const refresh: Refresh = { data, error, isFetching, refetch };
-  return { thread, reading: thread === undefined, refresh };
+  return { thread, isLoading: thread === undefined, refresh };
 }

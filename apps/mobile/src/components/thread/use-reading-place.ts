@@ -33,7 +33,7 @@ interface PlaceOptions {
 }
 
 /** Where the reader is in a thread, and the one way to take them elsewhere. */
-export function usePlace({ thread, opening, onCover }: PlaceOptions) {
+export function useReadingPlace({ thread, opening, onCover }: PlaceOptions) {
   const session = useSession();
   const [reading] = useState(() => startReading(session, thread.issue));
   const [keeper] = useState(createPositionKeeper);
@@ -104,7 +104,7 @@ export function usePlace({ thread, opening, onCover }: PlaceOptions) {
   };
 }
 
-export type Place = ReturnType<typeof usePlace>;
+export type Place = ReturnType<typeof useReadingPlace>;
 
 const isSameView = (a: InView, b: InView) =>
   a.atTop === b.atTop &&
