@@ -56,21 +56,39 @@ test("a wipe lets other work run between its instances", async () => {
   expect(leftAtPauses).toEqual([3, 2, 1]);
 });
 
-test("no file keeps the text of a repository that was removed", async () => {
-  const cache = open("c.");
-  // Repositories 1 and 65 share a shard.
-  await cache.putRepositories([repository(1), { ...repository(65), fullName: "a/confidential" }]);
-  await cache.putIssues([issue(1, { body: "public ".repeat(5000) })]);
-  await cache.putIssues([issue(1, { repoId: 65, body: "confidential" })]);
-  saveFirstScreen(cache, "all", { rows: [cache.row({ repoId: 65, number: 1 })], count: 1 });
-  cache.extras.set("other", "kept");
-  await cache.settle();
-  const holders = () => filesOf("c.").filter(([, { bytes }]) => bytes.includes("confidential"));
-  expect(holders()).not.toHaveLength(0);
+describe("no file keeps the text of a repository that was removed", () => {
+  const holders = (prefix) =>
+    filesOf(prefix).flatMap(([id, { bytes }]) => (bytes.includes("confidential") ? id : []));
 
-  await cache.removeRepository(65);
-  await cache.settle();
-  expect(holders().map(([id]) => id)).toEqual([]);
-  expect((await cache.thread({ repoId: 1, number: 1 })).issue.body).toHaveLength(35_000);
-  await cache.close();
+  async function filled(prefix) {
+    const cache = open(prefix);
+    // Repositories 1 and 65 share a shard.
+    await cache.putRepositories([repository(1), { ...repository(65), fullName: "a/confidential" }]);
+    await cache.putIssues([issue(1, { body: "public ".repeat(5000) })]);
+    await cache.putIssues([issue(1, { repoId: 65, body: "confidential" })]);
+    saveFirstScreen(cache, "all", { rows: [cache.row({ repoId: 65, number: 1 })], count: 1 });
+    cache.extras.set("other", "kept");
+    await cache.settle();
+    expect(holders(prefix)).not.toHaveLength(0);
+    return cache;
+  }
+
+  test("once the cache is at rest", async () => {
+    const cache = await filled("c.");
+    await cache.removeRepository(65);
+    await cache.settle();
+    expect(holders("c.")).toEqual([]);
+    expect((await cache.thread({ repoId: 1, number: 1 })).issue.body).toHaveLength(35_000);
+    await cache.close();
+  });
+
+  test("also if the app was closed before that", async () => {
+    const closed = await filled("d.");
+    await Promise.all([closed.removeRepository(65), closed.close()]);
+    expect(holders("d.")).not.toHaveLength(0);
+    const cache = open("d.");
+    await cache.settle();
+    expect(holders("d.")).toEqual([]);
+    await cache.close();
+  });
 });

@@ -33,15 +33,22 @@ export function openInstances(storage: DeviceStorage, prefix: string, isClosed: 
         },
       };
     },
-    /** With `scrub`, even a deletion counts, so that no file keeps the bytes of what was removed. */
-    async trim(scrub: boolean, pace: Pace) {
+    async trim(pace: Pace) {
       for (const [name, size] of Array.from(written)) {
-        if (!scrub && size < WORTH_TRIMMING) continue;
+        if (size < WORTH_TRIMMING) continue;
         await pace.breathe();
         written.delete(name);
-        open(name).trim(scrub);
+        open(name).trim();
       }
-      for (const store of scrub ? smallStores : []) {
+    },
+    /** Erases the bytes of deleted values: in those written, in the small ones, and in `others`. */
+    async scrub(others: string[], pace: Pace) {
+      for (const name of new Set([...written.keys(), ...others])) {
+        await pace.breathe();
+        written.delete(name);
+        open(name).trim(true);
+      }
+      for (const store of smallStores) {
         await pace.breathe();
         if (!isClosed()) store.scrub();
       }

@@ -68,7 +68,7 @@ export function openCache(options: CacheOptions): IssueCache {
     return place && { ...digestAt(place), ...activityAt(place) };
   };
   const marks = openReadMarks(whileOpen(userStore, queue.isClosed), activityOf, queue, publish);
-  const extras = whileOpen(instances.small("extras"), queue.isClosed);
+  const extras = instances.small("extras");
   const source: Searchable = {
     index,
     repositories,
@@ -87,7 +87,7 @@ export function openCache(options: CacheOptions): IssueCache {
     settle: upkeep.settle,
     close: () => upkeep.close().finally(() => (released = true)),
     readMarks: marks.readMarks,
-    extras,
+    extras: whileOpen(extras, queue.isClosed),
     documents: bulkWhileOpen(instances.bulk("documents"), queue.isClosed),
 
     repositories: repositories.all,

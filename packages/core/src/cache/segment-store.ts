@@ -6,7 +6,7 @@ import { DEAD, type Member, type Segment } from "../search-index/segment-set";
 import type { BulkStore, BulkValue } from "../storage/storage";
 
 /** Segments are spread over instances, since one that grows is rewritten whole. */
-const INSTANCE_COUNT = 16;
+export const SEGMENT_INSTANCES = Array.from({ length: 16 }, (_, at) => `segments-${at}`);
 
 /** How the manifest names a segment. */
 export interface Listing {
@@ -25,7 +25,8 @@ export function listingOf({ id, slots }: Member<Segment>): Listing {
 
 type Bulk = (name: string) => BulkStore;
 
-const instanceOf = (bulk: Bulk, id: number) => bulk(`segments-${id % INSTANCE_COUNT}`);
+const instanceOf = (bulk: Bulk, id: number) =>
+  bulk(SEGMENT_INSTANCES[id % SEGMENT_INSTANCES.length]!);
 
 /** The stored segments of one kind. Their keys are `kind`, the id, a dot and the name of a part. */
 export function openSegmentStore<Of extends Segment & { pairs?: PairFilters }>(
@@ -88,9 +89,9 @@ export function openSegmentStore<Of extends Segment & { pairs?: PairFilters }>(
 
 /** Deletes the segments that a killed run, or an earlier format, left behind. */
 export async function sweepSegments(bulk: Bulk, isInUse: (key: string) => boolean, pace: Pace) {
-  for (let instance = 0; instance < INSTANCE_COUNT; instance++) {
+  for (const name of SEGMENT_INSTANCES) {
     await pace.breathe();
-    const store = instanceOf(bulk, instance);
+    const store = bulk(name);
     const strays = (await store.keys()).filter((key) => !isInUse(key));
     if (strays.length === 0) continue;
     await store.write(strays.map((key) => [key, undefined]));

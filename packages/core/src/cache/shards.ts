@@ -24,6 +24,8 @@ export function shardOf({ repoId, number }: IssueRef): number {
   return (repoId * 29 + Math.floor(number / NEIGHBOURS)) % SHARD_COUNT;
 }
 
+export const shardName = (shard: number) => `shard-${shard}`;
+
 const historyKey = (ref: IssueRef) => `${issueKey(ref)}.history`;
 
 function partKeys(address: TextAddress): string[] {
@@ -65,7 +67,7 @@ export type Shards = ReturnType<typeof openShards>;
  */
 export function openShards(bulk: (name: string) => BulkStore, catalog: SmallStore) {
   const stores: BulkStore[] = [];
-  const storeOf = (shard: number) => (stores[shard] ??= bulk(`shard-${shard}`));
+  const storeOf = (shard: number) => (stores[shard] ??= bulk(shardName(shard)));
   const isInUse = (shard: number) => catalog.get(IN_USE + shard) !== undefined;
   const seal = (shard: number) => storeOf(shard).write([[SEAL, SEAL]]);
 

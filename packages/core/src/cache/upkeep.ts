@@ -6,6 +6,8 @@ import { ignoreFullDisk } from "../storage/storage";
 import { remove } from "./commit";
 import type { Instances } from "./instances";
 import { repairShard, sweepShardsOf } from "./recovery";
+import { SEGMENT_INSTANCES } from "./segment-store";
+import { shardName } from "./shards";
 import type { Stores } from "./stores";
 import type { WriteQueue } from "./write-queue";
 
@@ -18,7 +20,7 @@ const LARGEST_BACKLOG = 3 * BATCH_CHARACTERS;
 /** Opening a shard reads all of it, so each launch checks only this many, in rotation. */
 const SHARDS_CHECKED_AT_LAUNCH = 16;
 const NEXT_CHECK = "nextCheck";
-/** Set while the stored index may still hold words of a removed repository. */
+/** Set while a file may still hold bytes of a removed repository. */
 const PURGING = "purging";
 
 export type Upkeep = ReturnType<typeof openUpkeep>;
@@ -37,9 +39,10 @@ export function openUpkeep(
   let wokenAgain = false;
   let atRest = false;
   let wordsUnsaved = false;
-  let purged = false;
   let cancelRest = () => {};
   const isPurging = () => catalog.get(PURGING) !== undefined;
+  /** The last run was killed in a purge, so nothing tells which instances it deleted from. */
+  let resumesPurge = isPurging();
 
   /** Returns whether there was anything to do. */
   async function step(pace: Pace): Promise<boolean> {
@@ -54,8 +57,7 @@ export function openUpkeep(
       await queue.enqueue(save);
       return !queue.isClosed();
     }
-    if (atRest || purged) await instances.trim(purged, pace);
-    purged = false;
+    if (atRest) await instances.trim(pace);
     return false;
   }
 
@@ -64,8 +66,11 @@ export function openUpkeep(
     wordsUnsaved = false;
     const members = [...rows.segments.members, ...words.segments.members];
     if (!isPurging() || members.some(({ purge }) => purge)) return;
+    // Any of the index's files may once have held a segment with the repository's words.
+    const unknown = resumesPurge ? [...shards.inUse().map(shardName), "index", "documents"] : [];
+    await instances.scrub([...SEGMENT_INSTANCES, ...unknown], pace);
     catalog.delete(PURGING);
-    purged = true;
+    resumesPurge = false;
   }
 
   async function run() {
