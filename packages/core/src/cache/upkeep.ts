@@ -22,6 +22,8 @@ const SHARDS_CHECKED_AT_LAUNCH = 16;
 const NEXT_CHECK = "nextCheck";
 /** Set while a file may still hold bytes of a removed repository. */
 const PURGING = "purging";
+/** Each of these may once have held something of any repository. */
+const SHARED_INSTANCES = ["index", "documents", ...SEGMENT_INSTANCES];
 
 export type Upkeep = ReturnType<typeof openUpkeep>;
 
@@ -66,9 +68,8 @@ export function openUpkeep(
     wordsUnsaved = false;
     const members = [...rows.segments.members, ...words.segments.members];
     if (!isPurging() || members.some(({ purge }) => purge)) return;
-    // Any of the index's files may once have held a segment with the repository's words.
-    const unknown = resumesPurge ? [...shards.inUse().map(shardName), "index", "documents"] : [];
-    await instances.scrub([...SEGMENT_INSTANCES, ...unknown], pace);
+    const shardNames = resumesPurge ? shards.inUse().map(shardName) : [];
+    await instances.scrub([...SHARED_INSTANCES, ...shardNames], pace);
     catalog.delete(PURGING);
     resumesPurge = false;
   }
