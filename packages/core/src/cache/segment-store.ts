@@ -1,6 +1,6 @@
 import type { Pace } from "../scheduling/pacer";
 import { listBits, noBits, setBit } from "../search-index/bits";
-import { decodeFilters, type PairFilters } from "../search-index/pairs";
+import { decodeFilters, STRIPES, type PairFilters } from "../search-index/pairs";
 import { SEGMENT_PARTS, type Codec } from "../search-index/segment-codec";
 import { DEAD, type Member, type Segment } from "../search-index/segment-set";
 import type { BulkStore, BulkValue } from "../storage/storage";
@@ -29,14 +29,14 @@ const instanceOf = (bulk: Bulk, id: number) =>
   bulk(SEGMENT_INSTANCES[id % SEGMENT_INSTANCES.length]!);
 
 /** The stored segments of one kind. Their keys are `kind`, the id, a dot and the name of a part. */
-export function openSegmentStore<Of extends Segment & { pairs?: PairFilters }>(
+export function openSegmentStore<Of extends Segment & { pairs?: PairFilters[] }>(
   bulk: Bulk,
   kind: string,
   codec: Codec<Of>,
 ) {
   const storedIds = new Set<number>();
   const keysOf = (id: number) => ["slots", ...SEGMENT_PARTS].map((part) => `${kind}${id}.${part}`);
-  const pairsKey = (id: number) => `${kind}${id}.pairs`;
+  const pairsKey = (id: number, stripe: number) => `${kind}${id}.pairs.${stripe}`;
 
   return {
     owns: (key: string) =>
@@ -54,9 +54,10 @@ export function openSegmentStore<Of extends Segment & { pairs?: PairFilters }>(
       return { id, segment, slots };
     },
 
-    async readPairs({ id, segment }: Member<Of>) {
-      if (segment.pairs) return segment.pairs;
-      return decodeFilters((await instanceOf(bulk, id).read([pairsKey(id)]))[0], segment.size);
+    async readPairs({ id, segment }: Member<Of>, stripe: number) {
+      if (segment.pairs) return segment.pairs[stripe];
+      const [stored] = await instanceOf(bulk, id).read([pairsKey(id, stripe)]);
+      return decodeFilters(stored, segment.size);
     },
 
     /** Writes those that are not stored yet. */
@@ -69,7 +70,9 @@ export function openSegmentStore<Of extends Segment & { pairs?: PairFilters }>(
         await instanceOf(bulk, id).write(keysOf(id).map((key, at) => [key, values[at]]));
         if (segment.pairs) {
           await pace.breathe();
-          await instanceOf(bulk, id).write([[pairsKey(id), segment.pairs.buffer]]);
+          await instanceOf(bulk, id).write(
+            segment.pairs.map(({ buffer }, stripe) => [pairsKey(id, stripe), buffer]),
+          );
           segment.pairs = undefined;
         }
         storedIds.add(id);
@@ -79,7 +82,7 @@ export function openSegmentStore<Of extends Segment & { pairs?: PairFilters }>(
     async keepOnly(members: Member<Of>[]) {
       for (const id of Array.from(storedIds)) {
         if (members.some((member) => member.id === id)) continue;
-        const keys = [...keysOf(id), pairsKey(id)];
+        const keys = [...keysOf(id), ...STRIPES.map((stripe) => pairsKey(id, stripe))];
         await instanceOf(bulk, id).write(keys.map((key) => [key, undefined]));
         storedIds.delete(id);
       }

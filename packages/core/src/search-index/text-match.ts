@@ -12,7 +12,7 @@ import {
 } from "./bits";
 import { termsWithPiece } from "./find-piece";
 import type { TextMatch } from "./match-memory";
-import { sieve } from "./pairs";
+import { byStripe, sieve } from "./pairs";
 import type { SearchIndex } from "./search-index";
 import { DEAD, docsIn } from "./segment-set";
 import { holdsTerm, type Term } from "./term";
@@ -100,13 +100,17 @@ export async function sieveMatch(words: WordSet, match: TextMatch, read: ReadPai
   if (countBits(doubtful, members.length) <= members.length) return;
 
   const passed = noBits(doubtful.length * 32);
+  const stripes = byStripe(pairKeys);
   for (const member of members) {
     await pace.breathe();
-    const docs = docsIn(member.slots, doubtful);
-    // Reading a segment's filters costs about as much as reading a few of its texts.
-    const filters = docs.length > 2 + member.segment.size / 400 && (await read(member));
-    if (filters) sieve(filters, pairKeys, docs, member.slots, passed);
-    else for (const doc of docs) setBit(passed, member.slots[doc]!);
+    let docs = docsIn(member.slots, doubtful);
+    for (const [stripe, keys] of stripes) {
+      // Reading a stripe costs about as much as reading a few of the segment's texts.
+      if (docs.length <= 2 + member.segment.size / 2000) break;
+      const filters = await read(member, stripe);
+      if (filters) docs = sieve(filters, keys, docs);
+    }
+    for (const doc of docs) setBit(passed, member.slots[doc]!);
   }
   await pace.run(scanBacklog(match, backlog, version));
   match.maybe = both(match.maybe, either(passed, match.sure));

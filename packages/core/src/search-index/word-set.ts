@@ -1,6 +1,6 @@
 import type { Pace, Work } from "../scheduling/pacer";
 import { noBits, setBit } from "./bits";
-import { filterAt, joinFilters, type PairFilters } from "./pairs";
+import { joinFilters, stripeOf, STRIPES, type PairFilters } from "./pairs";
 import {
   DEAD,
   docsIn,
@@ -22,14 +22,14 @@ export interface WordSegment extends Segment {
   /** Of the text that was indexed. */
   characters: number;
   words: TermTable;
-  /** Dropped once they are stored, as they are large and few searches need them. */
-  pairs?: PairFilters;
+  /** By stripe. Dropped once they are stored, as they are large and few searches need them. */
+  pairs?: PairFilters[];
 }
 
 export type WordMember = Member<WordSegment>;
 
 /** Undefined when the filters are lost, or went with a merge. */
-export type ReadPairs = (member: WordMember) => Promise<PairFilters | undefined>;
+export type ReadPairs = (member: WordMember, stripe: number) => Promise<PairFilters | undefined>;
 
 /** The searched text of one stored part that is in no segment yet. */
 export interface WaitingText {
@@ -83,8 +83,12 @@ export class WordSet {
     const indexer = new WordIndexer();
     for (const parts of docs) yield* indexer.add(parts.map(({ text }) => text));
     const words = yield* indexer.pack();
-    yield;
-    const segment = { size: docs.length, characters, words, pairs: joinFilters(indexer.filters) };
+    const pairs: PairFilters[] = [];
+    for (const stripe of STRIPES) {
+      yield;
+      pairs.push(stripeOf(indexer.filters, stripe));
+    }
+    const segment = { size: docs.length, characters, words, pairs };
     yield;
 
     const stillWaiting = new Set(this.backlog);
@@ -99,7 +103,11 @@ export class WordSet {
   async mergeOnce(atRest: boolean, readPairs: ReadPairs, pace: Pace): Promise<boolean> {
     const group = this.segments.dueForMerge(atRest);
     if (group.length === 0) return false;
-    const pairs = await Promise.all(group.map(readPairs));
+    const pairs: (PairFilters | undefined)[][] = [];
+    for (const stripe of STRIPES) {
+      await pace.breathe();
+      pairs.push(await Promise.all(group.map((member) => readPairs(member, stripe))));
+    }
     await pace.run(this.segments.merge(group, (sources) => mergeWords(sources, pairs)));
     return true;
   }
@@ -110,22 +118,26 @@ export class WordSet {
   }
 }
 
+/** `stripes` holds, for each stripe, the filters of each source. */
 function* mergeWords(
   sources: MergeSource<WordSegment>[],
-  pairs: (PairFilters | undefined)[],
+  stripes: (PairFilters | undefined)[][],
 ): Work<WordSegment> {
-  const filters = [];
+  let size = 0;
   let characters = 0;
-  for (const [at, { segment, docs }] of sources.entries()) {
-    for (const doc of docs) filters.push(filterAt(pairs[at], doc));
+  for (const { segment, docs } of sources) {
+    size += docs.length;
     characters += Math.round((segment.characters * docs.length) / segment.size);
-    yield;
   }
   const tables = movesOf(sources).map((moves, at) => ({
     table: sources[at]!.segment.words,
     moves,
   }));
-  const words = yield* mergeTables(tables, filters.length);
-  yield;
-  return { size: filters.length, characters, words, pairs: joinFilters(filters) };
+  const words = yield* mergeTables(tables, size);
+  const pairs: PairFilters[] = [];
+  for (const stripe of stripes) {
+    yield;
+    pairs.push(joinFilters(sources.map(({ docs }, at) => ({ filters: stripe[at], docs }))));
+  }
+  return { size, characters, words, pairs };
 }

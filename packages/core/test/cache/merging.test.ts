@@ -35,7 +35,7 @@ test("merges go on after one read of the pair filters has failed", async () => {
   const bulk = (name) => ({
     ...memory.bulk(name),
     read: (keys) =>
-      keys[0]?.endsWith(".pairs") && failures-- > 0
+      keys[0]?.includes(".pairs") && failures-- > 0
         ? Promise.reject(new Error("The read failed."))
         : memory.bulk(name).read(keys),
   });

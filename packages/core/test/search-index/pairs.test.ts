@@ -1,10 +1,17 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { listBits, noBits } from "../../src/search-index/bits";
 import { foldText } from "../../src/text/fold";
 import { runAtOnce } from "../../src/scheduling/pacer";
-import { decodeFilters, joinFilters, pairKeysOf, sieve } from "../../src/search-index/pairs";
+import {
+  byStripe,
+  decodeFilters,
+  joinFilters,
+  pairKeysOf,
+  sieve,
+  stripeOf,
+  STRIPES,
+} from "../../src/search-index/pairs";
 import { WordIndexer } from "../../src/search-index/word-indexer";
 import { wordsOf } from "../../src/search-index/words";
 import { prose } from "../cache/arbitraries";
@@ -12,14 +19,14 @@ import { prose } from "../cache/arbitraries";
 function filtersOf(texts) {
   const indexer = new WordIndexer();
   for (const text of texts) runAtOnce(indexer.add([`${text}\n`]));
-  return joinFilters(indexer.filters);
+  return STRIPES.map((stripe) => stripeOf(indexer.filters, stripe));
 }
 
 function sifted(filters, words, count) {
-  const docs = Array.from({ length: count }, (_, doc) => doc);
-  const passed = noBits(count);
-  sieve(filters, pairKeysOf(words), docs, docs, passed);
-  return listBits(passed);
+  return byStripe(pairKeysOf(words)).reduce(
+    (docs, [stripe, keys]) => sieve(filters[stripe], keys, docs),
+    Array.from({ length: count }, (_, doc) => doc),
+  );
 }
 
 const passing = (texts, phrase) => sifted(filtersOf(texts), wordsOf(phrase), texts.length);
@@ -52,8 +59,23 @@ test.each(["out of memory", "std::vector", "程序崩溃"])(
   },
 );
 
+test("a merge keeps the filters of live documents, and lets through those that were lost", () => {
+  const first = filtersOf(["dead text", "out of memory", "memory out of ".repeat(200)]);
+  const second = filtersOf(["other words", "ran out of memory again"]);
+  const merged = STRIPES.map((stripe) =>
+    joinFilters([
+      { filters: first[stripe], docs: [1, 2] },
+      { filters: undefined, docs: [0] },
+      { filters: second[stripe], docs: [0] },
+    ]),
+  );
+  expect(sifted(merged, wordsOf("out of memory"), 4).sort()).toEqual([0, 1, 2]);
+  expect(sifted(merged, wordsOf("other words"), 4).sort()).toEqual([2, 3]);
+  expect(decodeFilters(merged[0].buffer, 4)).toEqual(merged[0]);
+});
+
 test("stored filters that were cut short are not used", () => {
-  const filters = filtersOf(["one text", "another text"]);
+  const [filters] = filtersOf(["one text", "another text"]);
   expect(decodeFilters(filters.buffer, 2)).toEqual(filters);
   for (let size = 0; size < filters.byteLength; size++) {
     expect(decodeFilters(filters.buffer.slice(0, size), 2)).toBeUndefined();

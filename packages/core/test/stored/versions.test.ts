@@ -38,7 +38,7 @@ const RELEASED = {
   lineComments: [1, "bcd9f66dac44"],
   details: [1, "1215ccc41bab"],
   records: [2, "a21b40d20685"],
-  index: [6, "51fd2a9e39b5"],
+  index: [6, "8828dfff5da7"],
 };
 
 const fingerprint = (value) =>
