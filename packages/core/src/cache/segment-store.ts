@@ -1,6 +1,6 @@
 import type { Pace } from "../scheduling/pacer";
 import { listBits, noBits, setBit } from "../search-index/bits";
-import { decodeFilters, STRIPES, type PairFilters } from "../search-index/pairs";
+import { decodeFilters, STRIPES, type PairFilters } from "../search-index/pair-filters";
 import { SEGMENT_PARTS, type Codec } from "../search-index/segment-codec";
 import { DEAD, type Member, type Segment } from "../search-index/segment-set";
 import type { BulkStore, BulkValue } from "../storage/storage";

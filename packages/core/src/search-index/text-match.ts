@@ -12,7 +12,7 @@ import {
 } from "./bits";
 import { termsWithPiece } from "./find-piece";
 import type { TextMatch } from "./match-memory";
-import { byStripe, sieve } from "./pairs";
+import { byStripe, sieve } from "./pair-filters";
 import type { SearchIndex } from "./search-index";
 import { DEAD, docsIn } from "./segment-set";
 import { holdsTerm, type Term } from "./term";

@@ -1,6 +1,7 @@
 import type { Bits } from "./bits";
 import type { Work } from "../scheduling/pacer";
-import { edgesOf, fitted, roomyFilter, type Edges } from "./pairs";
+import { fitted, roomyFilter } from "./pair-filters";
+import { edgesOf, type Edges } from "./pairs";
 import { packTable, type DraftTerm } from "./table-writer";
 import { SCOPE_BITS, type TermTable } from "./term-table";
 import { endOfWord, sectionOfWord, WORD_SECTION_COUNT, wordsOf } from "./words";

@@ -1,6 +1,6 @@
 import type { Pace, Work } from "../scheduling/pacer";
 import { noBits, setBit } from "./bits";
-import { joinFilters, stripeOf, STRIPES, type PairFilters } from "./pairs";
+import { joinFilters, stripeOf, STRIPES, type PairFilters } from "./pair-filters";
 import {
   DEAD,
   docsIn,

@@ -7,11 +7,11 @@ import {
   byStripe,
   decodeFilters,
   joinFilters,
-  pairKeysOf,
   sieve,
   stripeOf,
   STRIPES,
-} from "../../src/search-index/pairs";
+} from "../../src/search-index/pair-filters";
+import { pairKeysOf } from "../../src/search-index/pairs";
 import { WordIndexer } from "../../src/search-index/word-indexer";
 import { wordsOf } from "../../src/search-index/words";
 import { prose } from "../cache/arbitraries";

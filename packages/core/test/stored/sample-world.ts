@@ -4,7 +4,7 @@ const START = Date.parse("2027-01-06T09:00:00Z");
 const ago = (days) => START - days * DAY;
 const post = (days, author, body) => ({ author, body, createdAt: ago(days), updatedAt: ago(days) });
 
-/** What GitHub held when `release-0.2.0.json` was stored. That release knew nothing of reviews. */
+/** What GitHub held when the releases' samples were stored. 0.2.0 knew nothing of reviews. */
 export const SAMPLE_REPOS = [
   {
     name: "acme/tool",

@@ -8,6 +8,8 @@ import { createHarness, syncedHarness } from "../support/harness";
 import { repositories } from "../support/repositories";
 import { inCache, onGitHub } from "../support/truth";
 import sample from "./format-1.json";
+import release030 from "./release-0.3.0.json";
+import { SAMPLE_REPOS } from "./sample-world";
 import { launchedWith } from "./samples";
 
 const userValues = (app) =>
@@ -31,6 +33,20 @@ test("a stored sample of format 1 opens with no network", async () => {
   expect((await cache.thread({ repoId: 1, number: 1 })).comments).toMatchObject([
     { body: "Comment 1" },
   ]);
+});
+
+test("what 0.3.0 stored opens whole, with no network", async () => {
+  const app = await launchedWith(release030, { repos: SAMPLE_REPOS });
+  const { session, cache } = app;
+
+  expect(session.settings.get()).toEqual({ syncMinutes: 15, excludedRepoIds: [2] });
+  expect(draftsOf(session).list()).toMatchObject([{ issueNumber: 2, body: "An unsent reply" }]);
+  expect(openViews(session.userStore).saved.all()).toMatchObject([{ name: "Triage" }]);
+  for (const text of ["std::vector", "程序崩溃", "nitpick", "off by one"]) {
+    expect(await cache.count({ kind: "text", text, scopes: ALL_SCOPES }), text).toBe(1);
+  }
+  expect(cache.row({ repoId: 1, number: 3 }).unread).toBe(true);
+  expect(await inCache(app)).toEqual(onGitHub(app));
 });
 
 test("migrations run in order, once each, and resume after a kill", () => {
