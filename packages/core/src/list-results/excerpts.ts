@@ -1,6 +1,5 @@
 import type { IssueRow } from "../cache/cache";
 import type { IssueRef } from "../contract/issue";
-import { logFault } from "../faults";
 import { ALL_SCOPES } from "../filter/filter";
 import { createPacer } from "../scheduling/pacer";
 import { perSession } from "../session/per-session";
@@ -33,12 +32,8 @@ export const excerptReaderOf = perSession((session) => {
   return (ref: IssueRef, terms: string[], deliver: Deliver, scopes = ALL_SCOPES) => {
     const stop = new AbortController();
     const withdraw = read(ref, async (thread) => {
-      try {
-        const found = thread && (await excerpt(thread, terms, scopes, pacer.begin(stop.signal)));
-        if (!stop.signal.aborted) deliver(found ?? null);
-      } catch (error) {
-        logFault("making an excerpt", error);
-      }
+      const found = thread && (await excerpt(thread, terms, scopes, pacer.begin(stop.signal)));
+      if (!stop.signal.aborted) deliver(found ?? null);
     });
     return () => {
       stop.abort();

@@ -14,7 +14,7 @@ export const threadReaderOf = perSession(({ cache, clock }) => {
     deliver: (thread: Thread | undefined) => void | Promise<void>,
   ): (() => void) => {
     let wanted = true;
-    queue = queue.then(async () => {
+    async function readAndDeliver() {
       if (!wanted) return;
       await clock.yield();
       // A row is whole without its text, and opening it reports text that cannot be read.
@@ -22,7 +22,8 @@ export const threadReaderOf = perSession(({ cache, clock }) => {
         ? await cache.thread(ref).catch((error) => logFault("reading a thread", error))
         : undefined;
       if (wanted) await deliver(thread);
-    });
+    }
+    queue = queue.then(readAndDeliver).catch((error) => logFault("describing a row", error));
     return () => {
       wanted = false;
     };
