@@ -10,6 +10,7 @@ import type { Fetch } from "./download";
 import { fileNameOf, type PictureFolder } from "./folder";
 import { runRound, tidy, type RoundResult } from "./round";
 import { openShelf } from "./shelf";
+import { createSigner } from "./signer";
 import { forgetFindings } from "./wanted";
 
 export const PICTURE_BUDGET = 200_000_000;
@@ -29,7 +30,7 @@ export type OfflinePictures = ReturnType<typeof openOfflinePictures>;
 /** Keeps the pictures of open items on the device. A selector follows each of its reads. */
 export function openOfflinePictures(session: Session, device: PictureDevice) {
   const { folder, fetch, budget = PICTURE_BUDGET } = device;
-  const { state$ } = session.sync;
+  const { state$, choreRuns$ } = session.sync;
   const shelf = openShelf(folder);
   const enabled = persisted(session.userStore, "offline-pictures", z.boolean(), true);
   const unmetered$ = observable(false);
@@ -58,17 +59,25 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
     else await tidy(session, shelf, createPacer(session.clock).begin(signal));
   }
 
-  async function fetchAhead(signal: AbortSignal) {
-    if (signal.aborted) return;
-    try {
-      await session.cache.ready;
-      const result = await runRound({ session, shelf, fetch, budget, signal });
-      if (!signal.aborted) report({ step: "done", ...result });
-    } catch (error) {
-      if (signal.aborted) return;
-      report({ step: "failed" });
-      throw error;
-    }
+  /** Gives the task for the rounds between two syncs. It does nothing while the cache is unchanged. */
+  function fetcherUntil(signal: AbortSignal) {
+    const { cache } = session;
+    const addressOf = createSigner(session);
+    let covered: number | undefined;
+    return async () => {
+      try {
+        await cache.ready;
+        if (signal.aborted || covered === cache.revision$.peek()) return;
+        covered = cache.revision$.peek();
+        report({ step: "fetching" });
+        const result = await runRound({ session, shelf, fetch, addressOf, budget, signal });
+        if (!signal.aborted) report({ step: "done", ...result });
+      } catch (error) {
+        if (signal.aborted) return;
+        report({ step: "failed" });
+        throw error;
+      }
+    };
   }
 
   function nextStep(): Exclude<PictureProgress["step"], "done" | "failed"> {
@@ -98,21 +107,25 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
       return progress;
     },
 
-    /** Runs a round after each sync, for as long as it may. Returns what stops it. */
+    /** Runs a round after each sync, and another after its chores. Returns what stops it. */
     start(): () => void {
       let round = new AbortController();
+      let fetchAhead: (() => Promise<void>) | undefined;
       const situation = () => `${nextStep()}, syncing: ${state$.get().running}`;
       const stop = observe(situation, () => {
         const step = nextStep();
         round.abort();
         const { signal } = (round = new AbortController());
+        fetchAhead = step === "fetching" ? fetcherUntil(signal) : undefined;
         report({ step });
         if (step === "off") inBackground(removeAll);
-        else if (step === "fetching") inBackground(() => fetchAhead(signal));
+        else if (fetchAhead) inBackground(fetchAhead);
         else if (!state$.peek().running) inBackground(() => removeUnwanted(signal));
       });
+      const stopFollowingChores = choreRuns$.onChange(() => fetchAhead && inBackground(fetchAhead));
       return () => {
         stop();
+        stopFollowingChores();
         round.abort();
       };
     },

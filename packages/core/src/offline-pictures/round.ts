@@ -6,13 +6,14 @@ import type { Session } from "../session/client";
 import { readJson } from "../storage/persisted";
 import { download, LARGEST_PICTURE, type Fetch } from "./download";
 import type { Shelf } from "./shelf";
-import { createSigner } from "./signer";
+import type { Signer } from "./signer";
 import { wantedPictures, type WantedPicture } from "./wanted";
 
 export interface Round {
   session: Session;
   shelf: Shelf;
   fetch: Fetch;
+  addressOf: Signer;
   budget: number;
   signal: AbortSignal;
 }
@@ -40,7 +41,7 @@ export async function tidy(session: Session, shelf: Shelf, pace: Pace): Promise<
 
 /** Brings the shelf in line with the open items: the most wanted pictures, as many as fit. */
 export async function runRound(round: Round): Promise<RoundResult> {
-  const { session, shelf, fetch, budget, signal } = round;
+  const { session, shelf, fetch, addressOf, budget, signal } = round;
   const { cache, clock } = session;
   const pace = createPacer(clock).begin(signal);
   const wanted = await tidy(session, shelf, pace);
@@ -49,7 +50,6 @@ export async function runRound(round: Round): Promise<RoundResult> {
   const waits = Object.entries(readJson(cache.extras, RETRIES_KEY, retriesSchema) ?? {});
   const retries = new Map(waits.filter(([name, time]) => names.has(name) && time > clock.now()));
   const failures = new Map<string, number>();
-  const addressOf = createSigner(session);
 
   async function fetchPicture(picture: WantedPicture) {
     const { host } = new URL(picture.url);

@@ -12,7 +12,9 @@ const SIGNINGS = 40;
 /** `later` leaves the picture to another round. */
 type Address = { status: "known"; url: string } | { status: "failed" } | { status: "later" };
 
-/** Tells, for one round, where to fetch each picture from. Signed addresses stay in its memory. */
+export type Signer = ReturnType<typeof createSigner>;
+
+/** Tells, until the next sync, where to fetch each picture from. Signed addresses stay in its memory. */
 export function createSigner({ api, cache, clock, sync }: Session) {
   let left = SIGNINGS;
   let last: { post: string; at: number; attachments: Attachments | undefined } | undefined;

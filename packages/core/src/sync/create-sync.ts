@@ -96,6 +96,7 @@ export function createSync({ transport, ...given }: SyncOptions): RunningSync {
     directory,
     sync: {
       state$: status.state$,
+      choreRuns$: runner.choreRuns$,
       run() {
         status.activity.refreshes++;
         return timetable.start("all");

@@ -1,3 +1,5 @@
+import { observable } from "@legendapp/state";
+
 import type { RequestQueue } from "../api/request-queue";
 import { createBacklog } from "./backlog";
 import { doChores } from "./chores";
@@ -25,14 +27,16 @@ export function createRunner({ parts, ledger, status, queue, closed, onEnd }: Ru
   const rounds = createRounds(parts, ledger, backlog, status);
   const roundLoop = repeatable(async () => (closed.aborted ? undefined : rounds.run()));
   const runLoop = repeatable(run);
-  const choreLoop = repeatable(() =>
-    doChores(parts, {
+  const choreRuns$ = observable(0);
+  const choreLoop = repeatable(async () => {
+    await doChores(parts, {
       refused: ledger.refused,
       proceed: choresProceed,
       onStored: status.update,
       onBehind: status.setBehind,
-    }),
-  );
+    });
+    if (!closed.aborted) choreRuns$.set((runs) => runs + 1);
+  });
   let runsWithoutProgress = 0;
 
   /** After another sync they start over, so that its changes do not wait behind a long archive. */
@@ -85,6 +89,7 @@ export function createRunner({ parts, ledger, status, queue, closed, onEnd }: Ru
     },
     /** Null unless a round is under way. */
     roundsEnded: roundLoop.finished,
+    choreRuns$,
     isComplete,
     runsWithoutProgress: () => runsWithoutProgress,
   };

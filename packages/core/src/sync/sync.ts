@@ -52,6 +52,8 @@ export type ThreadRefresh =
 
 export interface Sync {
   readonly state$: ObservableReadable<SyncState>;
+  /** Rises when the chores that follow a sync have ended. They bring reviews and line comments. */
+  readonly choreRuns$: ObservableReadable<number>;
   /** Visits every included repository afresh, and resolves when sync is idle. Never rejects. */
   run(): Promise<void>;
   /** Entering the foreground syncs if one is due and starts the timer; leaving stops the timer. */

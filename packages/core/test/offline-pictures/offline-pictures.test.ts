@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { LARGEST_PICTURE } from "../../src/offline-pictures/download";
 import { openOfflinePictures } from "../../src/offline-pictures/offline-pictures";
-import { DAY, HOUR, MINUTE } from "../../src/scheduling/clock";
+import { DAY, HOUR, MINUTE, sleep } from "../../src/scheduling/clock";
 import { createHarness } from "../support/harness";
 
 const HOST = "https://user-images.githubusercontent.com/";
@@ -173,9 +173,21 @@ test("reviews and line comments have their uploads signed too", async () => {
   const { app, pictures, sync } = await start([{ isPullRequest: true }], { private: true });
   app.github.addReview(1, 1, { state: "COMMENTED", body: upload("review") });
   app.github.addLineComment(1, 1, upload("line"), { path: "a.c", line: 1 });
-  const asked = [...(await sync()), ...(await sync())];
-  expect(asked.map((url) => url.includes("jwt="))).toEqual([true, true]);
+  expect((await sync()).map((url) => url.includes("jwt="))).toEqual([true, true]);
   expect(pictures.uriOf(attachmentUrl("line"))).toBeDefined();
+});
+
+test("the pictures of reviews and line comments come with the sync that brings those", async () => {
+  const { app, pictures, sync } = await start([{ isPullRequest: true, body: image("body") }]);
+  const { fetch } = app.device;
+  app.device.fetch = (url, init) => sleep(app.clock, 100).then(() => fetch(url, init));
+  app.github.addReview(1, 1, { state: "COMMENTED", body: image("review") });
+  expect(await sync()).toEqual(["body", "review"]);
+
+  await app.clock.advance(MINUTE);
+  app.github.addLineComment(1, 1, image("line"), { path: "a.c", line: 1 });
+  expect(await sync()).toEqual(["line"]);
+  expect(pictures.progress()).toEqual({ step: "done", missing: 0, isFull: false });
 });
 
 test.each([
