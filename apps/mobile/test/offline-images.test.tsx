@@ -1,10 +1,11 @@
 import NetInfo from "@react-native-community/netinfo";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 
 import * as folders from "@/lib/storage/picture-folder";
 
 import { launch, layOutLists } from "./support/app";
+import { setAppState } from "./support/device";
 
 const { destroyPictureFolders, pictureFolder } = folders;
 const WORLD = {
@@ -17,20 +18,28 @@ const WORLD = {
 };
 const root = new Directory(Paths.cache, "pictures");
 const files = () => (root.exists ? root.list().flatMap((folder) => folder.list()) : []);
+function announce(type, isConnectionExpensive) {
+  const state = { type, isConnected: true, details: { isConnectionExpensive } };
+  for (const [listener] of NetInfo.addEventListener.mock.calls) listener(state);
+}
 const connect = (type, isConnectionExpensive) =>
-  act(async () => {
-    const state = { type, isConnected: true, details: { isConnectionExpensive } };
-    for (const [listener] of NetInfo.addEventListener.mock.calls) listener(state);
-  });
+  act(async () => announce(type, isConnectionExpensive));
+/** Android sends no event for this, and tells only when it is asked. */
+const switchMetering = (isMetered) =>
+  NetInfo.refresh.mockImplementation(async () => announce("wifi", isMetered));
 
 beforeEach(() => {
   NetInfo.addEventListener.mockClear();
-  global.fetch = jest.fn(async () => ({
-    ok: true,
-    status: 200,
-    headers: new Map([["content-type", "image/png"]]),
-    arrayBuffer: async () => new ArrayBuffer(150_000),
-  }));
+  NetInfo.refresh.mockImplementation(async () => {});
+  global.fetch = jest.fn(async (_, { signal }) => {
+    if (signal.aborted) throw new Error("The operation was aborted.");
+    return {
+      ok: true,
+      status: 200,
+      headers: new Map([["content-type", "image/png"]]),
+      arrayBuffer: async () => new ArrayBuffer(150_000),
+    };
+  });
 });
 
 test("images wait for an unmetered connection, and go with the switch", async () => {
@@ -47,6 +56,20 @@ test("images wait for an unmetered connection, and go with the switch", async ()
   await fireEvent.press(screen.getByRole("switch", { checked: true }));
   await screen.findByText("0 MB of 200 MB · 0 images");
   expect(files()).toEqual([]);
+});
+
+test("images follow a Wi-Fi network that turns metered, and back, with no event", async () => {
+  await launch(WORLD, "/settings");
+  switchMetering(true);
+  await connect("wifi", false);
+  await waitFor(() => expect(fetch).toHaveBeenCalled());
+  await screen.findByText(/^Waiting for Wi-Fi/);
+  expect(files()).toEqual([]);
+
+  await setAppState("background");
+  switchMetering(false);
+  await setAppState("active");
+  await screen.findByText("0.2 MB of 200 MB · 1 image");
 });
 
 test.each(["clearCache", "signOut"])("%s wipes them, and a late one is not kept", async (wipe) => {
