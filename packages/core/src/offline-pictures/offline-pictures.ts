@@ -83,9 +83,9 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
   function nextStep(): Exclude<PictureProgress["step"], "done" | "failed"> {
     const { offline, running, syncedAt } = state$.get();
     if (!enabled.get()) return "off";
-    if (!unmetered$.get() || offline) return "no connection";
+    if (!unmetered$.get()) return "no connection";
     // Text comes first, and what is wanted is known only once it is there.
-    return running || syncedAt === null ? "after sync" : "fetching";
+    return running || offline || syncedAt === null ? "after sync" : "fetching";
   }
 
   return {

@@ -119,6 +119,14 @@ test("a metered connection ends the download under way, and the rest follow on t
   expect(asked).toEqual(["b", "a"]);
 });
 
+test("a backend that is down is not blamed on the connection", async () => {
+  const { app, pictures, sync } = await start(issuesWith("a"));
+  await sync();
+  app.device.online = false;
+  await sync();
+  expect([app.state.offline, pictures.progress()]).toEqual([true, { step: "after sync" }]);
+});
+
 test("switching off removes the pictures, and holds after a restart", async () => {
   const { app, pictures, files, sync, stop, open } = await start(issuesWith("a"));
   await sync();
