@@ -16,7 +16,7 @@ export async function readDetails(api: Api, request: FactsRequest): Promise<Item
 }
 
 /** Adds the earlier pages of one item's timeline. Null when the item went meanwhile. */
-export async function completeDetails(api: Api, latest: DetailsPage): Promise<ItemDetails | null> {
+async function completeDetails(api: Api, latest: DetailsPage): Promise<ItemDetails | null> {
   let { earlier, ...item } = latest;
   while (earlier !== null) {
     const page = await api.timeline({ nodeId: item.facts.nodeId, page: earlier });

@@ -57,13 +57,13 @@ export function createHttpApi(transport: Transport): Api {
   }
 
   return {
-    health: () => ask(healthSchema, unmetered(get("/health"))),
-    startDeviceFlow: () => ask(deviceCodeSchema, unmetered(post("/auth/device"))),
+    health: () => ask(healthSchema, noQuota(get("/health"))),
+    startDeviceFlow: () => ask(deviceCodeSchema, noQuota(post("/auth/device"))),
     pollDeviceFlow: (deviceCode) =>
-      ask(pollResultSchema, unmetered(post("/auth/poll", { deviceCode }))),
+      ask(pollResultSchema, noQuota(post("/auth/poll", { deviceCode }))),
     refreshGrant: (refreshToken) =>
-      ask(grantSchema, unmetered(post("/auth/refresh", { refreshToken }))),
-    revokeToken: async () => void (await send(unmetered(post("/auth/revoke")))),
+      ask(grantSchema, noQuota(post("/auth/refresh", { refreshToken }))),
+    revokeToken: async () => void (await send(noQuota(post("/auth/revoke")))),
     viewer: () => ask(viewerSchema, get("/me")),
     teams: (options) => list(teamPage, "/me/teams", options),
     repositories: (options) => list(repositoryPageSchema, "/repos", options),
@@ -92,14 +92,14 @@ export function createHttpApi(transport: Transport): Api {
     updateIssue: (ref, patch) =>
       ask(issueSchema, { ...post(`/issues/${issueKey(ref)}`, patch), method: "PATCH" }),
     emoji: (options) => list(emojiList, "/emoji", options),
-    status: () => ask(statusSnapshotSchema, unmetered(get("/status"))),
+    status: () => ask(statusSnapshotSchema, noQuota(get("/status"))),
   };
 }
 
 const get = (path: string): Call => ({ method: "GET", path, resource: "core" });
 const post = (path: string, body?: unknown): Call => ({ ...get(path), method: "POST", body });
 const graphql = (call: Call): Call => ({ ...call, resource: "graphql" });
-const unmetered = (call: Call): Call => ({ ...call, resource: null });
+const noQuota = (call: Call): Call => ({ ...call, resource: null });
 
 function check<Data>(schema: z.ZodType<Data>, reply: Reply): Data {
   const checked = schema.safeParse(reply.json);

@@ -5,7 +5,7 @@ import type { Call, Reply, Transport } from "./transport";
 
 export const MAX_IN_FLIGHT = 4;
 /** GitHub allows 900. */
-export const MAX_PER_MINUTE = 800;
+const MAX_PER_MINUTE = 800;
 /** GitHub also limits the time that it spends on one user's requests in a minute. */
 export const RESPONSE_TIME_PER_MINUTE = 90 * SECOND;
 

@@ -27,7 +27,7 @@ export interface FacetOptions {
 
 const MAY_LACK: NameFacet[] = ["label", "milestone", "assignee"];
 
-/** The values of a facet among a view's results. One that would be replaced is not counted in. */
+/** The values of a facet among a view's results, without the choice that a new one would replace. */
 export async function facetOptions(
   session: Session,
   view: Criteria,

@@ -25,8 +25,6 @@ export interface PictureDevice {
   budget?: number;
 }
 
-export type OfflinePictures = ReturnType<typeof openOfflinePictures>;
-
 /** Keeps the pictures of open items on the device. A selector follows each of its reads. */
 export function openOfflinePictures(session: Session, device: PictureDevice) {
   const { folder, fetch, budget = PICTURE_BUDGET } = device;

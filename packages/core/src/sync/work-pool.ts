@@ -1,8 +1,6 @@
 /** It must not reject. */
 export type Task = () => Promise<void>;
 
-export type WorkPool = ReturnType<typeof createWorkPool>;
-
 /** Keeps up to `size` tasks going. Each is chosen only when there is room, from the state then. */
 export function createWorkPool(size: number, nextTask: () => Task | undefined) {
   const running = new Set<Promise<void>>();

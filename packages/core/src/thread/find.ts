@@ -14,7 +14,7 @@ import { TITLE_KEY } from "./rows";
 
 /** Stands for a block's key where the words are the title's, or an author's name. */
 export const HEADING = "heading";
-/** The same for what stands above a conversation. Its key then stands for a post's. */
+/** The block keys of a conversation's file and code. Their `postKey` is the conversation's key. */
 export const FILE = "file";
 export const CODE = "code";
 
