@@ -1,4 +1,5 @@
 import { observable } from "@legendapp/state";
+import { v5 } from "uuid";
 import { z } from "zod";
 
 import { perSession } from "../session/per-session";
@@ -6,12 +7,15 @@ import { parseJson } from "../json";
 import { ignoreFullDisk } from "../storage/storage";
 
 const sizeSchema = z.object({ width: z.number(), height: z.number() });
-const sizesSchema = z.array(z.tuple([z.string(), sizeSchema]));
+const sizesSchema = z.array(z.tuple([z.uuid(), sizeSchema]));
 
 type Size = z.infer<typeof sizeSchema>;
 
 const KEY = "picture-sizes";
 const REMEMBERED_SIZES = 300;
+
+/** An address may name a private repository, and sizes outlast the access to it. */
+export const digestOf = (url: string): string => v5(url, v5.URL);
 
 /** The sizes of pictures seen before, so that text does not move as they load again. */
 export const pictureMemoryOf = perSession(({ cache }) => {
@@ -23,14 +27,15 @@ export const pictureMemoryOf = perSession(({ cache }) => {
   return {
     sizeOf(url: string): Size | undefined {
       revision$.get();
-      return sizes.get(url);
+      return sizes.get(digestOf(url));
     },
 
     rememberSize(url: string, { width, height }: Size): void {
-      const known = sizes.get(url);
+      const key = digestOf(url);
+      const known = sizes.get(key);
       // A phone reports the size that it decoded, which shrinks with the frame.
       if (!(width > 0 && height > 0) || (known && isSameShape(known, { width, height }))) return;
-      sizes.set(url, { width, height });
+      sizes.set(key, { width, height });
       if (sizes.size > REMEMBERED_SIZES) sizes.delete(sizes.keys().next().value!);
       changed();
       try {

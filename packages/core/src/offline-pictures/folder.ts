@@ -1,4 +1,4 @@
-import { v5 } from "uuid";
+import { digestOf } from "../markdown/picture-memory";
 
 export interface PictureFile {
   name: string;
@@ -16,4 +16,4 @@ export interface PictureFolder {
 }
 
 /** Nothing of what a stranger wrote reaches a path. */
-export const fileNameOf = (url: string): string => v5(url, v5.URL);
+export const fileNameOf = digestOf;

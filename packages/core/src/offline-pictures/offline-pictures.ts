@@ -102,7 +102,10 @@ export function openOfflinePictures(session: Session, device: PictureDevice) {
     },
     progress(): PictureProgress {
       revision$.get();
-      return progress;
+      // Posts that are yet to come may bring more pictures.
+      const isPremature =
+        progress.step === "done" && progress.missing === 0 && session.sync.missingFrom().length > 0;
+      return isPremature ? { step: "after sync" } : progress;
     },
 
     /** Runs a round after each sync, and another after its chores. Returns what stops it. */

@@ -243,3 +243,14 @@ describe("signing", () => {
     expect(app.device.storage.values().filter(({ value }) => /jwt=/.test(value))).toEqual([]);
   });
 });
+
+test("the pictures are not said to be complete while reviews are missing", async () => {
+  const { app, pictures, sync } = await start(issuesWith("body"));
+  const recover = app.github.fail({ match: "/graphql", status: 502, times: Infinity });
+  expect(await sync()).toEqual(["body"]);
+  expect(pictures.progress()).toEqual({ step: "after sync" });
+
+  recover();
+  await sync();
+  expect(pictures.progress()).toEqual({ step: "done", missing: 0, isFull: false });
+});
