@@ -42,9 +42,9 @@ test("what 0.3.0 stored opens whole, with no network", async () => {
   expect(session.settings.get()).toEqual({ syncMinutes: 15, excludedRepoIds: [2] });
   expect(draftsOf(session).list()).toMatchObject([{ issueNumber: 2, body: "An unsent reply" }]);
   expect(openViews(session.userStore).saved.all()).toMatchObject([{ name: "Triage" }]);
-  for (const text of ["std::vector", "程序崩溃", "nitpick", "off by one"]) {
-    expect(await cache.count({ kind: "text", text, scopes: ALL_SCOPES }), text).toBe(1);
-  }
+  const terms = ["std::vector", "程序崩溃", "nitpick", "off by one"];
+  const counts = terms.map((text) => cache.count({ kind: "text", text, scopes: ALL_SCOPES }));
+  expect(await Promise.all(counts)).toEqual([1, 1, 1, 1]);
   expect(cache.row({ repoId: 1, number: 3 }).unread).toBe(true);
   expect(await inCache(app)).toEqual(onGitHub(app));
 });
