@@ -46,7 +46,7 @@ export function openInstances(storage: DeviceStorage, prefix: string, isClosed: 
       for (const name of new Set([...written.keys(), ...others])) {
         await pace.breathe();
         written.delete(name);
-        open(name).trim(true);
+        open(name).scrub();
       }
       for (const store of smallStores) {
         await pace.breathe();

@@ -15,6 +15,7 @@ export function bulkWhileOpen(store: BulkStore, isClosed: () => boolean): BulkSt
     read: async (keys) => (isClosed() ? keys.map(() => undefined) : store.read(keys)),
     keys: async () => (isClosed() ? [] : store.keys()),
     write: async (entries) => (isClosed() ? undefined : store.write(entries)),
-    trim: (scrub) => (isClosed() ? undefined : store.trim(scrub)),
+    trim: () => (isClosed() ? undefined : store.trim()),
+    scrub: () => (isClosed() ? undefined : store.scrub()),
   };
 }

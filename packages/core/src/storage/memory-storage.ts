@@ -81,6 +81,7 @@ function mount(disk: Disk): MemoryStorage {
       },
       keys: async () => keysOf(name),
       trim() {},
+      scrub() {},
     }),
     async destroy(prefix) {
       for (const name of Array.from(disk.keys())) {

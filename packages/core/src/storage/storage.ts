@@ -14,13 +14,13 @@ export interface Scrubbable {
 export type BulkValue = string | ArrayBuffer;
 
 /** Large values. A write may stop between two entries, so their order matters. */
-export interface BulkStore {
+export interface BulkStore extends Scrubbable {
   read(keys: string[]): Promise<(BulkValue | undefined)[]>;
   /** An undefined value deletes its key. */
   write(entries: [key: string, value: BulkValue | undefined][]): Promise<void>;
   keys(): Promise<string[]>;
-  /** Gives back reserved room. With `scrub`, no byte of a deleted value stays in the file. */
-  trim(scrub?: boolean): void;
+  /** Gives back reserved room. */
+  trim(): void;
 }
 
 /** Each name is an instance of its own, so damage to one leaves the others whole. */

@@ -27,7 +27,8 @@ export function bulkStore(name: string): BulkStore {
       instance(name)
         .getAllKeys()
         .map((key) => key.slice(1)),
-    trim: (scrub) => (scrub ? scrubFile(instance(name), FILLER) : instance(name).trim()),
+    trim: () => instance(name).trim(),
+    scrub: () => scrubFile(instance(name), FILLER),
   };
 }
 

@@ -31,6 +31,7 @@ export function bulkStore(name: string): BulkStore {
       }),
     // IndexedDB manages its own files.
     trim() {},
+    scrub() {},
   };
 }
 
