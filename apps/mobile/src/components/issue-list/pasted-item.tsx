@@ -1,7 +1,8 @@
-import { uncachedItemAt } from "@issue-client/core/list-results/pasted-item";
+import { itemAt } from "@issue-client/core/list-results/pasted-item";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { cachedRow } from "@/components/markdown/links";
 import { Notice } from "@/components/ui/notice";
 import { useCacheValue } from "@/hooks/use-cache-value";
 import { useViewPart } from "@/hooks/use-views";
@@ -13,8 +14,8 @@ export function PastedItem() {
   const address = useViewPart((view) => view.text.trim());
   const isLoaded = usePage((page) => page.refs !== null && page.launchRows === null);
   const name = useCacheValue((cache) => {
-    const item = isLoaded && uncachedItemAt(address, cache);
-    return item ? `${item.repoName}#${item.number}` : null;
+    const item = isLoaded && itemAt(address);
+    return item && !cachedRow(cache, item) ? `${item.repoName}#${item.number}` : null;
   });
   if (name === null) return null;
   return (

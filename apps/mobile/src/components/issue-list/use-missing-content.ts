@@ -11,9 +11,7 @@ export function useMissingContent(): Content | null {
   const readsPosts = usePage((page) => page.readsPosts);
   const matters = (content: Content) =>
     content === "issues" || (readsPosts && content !== "events");
-  // Follows both, since storing the last reviews changes only the cache.
-  return useCacheValue(() => {
-    sync.state$.get();
-    return sync.missingFrom(repoId === null ? undefined : [repoId]).find(matters) ?? null;
-  });
+  return useCacheValue(
+    () => sync.missingFrom(repoId === null ? undefined : [repoId]).find(matters) ?? null,
+  );
 }
