@@ -1,17 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import { connect, launch, layOutLists, renderApp } from "./support/app";
+import { connect, launch, layOutLists, renderApp, signInTo } from "./support/app";
 
 const REPO = "acme/tool";
 
 test("a count that waits for reviews says so, with their progress", async () => {
   const issues = [{ title: "Crash" }, { isPullRequest: true, reviews: [{ body: "It may crash" }] }];
-  const { client, github } = connect({ repos: [{ name: REPO, issues }] });
+  const { github } = connect({ repos: [{ name: REPO, issues }] });
   const release = github.hang({ match: "/graphql" });
-  client.signIn$.onChange(({ value }) => value.step === "waiting" && github.approve());
-  await client.signIn();
-  await client.session().sync.run();
+  await signInTo(github);
   await renderApp("/?q=crash");
   await screen.findByText("1 result so far");
   expect(screen.getByTestId("sync-state")).toHaveTextContent(/^Synced, reviews 0%/);
@@ -27,13 +25,11 @@ test("a count that waits for reviews says so, with their progress", async () => 
 });
 
 test("a repository whose reviews have not arrived is not called synced without a word", async () => {
-  const { client, github } = connect({
+  const { github } = connect({
     repos: [{ name: REPO, issues: [{ isPullRequest: true }] }],
   });
   const release = github.hang({ match: "/graphql" });
-  client.signIn$.onChange(({ value }) => value.step === "waiting" && github.approve());
-  await client.signIn();
-  await client.session().sync.run();
+  await signInTo(github);
   await renderApp("/repositories");
   await screen.findByText("1 repository");
   await layOutLists();

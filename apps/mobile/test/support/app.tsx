@@ -56,14 +56,20 @@ export function startClient() {
   return client;
 }
 
-/** Signs in and syncs, with nothing on the screen. */
-export async function signIn(world) {
-  const { github } = connect(world);
+/** Signs in to a connected stand-in and runs one sync, without waiting for its chores. */
+export async function signInTo(github) {
   const stop = client.signIn$.onChange(({ value }) => value.step === "waiting" && github.approve());
   await client.signIn();
   stop();
   const session = client.session();
   await session.sync.run();
+  return session;
+}
+
+/** Signs in and syncs, with nothing on the screen. */
+export async function signIn(world) {
+  const { github } = connect(world);
+  const session = await signInTo(github);
   // Reviews and events follow the run.
   await waitFor(() => expect(session.sync.missingFrom()).toEqual([]));
   return { client, session, github };
